@@ -1,0 +1,74 @@
+import assert from "node:assert/strict";
+import { readFileSync } from "node:fs";
+import { test } from "node:test";
+import { generatedMatch } from "../../testing/generatedMatch.js";
+import { act, scoreboardOf } from "../cricket/index.js";
+import { readMatch, writeMatch } from "./matchText.js";
+
+// Holds every kind of entry. Every release must open it, so it is never rewritten.
+const FORMAT_1 = readFileSync(new URL("fixtures/format-1.json", import.meta.url), "utf8");
+
+test("a match of format 1 opens whole", () => {
+  const board = scoreboardOf(readMatch(FORMAT_1).match);
+  const [first, chase] = board.innings;
+  assert.deepEqual(board.teams, { A: "गली XI", B: "Park Rangers" });
+  assert.deepEqual(first.feed, [
+    [
+      "4r",
+      "wd+1",
+      "nb+2lb",
+      "6",
+      "1b",
+      "penalty 5",
+      "0 caught",
+      "1 runout",
+      "retire hurt",
+      "0 lbw",
+    ],
+    ["retire hurt", "4"],
+  ]);
+  assert.deepEqual(chase.feed, [["early-runout", "wd stumped", "3", "1"]]);
+  assert.deepEqual(
+    first.bowling.map(({ id, runs, wickets }) => [id, runs, wickets]),
+    [
+      ["B1", 13, 0],
+      ["B2", 1, 2],
+      ["B3", 4, 0],
+    ]
+  );
+  assert.deepEqual([first.runs, first.wickets, chase.runs, chase.wickets], [26, 3, 5, 2]);
+  assert.deepEqual(
+    [board.overs, board.target, board.striker, board.nonStriker],
+    [2, 20, "B3", "B5"]
+  );
+});
+
+test("its corrections can still be undone", () => {
+  const undo = (match) => act(match, { type: "undo" }).match;
+  const board = scoreboardOf(undo(undo(undo(readMatch(FORMAT_1).match))));
+  assert.deepEqual([board.innings[1].runs, board.nonStriker, board.target], [4, "B4", 27]);
+});
+
+test("what cannot be read says whether it is newer or damaged", () => {
+  const stored = JSON.parse(FORMAT_1);
+  const changed = (fields) => JSON.stringify({ ...stored, ...fields });
+  assert.deepEqual(readMatch('{"format":2}'), { problem: "newer" });
+  const damaged = [
+    "",
+    "null",
+    FORMAT_1.slice(0, -40),
+    changed({ format: undefined }),
+    changed({ setup: { ...stored.setup, overs: 0 } }),
+    changed({ entries: [[99]] }),
+    changed({ entries: [[1, 99]] }),
+    changed({ entries: stored.entries.slice(1) }),
+  ];
+  damaged.forEach((text) => assert.deepEqual(readMatch(text), { problem: "damaged" }, text));
+});
+
+test("a 20-over Detailed match with the longest names takes at most 10 KB", () => {
+  const match = generatedMatch({ overs: 20 });
+  const names = Object.fromEntries(Object.keys(match.names).map((id) => [id, "क".repeat(30)]));
+  assert.equal(scoreboardOf(match).innings[1].legalBalls, 120);
+  assert.ok(Buffer.byteLength(writeMatch({ ...match, names })) <= 10_000);
+});
