@@ -1,0 +1,49 @@
+import { mkdirSync } from "node:fs";
+import { join } from "node:path";
+import Database from "better-sqlite3";
+
+const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+
+/** The schema's version is the number of these that have run. Only append. */
+const MIGRATIONS = [
+  `CREATE TABLE records (
+     code TEXT PRIMARY KEY,
+     tokenHash TEXT NOT NULL,
+     publisherId TEXT NOT NULL,
+     seq INTEGER NOT NULL,
+     deleted INTEGER NOT NULL,
+     writtenAt INTEGER NOT NULL,
+     json TEXT NOT NULL
+   ) STRICT;
+   CREATE INDEX records_by_age ON records (writtenAt);`,
+];
+
+function migrate(db) {
+  const version = db.pragma("user_version", { simple: true });
+  if (version > MIGRATIONS.length) throw new Error("its database is from a newer release");
+  MIGRATIONS.slice(version).forEach((migration) => db.exec(migration));
+  db.pragma(`user_version = ${MIGRATIONS.length}`);
+}
+
+/** The live records, in SQLite. A `set` that has returned is on disk. */
+export function openRecordStore(dataDir, now = Date.now) {
+  mkdirSync(dataDir, { recursive: true });
+  const db = new Database(join(dataDir, "matches.sqlite"));
+  db.pragma("journal_mode = WAL");
+  db.pragma("synchronous = FULL");
+  db.pragma("secure_delete = ON");
+  db.transaction(migrate)(db);
+
+  const select = db.prepare("SELECT * FROM records WHERE code = ? AND writtenAt > ?");
+  const expire = db.prepare("DELETE FROM records WHERE writtenAt <= ?");
+  const upsert = db.prepare(
+    `REPLACE INTO records VALUES (@code, @tokenHash, @publisherId, @seq, @deleted, @writtenAt, @json)`
+  );
+  return {
+    get: (code) => select.get(code, now() - RETENTION_MS),
+    set: (code, record) =>
+      upsert.run({ ...record, code, deleted: Number(record.deleted), writtenAt: now() }),
+    sweep: () => expire.run(now() - RETENTION_MS).changes,
+    close: () => db.close(),
+  };
+}

@@ -1,0 +1,45 @@
+import assert from "node:assert/strict";
+import { copyFileSync } from "node:fs";
+import { join } from "node:path";
+import { test } from "node:test";
+import Database from "better-sqlite3";
+import { receivedSnapshot } from "../core/live/snapshotSchema.js";
+import { scratchFolder } from "../testing/serverProcess.js";
+import { openRecordStore } from "./recordStore.js";
+
+const WRITTEN = Date.UTC(2027, 0, 1);
+const DAY = 86_400_000;
+
+// Every release must open this database, so it is never rewritten.
+function schema1Folder() {
+  const folder = scratchFolder();
+  copyFileSync(
+    join(import.meta.dirname, "fixtures/schema-1.sqlite"),
+    join(folder, "matches.sqlite")
+  );
+  return folder;
+}
+
+test("a database of schema 1 opens whole", () => {
+  const { json } = openRecordStore(schema1Folder(), () => WRITTEN).get("ABC234");
+  assert.deepEqual(
+    receivedSnapshot.parse(JSON.parse(json)).innings.map(({ runs }) => runs),
+    [26, 5]
+  );
+});
+
+test("a record lasts 30 days from its last write", () => {
+  let now = WRITTEN + 29 * DAY;
+  const records = openRecordStore(schema1Folder(), () => now);
+  records.set("ABC234", records.get("ABC234"));
+  now += 29 * DAY;
+  assert.deepEqual([records.sweep(), records.get("ABC234").code], [0, "ABC234"]);
+  now += DAY;
+  assert.deepEqual([records.get("ABC234"), records.sweep()], [undefined, 1]);
+});
+
+test("a newer database is refused", () => {
+  const folder = schema1Folder();
+  new Database(join(folder, "matches.sqlite")).exec("PRAGMA user_version = 99").close();
+  assert.throws(() => openRecordStore(folder), /newer release/);
+});
