@@ -1,0 +1,6 @@
+const FIRST_MS = 500;
+const CAP_MS = 5000;
+
+/** The wait before retry number `attempt`, from 0. Jitter keeps a whole ground out of step. */
+export const backoffMs = (attempt) =>
+  Math.min(FIRST_MS * 2 ** attempt, CAP_MS) * (0.5 + Math.random() / 2);
