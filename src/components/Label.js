@@ -1,0 +1,13 @@
+import { Text } from "react-native";
+import { TEXT_GROWTH, TEXT_STYLES, TEXT_TONES } from "../theme/text.js";
+
+/** All text. Props: variant and tone, from src/theme/text.js, and those of Text. */
+export default function Label({ variant = "body", tone = "ink", className = "", ...props }) {
+  return (
+    <Text
+      className={`${TEXT_STYLES[variant]} ${TEXT_TONES[tone]} ${className}`}
+      maxFontSizeMultiplier={TEXT_GROWTH[variant] ?? 2}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { View } from "react-native";
+import { TINTS } from "../theme/text.js";
+import IconButton from "./IconButton.js";
+import Label from "./Label.js";
+
+/** A message in a tinted strip. Props: text, tint, onDismiss. */
+export default function Notice({ text, tint = "danger", onDismiss, className = "" }) {
+  const { box, tone } = TINTS[tint];
+  return (
+    <View role="alert" className={`flex-row items-center rounded-xl ${box} ${className}`}>
+      <Label variant="label" tone={tone} className="flex-1 px-3 py-2">
+        {text}
+      </Label>
+      {onDismiss && <IconButton icon="close" label="Dismiss" tone={tone} onPress={onDismiss} />}
+    </View>
+  );
+}

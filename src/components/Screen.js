@@ -1,0 +1,29 @@
+import { useNavigation } from "@react-navigation/native";
+import { KeyboardAvoidingView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import TopBar from "./TopBar.js";
+
+/**
+ * A screen's frame, clear of the system bars and the keyboard. Props: those of TopBar (`onBack`
+ * is null on Home), and `sheet`, which puts the rest out of reach while it is there.
+ */
+export default function Screen({ sheet, children, ...bar }) {
+  const navigation = useNavigation();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const covered = Boolean(sheet);
+  return (
+    <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
+      <View
+        role="main"
+        aria-hidden={covered}
+        inert={covered}
+        className="w-full max-w-[720px] flex-1 self-center"
+        style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
+      >
+        <TopBar onBack={navigation.goBack} {...bar} />
+        {children}
+      </View>
+      {sheet}
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,71 @@
+import { KeyboardAvoidingView, Pressable, useWindowDimensions, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Modal from "react-native-modal";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+const SWIPE_TO_CLOSE = 40;
+const AT_THE_BOTTOM = { margin: 0, justifyContent: "flex-end" };
+
+// Takes the keyboard's focus from the covered screen, unless a field inside already has it.
+const takeFocus = (node) =>
+  void (node?.matches?.(":not(:focus-within)") && node.focus({ preventScroll: true }));
+
+/**
+ * The bottom sheet, shown for as long as it is mounted. Props: onDismiss.
+ *
+ * It is drawn inside the screen and not in a native modal, because phones cannot open one modal
+ * while another closes, and a wicket leads straight to the next prompt.
+ */
+export default function Sheet({ onDismiss, children }) {
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const swipeDown = Gesture.Pan()
+    .runOnJS(true)
+    .onEnd(({ translationY }) => translationY > SWIPE_TO_CLOSE && onDismiss());
+
+  return (
+    <Modal
+      isVisible
+      coverScreen={false}
+      hasBackdrop={false}
+      animationIn="fadeIn"
+      animationInTiming={100}
+      deviceWidth={width}
+      deviceHeight={height}
+      onBackButtonPress={onDismiss}
+      style={AT_THE_BOTTOM}
+    >
+      <Pressable
+        testID="scrim"
+        aria-hidden
+        tabIndex={-1}
+        onPress={onDismiss}
+        className="absolute inset-0 bg-scrim"
+      />
+      <KeyboardAvoidingView behavior="padding" className="shrink" style={{ marginTop: top + 48 }}>
+        <View
+          ref={takeFocus}
+          role="dialog"
+          aria-modal
+          aria-labelledby="sheet-title"
+          tabIndex={-1}
+          onKeyDown={({ key }) => key === "Escape" && onDismiss()}
+          onAccessibilityEscape={onDismiss}
+          className="w-full max-w-[720px] shrink self-center rounded-t-[20px] bg-card web:outline-none"
+          style={{ paddingBottom: bottom }}
+        >
+          <GestureDetector gesture={swipeDown}>
+            <View
+              testID="sheet-handle"
+              collapsable={false}
+              className="h-6 items-center justify-center select-none"
+            >
+              <View className="h-1 w-10 rounded-full bg-key-line" />
+            </View>
+          </GestureDetector>
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,24 @@
+import { View } from "react-native";
+import Button from "./Button.js";
+import Icon from "./Icon.js";
+import Label from "./Label.js";
+
+/** An empty or error state. Props: icon, title, hint, onRetry. */
+export default function Vacancy({ icon, title, hint, onRetry }) {
+  return (
+    <View className="grow items-center justify-center gap-2 px-4 py-8">
+      <Icon name={icon} size={56} tone="faint" />
+      <Label variant="heading" className="-mx-4 text-center">
+        {title}
+      </Label>
+      {hint && (
+        <Label tone="soft" className="text-center">
+          {hint}
+        </Label>
+      )}
+      {onRetry && (
+        <Button label="Retry" icon="refresh" className="mt-3 min-w-32" onPress={onRetry} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,13 @@
+import { createContext, useContext, useEffect, useState } from "react";
+import { createServices } from "../services/createServices.js";
+
+const ServicesContext = createContext(null);
+
+/** Props: services, to stand in for the real ones in tests. */
+export function ServicesProvider({ services: given, children }) {
+  const [services] = useState(() => given ?? createServices());
+  useEffect(() => services.run(), [services]);
+  return <ServicesContext value={services}>{children}</ServicesContext>;
+}
+
+export const useServices = () => useContext(ServicesContext);

@@ -1,0 +1,39 @@
+import { useState } from "react";
+import { Confirmation, Row, Sheet, SheetPage } from "../../../components/index.js";
+import { useServices } from "../../../context/ServicesContext.js";
+import { useTapShield } from "../../../context/TapShieldContext.js";
+import { fixtureText } from "../../scorecard/index.js";
+
+/** Offers Delete, then asks. Props: id, match (null if it cannot be read), onClose. */
+export default function DeleteSheet({ id, match, onClose }) {
+  const { matches } = useServices();
+  const shield = useTapShield();
+  const [asking, setAsking] = useState(false);
+  const [error, setError] = useState(null);
+  const name = match ? fixtureText(match.setup.teams) : "Unreadable match";
+  const remove = () =>
+    matches.remove(id).then(onClose, () => setError("Could not delete the match. Try again."));
+  return (
+    <Sheet onDismiss={onClose}>
+      {asking ? (
+        <Confirmation
+          title="Delete this match?"
+          text={`${name} will be gone from this device and for its viewers. This cannot be undone.`}
+          label="Delete"
+          error={error}
+          onClose={onClose}
+          onConfirm={() => shield.once(remove)}
+        />
+      ) : (
+        <SheetPage title={name} onClose={onClose}>
+          <Row
+            label="Delete"
+            icon="trash-outline"
+            tone="danger"
+            onPress={() => shield.once(() => setAsking(true))}
+          />
+        </SheetPage>
+      )}
+    </Sheet>
+  );
+}

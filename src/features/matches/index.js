@@ -1,0 +1,4 @@
+export { default as DeleteSheet } from "./components/DeleteSheet.js";
+export { withMatch } from "./components/withMatch.js";
+export { default as MatchList } from "./components/MatchList.js";
+export { default as SaveNotices } from "./components/SaveNotices.js";

@@ -1,0 +1,30 @@
+import { strikeRate, totalExtras } from "../../../../core/cricket/index.js";
+import { dismissalText, extrasText, orDash } from "../text.js";
+import Fact from "./Fact.js";
+import FiguresTable from "./FiguresTable.js";
+import InningsPanels from "./InningsPanels.js";
+
+const COLUMNS = { R: "plain", B: "plain", "4s": "narrow", "6s": "narrow", SR: "wide" };
+
+/** Props: board. */
+export default function BattingTab({ board }) {
+  const lineOf = (line) => ({
+    id: line.id,
+    name: board.players[line.id],
+    note: dismissalText(line, board.players),
+    figures: [
+      line.runs,
+      line.balls,
+      line.fours,
+      line.sixes,
+      orDash(strikeRate(line.runs, line.balls)),
+    ],
+  });
+  const bodyOf = ({ batting, extras }) => (
+    <>
+      <FiguresTable heading="Batter" columns={COLUMNS} lines={batting.map(lineOf)} />
+      <Fact name="Extras" value={totalExtras(extras)} note={extrasText(extras)} />
+    </>
+  );
+  return <InningsPanels board={board} bodyOf={bodyOf} />;
+}

@@ -1,0 +1,24 @@
+import { otherTeam, oversText, runsPerOver } from "../../../../core/cricket/index.js";
+import { orDash } from "../text.js";
+import FiguresTable from "./FiguresTable.js";
+import InningsPanels from "./InningsPanels.js";
+
+const COLUMNS = { O: "plain", M: "narrow", R: "plain", W: "narrow", Econ: "wide" };
+
+/** Props: board. */
+export default function BowlingTab({ board }) {
+  const lineOf = ({ id, legalBalls, maidens, runs, wickets }) => ({
+    id,
+    name: board.players[id],
+    figures: [oversText(legalBalls), maidens, runs, wickets, orDash(runsPerOver(runs, legalBalls))],
+  });
+  return (
+    <InningsPanels
+      board={board}
+      titleOf={({ team }) => `${board.teams[otherTeam(team)]} bowling`}
+      bodyOf={({ bowling }) => (
+        <FiguresTable heading="Bowler" columns={COLUMNS} lines={bowling.map(lineOf)} />
+      )}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import { View } from "react-native";
+import { Label } from "../../../components/index.js";
+import { scoreLine } from "../text.js";
+
+/** An innings' heading. Props: title, innings. */
+export default function InningsBand({ title, innings, className = "" }) {
+  return (
+    <View className={`flex-row items-center gap-3 bg-band px-3 py-2.5 ${className}`}>
+      <Label role="heading" aria-level={2} variant="label" tone="onFill" className="flex-1">
+        {title}
+      </Label>
+      <Label variant="heading" tone="onFill">
+        {scoreLine(innings)}
+      </Label>
+    </View>
+  );
+}

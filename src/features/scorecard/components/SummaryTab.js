@@ -1,0 +1,32 @@
+import { oversText, runsPerOver, totalExtras } from "../../../../core/cricket/index.js";
+import { Label } from "../../../components/index.js";
+import { extrasText, orDash } from "../text.js";
+import Fact from "./Fact.js";
+import InningsPanels from "./InningsPanels.js";
+
+function fallText({ id, runs, legalBalls }, index, players) {
+  const when = [players[id], oversText(legalBalls)].filter(Boolean).join(", ");
+  return `${runs}/${index + 1} (${when})`;
+}
+
+/** Props: board. */
+export default function SummaryTab({ board }) {
+  const bodyOf = ({ runs, legalBalls, extras, fall }) => (
+    <>
+      <Fact name="Run rate" value={orDash(runsPerOver(runs, legalBalls))} />
+      <Fact name="Extras" value={totalExtras(extras)} note={extrasText(extras)} />
+      {fall.length > 0 && (
+        <Fact
+          name="Fall of wickets"
+          note={fall.map((wicket, index) => fallText(wicket, index, board.players)).join("\n")}
+        />
+      )}
+    </>
+  );
+  const toss = `${board.teams[board.tossWinner]} won the toss and chose to ${board.tossChoice}.`;
+  return (
+    <InningsPanels board={board} bodyOf={bodyOf}>
+      <Label tone="soft">{board.target === null ? toss : `${toss} Target ${board.target}.`}</Label>
+    </InningsPanels>
+  );
+}

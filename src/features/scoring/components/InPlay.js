@@ -1,0 +1,47 @@
+import { ScrollView, View } from "react-native";
+import {
+  describeBriefly,
+  nextStep,
+  positionOf,
+  refusalOf,
+  resultOf,
+  undoTarget,
+} from "../../../../core/cricket/index.js";
+import { Button, Notice } from "../../../components/index.js";
+import { FreeHitBanner } from "../../scorecard/index.js";
+import Pad from "./Pad.js";
+
+const REMINDERS = { batter: "Choose the new batter", bowler: "Choose the next bowler" };
+
+/** The score above the pad. Props: match, board, flow, and the score header as children. */
+export default function InPlay({ match, board, flow, children }) {
+  const next = nextStep(match);
+  const undoable = undoTarget(match);
+  return (
+    <>
+      <ScrollView testID="score-area" tabIndex={0} contentContainerClassName="px-4">
+        {children}
+      </ScrollView>
+      <View className="gap-1 px-4">
+        {board.freeHit && <FreeHitBanner />}
+        {REMINDERS[next] && <Button label={REMINDERS[next]} onPress={flow.prompt} />}
+        {next === "finish" && (
+          <>
+            <Notice
+              tint="caution"
+              text={`As it stands: ${resultOf(positionOf(match))}. Correct it, or finish.`}
+            />
+            <Button label="Finish" onPress={() => flow.choose({ type: "finish" })} />
+          </>
+        )}
+      </View>
+      <Pad
+        flow={flow}
+        undoText={undoable && describeBriefly(undoable)}
+        canBowl={next === "ball"}
+        canSwap={!refusalOf(match, { type: "swap" })}
+        inPlay={next !== "finish"}
+      />
+    </>
+  );
+}

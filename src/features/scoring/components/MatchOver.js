@@ -1,0 +1,24 @@
+import { View } from "react-native";
+import { Button, Form } from "../../../components/index.js";
+import { ResultBand } from "../../scorecard/index.js";
+
+/** A completed or abandoned match. Props: board, flow, onScorecard, the score header as children. */
+export default function MatchOver({ board, flow, onScorecard, children }) {
+  const footer = (
+    <View className="flex-row gap-2">
+      <Button
+        label="Reopen"
+        variant="outline"
+        className="flex-1"
+        onPress={() => flow.choose({ type: "reopen" })}
+      />
+      <Button label="Scorecard" className="flex-1" onPress={onScorecard} />
+    </View>
+  );
+  return (
+    <Form footer={footer}>
+      <ResultBand board={board} />
+      {children}
+    </Form>
+  );
+}

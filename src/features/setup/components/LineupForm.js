@@ -1,0 +1,46 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { TEAMS, readName, squadOf } from "../../../../core/cricket/index.js";
+import { Button, Field, Form, Label, Notice } from "../../../components/index.js";
+
+/** Both sides' names. Props: match, onRename(id, name) as each is typed, onContinue. */
+export default function LineupForm({ match, onRename, onContinue }) {
+  const [typed, setTyped] = useState({});
+  const valid = Object.values(typed).every((text) => !readName(text).error);
+
+  function type(id, text) {
+    setTyped({ ...typed, [id]: text });
+    const { value } = readName(text);
+    if (value) onRename(id, value);
+  }
+
+  const footer = (
+    <>
+      {!valid && <Notice text="Mend the marked name to go on." />}
+      <Button label="Continue" disabled={!valid} onPress={onContinue} />
+    </>
+  );
+  return (
+    <Form footer={footer}>
+      {TEAMS.map((team) => (
+        <View key={team} role="group" aria-label={match.setup.teams[team]} className="gap-2">
+          <Label role="heading" aria-level={2} variant="heading">
+            {match.setup.teams[team]}
+          </Label>
+          <View className="flex-row flex-wrap justify-between gap-y-2">
+            {squadOf(match.setup, team).map((id, place) => (
+              <Field
+                key={id}
+                label={`Player ${place + 1}`}
+                className="w-[48.5%]"
+                value={typed[id] ?? match.names[id]}
+                error={id in typed ? readName(typed[id]).error : undefined}
+                onChangeText={(text) => type(id, text)}
+              />
+            ))}
+          </View>
+        </View>
+      ))}
+    </Form>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { DEFAULT_SETUP, TEAMS, readTeamNames } from "../../../../core/cricket/index.js";
+import { Button, Field, Form, Segments, Toggle } from "../../../components/index.js";
+import { useMatchSize } from "../hooks/useMatchSize.js";
+
+const MODES = { quick: "Quick", detailed: "Detailed" };
+const MODE_HINTS = {
+  quick: "Team totals and every ball, with no player names.",
+  detailed: "A full scorecard, with every batter and bowler.",
+};
+
+/** Props: onCreate(setup). */
+export default function MatchForm({ onCreate }) {
+  const [draft, setDraft] = useState(DEFAULT_SETUP);
+  const { overs, players } = useMatchSize();
+  const teams = readTeamNames(draft.teams.A, draft.teams.B);
+  const valid = [teams.A, teams.B, overs, players].every(({ value }) => value !== undefined);
+  const bind = (name) => ({
+    value: draft[name],
+    onChange: (value) => setDraft({ ...draft, [name]: value }),
+  });
+  const create = () =>
+    onCreate({
+      ...draft,
+      teams: { A: teams.A.value, B: teams.B.value },
+      overs: overs.value,
+      playersPerSide: players.value,
+    });
+
+  return (
+    <Form footer={<Button label="Create" disabled={!valid} onPress={create} />}>
+      {TEAMS.map((team) => (
+        <Field
+          key={team}
+          label={`Team ${team}`}
+          value={draft.teams[team]}
+          error={teams[team].error}
+          onChangeText={(text) => setDraft({ ...draft, teams: { ...draft.teams, [team]: text } })}
+        />
+      ))}
+      <View className="flex-row gap-3">
+        <Field label="Overs" {...overs.field} />
+        <Field label="Players per side" {...players.field} />
+      </View>
+      <Segments label="Mode" options={MODES} hint={MODE_HINTS[draft.mode]} {...bind("mode")} />
+      <View className="-mt-2">
+        <Toggle label="Last batter may bat alone" {...bind("lastBatterAlone")} />
+        <Toggle label="Free hit after a no-ball" {...bind("freeHit")} />
+      </View>
+    </Form>
+  );
+}

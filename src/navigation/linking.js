@@ -1,0 +1,21 @@
+import { createURL } from "expo-linking";
+
+const tabs = { Batting: "batting", Bowling: "bowling", Summary: "summary", Balls: "balls" };
+
+/** Each screen's address. server/webApp.js answers the same ones with the app's page. */
+export const linking = {
+  prefixes: [createURL("/")],
+  config: {
+    initialRouteName: "Home",
+    screens: {
+      Home: "",
+      NewMatch: "new",
+      Join: "join",
+      Settings: "settings",
+      Match: "match/:id",
+      Scorecard: { path: "match/:id/scorecard", screens: tabs },
+      Share: "match/:id/share",
+      LiveView: { path: "watch/:code", screens: tabs },
+    },
+  },
+};

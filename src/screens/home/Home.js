@@ -1,0 +1,60 @@
+import { useCallback, useState } from "react";
+import { View } from "react-native";
+import { isClosed, stateOf } from "../../../core/cricket/index.js";
+import { IconButton, Screen } from "../../components/index.js";
+import { useTapShield } from "../../context/TapShieldContext.js";
+import { DeleteSheet, MatchList } from "../../features/matches/index.js";
+import ActionTile from "./ActionTile.js";
+
+// A browser turns the end of a long-press into a tap, on whatever is under the finger by then.
+const RELEASE_MS = 700;
+
+export default function Home({ navigation }) {
+  const shield = useTapShield();
+  const [held, setHeld] = useState(null);
+  const open = useCallback(
+    ({ id, match }) =>
+      navigation.navigate(match && isClosed(stateOf(match)) ? "Scorecard" : "Match", { id }),
+    [navigation]
+  );
+  const hold = useCallback(
+    (row) => {
+      shield.raise(RELEASE_MS);
+      setHeld(row);
+    },
+    [shield]
+  );
+  const tiles = (
+    <View className="flex-row gap-3 pb-1">
+      <ActionTile
+        label="New Match"
+        hint="Score ball by ball"
+        icon="add-circle"
+        main
+        onPress={() => navigation.navigate("NewMatch")}
+      />
+      <ActionTile
+        label="Join by Code"
+        hint="Follow a match live"
+        icon="radio-outline"
+        onPress={() => navigation.navigate("Join")}
+      />
+    </View>
+  );
+  return (
+    <Screen
+      title="Live Cricket Scoring"
+      onBack={null}
+      actions={
+        <IconButton
+          icon="settings-outline"
+          label="Settings"
+          onPress={() => navigation.navigate("Settings")}
+        />
+      }
+      sheet={held && <DeleteSheet {...held} onClose={() => setHeld(null)} />}
+    >
+      <MatchList header={tiles} onOpen={open} onHold={hold} />
+    </Screen>
+  );
+}

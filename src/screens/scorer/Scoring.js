@@ -1,0 +1,73 @@
+import { useCallback, useMemo } from "react";
+import { isClosed, scoreboardOf } from "../../../core/cricket/index.js";
+import { Announcement, IconButton, Screen } from "../../components/index.js";
+import { SaveNotices } from "../../features/matches/index.js";
+import { ScoreHeader, spokenScore } from "../../features/scorecard/index.js";
+import {
+  InPlay,
+  InningsBreak,
+  KeepAwake,
+  MatchOver,
+  useScoringFlow,
+} from "../../features/scoring/index.js";
+import { PublishingLabel } from "../../features/sharing/index.js";
+
+const STAGES = {
+  live: { title: "Scoring", Stage: InPlay },
+  break: { title: "Innings Break", Stage: InningsBreak },
+  completed: { title: "Result", Stage: MatchOver },
+  abandoned: { title: "Result", Stage: MatchOver },
+};
+
+/** A match from its first ball to its result. Props: match, saved, navigation. */
+export default function Scoring({ match, saved, navigation }) {
+  const { id } = match;
+  const { flow, sheet, lastDone } = useScoringFlow(saved, match, { prompts: true });
+  const board = scoreboardOf(match);
+  const closed = isClosed(board.state);
+  const { title, Stage } = STAGES[board.state];
+  const onPlayerPress = useCallback((player) => flow.open({ name: "player", id: player }), [flow]);
+  const toScorecard = useCallback(() => navigation.navigate("Scorecard", { id }), [navigation, id]);
+
+  const actions = useMemo(
+    () => (
+      <>
+        {!closed && <IconButton icon="list" label="Scorecard" onPress={toScorecard} />}
+        <IconButton
+          icon="share-social-outline"
+          label="Share"
+          onPress={() => navigation.navigate("Share", { id })}
+        />
+        {!closed && (
+          <IconButton
+            icon="ellipsis-vertical"
+            label="Menu"
+            onPress={() => flow.open({ name: "menu" })}
+          />
+        )}
+      </>
+    ),
+    [closed, toScorecard, navigation, id, flow]
+  );
+  const subtitle = useMemo(() => <PublishingLabel id={id} />, [id]);
+
+  return (
+    <>
+      <Screen title={title} subtitle={subtitle} actions={actions} sheet={sheet}>
+        <SaveNotices saved={saved} />
+        <Stage match={match} board={board} flow={flow} onScorecard={toScorecard}>
+          {board.innings.length > 0 && (
+            <ScoreHeader
+              board={board}
+              overCount={board.mode === "quick" ? 2 : 1}
+              onPlayerPress={onPlayerPress}
+              onBallPress={flow.openBall}
+            />
+          )}
+        </Stage>
+      </Screen>
+      <Announcement text={lastDone && `${lastDone}. ${spokenScore(board)}`} />
+      {!closed && <KeepAwake />}
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import { Screen } from "../../components/index.js";
+import { JoinForm } from "../../features/sharing/index.js";
+
+export default function Join({ navigation }) {
+  // The lookup may end after the viewer has gone back.
+  const watch = (code) => navigation.isFocused() && navigation.replace("LiveView", { code });
+  return (
+    <Screen title="Join by Code">
+      <JoinForm onFound={watch} />
+    </Screen>
+  );
+}

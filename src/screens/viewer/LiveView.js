@@ -1,0 +1,19 @@
+import { readCode } from "../../../core/live/code.js";
+import { Screen, Vacancy } from "../../components/index.js";
+import { useServices } from "../../context/ServicesContext.js";
+import { FollowedMatch, NO_SERVER } from "../../features/sharing/index.js";
+
+export default function LiveView({ route }) {
+  const { api } = useServices();
+  const { value: code, error } = readCode(route.params.code);
+  if (api && code) return <FollowedMatch code={code} />;
+  return (
+    <Screen title="Live View">
+      <Vacancy
+        icon="alert-circle-outline"
+        title="This link cannot be opened"
+        hint={error ?? NO_SERVER}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+@import "tailwindcss" source(none);
+@import "uniwind";
+
+@source "../../src";
+@source "../../App.js";
+
+/* The one palette. Screens name these tokens and never a colour. */
+@layer theme {
+  :root {
+    @variant light {
+      --color-page: #f5f7fa;
+      --color-card: #ffffff;
+      --color-line: #e5e7eb;
+      --color-edge: #868e9c;
+      --color-ink: #1f2937;
+      --color-soft: #4b5563;
+      --color-brand: #15a765;
+      --color-tint: #e8f7f0;
+      --color-primary: #0b7a48;
+      --color-on-primary: #ffffff;
+      --color-run-key: #ffffff;
+      --color-extra-key: #e8f7f0;
+      --color-key-line: #c4cad4;
+      --color-wicket-key: #b91c1c;
+      --color-on-wicket-key: #ffffff;
+      --color-chase: #b45309;
+      --color-caution: #92400e;
+      --color-caution-tint: #fef3c7;
+      --color-danger: #b91c1c;
+      --color-danger-tint: #fee2e2;
+    }
+
+    @variant dark {
+      --color-page: #0b1220;
+      --color-card: #111827;
+      --color-line: #1f2937;
+      --color-edge: #6b7280;
+      --color-ink: #ffffff;
+      --color-soft: #9ca3af;
+      --color-brand: #34d399;
+      --color-tint: #0f2a1e;
+      --color-primary: #34d399;
+      --color-on-primary: #0b1220;
+      --color-run-key: #1f2937;
+      --color-extra-key: #374151;
+      --color-key-line: #374151;
+      --color-wicket-key: #7f1d1d;
+      --color-on-wicket-key: #fecaca;
+      --color-chase: #fde047;
+      --color-caution: #fde047;
+      --color-caution-tint: #3a2e08;
+      --color-danger: #fca5a5;
+      --color-danger-tint: #450a0a;
+    }
+  }
+}
+
+@theme {
+  --spacing: 4px;
+  --shadow-card: 0 1px 2px #0000000d;
+
+  --color-scrim: #00000066;
+  --color-band: #0a5c37;
+  --color-on-fill: #ffffff;
+  --color-wicket: #b91c1c;
+  --color-four: #2563eb;
+  --color-six: #0b7a48;
+  --color-wide: #f59e0b;
+  --color-on-wide: #1f2937;
+  --color-noball: #7c3aed;
+  --color-bye: #0369a1;
+  --color-legbye: #0f766e;
+
+  --font-heading: "Montserrat_700Bold";
+  --font-label: "Montserrat_600SemiBold";
+  --font-body: "Poppins_400Regular";
+  --font-icons: "ionicons";
+}

@@ -1,0 +1,39 @@
+/** Sizes in rem follow the reader's text size. Those in px belong to shapes that cannot grow. */
+export const TEXT_STYLES = {
+  score: "font-heading text-[48px] leading-[52px]",
+  display: "font-heading text-[1.75rem] leading-[2.125rem]",
+  title: "font-heading text-xl leading-[1.625rem]",
+  heading: "font-heading text-base leading-[1.375rem]",
+  label: "font-label text-sm leading-[1.25rem]",
+  small: "font-label text-xs leading-[1rem]",
+  body: "font-body text-sm leading-[1.25rem]",
+  caption: "font-body text-xs leading-[1.125rem]",
+  bigKey: "font-heading text-[28px] leading-[34px]",
+  key: "font-heading text-[14px] leading-[18px]",
+  mark: "font-heading text-[12px] leading-[13px]",
+};
+
+/** How far a phone's large-text setting may enlarge each style. */
+export const TEXT_GROWTH = { score: 1.1, bigKey: 1.2, key: 1.1, mark: 1.1 };
+
+export const TEXT_TONES = {
+  ink: "text-ink",
+  soft: "text-soft",
+  primary: "text-primary",
+  chase: "text-chase",
+  caution: "text-caution",
+  danger: "text-danger",
+  faint: "text-edge",
+  onPrimary: "text-on-primary",
+  onWicketKey: "text-on-wicket-key",
+  onFill: "text-on-fill",
+  onWide: "text-on-wide",
+};
+
+/** A tint with the text tone that reads on it, for chips and notices. */
+export const TINTS = {
+  good: { box: "bg-tint", tone: "primary" },
+  caution: { box: "bg-caution-tint", tone: "caution" },
+  danger: { box: "bg-danger-tint", tone: "danger" },
+  plain: { box: "bg-line", tone: "soft" },
+};
