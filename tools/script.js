@@ -1,5 +1,4 @@
 // Matches written as text, one entry a string, for the replay tool, tests and benchmarks.
-// docs/architecture.md lists the entries.
 import { act, blankMatch, readMark } from "../core/cricket/index.js";
 
 function readBall(words) {

@@ -5,8 +5,10 @@ import Label from "./Label.js";
 import Tappable from "./Tappable.js";
 
 /**
- * A bordered choice, as in a sheet. Props: label, detail, value (shown on the right), icon, tone, onPress, and `refusal`,
- * which disables it and shows why.
+ * A bordered choice, as in a sheet. Props: label, detail, value (shown on the right), icon, tone,
+ * onPress, and `refusal`, which disables it and shows why.
+ *
+ * The detail lies over the button and not inside it, so that the button's text is just its name.
  */
 export default function Row({
   label,
@@ -16,39 +18,53 @@ export default function Row({
   tone = "ink",
   refusal,
   className = "",
-  ...props
+  onPress,
 }) {
-  const detailId = useId();
+  const noteId = useId();
   const note = refusal?.message ?? detail;
   return (
-    <Tappable
-      label={label}
-      hint={note ?? value}
-      aria-describedby={note || value ? detailId : undefined}
-      disabled={Boolean(refusal)}
-      dims={false}
-      className={`min-h-12 flex-row items-center gap-3 rounded-xl border px-3 py-1 ${refusal ? "border-dashed border-key-line" : "border-key-line bg-run-key"} ${className}`}
-      {...props}
+    <View
+      className={`rounded-xl border border-key-line ${refusal ? "border-dashed" : "bg-run-key"} ${className}`}
     >
-      {icon && <Icon name={icon} tone={refusal ? "faint" : tone} />}
-      <View className={value ? "" : "flex-1"}>
-        <Label variant={refusal ? "body" : "label"} tone={refusal ? "soft" : tone}>
+      <Tappable
+        label={value ? `${label}: ${value}` : label}
+        hint={note}
+        aria-describedby={note ? noteId : undefined}
+        disabled={Boolean(refusal)}
+        dims={false}
+        onPress={onPress}
+        className={`min-h-12 grow flex-row items-center gap-3 px-3 pt-1 ${note ? "pb-[1.375rem]" : "pb-1"}`}
+      >
+        {icon && (
+          <View className={note ? "-mb-[1.125rem]" : ""}>
+            <Icon name={icon} tone={refusal ? "faint" : tone} />
+          </View>
+        )}
+        <Label
+          variant={refusal ? "body" : "label"}
+          tone={refusal ? "soft" : tone}
+          className="shrink"
+        >
           {label}
         </Label>
-        {note && (
-          <Label id={detailId} variant="caption" tone="soft">
+        {value && (
+          <>
+            <Label numberOfLines={1} className="flex-1 text-right">
+              {value}
+            </Label>
+            <Icon name="chevron-down" size={18} tone="soft" />
+          </>
+        )}
+      </Tappable>
+      {note && (
+        <View
+          className={`pointer-events-none -mt-[1.375rem] pr-3 pb-1 ${icon ? "pl-[46px]" : "pl-3"}`}
+        >
+          <Label id={noteId} variant="caption" tone="soft">
             {note}
           </Label>
-        )}
-      </View>
-      {value && (
-        <>
-          <Label id={detailId} numberOfLines={1} className="flex-1 text-right">
-            {value}
-          </Label>
-          <Icon name="chevron-down" size={18} tone="soft" />
-        </>
+        </View>
       )}
-    </Tappable>
+    </View>
   );
 }

@@ -1,7 +1,10 @@
-import { KeyboardAvoidingView, Pressable, useWindowDimensions, View } from "react-native";
+import { KeyboardAvoidingView, LogBox, Pressable, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Modal from "react-native-modal";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+// react-native-modal still calls it, and in development the warning's toast would cover the pad.
+LogBox.ignoreLogs(["InteractionManager has been deprecated"]);
 
 const SWIPE_TO_CLOSE = 40;
 const AT_THE_BOTTOM = { margin: 0, justifyContent: "flex-end" };

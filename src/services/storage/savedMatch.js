@@ -18,6 +18,7 @@ export function createSavedMatch({ key, storage, beforeSave, afterSave }) {
   const inTurn = pLimit(1);
   let stored = { text: undefined, match: null };
   let pending = [];
+  let lastWrite = null;
   let failures = 0;
   let retry;
   let acknowledged = null;
@@ -51,21 +52,32 @@ export function createSavedMatch({ key, storage, beforeSave, afterSave }) {
     });
   }
 
+  function noteLanded() {
+    const { text, match, changes } = lastWrite;
+    lastWrite.landed = true;
+    stored = { text, match };
+    pending = pending.slice(changes.length);
+    afterSave();
+  }
+
   async function readAndSave() {
-    if (pending.length > 0) await beforeSave();
     const text = await storage.read(key);
-    if (text !== stored.text) adopt(text);
+    // A write can land and still report failure, and its balls must not be added twice.
+    if (lastWrite?.text === text && !lastWrite.landed) noteLanded();
+    if (text !== stored.text) {
+      if (lastWrite?.raced) pending = [...lastWrite.changes, ...pending];
+      lastWrite = null;
+      adopt(text);
+    }
+    if (lastWrite) lastWrite.raced = false;
     if (pending.length === 0) return;
 
-    // Again, in case the first change came during the read. It costs nothing the second time.
     await beforeSave();
     const { match } = view.getState();
-    const { length } = pending;
     const written = writeMatch(withPublishedSeq(match));
+    lastWrite = { text: written, match, changes: pending.slice(), landed: false, raced: false };
     await storage.write(key, written);
-    stored = { text: written, match };
-    pending = pending.slice(length);
-    afterSave();
+    noteLanded();
   }
 
   /** Brings memory and storage into step. It never rejects: `view` tells how it went. */
@@ -137,11 +149,12 @@ export function createSavedMatch({ key, storage, beforeSave, afterSave }) {
       acknowledged = { code, seq };
     },
 
-    /** Browsers do not lock storage, so of two writes in the same instant one replaces the other. */
+    /** Browsers do not lock storage, so a write in the same instant can replace this tab's. */
     otherTabWrote(text) {
-      const theirs = text && readMatch(text).match;
-      if (theirs && stored.match && text !== stored.text && theirs.seq <= stored.match.seq) {
-        view.setState({ clash: { lost: [] } });
+      const theirs = text && lastWrite?.landed && readMatch(text).match;
+      if (theirs && text !== lastWrite.text) {
+        const stepsBack = lastWrite.match.seq - theirs.seq;
+        lastWrite.raced ||= stepsBack >= 0 && stepsBack < lastWrite.changes.length;
       }
       sync();
     },

@@ -45,8 +45,8 @@ function BallMark({ mark, number, onPress }) {
   );
   return onPress && number ? (
     <Tappable
-      label={`Ball ${number}: ${describe(entry)}`}
-      hint="Opens corrections"
+      label={`Ball ${number}: ${bottom ? `${top} ${bottom}` : top}`}
+      hint={`${describe(entry)}. Opens corrections.`}
       hitSlop={2}
       onPress={() => onPress(number)}
       className={circle}

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
+import { View } from "react-native";
 import BallsTab from "./BallsTab.js";
 import BattingTab from "./BattingTab.js";
 import BowlingTab from "./BowlingTab.js";
@@ -17,7 +18,12 @@ const TABS = {
 const TABS_BY_MODE = { detailed: Object.keys(TABS), quick: ["Summary", "Balls"] };
 
 // A hidden tab would still be drawn again for every ball.
-const WhileShown = ({ children }) => useIsFocused() && children;
+const WhileShown = ({ name, children }) =>
+  useIsFocused() && (
+    <View role="tabpanel" aria-label={name} className="flex-1">
+      {children}
+    </View>
+  );
 
 /** The Scorecard, for scorer and viewer alike. Props: board, onBallPress(number). */
 export default function ScorecardTabs({ board, onBallPress }) {
@@ -32,7 +38,7 @@ export default function ScorecardTabs({ board, onBallPress }) {
         return (
           <Tabs.Screen key={name} name={name} options={{ icon }}>
             {() => (
-              <WhileShown>
+              <WhileShown name={name}>
                 <Content board={board} onBallPress={onBallPress} />
               </WhileShown>
             )}

@@ -2,6 +2,7 @@ import { memo, useCallback } from "react";
 import { useWindowDimensions, View } from "react-native";
 import BallKeys from "./BallKeys.js";
 import Key from "./Key.js";
+import UndoKey from "./UndoKey.js";
 
 const SHARE_OF_SCREEN = 0.37;
 const MOST_HEIGHT = 380;
@@ -22,14 +23,7 @@ function Pad({ flow, undoText, canBowl, canSwap, inPlay }) {
       style={{ minHeight: Math.min(height * SHARE_OF_SCREEN, MOST_HEIGHT) }}
     >
       <View className="grow flex-row gap-1.5">
-        <Key
-          label="Undo"
-          kind="tool"
-          caption={undoText}
-          hint={undoText ? `Takes back: ${undoText}` : undefined}
-          disabled={!undoText}
-          onPress={() => flow.tap({ type: "undo" })}
-        />
+        <UndoKey target={undoText} onPress={() => flow.tap({ type: "undo" })} />
         <StillKey
           label="Swap"
           kind="tool"

@@ -1,0 +1,18 @@
+const { transformIgnorePatterns } = require("jest-expo/jest-preset");
+
+const ES_MODULES = "uniwind|uuid|p-limit|yocto-queue";
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ["ios", "android"].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/src"],
+    setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/testing/app/nativeMocks.js"],
+    moduleNameMapper: { "\\.css$": "<rootDir>/testing/app/noStyles.js" },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace("(?!(", `(?!(${ES_MODULES}|`)
+    ),
+    fakeTimers: { enableGlobally: true },
+  })),
+};

@@ -1,0 +1,129 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { impactAsync } from "expo-haptics";
+import { useKeepAwake } from "expo-keep-awake";
+import { AccessibilityInfo, BackHandler } from "react-native";
+import { breakStorage, healStorage } from "../../../testing/app/phone.js";
+import { begin, button, openApp, pause, score, tap, type } from "../../../testing/app/screens.js";
+
+const player = (part) => screen.getByTestId(part);
+
+beforeEach(() => openApp());
+
+test("a Quick match from toss to result, and two taps to take back its last ball", async () => {
+  await begin({ overs: 1 });
+  await tap("1", "4", "Wide", "+0", "0", "6", "2", "1");
+  expect(score()).toBe("15/0 1.0");
+  expect(screen.getByText("Target 16")).toBeOnTheScreen();
+  await tap("Start 2nd innings", "6", "Wicket", "Bowled");
+  expect(screen.getByText("Need 10 off 4")).toBeOnTheScreen();
+  await tap("6", "4");
+  expect(screen.getByText("Team B won by 2 wickets")).toBeOnTheScreen();
+  await tap("Reopen", "Undo");
+  expect(score()).toBe("12/1 0.3");
+});
+
+test("a run out off a no-ball, then a free hit", async () => {
+  await begin({ detailed: true });
+  await tap("No-ball", "Wicket", "Run out", "1", "Player 1", "Keeper's end", "Player 3");
+  expect(score()).toBe("2/1 0.0");
+  expect(player("Bowler")).toHaveTextContent(/0\.0-0-2-0/);
+  expect(screen.getByText("FREE HIT")).toBeOnTheScreen();
+  await tap("Wicket");
+  ["Bowled", "Caught", "LBW", "Stumped", "Hit wicket"].forEach((name) =>
+    expect(button(name)).toBeDisabled()
+  );
+  ["Run out", "Retired"].forEach((name) => expect(button(name)).toBeEnabled());
+});
+
+test("the prompts can rename, be put off, and undo", async () => {
+  await begin({ detailed: true });
+  await tap("0", "0", "0", "0", "0", "Wicket", "Caught", "Close");
+  expect(button("4")).toBeDisabled();
+  await tap("Choose the new batter");
+  await tap(screen.getByTestId("rename-A3"));
+  type("Name", "  आशा ");
+  await tap("Save", "आशा");
+  expect(button("Player 1")).toBeDisabled();
+  await tap("Undo");
+  expect(score()).toBe("0/0 0.5");
+});
+
+test("a wrong pick is replaced, and the bowler changed during the over", async () => {
+  await begin({ detailed: true });
+  await tap("4", player("Striker"), "Wrong player", "Player 4");
+  expect(player("Striker")).toHaveTextContent(/Player 4.*4 \(1\)/);
+  await tap(player("Bowler"), "Change bowler", "Player 2", "1");
+  expect(player("Bowler")).toHaveTextContent(/Player 2.*0\.1-0-1-0/);
+});
+
+test("a ball is edited from the Balls tab, and a refusal names the ball in the way", async () => {
+  await begin();
+  await tap("1", "Wicket", "Caught", "Scorecard");
+  await tap(screen.getByRole("tab", { name: "Balls" }), "Ball 1: 1", "Edit", "No-ball", "+0");
+  expect(
+    screen.getByText(/Ball 0.2 of the 1st innings \(Caught\) is in the way/)
+  ).toBeOnTheScreen();
+  await tap("Back", "4", "Back");
+  expect(score()).toBe("4/1 0.2");
+});
+
+test("a revision that decides the match shows the result first", async () => {
+  await begin();
+  await tap(
+    "6",
+    "Menu",
+    "End Innings",
+    "End Innings",
+    "Start 2nd innings",
+    "4",
+    "Menu",
+    "Revise overs and target"
+  );
+  type("Target", "4");
+  await tap("Apply");
+  expect(screen.getByText("Result: Team B won by 3 wickets")).toBeOnTheScreen();
+  await tap("Cancel");
+  expect(screen.getByText("Need 3 off 11")).toBeOnTheScreen();
+});
+
+test("taps that outrun the screen all count on the pad, and once in a sheet", async () => {
+  await begin();
+  const [one, two] = [button("1"), button("2")];
+  await act(async () => [one, two, one].forEach((key) => fireEvent.press(key)));
+  await tap("Wide");
+  const choice = button("+4");
+  await act(async () => [choice, choice].forEach((key) => fireEvent.press(key)));
+  expect(score()).toBe("9/0 0.3");
+});
+
+test("each ball is felt and announced, and the screen stays awake", async () => {
+  await begin();
+  impactAsync.mockClear();
+  await tap("4");
+  expect(impactAsync.mock.calls).toEqual([["light"]]);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    "Four. 4 for 0 after 0.1 overs"
+  );
+  expect(useKeepAwake).toHaveBeenCalled();
+});
+
+test("Back closes a sheet before it leaves the screen", async () => {
+  await begin();
+  const listen = jest.spyOn(BackHandler, "addEventListener");
+  await tap("Wicket");
+  const [, newestListener] = listen.mock.calls.at(-1);
+  await act(async () => expect(newestListener()).toBe(true));
+  expect(screen.queryByRole("button", { name: "Bowled" })).toBeNull();
+  await tap("Back");
+  expect(button("New Match")).toBeOnTheScreen();
+});
+
+test("a failed save is shown until it is mended", async () => {
+  await begin();
+  breakStorage("setItem");
+  await tap("4");
+  expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
+  healStorage();
+  await pause(5000);
+  expect([screen.queryByText(/^Not saved/), score()]).toEqual([null, "4/0 0.1"]);
+});

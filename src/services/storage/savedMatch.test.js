@@ -1,0 +1,192 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { nextStep } from "../../../core/cricket/index.js";
+import { breakStorage, healStorage, launch, wait } from "../../../testing/app/phone.js";
+
+const WHOLE_MATCH =
+  "start A1 A2 B1, 1, nb+4, 0, wd+1, 0 caught, batter A3, swap, 2lb, edit 6 4, 4, 1 runout A3 keepers-end, " +
+  "batter A4, bowler B2, retire A4 hurt, batter A5, 6, undo, end, start B1 B2 A1, 6, 6, 6, reopen, finish";
+
+async function relaunched(id) {
+  const phone = await launch();
+  await phone.open(id);
+  return phone;
+}
+const feedOf = (phone, id) => phone.boardOf(id).innings[0].feed.flat().join(", ");
+
+test("a restart after every entry resumes at the same state and prompt", async () => {
+  let phone = await launch();
+  const id = phone.create({ mode: "detailed" });
+  for (const text of WHOLE_MATCH.split(", ")) {
+    expect(phone.enter(id, text)[0].refusal).toBeUndefined();
+    await wait();
+    const { match } = phone.viewOf(id);
+    phone = await relaunched(id);
+    expect(phone.viewOf(id).match).toEqual(match);
+    expect(nextStep(phone.viewOf(id).match)).toBe(nextStep(match));
+  }
+  expect(phone.boardOf(id).result).toBe("Team B won by 4 wickets");
+});
+
+test("slow writes land in order", async () => {
+  const phone = await launch();
+  const id = phone.create();
+  const landed = [];
+  let delay = 900;
+  breakStorage("setItem", async (write, key, text) => {
+    await new Promise((resolve) => setTimeout(resolve, (delay = Math.max(delay - 200, 0))));
+    if (key.startsWith("match:")) landed.push(JSON.parse(text).seq);
+    return write(key, text);
+  });
+  for (const text of ["start", "1", "2", "3", "4", "6"]) {
+    phone.enter(id, text);
+    await wait(400);
+  }
+  await wait(5000);
+  expect(landed.length).toBeGreaterThan(2);
+  expect(landed).toEqual([...landed].sort((a, b) => a - b));
+  expect(feedOf(await relaunched(id), id)).toBe("1, 2, 3, 4, 6");
+});
+
+test.each(["setItem", "getItem"])(
+  "while %s fails the match is kept, flagged and retried",
+  async (call) => {
+    const phone = await launch();
+    breakStorage(call);
+    const id = phone.create();
+    phone.enter(id, "start, 4, 6");
+    await wait(20_000);
+    await phone.matches.refresh();
+    expect(phone.matches.view.getState().ids).toEqual([id]);
+    expect(phone.viewOf(id).unsaved).toBe(true);
+
+    healStorage();
+    await wait(5000);
+    expect(phone.viewOf(id).unsaved).toBe(false);
+    expect(feedOf(await relaunched(id), id)).toBe("4, 6");
+  }
+);
+
+test("a write that lands but reports failure records no ball twice", async () => {
+  const phone = await launch();
+  const id = phone.create();
+  phone.enter(id, "start");
+  await wait();
+  breakStorage("setItem", async (write, key, text) => {
+    await write(key, text);
+    if (key.startsWith("match:")) throw new Error("I/O error");
+  });
+  phone.enter(id, "4");
+  await wait();
+  phone.enter(id, "6");
+  await wait();
+  healStorage();
+  await wait(5000);
+  expect(feedOf(await relaunched(id), id)).toBe("4, 6");
+  expect(phone.viewOf(id).clash).toBeNull();
+});
+
+test("unreadable matches are left as they are, and the others open", async () => {
+  const first = await launch();
+  const id = first.create();
+  await wait();
+  const unreadable = [
+    ["match:damaged", '{"format":1,"entr'],
+    ["match:newer", '{"format":2}'],
+  ];
+  await AsyncStorage.multiSet(unreadable);
+
+  const phone = await launch();
+  const statuses = [];
+  for (const each of phone.matches.view.getState().ids)
+    statuses.push((await phone.open(each)).status);
+  expect(statuses).toEqual(["newer", "damaged", "ready"]);
+  [id, "damaged", "newer"].forEach((each) => phone.enter(each, "start"));
+  await wait();
+  expect(await AsyncStorage.multiGet(unreadable.map(([key]) => key))).toEqual(unreadable);
+});
+
+test("a failed read is not taken for an empty store", async () => {
+  const first = await launch();
+  const id = first.create();
+  first.enter(id, "start, 4");
+  await first.settings.change({ defaultOvers: 7 });
+  await wait();
+  const { deviceId } = first.settings.view.getState();
+
+  ["getItem", "getAllKeys"].forEach((call) => breakStorage(call));
+  AsyncStorage.setItem.mockClear();
+  const phone = await relaunched(id);
+  await phone.settings.change({ theme: "dark" });
+  expect([phone.matches.view.getState().status, phone.viewOf(id).status]).toEqual([
+    "failed",
+    "failed",
+  ]);
+  expect(phone.settings.view.getState().unsaved).toBe(true);
+  expect(AsyncStorage.setItem).not.toHaveBeenCalled();
+
+  healStorage();
+  await Promise.all([phone.matches.open(id).sync(), phone.settings.sync()]);
+  expect(feedOf(phone, id)).toBe("4");
+  expect((await launch()).settings.view.getState()).toMatchObject({
+    deviceId,
+    defaultOvers: 7,
+    theme: "dark",
+  });
+});
+
+test("a match can be deleted to make room when storage is full", async () => {
+  const phone = await launch();
+  const id = phone.create();
+  await wait();
+  breakStorage("setItem");
+  await phone.matches.remove(id);
+  expect((await launch()).matches.view.getState().ids).toEqual([]);
+});
+
+describe("two tabs that have not heard of each other's writes", () => {
+  async function twoTabs(setup) {
+    const one = await launch();
+    const id = one.create(setup);
+    one.enter(id, "start, 1");
+    await wait();
+    return { id, one, two: await relaunched(id) };
+  }
+
+  test("keep both tabs' balls, and say so", async () => {
+    const { id, one, two } = await twoTabs();
+    one.enter(id, "4");
+    await wait();
+    two.enter(id, "6");
+    await wait();
+    expect(feedOf(await relaunched(id), id)).toBe("1, 4, 6");
+    expect(two.viewOf(id).clash).toEqual({ lost: [] });
+  });
+
+  test.each([
+    ["an Undo of a ball it never saw", "4", "undo", "1, 4"],
+    ["a ball after the innings ended", "end", "6", "1"],
+  ])("name what no longer fits: %s", async (_name, first, second, feed) => {
+    const { id, one, two } = await twoTabs();
+    one.enter(id, first);
+    await wait();
+    two.enter(id, second);
+    await wait();
+    expect(feedOf(two, id)).toBe(feed);
+    expect(two.viewOf(id).clash.lost).toHaveLength(1);
+  });
+
+  test("keep a ball that a write in the same instant replaced", async () => {
+    const { id, one, two } = await twoTabs();
+    const key = `match:${id}`;
+    const before = await AsyncStorage.getItem(key);
+    one.enter(id, "4");
+    await wait();
+    await AsyncStorage.setItem(key, before);
+    two.enter(id, "6");
+    await wait();
+    one.matches.otherTabWrote(key, await AsyncStorage.getItem(key));
+    await wait();
+    expect(feedOf(await relaunched(id), id)).toBe("1, 6, 4");
+    expect(one.viewOf(id).clash).toEqual({ lost: [] });
+  });
+});

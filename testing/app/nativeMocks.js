@@ -1,0 +1,21 @@
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock")
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default
+);
+jest.mock("expo-crypto", () => ({
+  getRandomBytes: (count) => new Uint8Array(require("node:crypto").randomBytes(count)),
+}));
+jest.mock("expo-haptics", () => ({
+  impactAsync: jest.fn(),
+  ImpactFeedbackStyle: { Light: "light" },
+}));
+jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
+jest.mock("expo-linking", () => ({ createURL: () => "livecricket://" }));
+jest.mock("uniwind", () => ({
+  Uniwind: { setTheme: jest.fn() },
+  useUniwind: () => ({ theme: "light" }),
+  useCSSVariable: () => "white",
+}));

@@ -1,0 +1,1 @@
+// Jest applies no className styles. Colours and layout are tested in the browser.

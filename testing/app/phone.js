@@ -1,0 +1,52 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { scoreboardOf } from "../../core/cricket/index.js";
+import { createServices } from "../../src/services/createServices.js";
+import { readAction } from "../../tools/script.js";
+
+const HEALTHY = Object.fromEntries(
+  ["getItem", "setItem", "removeItem", "getAllKeys"].map((call) => [
+    call,
+    AsyncStorage[call].getMockImplementation(),
+  ])
+);
+
+export const wait = (ms = 50) => jest.advanceTimersByTimeAsync(ms);
+
+export function healStorage() {
+  Object.entries(HEALTHY).forEach(([call, works]) => AsyncStorage[call].mockImplementation(works));
+}
+
+/** Puts `fault(works, ...args)` in place of one of AsyncStorage's calls. */
+export const breakStorage = (
+  call,
+  fault = () => Promise.reject(new Error("database or disk is full"))
+) => AsyncStorage[call].mockImplementation((...args) => fault(HEALTHY[call], ...args));
+
+beforeEach(async () => {
+  jest.clearAllTimers();
+  jest.clearAllMocks();
+  healStorage();
+  await AsyncStorage.clear();
+});
+
+/** Launches the app's services, with no screens, on whatever AsyncStorage holds. */
+export async function launch(api = null) {
+  const services = createServices({ api });
+  const quit = services.run();
+  await wait();
+  const viewOf = (id) => services.matches.open(id).view.getState();
+  return {
+    ...services,
+    quit,
+    viewOf,
+    boardOf: (id) => scoreboardOf(viewOf(id).match),
+    create: (setup) => services.matches.create({ overs: 5, playersPerSide: 5, ...setup }),
+    enter: (id, script) =>
+      script.split(", ").map((text) => services.matches.open(id).record(readAction(text))),
+    async open(id) {
+      viewOf(id);
+      await wait();
+      return viewOf(id);
+    },
+  };
+}
