@@ -1,0 +1,33 @@
+import { existsSync } from "node:fs";
+import { delimiter, join } from "node:path";
+import { chromium } from "playwright-core";
+import { writeMatch } from "../../core/record/matchText.js";
+
+const NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+function findChromium() {
+  const onPath = process.env.PATH.split(delimiter).flatMap((dir) =>
+    NAMES.map((name) => join(dir, name))
+  );
+  const found = process.env.CHROMIUM ?? onPath.find(existsSync);
+  if (!found) throw new Error("Install Chromium, or set CHROMIUM to its path.");
+  return found;
+}
+
+export const launchBrowser = () => chromium.launch({ executablePath: findChromium() });
+
+export const storageOf = (matches) =>
+  matches.map((match) => ({ name: `match:${match.id}`, value: writeMatch(match) }));
+
+/** A small phone with its own storage. `stored` lists what that storage starts with. */
+export async function newPhone(browser, url, { stored = [], ...options } = {}) {
+  const context = await browser.newContext({
+    baseURL: url,
+    viewport: { width: 360, height: 640 },
+    hasTouch: true,
+    storageState: { cookies: [], origins: [{ origin: url, localStorage: stored }] },
+    ...options,
+  });
+  context.setDefaultTimeout(15_000);
+  return context;
+}

@@ -1,0 +1,91 @@
+import assert from "node:assert/strict";
+import { after, before, test } from "node:test";
+import { startServer } from "../../testing/serverProcess.js";
+import { launchBrowser, newPhone } from "./browser.js";
+import { scorerOn } from "./scorer.js";
+
+// The browser's own reports of a request that failed, which tests of being offline cause on purpose.
+const NETWORK_NOISE = /^(Failed to load resource|WebSocket connection to)/;
+
+let browser;
+let sharedServer;
+
+before(async () => {
+  [browser, sharedServer] = await Promise.all([launchBrowser(), startServer()]);
+});
+after(() => Promise.all([browser?.close(), sharedServer?.stop()]));
+
+/**
+ * A test that gets `open({ path, server, …context options })`, which opens the app on a new phone.
+ * Any warning or error in a console fails it.
+ */
+export function scenario(name, run) {
+  test(name, { timeout: 300_000 }, async (t) => {
+    const complaints = [];
+    async function open({ path = "/", server = sharedServer, ...options } = {}) {
+      const context = await newPhone(browser, server.url, options);
+      t.after(() => context.close());
+      context.on("weberror", (error) => complaints.push(error.error().stack));
+      context.on("console", (message) => {
+        const loud = ["warning", "error"].includes(message.type());
+        if (loud && !NETWORK_NOISE.test(message.text())) complaints.push(message.text());
+      });
+      const page = await context.newPage();
+      await page.goto(path);
+      return Object.assign(scorerOn(page), { context, page });
+    }
+    await run(open, t);
+    assert.deepEqual(complaints, []);
+  });
+}
+
+/** From Scoring: reads the code once it is published, and returns to Scoring. */
+export async function publishedCode({ page, tap }) {
+  await tap("Share");
+  await page.getByText("Live publishing is active").waitFor();
+  const code = await page.getByTestId("code").innerText();
+  await tap("Back");
+  return code;
+}
+
+/** From the Join screen. */
+export async function join({ page, tap }, code) {
+  await page.getByRole("textbox", { name: "Match code" }).fill(code);
+  await tap("Join");
+}
+
+export const centreOf = async (locator) => {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+};
+
+/** Holds a finger down, through the browser's real touch input. */
+export async function longPress(locator, ms = 700) {
+  const page = locator.page();
+  await locator.tap({ trial: true });
+  const input = await page.context().newCDPSession(page);
+  await input.send("Input.dispatchTouchEvent", {
+    type: "touchStart",
+    touchPoints: [await centreOf(locator)],
+  });
+  await page.waitForTimeout(ms);
+  await input.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+}
+
+/** The text of each ball on screen. */
+export const marksOn = (scope) =>
+  scope
+    .getByRole("img")
+    .or(scope.getByRole("button", { name: /^Ball \d+:/ }))
+    .evaluateAll((marks) => marks.map((mark) => mark.innerText.replace("\n", "")));
+
+export const openTab = (page, name) => page.getByRole("tab", { name }).tap();
+
+export const tableRows = (page) =>
+  page
+    .getByRole("row")
+    .evaluateAll((rows) =>
+      rows
+        .map((row) => row.innerText.replace(/\s+/g, " "))
+        .filter((text) => !/^B(att|owl)er /.test(text))
+    );
