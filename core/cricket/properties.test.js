@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { asStored, playScript, readAction } from "../../tools/script.js";
 import { snapshotOf } from "../live/snapshot.js";
 import { publishedSnapshot } from "../live/snapshotSchema.js";
