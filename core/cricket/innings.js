@@ -2,7 +2,8 @@
 // copy per ball would cost more than all the rest. Whether an entry is allowed is legality.js's job.
 import { RETIRED_HURT, availableBatters, sidesOf } from "./crease.js";
 import { completedOvers } from "./figures.js";
-import { batRuns, boundaryOf, bowlerRuns, isLegal, teamRuns } from "./outcome.js";
+import { writeMark } from "./notation.js";
+import { batRuns, boundaryOf, bowlerRuns, isLegal, isNoBall, isWide, teamRuns } from "./outcome.js";
 import { BALLS_PER_OVER, wicketLimit } from "./setup.js";
 
 export function openInnings(setup, { team, overs, target }, openers) {
@@ -54,7 +55,8 @@ export const copyInnings = (innings) => ({
   batting: copyLines(innings.batting),
   bowling: copyLines(innings.bowling),
   fall: innings.fall.slice(),
-  feed: innings.feed.slice(),
+  // Only the last over can still change. The rest stay the same arrays, so lists skip their rows.
+  feed: innings.feed.map((over) => (over === innings.feed.at(-1) ? over.slice() : over)),
   thisOver: innings.thisOver.slice(),
 });
 
@@ -115,22 +117,20 @@ function sendOff(innings, id, how) {
 }
 
 function addToFeed(innings, entry) {
-  const over = completedOvers(innings.legalBalls);
-  innings.feed[over] = [...(innings.feed[over] ?? []), entry];
+  (innings.feed[completedOvers(innings.legalBalls)] ??= []).push(writeMark(entry));
 }
 
 function creditExtras(extras, ball) {
-  if (ball.call === "wide") extras.wides += teamRuns(ball);
-  if (ball.call === "noball") extras.noBalls += 1;
-  if (ball.byes === "bye") extras.byes += ball.runs;
-  if (ball.byes === "legbye") extras.legByes += ball.runs;
+  if (isWide(ball)) extras.wides += teamRuns(ball);
+  if (isNoBall(ball)) extras.noBalls += 1;
+  if (ball.byes) extras[ball.byes === "bye" ? "byes" : "legByes"] += ball.runs;
 }
 
 function creditPlayers(innings, ball) {
   const batter = innings.batting.get(ball.striker);
   const boundary = boundaryOf(ball);
   batter.runs += batRuns(ball);
-  if (ball.call !== "wide") batter.balls += 1;
+  if (!isWide(ball)) batter.balls += 1;
   if (boundary === 4) batter.fours += 1;
   if (boundary === 6) batter.sixes += 1;
 
@@ -183,7 +183,7 @@ export function bowl(innings, ball) {
   if (ball.striker) creditPlayers(innings, counted);
 
   if (isLegal(ball)) innings.legalBalls += 1;
-  if (ball.call !== "wide") innings.freeHit = innings.freeHitRule && ball.call === "noball";
+  if (!isWide(ball)) innings.freeHit = innings.freeHitRule && isNoBall(ball);
 
   if (ball.runs % 2 === 1) changeEnds(innings);
   if (counted.dismissal) takeWicket(innings, counted);

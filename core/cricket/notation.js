@@ -10,7 +10,7 @@ const BALL = new RegExp(
 );
 
 function writeBall({ call, runs, byes, allRun, dismissal }) {
-  const scored = `${runs}${BYE_MARKS[byes] ?? (allRun ? "r" : "")}`;
+  const scored = runs + (byes ? BYE_MARKS[byes] : allRun ? "r" : "");
   const text = call ? CALL_MARKS[call] + (runs ? `+${scored}` : "") : scored;
   return dismissal ? `${text} ${dismissal}` : text;
 }

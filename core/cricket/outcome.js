@@ -32,8 +32,11 @@ export const ballEntry = (outcome, { striker, nonStriker, bowler }, at = 0) => (
 });
 
 export const isLegal = (ball) => ball.call === null;
+// Ruling out null first spares each ordinary ball a slow comparison of mixed types.
+export const isWide = (ball) => !isLegal(ball) && ball.call === "wide";
+export const isNoBall = (ball) => !isLegal(ball) && ball.call === "noball";
 export const teamRuns = (ball) => ball.runs + (isLegal(ball) ? 0 : 1);
-export const batRuns = (ball) => (ball.call === "wide" || ball.byes ? 0 : ball.runs);
+export const batRuns = (ball) => (isWide(ball) || ball.byes ? 0 : ball.runs);
 export const bowlerRuns = (ball) => teamRuns(ball) - (ball.byes ? ball.runs : 0);
 
 /** 4 or 6 for a hit to the boundary, else 0. The ball is dead there, so a run out means they ran. */

@@ -1,16 +1,7 @@
-import { writeMark } from "./notation.js";
 import { positionOf, resultOf, stateOf, targetOf } from "./replay.js";
 
-// An over that has not changed keeps its marks, which lets a list skip its row.
-const overMarks = new WeakMap();
-
-function marksOf(over) {
-  if (!overMarks.has(over)) overMarks.set(over, over.map(writeMark));
-  return overMarks.get(over);
-}
-
 function inningsCard(innings) {
-  const { team, overs, closed, runs, wickets, legalBalls, extras, fall } = innings;
+  const { team, overs, closed, runs, wickets, legalBalls, extras, fall, feed } = innings;
   const hasBowled = (line) => line.legalBalls > 0 || line.runs > 0;
   const isBowling = (line) => !closed && line.id === innings.bowler;
   return {
@@ -24,7 +15,7 @@ function inningsCard(innings) {
     fall,
     batting: [...innings.batting.values()],
     bowling: [...innings.bowling.values()].filter((line) => hasBowled(line) || isBowling(line)),
-    feed: innings.feed.map(marksOf),
+    feed,
   };
 }
 
