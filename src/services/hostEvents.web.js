@@ -8,5 +8,6 @@ export const onWake = (callback) =>
     if (event.type !== "visibilitychange" || !document.hidden) callback();
   });
 
+/** The callback gets `{ key, oldValue, newValue }`. */
 export const onOtherTabWrite = (callback) =>
-  listen(window, ["storage"], ({ key, newValue }) => key && callback(key, newValue));
+  listen(window, ["storage"], (write) => write.key && callback(write));

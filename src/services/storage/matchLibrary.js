@@ -72,11 +72,11 @@ export function createMatchLibrary({ storage, outbox }) {
       view.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
     },
 
-    otherTabWrote(key, text) {
+    otherTabWrote({ key, oldValue, newValue }) {
       if (!key.startsWith(PREFIX)) return;
       const id = key.slice(PREFIX.length);
-      opened.get(id)?.otherTabWrote(text);
-      if (text === null || !view.getState().ids.includes(id)) refresh();
+      opened.get(id)?.otherTabWrote(oldValue, newValue);
+      if (newValue === null || !view.getState().ids.includes(id)) refresh();
     },
   };
 }

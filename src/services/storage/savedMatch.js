@@ -149,10 +149,14 @@ export function createSavedMatch({ key, storage, beforeSave, afterSave }) {
       acknowledged = { code, seq };
     },
 
-    /** Browsers do not lock storage, so a write in the same instant can replace this tab's. */
-    otherTabWrote(text) {
-      const theirs = text && lastWrite?.landed && readMatch(text).match;
-      if (theirs && text !== lastWrite.text) {
+    /**
+     * Browsers do not lock storage, so a write in the same instant can replace this tab's. Both
+     * tabs hear of the other's write, and only the one that was replaced makes its changes again.
+     */
+    otherTabWrote(replaced, text) {
+      const theirs =
+        text && lastWrite?.landed && replaced === lastWrite.text && readMatch(text).match;
+      if (theirs) {
         const stepsBack = lastWrite.match.seq - theirs.seq;
         lastWrite.raced ||= stepsBack >= 0 && stepsBack < lastWrite.changes.length;
       }

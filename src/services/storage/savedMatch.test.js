@@ -175,16 +175,20 @@ describe("two tabs that have not heard of each other's writes", () => {
     expect(two.viewOf(id).clash.lost).toHaveLength(1);
   });
 
-  test("keep a ball that a write in the same instant replaced", async () => {
+  test("keep each ball once when both write in the same instant", async () => {
     const { id, one, two } = await twoTabs();
     const key = `match:${id}`;
-    const before = await AsyncStorage.getItem(key);
+    const stored = () => AsyncStorage.getItem(key);
+    const before = await stored();
     one.enter(id, "4");
     await wait();
+    const replaced = await stored();
     await AsyncStorage.setItem(key, before);
     two.enter(id, "6");
     await wait();
-    one.matches.otherTabWrote(key, await AsyncStorage.getItem(key));
+    one.matches.otherTabWrote({ key, oldValue: replaced, newValue: await stored() });
+    await wait();
+    two.matches.otherTabWrote({ key, oldValue: before, newValue: replaced });
     await wait();
     expect(feedOf(await relaunched(id), id)).toBe("1, 6, 4");
     expect(one.viewOf(id).clash).toEqual({ lost: [] });

@@ -59,6 +59,6 @@ export function createSettingsStore(storage) {
       view.setState(fields);
       return sync();
     },
-    otherTabWrote: (key) => key === KEY && sync(),
+    otherTabWrote: ({ key }) => key === KEY && sync(),
   };
 }
