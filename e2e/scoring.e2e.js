@@ -109,6 +109,32 @@ scenario("balls are inserted, removed and swapped from this over", async (open) 
   assert.match(await page.getByTestId("Striker").innerText(), /Player 2\s+6 \(1\)/);
 });
 
+scenario(
+  "overlapping taps both count, and a touch that slides off a key does not",
+  async (open) => {
+    const { page, context, begin } = await open();
+    await begin();
+    await button(page, "0").tap({ trial: true });
+    const input = await context.newCDPSession(page);
+    const touch = (type, ...touchPoints) =>
+      input.send("Input.dispatchTouchEvent", { type, touchPoints });
+    const [one, four, six] = await Promise.all(
+      ["1", "4", "6"].map(async (key, id) => ({ id, ...(await centreOf(button(page, key))) }))
+    );
+    await touch("touchStart", six);
+    for (const distance of [30, 90, 150]) await touch("touchMove", { ...six, y: six.y - distance });
+    await touch("touchEnd");
+
+    await touch("touchStart", one);
+    await touch("touchStart", one, four);
+    await touch("touchEnd", one);
+    await touch("touchEnd", four);
+    await seesScore(page, "5/0", "0.2");
+    await sees(page, "Over 1 · 5 runs");
+    assert.deepEqual(await marksOn(page), ["1", "4"]);
+  }
+);
+
 scenario("twenty fast taps record twenty balls in order", async (open) => {
   const { page, begin, tap } = await open();
   await begin();

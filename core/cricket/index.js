@@ -3,7 +3,7 @@ export { availableBatters, battersIn, sidesOf, squadOf, yetToBat } from "./creas
 export { readName, readNumber, readTeamNames } from "./fields.js";
 export * from "./figures.js";
 export { bowlerRefusal, dismissalRefusal, runChoices } from "./legality.js";
-export { readMark, runsInMarks } from "./notation.js";
+export { ballsInMarks, readMark, runsInMarks } from "./notation.js";
 export { BOWLERS_WICKETS, ENDS, boundaryOf, outcomeOf } from "./outcome.js";
 export {
   comingInnings,

@@ -44,6 +44,10 @@ export function readMark(text) {
   return penalty && { type: "penalty", runs: Number(penalty[1]) };
 }
 
+/** The deliveries in one over of the feed. Every tap counts them all, so no mark is read whole. */
+export const ballsInMarks = (marks) =>
+  marks.reduce((count, mark) => count + Number(/^[\dwn]/.test(mark)), 0);
+
 /** The runs in one over of the feed. */
 export const runsInMarks = (marks) =>
   marks

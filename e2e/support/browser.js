@@ -19,15 +19,27 @@ export const launchBrowser = () => chromium.launch({ executablePath: findChromiu
 export const storageOf = (matches) =>
   matches.map((match) => ({ name: `match:${match.id}`, value: writeMatch(match) }));
 
+/** A page that closes too soon loses its last writes, so a second page checks that all arrived. */
+async function fillStorage(context, stored) {
+  const [writer, reader] = await Promise.all([context.newPage(), context.newPage()]);
+  await Promise.all([writer.goto("/health"), reader.goto("/health")]);
+  await writer.evaluate(
+    (items) => items.forEach(({ name, value }) => localStorage.setItem(name, value)),
+    stored
+  );
+  await reader.waitForFunction((count) => localStorage.length === count, stored.length);
+  await Promise.all([writer.close(), reader.close()]);
+}
+
 /** A small phone with its own storage. `stored` lists what that storage starts with. */
 export async function newPhone(browser, url, { stored = [], ...options } = {}) {
   const context = await browser.newContext({
     baseURL: url,
     viewport: { width: 360, height: 640 },
     hasTouch: true,
-    storageState: { cookies: [], origins: [{ origin: url, localStorage: stored }] },
     ...options,
   });
   context.setDefaultTimeout(15_000);
+  if (stored.length > 0) await fillStorage(context, stored);
   return context;
 }

@@ -48,6 +48,8 @@ export function scorerOn(page, nameOf = (id) => `Player ${id.slice(1)}`) {
     async tap(...names) {
       for (const name of names) {
         await (typeof name === "string" ? button(page, name) : name).tap();
+        // The score is drawn first, and the rest of the screen just after.
+        await page.evaluate(() => window.scheduler.postTask(() => {}, { priority: "background" }));
         scorer.taps += 1;
       }
     },

@@ -6,7 +6,7 @@ import Tappable from "./Tappable.js";
 
 /**
  * A bordered choice, as in a sheet. Props: label, detail, value (shown on the right), icon, tone,
- * onPress, and `refusal`, which disables it and shows why.
+ * `refusal`, which disables it and shows why, and those of Tappable.
  *
  * The detail lies over the button and not inside it, so that the button's text is just its name.
  */
@@ -18,7 +18,7 @@ export default function Row({
   tone = "ink",
   refusal,
   className = "",
-  onPress,
+  ...props
 }) {
   const noteId = useId();
   const note = refusal?.message ?? detail;
@@ -32,7 +32,7 @@ export default function Row({
         aria-describedby={note ? noteId : undefined}
         disabled={Boolean(refusal)}
         dims={false}
-        onPress={onPress}
+        {...props}
         className={`min-h-12 grow flex-row items-center gap-3 px-3 pt-1 ${note ? "pb-[1.375rem]" : "pb-1"}`}
       >
         {icon && (

@@ -4,10 +4,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import TopBar from "./TopBar.js";
 
 /**
- * A screen's frame, clear of the system bars and the keyboard. Props: those of TopBar (`onBack`
- * is null on Home), and `sheet`, which puts the rest out of reach while it is there.
+ * A screen's frame, clear of the system bars and the keyboard. Props: title, subtitle and actions for
+ * TopBar, isHome, and `sheet`, which puts the rest out of reach while it is there.
  */
-export default function Screen({ sheet, children, ...bar }) {
+export default function Screen({ title, subtitle, actions, isHome = false, sheet, children }) {
   const navigation = useNavigation();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const covered = Boolean(sheet);
@@ -20,7 +20,12 @@ export default function Screen({ sheet, children, ...bar }) {
         className="w-full max-w-[720px] flex-1 self-center"
         style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
       >
-        <TopBar onBack={navigation.goBack} {...bar} />
+        <TopBar
+          title={title}
+          subtitle={subtitle}
+          actions={actions}
+          onBack={isHome ? null : navigation.goBack}
+        />
         {children}
       </View>
       {sheet}

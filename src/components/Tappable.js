@@ -1,10 +1,20 @@
 import { Pressable } from "react-native";
+import { useTapOnLift } from "./useTapOnLift";
 
 /**
  * Whatever can be tapped. Props: label (its accessible name), hint, disabled, `dims` (false when
- * it shows being disabled in its own way), and those of Pressable.
+ * it shows being disabled in its own way), `instant` (for scoring keys; in a long list it would
+ * also take the touch that stops a scroll), and those of Pressable.
  */
-export default function Tappable({ label, hint, dims = true, className = "", ...props }) {
+export default function Tappable({
+  label,
+  hint,
+  dims = true,
+  instant = false,
+  className = "",
+  ...props
+}) {
+  const onLift = useTapOnLift(instant && !props.disabled && props.onPress);
   const look = props.disabled ? (dims ? "opacity-40" : "") : "active:opacity-60";
   return (
     <Pressable
@@ -12,6 +22,7 @@ export default function Tappable({ label, hint, dims = true, className = "", ...
       aria-label={label}
       accessibilityHint={hint}
       className={`select-none ${look} ${className}`}
+      {...onLift}
       {...props}
     />
   );

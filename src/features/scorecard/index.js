@@ -2,4 +2,5 @@ export { default as FreeHitBanner } from "./components/FreeHitBanner.js";
 export { default as ResultBand } from "./components/ResultBand.js";
 export { default as ScorecardTabs } from "./components/ScorecardTabs.js";
 export { default as ScoreHeader } from "./components/ScoreHeader.js";
+export { default as ScorePanel } from "./components/ScorePanel.js";
 export { bowlingText, fixtureText, needText, scoreLine, spokenScore } from "./text.js";

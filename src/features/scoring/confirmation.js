@@ -1,10 +1,14 @@
-import { act, positionOf, resultOf, targetOf } from "../../../core/cricket/index.js";
+import { act, positionOf, resultOf, targetOf, undoTarget } from "../../../core/cricket/index.js";
 
 const UNASKED = ["ball", "reopen", "finish"];
 
+// Taking back an entry returns to a match that was still being played, so it decides nothing.
+const goesUnasked = (match, { type }) =>
+  UNASKED.includes(type) || (type === "undo" && undoTarget(match) !== match.corrections.at(-1));
+
 /** The question to ask before an action, or null. Only a ball may decide a match unasked. */
 export function confirmationFor(match, action) {
-  const after = !UNASKED.includes(action.type) && act(match, action).match;
+  const after = !goesUnasked(match, action) && act(match, action).match;
   if (!after) return null;
   if (action.type === "abandon") {
     const text = "All that was scored is kept, with no result. You can reopen the match later.";

@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import { isClosed, stateOf } from "../../../core/cricket/index.js";
 import { IconButton, Screen } from "../../components/index.js";
@@ -12,18 +12,12 @@ const RELEASE_MS = 700;
 export default function Home({ navigation }) {
   const shield = useTapShield();
   const [held, setHeld] = useState(null);
-  const open = useCallback(
-    ({ id, match }) =>
-      navigation.navigate(match && isClosed(stateOf(match)) ? "Scorecard" : "Match", { id }),
-    [navigation]
-  );
-  const hold = useCallback(
-    (row) => {
-      shield.raise(RELEASE_MS);
-      setHeld(row);
-    },
-    [shield]
-  );
+  const open = ({ id, match }) =>
+    navigation.navigate(match && isClosed(stateOf(match)) ? "Scorecard" : "Match", { id });
+  function hold(row) {
+    shield.raise(RELEASE_MS);
+    setHeld(row);
+  }
   const tiles = (
     <View className="flex-row gap-3 pb-1">
       <ActionTile
@@ -44,7 +38,7 @@ export default function Home({ navigation }) {
   return (
     <Screen
       title="Live Cricket Scoring"
-      onBack={null}
+      isHome
       actions={
         <IconButton
           icon="settings-outline"

@@ -1,4 +1,3 @@
-import { useCallback, useMemo } from "react";
 import { isClosed, scoreboardOf } from "../../../core/cricket/index.js";
 import { Announcement, IconButton, Screen } from "../../components/index.js";
 import { SaveNotices } from "../../features/matches/index.js";
@@ -7,6 +6,7 @@ import {
   InPlay,
   InningsBreak,
   KeepAwake,
+  LatestScore,
   MatchOver,
   useScoringFlow,
 } from "../../features/scoring/index.js";
@@ -26,40 +26,37 @@ export default function Scoring({ match, saved, navigation }) {
   const board = scoreboardOf(match);
   const closed = isClosed(board.state);
   const { title, Stage } = STAGES[board.state];
-  const onPlayerPress = useCallback((player) => flow.open({ name: "player", id: player }), [flow]);
-  const toScorecard = useCallback(() => navigation.navigate("Scorecard", { id }), [navigation, id]);
+  const onPlayerPress = (player) => flow.open({ name: "player", id: player });
+  const toScorecard = () => navigation.navigate("Scorecard", { id });
 
-  const actions = useMemo(
-    () => (
-      <>
-        {!closed && <IconButton icon="list" label="Scorecard" onPress={toScorecard} />}
+  const actions = (
+    <>
+      {!closed && <IconButton icon="list" label="Scorecard" onPress={toScorecard} />}
+      <IconButton
+        icon="share-social-outline"
+        label="Share"
+        onPress={() => navigation.navigate("Share", { id })}
+      />
+      {!closed && (
         <IconButton
-          icon="share-social-outline"
-          label="Share"
-          onPress={() => navigation.navigate("Share", { id })}
+          icon="ellipsis-vertical"
+          label="Menu"
+          onPress={() => flow.open({ name: "menu" })}
         />
-        {!closed && (
-          <IconButton
-            icon="ellipsis-vertical"
-            label="Menu"
-            onPress={() => flow.open({ name: "menu" })}
-          />
-        )}
-      </>
-    ),
-    [closed, toScorecard, navigation, id, flow]
+      )}
+    </>
   );
-  const subtitle = useMemo(() => <PublishingLabel id={id} />, [id]);
 
   return (
     <>
-      <Screen title={title} subtitle={subtitle} actions={actions} sheet={sheet}>
+      <Screen title={title} subtitle={<PublishingLabel id={id} />} actions={actions} sheet={sheet}>
         <SaveNotices saved={saved} />
         <Stage match={match} board={board} flow={flow} onScorecard={toScorecard}>
           {board.innings.length > 0 && (
             <ScoreHeader
               board={board}
               overCount={board.mode === "quick" ? 2 : 1}
+              score={<LatestScore saved={saved} />}
               onPlayerPress={onPlayerPress}
               onBallPress={flow.openBall}
             />

@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { useStore } from "zustand";
 import { describe, outcomeOf } from "../../../../core/cricket/index.js";
 import { Notice } from "../../../components/index.js";
@@ -15,7 +14,7 @@ function clashText({ lost }) {
 }
 
 /** Says when the match on screen is not the match in storage. Props: saved. */
-function SaveNotices({ saved }) {
+export default function SaveNotices({ saved }) {
   const unsaved = useStore(saved.view, (view) => view.unsaved);
   const clash = useStore(saved.view, (view) => view.clash);
   return (
@@ -32,5 +31,3 @@ function SaveNotices({ saved }) {
     </>
   );
 }
-
-export default memo(SaveNotices);

@@ -1,9 +1,11 @@
+import { memo } from "react";
 import { Screen, Vacancy } from "../../../components/index.js";
 import { useSavedMatch } from "../../../hooks/useSavedMatch.js";
 import { PROBLEMS } from "../problems.js";
 
 /** Gives a screen its route's `match` and `saved` once the match is read, or says why it is not. */
-export function withMatch(Page) {
+export function withMatch(page) {
+  const Page = memo(page);
   return function MatchRoute({ route, navigation }) {
     const { status, match, saved } = useSavedMatch(route.params.id);
     if (match) return <Page key={match.id} match={match} saved={saved} navigation={navigation} />;

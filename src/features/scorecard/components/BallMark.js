@@ -43,7 +43,7 @@ function BallMark({ mark, number, onPress }) {
       {bottom ? `${top}\n${bottom}` : top}
     </Label>
   );
-  return onPress && number ? (
+  return onPress && entry.type === "ball" ? (
     <Tappable
       label={`Ball ${number}: ${bottom ? `${top} ${bottom}` : top}`}
       hint={`${describe(entry)}. Opens corrections.`}

@@ -9,9 +9,10 @@ const battingText = ({ runs, balls }) => `${runs} (${balls})`;
 
 /**
  * The score, the players and the latest over, for scorer and viewer alike.
- * Props: board, overCount, and for the scorer onPlayerPress(id) and onBallPress(number).
+ * Props: board, overCount, and for the scorer `score` (in place of the board's ScorePanel),
+ * onPlayerPress(id) and onBallPress(number).
  */
-export default function ScoreHeader({ board, overCount = 1, onPlayerPress, onBallPress }) {
+export default function ScoreHeader({ board, overCount = 1, score, onPlayerPress, onBallPress }) {
   const { batting, bowling, closed } = board.innings.at(-1);
   const overs = oversOfBoard(board).at(-1).slice(-overCount).reverse();
   const cell = (id, lines, figuresOf) => {
@@ -25,7 +26,7 @@ export default function ScoreHeader({ board, overCount = 1, onPlayerPress, onBal
   };
   return (
     <View className="gap-2">
-      <ScorePanel board={board} />
+      {score ?? <ScorePanel board={board} />}
       {board.mode === "detailed" && !closed && (
         <View className="flex-row gap-1">
           <PlayerCell part="Striker" onStrike {...cell(board.striker, batting, battingText)} />

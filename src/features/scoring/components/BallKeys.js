@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { View } from "react-native";
 import { BYE_NAMES, CALL_NAMES } from "../../../../core/cricket/index.js";
 import Key from "./Key.js";
@@ -13,7 +12,7 @@ const RUN_ROWS = [
 ];
 
 /** The pad's three lower rows. Props: onRuns(runs), onStep(step), disabled. */
-function BallKeys({ onRuns, onStep, disabled = false }) {
+export default function BallKeys({ onRuns, onStep, disabled = false }) {
   return (
     <>
       <View className="grow flex-row gap-1.5">
@@ -37,5 +36,3 @@ function BallKeys({ onRuns, onStep, disabled = false }) {
     </>
   );
 }
-
-export default memo(BallKeys);

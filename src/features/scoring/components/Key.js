@@ -13,6 +13,7 @@ export default function Key({ label, kind = "run", className = "", ...props }) {
   return (
     <Tappable
       label={label}
+      instant
       className={`min-h-12 flex-1 items-center justify-center rounded-xl ${box} ${className}`}
       {...props}
     >

@@ -1,4 +1,3 @@
-import { memo, useCallback } from "react";
 import { useWindowDimensions, View } from "react-native";
 import BallKeys from "./BallKeys.js";
 import Key from "./Key.js";
@@ -7,15 +6,9 @@ import UndoKey from "./UndoKey.js";
 const SHARE_OF_SCREEN = 0.37;
 const MOST_HEIGHT = 380;
 
-const StillKey = memo(Key);
-
 /** The fixed keys. Props: flow, undoText (null when there is nothing to undo), and what is allowed. */
-function Pad({ flow, undoText, canBowl, canSwap, inPlay }) {
+export default function Pad({ flow, undoText, canBowl, canSwap, inPlay }) {
   const { height } = useWindowDimensions();
-  const onRuns = useCallback((runs) => flow.tap({ type: "ball", runs }), [flow]);
-  const onSwap = useCallback(() => flow.tap({ type: "swap" }), [flow]);
-  const onMore = useCallback(() => flow.open({ name: "more" }), [flow]);
-  const onWicket = useCallback(() => flow.open({ name: "wicket" }), [flow]);
   return (
     <View
       testID="pad"
@@ -24,25 +17,32 @@ function Pad({ flow, undoText, canBowl, canSwap, inPlay }) {
     >
       <View className="grow flex-row gap-1.5">
         <UndoKey target={undoText} onPress={() => flow.tap({ type: "undo" })} />
-        <StillKey
+        <Key
           label="Swap"
           kind="tool"
           hint="Swaps the strike"
           disabled={!canSwap}
-          onPress={onSwap}
+          onPress={() => flow.tap({ type: "swap" })}
         />
-        <StillKey
+        <Key
           label="More"
           kind="tool"
           hint="Other runs and penalties"
           disabled={!inPlay}
-          onPress={onMore}
+          onPress={() => flow.open({ name: "more" })}
         />
-        <StillKey label="Wicket" kind="wicket" disabled={!inPlay} onPress={onWicket} />
+        <Key
+          label="Wicket"
+          kind="wicket"
+          disabled={!inPlay}
+          onPress={() => flow.open({ name: "wicket" })}
+        />
       </View>
-      <BallKeys onRuns={onRuns} onStep={flow.open} disabled={!canBowl} />
+      <BallKeys
+        onRuns={(runs) => flow.tap({ type: "ball", runs })}
+        onStep={flow.open}
+        disabled={!canBowl}
+      />
     </View>
   );
 }
-
-export default memo(Pad);

@@ -8,6 +8,7 @@ export default function UndoRow({ match, flow }) {
     <Row
       label="Undo"
       icon="arrow-undo"
+      instant
       detail={target && describe(target)}
       refusal={refusalOf(match, { type: "undo" })}
       onPress={() => flow.choose({ type: "undo" })}

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { ImpactFeedbackStyle, impactAsync } from "expo-haptics";
-import { useMemo, useState } from "react";
-import { describe, nextStep, undoTarget } from "../../../../core/cricket/index.js";
+import { startTransition, useMemo, useState } from "react";
+import { describe, nextStep, positionOf, undoTarget } from "../../../../core/cricket/index.js";
 import { useTapShield } from "../../../context/TapShieldContext.js";
 import ScoringSheet from "../components/ScoringSheet.js";
 import { confirmationFor } from "../confirmation.js";
@@ -41,13 +41,16 @@ export function useScoringFlow(saved, match, { prompts = false } = {}) {
     const push = (step) => show((steps) => [...steps, step]);
 
     function record(action) {
-      const undone = action.type === "undo" && undoTarget(latest());
+      const before = latest();
+      const undone = action.type === "undo" && undoTarget(before);
       const { match: after, refusal } = saved.record(action);
       if (!after) return show((steps) => steps, refusal?.message);
-      setOpened(CLOSED);
+      // New entries close the steps as they are drawn, so the sheet goes straight to its prompt.
+      if (after.entries === before.entries) setOpened(CLOSED);
       impactAsync(ImpactFeedbackStyle.Light);
       const entry = action.type === "ball" ? after.entries.findLast(isBall) : action;
-      setLastDone(undone ? `Undid ${describe(undone)}` : (describe(entry) ?? ""));
+      const words = undone ? `Undid ${describe(undone)}` : (describe(entry) ?? "");
+      startTransition(() => setLastDone(words));
       if (nextStep(after) !== "ball") shield.raise();
     }
 
@@ -65,7 +68,11 @@ export function useScoringFlow(saved, match, { prompts = false } = {}) {
       confirm: (action) => shield.once(() => record(action)),
       rename: saved.rename,
       open: (step) => show(() => [step]),
-      openBall: (number) => show(() => [{ name: "ball", number }]),
+      openBall(number) {
+        // For a frame, the screen still shows a ball that Undo has just taken back.
+        if (number <= positionOf(latest()).deliveries.length)
+          show(() => [{ name: "ball", number }]);
+      },
       push,
       prompt: () => {
         shield.raise();

@@ -26,6 +26,7 @@ export default function WicketStep({ page, match, flow, delivery, enter, outcome
               key={dismissal}
               label={name}
               className={HALF}
+              instant
               refusal={dismissalRefusal(delivery.freeHit, ball)}
               onPress={() =>
                 dismissal === "runout" ? flow.push({ name: "runOut", outcome }) : enter(ball)

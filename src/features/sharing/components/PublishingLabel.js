@@ -1,9 +1,8 @@
-import { memo } from "react";
 import { Label } from "../../../components/index.js";
 import { usePublishing } from "../hooks/usePublishing.js";
 
 /** How publishing is going, in two words. Props: id. */
-function PublishingLabel({ id }) {
+export default function PublishingLabel({ id }) {
   const { active, codeChanged } = usePublishing(id);
   const text = codeChanged ? "Code changed" : `Sharing ${active ? "active" : "pending"}`;
   return (
@@ -12,5 +11,3 @@ function PublishingLabel({ id }) {
     </Label>
   );
 }
-
-export default memo(PublishingLabel);
