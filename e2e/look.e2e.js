@@ -4,7 +4,7 @@ import { join as joinPath } from "node:path";
 import axe from "axe-core";
 import { asStored, playScript } from "../tools/script.js";
 import { storageOf } from "./support/browser.js";
-import { button, sees } from "./support/scorer.js";
+import { button, sees, shown } from "./support/scorer.js";
 import { join, longPress, openTab, scenario } from "./support/suite.js";
 
 async function photograph(page, name) {
@@ -174,6 +174,8 @@ for (const { name, viewport, fits, textSize } of SIZES) {
       await photograph(page, `${name}-${colorScheme}-wicket`);
       await tap("Close", "Scorecard");
       await photograph(page, `${name}-${colorScheme}-scorecard`);
+      const total = await shown(page, "35/0 (0.5)").boundingBox();
+      assert.ok(total.x + total.width <= viewport.width - 16);
       await tap("Back", "Back");
       await button(page, "New Match").waitFor();
       await photograph(page, `${name}-${colorScheme}-home`);

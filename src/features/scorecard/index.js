@@ -1,4 +1,5 @@
 export { default as FreeHitBanner } from "./components/FreeHitBanner.js";
+export { default as InningsBand } from "./components/InningsBand.js";
 export { default as ResultBand } from "./components/ResultBand.js";
 export { default as ScorecardTabs } from "./components/ScorecardTabs.js";
 export { default as ScoreHeader } from "./components/ScoreHeader.js";

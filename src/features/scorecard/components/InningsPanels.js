@@ -3,11 +3,13 @@ import InningsBand from "./InningsBand.js";
 
 /** A card for each innings. Props: board, titleOf(innings), bodyOf(innings), and children above. */
 export default function InningsPanels({ board, titleOf, bodyOf, children }) {
+  // While a chase is on, it comes first.
+  const shown = board.state === "live" ? [...board.innings].reverse() : board.innings;
   return (
     <Form>
       {children}
-      {board.innings.map((innings, index) => (
-        <Panel key={index} className="overflow-hidden">
+      {shown.map((innings) => (
+        <Panel key={innings.team} className="overflow-hidden">
           <InningsBand title={titleOf?.(innings) ?? board.teams[innings.team]} innings={innings} />
           {bodyOf(innings)}
         </Panel>

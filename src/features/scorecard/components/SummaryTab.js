@@ -23,10 +23,14 @@ export default function SummaryTab({ board }) {
       )}
     </>
   );
-  const toss = `${board.teams[board.tossWinner]} won the toss and chose to ${board.tossChoice}.`;
+  const story = [
+    `${board.teams[board.tossWinner]} won the toss and chose to ${board.tossChoice}`,
+    board.target !== null && `Target ${board.target}`,
+    board.result,
+  ];
   return (
     <InningsPanels board={board} bodyOf={bodyOf}>
-      <Label tone="soft">{board.target === null ? toss : `${toss} Target ${board.target}.`}</Label>
+      <Label tone="soft">{`${story.filter(Boolean).join(". ")}.`}</Label>
     </InningsPanels>
   );
 }

@@ -17,7 +17,7 @@ export default function InningsBreak({ match, board, flow, children }) {
       <Label
         role="heading"
         aria-level={2}
-        variant="heading"
+        variant="label"
       >{`${board.teams[team]} need ${countText(target, "run")} from ${countText(overs, "over")}`}</Label>
     </InningsStart>
   );

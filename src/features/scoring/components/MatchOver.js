@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { Button, Form } from "../../../components/index.js";
-import { ResultBand } from "../../scorecard/index.js";
+import { InningsBand, ResultBand } from "../../scorecard/index.js";
 
 /** A completed or abandoned match. Props: board, flow, onScorecard, the score header as children. */
 export default function MatchOver({ board, flow, onScorecard, children }) {
@@ -18,6 +18,13 @@ export default function MatchOver({ board, flow, onScorecard, children }) {
   return (
     <Form footer={footer}>
       <ResultBand board={board} />
+      {board.innings.length > 1 && (
+        <InningsBand
+          title={board.teams[board.innings[0].team]}
+          innings={board.innings[0]}
+          className="rounded-xl"
+        />
+      )}
       {children}
     </Form>
   );
