@@ -23,6 +23,7 @@ test("what stops it from starting gets one clear line", async (t) => {
     [{ PORT: String(port) }, /^Port \d+ is in use\. Set PORT to another\.\n$/],
     [{ PORT: "http" }, /^PORT must be a whole number .*\n$/],
     [{ DATA_DIR: `${CLI}/data` }, /^Cannot use DATA_DIR .*\n$/],
+    [{ DATA_DIR: "/proc/cricket/data" }, /^Cannot use DATA_DIR .*\n$/],
     [{ TRUST_PROXY: "yes" }, /^TRUST_PROXY must list .*\n$/],
   ];
   for (const [env, line] of lines) {

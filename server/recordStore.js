@@ -1,5 +1,5 @@
-import { mkdirSync } from "node:fs";
-import { join } from "node:path";
+import { existsSync, mkdirSync } from "node:fs";
+import { dirname, join, resolve } from "node:path";
 import Database from "better-sqlite3";
 
 const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
@@ -25,9 +25,16 @@ function migrate(db) {
   db.pragma(`user_version = ${MIGRATIONS.length}`);
 }
 
+// Node 20's recursive mkdir never returns where a parent exists but takes no folders, as in /proc.
+function makeFolder(path) {
+  if (existsSync(path)) return;
+  if (dirname(path) !== path) makeFolder(dirname(path));
+  mkdirSync(path);
+}
+
 /** The live records, in SQLite. A `set` that has returned is on disk. */
 export function openRecordStore(dataDir, now = Date.now) {
-  mkdirSync(dataDir, { recursive: true });
+  makeFolder(resolve(dataDir));
   const db = new Database(join(dataDir, "matches.sqlite"));
   db.pragma("journal_mode = WAL");
   db.pragma("synchronous = FULL");
