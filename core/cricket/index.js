@@ -4,7 +4,7 @@ export { readName, readNumber, readTeamNames } from "./fields.js";
 export * from "./figures.js";
 export { bowlerRefusal, dismissalRefusal, runChoices } from "./legality.js";
 export { ballsInMarks, readMark, runsInMarks } from "./notation.js";
-export { BOWLERS_WICKETS, ENDS, boundaryOf, outcomeOf } from "./outcome.js";
+export { boundaryOf, outcomeOf } from "./outcome.js";
 export {
   comingInnings,
   isClosed,

@@ -7,6 +7,7 @@ import { publishedSnapshot } from "../live/snapshotSchema.js";
 import { readMatch, writeMatch } from "../record/matchText.js";
 import {
   act,
+  ballsInMarks,
   comingInnings,
   nextStep,
   positionOf,
@@ -106,6 +107,12 @@ test("the total adds up by batters, by bowlers and by the feed", () =>
       assert.equal(runs, sum(bowling, "runs") + extras.byes + extras.legByes + extras.penalty);
       assert.equal(legalBalls, sum(bowling, "legalBalls"));
     }
+  }));
+
+test("the feed holds each delivery once", () =>
+  atEveryStep(({ match }) => {
+    const marks = scoreboardOf(match).innings.flatMap(({ feed }) => feed.flat());
+    assert.equal(ballsInMarks(marks), positionOf(match).deliveries.length);
   }));
 
 test("Undo restores the state before any ball, event or correction", () =>

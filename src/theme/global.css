@@ -14,7 +14,6 @@
       --color-edge: #868e9c;
       --color-ink: #1f2937;
       --color-soft: #4b5563;
-      --color-brand: #15a765;
       --color-tint: #e8f7f0;
       --color-primary: #0b7a48;
       --color-on-primary: #ffffff;
@@ -37,7 +36,6 @@
       --color-edge: #6b7280;
       --color-ink: #ffffff;
       --color-soft: #9ca3af;
-      --color-brand: #34d399;
       --color-tint: #0f2a1e;
       --color-primary: #34d399;
       --color-on-primary: #0b1220;

@@ -1,7 +1,6 @@
 /** Sizes in rem follow the reader's text size. Those in px belong to shapes that cannot grow. */
 export const TEXT_STYLES = {
   score: "font-heading text-[48px] leading-[52px]",
-  display: "font-heading text-[1.75rem] leading-[2.125rem]",
   title: "font-heading text-xl leading-[1.625rem]",
   heading: "font-heading text-base leading-[1.375rem]",
   label: "font-label text-sm leading-[1.25rem]",
