@@ -83,6 +83,8 @@ for (const colorScheme of ["light", "dark"]) {
     await look("refused-edit");
     await tap("Close");
     await walk("Menu", "Revise overs and target");
+    await tap("Back");
+    await walk("Rename a player");
     await tap("Close");
     await walk("Share");
     const path = `/watch/${await page.getByTestId("code").innerText()}`;
@@ -182,6 +184,42 @@ for (const { name, viewport, fits, textSize } of SIZES) {
     }
   });
 }
+
+scenario(
+  "full names can be told apart, and an Urdu one keeps the English in order",
+  async (open) => {
+    const { match } = playScript(
+      { overs: 5, players: 3, teams: { A: "لاہور قلندرز", B: "Kids" } },
+      "start A1 A2 B1, 6, end, start B1 B2 A1, 1, 0, 0, 0, 0, 0, bowler A2, 1".split(", ")
+    );
+    const names = { ...match.names, B1: "Mohammed Irfan", B2: "Mohammed Imran", A2: "عمر خان" };
+    const stored = asStored(match, { names });
+    const { page, enter } = await open({
+      stored: storageOf([stored]),
+      path: `/match/${stored.id}`,
+    });
+    for (const name of [names.B1, names.B2]) {
+      const cut = await shown(page, name).evaluate(
+        (text) => text.scrollHeight > text.clientHeight || text.scrollWidth > text.clientWidth
+      );
+      assert.equal(cut, false);
+    }
+    await photograph(page, "names-scoring");
+
+    await enter("end");
+    await photograph(page, "names-result");
+    const [name, won] = await shown(page, /^[^.]+ won by 4 runs$/).evaluate(
+      ({ firstChild: text }) =>
+        ["ق", "w"].map((letter) => {
+          const range = new Range();
+          range.setStart(text, text.data.indexOf(letter));
+          range.setEnd(text, range.startOffset + 1);
+          return range.getBoundingClientRect().x;
+        })
+    );
+    assert.ok(name < won);
+  }
+);
 
 scenario("a dark start is dark before the app's script has run", async (open) => {
   const chosen = [{ name: "settings", value: '{"format":1,"theme":"dark"}' }];

@@ -35,7 +35,7 @@ function inTheWay(entry, inningsNumber, delivery, clash) {
     ? `Ball ${ballNumber(delivery)} of the ${inningsName(inningsNumber)} (${describe(entry)})`
     : `“${describe(entry)}” in the ${inningsName(inningsNumber)}`;
   const why = CLASHES[clash] ?? "it was recorded with other players on the field";
-  return refuse("in-the-way", `${what} is in the way: ${why}.`);
+  return refuse("in-the-way", `${what} is in the way: ${why}. Undo back to the mistake instead.`);
 }
 
 /** Replays rewritten entries, of which `fresh` is the ball that the scorer has just entered. */

@@ -51,6 +51,6 @@ const IN_THE_WAY = [
 for (const [script, message] of IN_THE_WAY) {
   test(message, () => {
     const [refusal] = play(`${script} !in-the-way`).refused.values();
-    assert.equal(refusal.message, message);
+    assert.equal(refusal.message, `${message} Undo back to the mistake instead.`);
   });
 }

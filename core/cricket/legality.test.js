@@ -1,14 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DOTS, play, testCases } from "../../testing/cases.js";
-import {
-  BOWLERS_WICKETS,
-  dismissalRefusal,
-  nextStep,
-  outcomeOf,
-  positionOf,
-  withSoleBowler,
-} from "./index.js";
+import { dismissalRefusal, nextStep, outcomeOf, positionOf, withSoleBowler } from "./index.js";
+import { BOWLERS_WICKETS } from "./outcome.js";
 
 const START = "start A1 A2 B1";
 const QUICK = { mode: "quick" };

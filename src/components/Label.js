@@ -1,13 +1,22 @@
 import { Text } from "react-native";
 import { TEXT_GROWTH, TEXT_STYLES, TEXT_TONES } from "../theme/text.js";
+import { isolateRtl } from "../utils/bidi.js";
 
 /** All text. Props: variant and tone, from src/theme/text.js, and those of Text. */
-export default function Label({ variant = "body", tone = "ink", className = "", ...props }) {
+export default function Label({
+  variant = "body",
+  tone = "ink",
+  className = "",
+  children,
+  ...props
+}) {
   return (
     <Text
       className={`${TEXT_STYLES[variant]} ${TEXT_TONES[tone]} ${className}`}
       maxFontSizeMultiplier={TEXT_GROWTH[variant] ?? 2}
       {...props}
-    />
+    >
+      {typeof children === "string" ? isolateRtl(children) : children}
+    </Text>
   );
 }

@@ -1,3 +1,5 @@
+import { createStore } from "zustand/vanilla";
+import { DEFAULT_SETUP } from "../../core/cricket/index.js";
 import { createLiveApi } from "../api/liveApi.js";
 import { SERVER_URL } from "../config/serverUrl.js";
 import { onOtherTabWrite, onWake } from "./hostEvents";
@@ -23,6 +25,9 @@ export function createServices({
     settings,
     matches,
     publisher,
+
+    /** What New Match holds so far, so that leaving it loses no typed name. */
+    setupDraft: createStore(() => DEFAULT_SETUP),
 
     /** A follower whose `run` starts it and returns a function that stops it. */
     follow(code) {

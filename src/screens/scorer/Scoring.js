@@ -19,6 +19,12 @@ const STAGES = {
   abandoned: { title: "Result", Stage: MatchOver },
 };
 
+const FEW_BALLS = 4;
+
+/** Mistakes are noticed a few balls late, so the over before stays while there is room for it. */
+const oversInReach = ({ mode, state, innings }) =>
+  mode === "quick" || (state === "live" && innings.at(-1).feed.at(-1)?.length <= FEW_BALLS) ? 2 : 1;
+
 /** A match from its first ball to its result. Props: match, saved, navigation. */
 export default function Scoring({ match, saved, navigation }) {
   const { id } = match;
@@ -55,7 +61,7 @@ export default function Scoring({ match, saved, navigation }) {
           {board.innings.length > 0 && (
             <ScoreHeader
               board={board}
-              overCount={board.mode === "quick" ? 2 : 1}
+              overCount={oversInReach(board)}
               score={<LatestScore saved={saved} />}
               onPlayerPress={onPlayerPress}
               onBallPress={flow.openBall}

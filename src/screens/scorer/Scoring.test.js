@@ -48,6 +48,16 @@ test("the prompts can rename, be put off, and undo", async () => {
   expect(score()).toBe("0/0 0.5");
 });
 
+test("a batter who is out can be renamed, and the last over stays in reach", async () => {
+  await begin({ detailed: true });
+  await tap("Wicket", "Bowled", "Player 3", "0", "0", "0", "0", "0", "Player 2", "1");
+  await tap("Menu", "Rename a player");
+  await tap(screen.getAllByLabelText("Player 1")[0]);
+  type("Name", "Asha");
+  await tap("Save", "Close", "Ball 1: W");
+  expect(screen.getByText("Player 1 to Asha")).toBeOnTheScreen();
+});
+
 test("a wrong pick is replaced, and the bowler changed during the over", async () => {
   await begin({ detailed: true });
   await tap("4", player("Striker"), "Wrong player", "Player 4");

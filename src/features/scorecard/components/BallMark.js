@@ -37,7 +37,7 @@ function BallMark({ mark, number, onPress }) {
   const { look, lines } = FACES[entry.type](entry);
   const [top, bottom] = lines;
   const { box, tone } = LOOKS[look];
-  const circle = `m-0.5 h-10 min-w-10 items-center justify-center rounded-full px-1 ${box}`;
+  const circle = `m-0.5 h-10 min-w-10 items-center justify-center rounded-full px-[5px] ${box}`;
   const text = (
     <Label variant={bottom ? "mark" : "key"} tone={tone} className="text-center">
       {bottom ? `${top}\n${bottom}` : top}

@@ -12,12 +12,13 @@ import ActionRow from "../components/ActionRow.js";
 /** What can be done about a recorded ball. */
 export default function BallStep({ page, match, flow, number }) {
   const delivery = positionOf(match).deliveries[number - 1];
-  const { bowler, striker } = delivery.entry;
+  const { bowler, striker, out } = delivery.counted;
+  const runOut = out ? ` · ${match.names[out]} run out` : "";
   const heading = {
     ...page,
     title: `${ballNumber(delivery)} · ${describe(delivery.counted)}`,
     subtitle: bowler
-      ? `${match.names[bowler]} to ${match.names[striker]}`
+      ? `${match.names[bowler]} to ${match.names[striker]}${runOut}`
       : inningsName(delivery.innings),
   };
   const enterAgain = (type) => flow.push({ name: "outcome", correction: { type, number } });

@@ -12,6 +12,9 @@ export default function MenuStep({ page, match, flow }) {
       {!refusalOf(match, RETOSS) && (
         <ActionRow {...shared} action={RETOSS} label="Back to the toss" icon="arrow-undo" />
       )}
+      {match.setup.mode === "detailed" && (
+        <Row label="Rename a player" icon="pencil" onPress={() => flow.push({ name: "squads" })} />
+      )}
       <Row
         label={target === null ? "Revise overs" : "Revise overs and target"}
         icon="rainy-outline"

@@ -14,6 +14,7 @@ import ReplaceStep from "./ReplaceStep.js";
 import RetireStep from "./RetireStep.js";
 import ReviseStep from "./ReviseStep.js";
 import RunOutStep from "./RunOutStep.js";
+import SquadsStep from "./SquadsStep.js";
 import WhichEndStep from "./WhichEndStep.js";
 import WhoIsOutStep from "./WhoIsOutStep.js";
 import WicketStep from "./WicketStep.js";
@@ -41,6 +42,7 @@ export const STEPS = {
   retire: RetireStep,
   revise: ReviseStep,
   runOut: RunOutStep,
+  squads: SquadsStep,
   whichEnd: WhichEndStep,
   whoIsOut: WhoIsOutStep,
   wicket: WicketStep,

@@ -6,7 +6,7 @@ import { Button, Field, Form, Label, Notice } from "../../../components/index.js
 /** Both sides' names. Props: match, onRename(id, name) as each is typed, onContinue. */
 export default function LineupForm({ match, onRename, onContinue }) {
   const [typed, setTyped] = useState({});
-  const valid = Object.values(typed).every((text) => !readName(text).error);
+  const wrong = Object.keys(typed).find((id) => readName(typed[id]).error);
 
   function type(id, text) {
     setTyped({ ...typed, [id]: text });
@@ -16,8 +16,12 @@ export default function LineupForm({ match, onRename, onContinue }) {
 
   const footer = (
     <>
-      {!valid && <Notice text="Mend the marked name to go on." />}
-      <Button label="Continue" disabled={!valid} onPress={onContinue} />
+      {wrong && (
+        <Notice
+          text={`Mend the name of Player ${wrong.slice(1)} of ${match.setup.teams[wrong[0]]}.`}
+        />
+      )}
+      <Button label="Continue" disabled={Boolean(wrong)} onPress={onContinue} />
     </>
   );
   return (

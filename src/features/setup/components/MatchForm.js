@@ -1,7 +1,8 @@
-import { useState } from "react";
 import { View } from "react-native";
+import { useStore } from "zustand";
 import { DEFAULT_SETUP, TEAMS, readTeamNames } from "../../../../core/cricket/index.js";
 import { Button, Field, Form, Segments, Toggle } from "../../../components/index.js";
+import { useServices } from "../../../context/ServicesContext.js";
 import { useMatchSize } from "../hooks/useMatchSize.js";
 
 const MODES = { quick: "Quick", detailed: "Detailed" };
@@ -12,21 +13,24 @@ const MODE_HINTS = {
 
 /** Props: onCreate(setup). */
 export default function MatchForm({ onCreate }) {
-  const [draft, setDraft] = useState(DEFAULT_SETUP);
+  const { setupDraft } = useServices();
+  const draft = useStore(setupDraft);
   const { overs, players } = useMatchSize();
   const teams = readTeamNames(draft.teams.A, draft.teams.B);
   const valid = [teams.A, teams.B, overs, players].every(({ value }) => value !== undefined);
   const bind = (name) => ({
     value: draft[name],
-    onChange: (value) => setDraft({ ...draft, [name]: value }),
+    onChange: (value) => setupDraft.setState({ [name]: value }),
   });
-  const create = () =>
+  function create() {
     onCreate({
       ...draft,
       teams: { A: teams.A.value, B: teams.B.value },
       overs: overs.value,
       playersPerSide: players.value,
     });
+    setupDraft.setState(DEFAULT_SETUP);
+  }
 
   return (
     <Form footer={<Button label="Create" disabled={!valid} onPress={create} />}>
@@ -36,7 +40,7 @@ export default function MatchForm({ onCreate }) {
           label={`Team ${team}`}
           value={draft.teams[team]}
           error={teams[team].error}
-          onChangeText={(text) => setDraft({ ...draft, teams: { ...draft.teams, [team]: text } })}
+          onChangeText={(text) => setupDraft.setState({ teams: { ...draft.teams, [team]: text } })}
         />
       ))}
       <View className="flex-row gap-3">
