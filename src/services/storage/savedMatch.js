@@ -20,7 +20,7 @@ export function createSavedMatch({ key, storage, beforeSave, afterSave }) {
   let pending = [];
   let lastWrite = null;
   let failures = 0;
-  let retry;
+  let timer;
   let acknowledged = null;
 
   const revised = (match) => ({ ...match, seq: match.seq + 1 });
@@ -83,7 +83,7 @@ export function createSavedMatch({ key, storage, beforeSave, afterSave }) {
   /** Brings memory and storage into step. It never rejects: `view` tells how it went. */
   const sync = () =>
     inTurn(async () => {
-      clearTimeout(retry);
+      clearTimeout(timer);
       try {
         await readAndSave();
         failures = 0;
@@ -91,12 +91,17 @@ export function createSavedMatch({ key, storage, beforeSave, afterSave }) {
       } catch {
         if (pending.length > 0) {
           view.setState({ unsaved: true });
-          retry = setTimeout(sync, backoffMs(failures++));
+          syncAfter(backoffMs(failures++));
         } else if (stored.text === undefined) {
           view.setState({ status: "failed" });
         }
       }
     });
+
+  function syncAfter(ms) {
+    clearTimeout(timer);
+    timer = setTimeout(sync, ms);
+  }
 
   function apply(change, action) {
     const current = view.getState().match;
@@ -104,7 +109,8 @@ export function createSavedMatch({ key, storage, beforeSave, afterSave }) {
     if (!done.match) return done;
     pending.push({ change, action });
     view.setState({ match: revised(done.match) });
-    if (inTurn.pendingCount === 0) sync();
+    // In the next task, so that the score is painted first.
+    syncAfter(0);
     return done;
   }
 
@@ -168,7 +174,7 @@ export function createSavedMatch({ key, storage, beforeSave, afterSave }) {
     erase: () =>
       inTurn(async () => {
         await storage.remove(key);
-        clearTimeout(retry);
+        clearTimeout(timer);
         pending = [];
         stored = { text: null, match: null };
         view.setState({ status: "missing", match: null, unsaved: false });

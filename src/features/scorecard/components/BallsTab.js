@@ -29,7 +29,7 @@ export default function BallsTab({ board, onBallPress }) {
       data={rows}
       renderItem={renderRow}
       tabIndex={0}
-      initialNumToRender={8}
+      initialNumToRender={5}
       maxToRenderPerBatch={4}
       contentContainerClassName="grow px-4 pb-4"
       ListEmptyComponent={
