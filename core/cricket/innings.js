@@ -2,38 +2,20 @@
 // copy per ball would cost more than all the rest. Whether an entry is allowed is legality.js's job.
 import { RETIRED_HURT, availableBatters, sidesOf } from "./crease.js";
 import { completedOvers } from "./figures.js";
-import { writeMark } from "./notation.js";
+import { battingLine, blankInnings, bowlingLine } from "./inningsState.js";
+import { writeBall, writeEvent } from "./notation.js";
 import { batRuns, boundaryOf, bowlerRuns, isLegal, isNoBall, isWide, teamRuns } from "./outcome.js";
 import { BALLS_PER_OVER, wicketLimit } from "./setup.js";
 
 export function openInnings(setup, { team, overs, target }, openers) {
-  const innings = {
+  const innings = blankInnings({
     team,
     overs,
     target,
     ...sidesOf(setup, team),
     wicketLimit: wicketLimit(setup),
     freeHitRule: setup.freeHit,
-    runs: 0,
-    wickets: 0,
-    legalBalls: 0,
-    extras: { wides: 0, noBalls: 0, byes: 0, legByes: 0, penalty: 0 },
-    batting: new Map(),
-    bowling: new Map(),
-    fall: [],
-    feed: [],
-    striker: null,
-    nonStriker: null,
-    bowler: null,
-    alone: false,
-    freeHit: false,
-    closed: false,
-    ballsInPartnership: 0,
-    // The bowler of each delivery, and the runs charged, in this over and the one before.
-    thisOver: [],
-    chargedThisOver: 0,
-    lastOver: [],
-  };
+  });
   if (openers.striker) {
     sendIn(innings, openers.striker);
     sendIn(innings, openers.nonStriker);
@@ -41,24 +23,6 @@ export function openInnings(setup, { team, overs, target }, openers) {
   }
   return innings;
 }
-
-function copyLines(lines) {
-  const copy = new Map();
-  lines.forEach((line, id) => copy.set(id, { ...line }));
-  return copy;
-}
-
-/** A copy that can be played on without changing the original. */
-export const copyInnings = (innings) => ({
-  ...innings,
-  extras: { ...innings.extras },
-  batting: copyLines(innings.batting),
-  bowling: copyLines(innings.bowling),
-  fall: innings.fall.slice(),
-  // Only the last over can still change. The rest stay the same arrays, so lists skip their rows.
-  feed: innings.feed.map((over) => (over === innings.feed.at(-1) ? over.slice() : over)),
-  thisOver: innings.thisOver.slice(),
-});
 
 export const hasReachedTarget = (innings) =>
   innings.target !== null && innings.runs >= innings.target;
@@ -89,7 +53,7 @@ function batAloneIfLast(innings) {
 function sendIn(innings, id) {
   const returning = innings.batting.get(id);
   if (returning) returning.out = null;
-  else innings.batting.set(id, { id, runs: 0, balls: 0, fours: 0, sixes: 0, out: null, by: null });
+  else innings.batting.set(id, battingLine(id));
   if (innings.striker) innings.nonStriker = id;
   else innings.striker = id;
   batAloneIfLast(innings);
@@ -97,8 +61,7 @@ function sendIn(innings, id) {
 
 function handBall(innings, id) {
   innings.bowler = id;
-  if (innings.bowling.has(id)) return;
-  innings.bowling.set(id, { id, legalBalls: 0, maidens: 0, runs: 0, wickets: 0 });
+  if (!innings.bowling.has(id)) innings.bowling.set(id, bowlingLine(id));
 }
 
 /** Takes a batter off and leaves that end empty. In Quick mode `id` is null. */
@@ -116,8 +79,8 @@ function sendOff(innings, id, how) {
   batAloneIfLast(innings);
 }
 
-function addToFeed(innings, entry) {
-  (innings.feed[completedOvers(innings.legalBalls)] ??= []).push(writeMark(entry));
+function addToFeed(innings, mark) {
+  (innings.feed[completedOvers(innings.legalBalls)] ??= []).push(mark);
 }
 
 function creditExtras(extras, ball) {
@@ -178,7 +141,7 @@ export function bowl(innings, ball) {
   const counted = wicketIsVoid
     ? { ...ball, allRun: !ball.byes && ball.runs >= 4, dismissal: null, out: null, end: null }
     : ball;
-  addToFeed(innings, counted);
+  addToFeed(innings, writeBall(counted));
   creditExtras(innings.extras, counted);
   if (ball.striker) creditPlayers(innings, counted);
 
@@ -201,15 +164,15 @@ export const EFFECTS = {
     if (innings.striker !== player) changeEnds(innings);
   },
   retire(innings, entry) {
-    addToFeed(innings, entry);
+    addToFeed(innings, writeEvent(entry));
     sendOff(innings, entry.player, entry.hurt ? RETIRED_HURT : "retired out");
   },
   earlyRunOut(innings, entry) {
-    addToFeed(innings, entry);
+    addToFeed(innings, writeEvent(entry));
     sendOff(innings, entry.player, "runout");
   },
   penalty(innings, entry) {
-    addToFeed(innings, entry);
+    addToFeed(innings, writeEvent(entry));
     innings.runs += entry.runs;
     innings.extras.penalty += entry.runs;
   },

@@ -9,20 +9,19 @@ const BALL = new RegExp(
   `^(?:(wd|nb)(?:\\+(?=\\d)|(?= |$))|(?=\\d))(?:(\\d+)(r|b|lb)?)?(?: (${DISMISSALS.join("|")}))?$`
 );
 
-function writeBall({ call, runs, byes, allRun, dismissal }) {
-  const scored = runs + (byes ? BYE_MARKS[byes] : allRun ? "r" : "");
+export function writeBall({ call, runs, byes, allRun, dismissal }) {
+  const scored = byes ? runs + BYE_MARKS[byes] : allRun ? `${runs}r` : `${runs}`;
   const text = call ? CALL_MARKS[call] + (runs ? `+${scored}` : "") : scored;
   return dismissal ? `${text} ${dismissal}` : text;
 }
 
-const WRITERS = {
-  ball: writeBall,
+const EVENT_WRITERS = {
   penalty: ({ runs }) => `penalty ${runs}`,
   retire: ({ hurt }) => (hurt ? "retire hurt" : "retire out"),
   earlyRunOut: () => "early-runout",
 };
 
-export const writeMark = (entry) => WRITERS[entry.type](entry);
+export const writeEvent = (entry) => EVENT_WRITERS[entry.type](entry);
 
 /** The entry that a mark stands for, without its players, or null when it is no mark. */
 export function readMark(text) {

@@ -1,7 +1,8 @@
 // Replays a match's entries into its position: everything that is shown, and never stored.
 import { needsBatter, needsBowler } from "./crease.js";
 import { completedOvers, countText } from "./figures.js";
-import { EFFECTS, bowl, copyInnings, hasReachedTarget, isOver, openInnings } from "./innings.js";
+import { EFFECTS, bowl, hasReachedTarget, isOver, openInnings } from "./innings.js";
+import { copyInnings } from "./inningsState.js";
 import { BALLS_PER_OVER, firstToBat, otherTeam } from "./setup.js";
 
 export const openingPosition = (setup) => ({ setup, innings: [], current: null, deliveries: [] });
@@ -14,13 +15,14 @@ export function comingInnings({ setup, innings: [first] }) {
 
 /** Plays one allowed entry, in place. */
 export function advance(position, entry) {
-  if (entry.type === "start") {
+  const { type } = entry;
+  if (type === "start") {
     position.current = openInnings(position.setup, comingInnings(position), entry);
     position.innings.push(position.current);
     return;
   }
   const innings = position.current;
-  if (entry.type === "ball") {
+  if (type === "ball") {
     const { legalBalls, freeHit } = innings;
     position.deliveries.push({
       entry,
@@ -31,7 +33,7 @@ export function advance(position, entry) {
       counted: bowl(innings, entry),
     });
   } else {
-    EFFECTS[entry.type](innings, entry);
+    EFFECTS[type](innings, entry);
   }
   innings.closed ||= isOver(innings);
 }
@@ -42,12 +44,15 @@ export function replay(setup, entries) {
   return position;
 }
 
-// A log is never changed in place, so each is replayed once. Callers only read the position.
-const positions = new WeakMap();
+// A log is never changed in place, so each is replayed once. Callers only read the position. It is
+// a hidden field of its log, because a WeakMap keeps every old position until a full collection.
+const POSITION = Symbol("position");
+const remember = (entries, position) =>
+  Object.defineProperty(entries, POSITION, { value: position, writable: true });
 
 export function positionOf({ setup, entries }) {
-  if (positions.get(entries)?.setup !== setup) positions.set(entries, replay(setup, entries));
-  return positions.get(entries);
+  if (entries[POSITION]?.setup !== setup) remember(entries, replay(setup, entries));
+  return entries[POSITION];
 }
 
 /** Appends an allowed entry. It plays on from a copy, so the last over costs what the first did. */
@@ -61,9 +66,7 @@ export function withEntry(match, entry) {
     deliveries: deliveries.slice(),
   };
   advance(position, entry);
-  const entries = match.entries.concat(entry);
-  positions.set(entries, position);
-  return { ...match, entries };
+  return { ...match, entries: remember(match.entries.concat(entry), position) };
 }
 
 export const isDecided = ({ innings }) => innings.length === 2 && innings[1].closed;

@@ -18,10 +18,12 @@ export const limitText = ({ min, max, unit }) => `${min}–${max} ${unit}.`;
 export const otherTeam = (team) => (team === "A" ? "B" : "A");
 
 /** A player's id is the team's letter and the place in its list: A1, A2 … B11. */
-export const playerIds = (team, count) =>
-  Array.from({ length: count }, (_, place) => `${team}${place + 1}`);
+export const ALL_PLAYER_IDS = TEAMS.flatMap((team) =>
+  Array.from({ length: LIMITS.players.max }, (_, place) => `${team}${place + 1}`)
+);
 
-export const ALL_PLAYER_IDS = TEAMS.flatMap((team) => playerIds(team, LIMITS.players.max));
+export const playerIds = (team, count) =>
+  ALL_PLAYER_IDS.filter((id) => id.startsWith(team)).slice(0, count);
 
 export const firstToBat = ({ tossWinner, tossChoice }) =>
   tossChoice === "bat" ? tossWinner : otherTeam(tossWinner);
