@@ -15,6 +15,15 @@ export {
   targetOf,
 } from "./replay.js";
 export { scoreboardOf } from "./scoreboard.js";
-export { DEFAULT_SETUP, LIMITS, TEAMS, blankMatch, firstToBat, otherTeam } from "./setup.js";
+export {
+  DEFAULT_SETUP,
+  LIMITS,
+  TEAMS,
+  blankMatch,
+  firstToBat,
+  otherTeam,
+  placeOf,
+  teamOf,
+} from "./setup.js";
 export { undoTarget } from "./undo.js";
 export * from "./wording.js";

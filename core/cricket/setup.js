@@ -22,8 +22,11 @@ export const ALL_PLAYER_IDS = TEAMS.flatMap((team) =>
   Array.from({ length: LIMITS.players.max }, (_, place) => `${team}${place + 1}`)
 );
 
+export const teamOf = (id) => id[0];
+export const placeOf = (id) => Number(id.slice(1));
+
 export const playerIds = (team, count) =>
-  ALL_PLAYER_IDS.filter((id) => id.startsWith(team)).slice(0, count);
+  ALL_PLAYER_IDS.filter((id) => teamOf(id) === team).slice(0, count);
 
 export const firstToBat = ({ tossWinner, tossChoice }) =>
   tossChoice === "bat" ? tossWinner : otherTeam(tossWinner);

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { placeOf } from "../../../../core/cricket/index.js";
 import { IconButton, Row } from "../../../components/index.js";
 
 /**
@@ -17,7 +18,7 @@ export default function PlayerChoices({ match, flow, ids, onChoose, detailOf, re
       <Row
         label={name}
         detail={
-          [isShared(name) && `No. ${id.slice(1)}`, detailOf?.(id)].filter(Boolean).join(" · ") ||
+          [isShared(name) && `No. ${placeOf(id)}`, detailOf?.(id)].filter(Boolean).join(" · ") ||
           null
         }
         refusal={refusal}

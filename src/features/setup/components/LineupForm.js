@@ -1,7 +1,9 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { TEAMS, readName, squadOf } from "../../../../core/cricket/index.js";
+import { TEAMS, placeOf, readName, squadOf, teamOf } from "../../../../core/cricket/index.js";
 import { Button, Field, Form, Label, Notice } from "../../../components/index.js";
+
+const labelOf = (id) => `Player ${placeOf(id)}`;
 
 /** Both sides' names. Props: match, onRename(id, name) as each is typed, onContinue. */
 export default function LineupForm({ match, onRename, onContinue }) {
@@ -18,7 +20,7 @@ export default function LineupForm({ match, onRename, onContinue }) {
     <>
       {wrong && (
         <Notice
-          text={`Mend the name of Player ${wrong.slice(1)} of ${match.setup.teams[wrong[0]]}.`}
+          text={`Mend the name of ${labelOf(wrong)} of ${match.setup.teams[teamOf(wrong)]}.`}
         />
       )}
       <Button label="Continue" disabled={Boolean(wrong)} onPress={onContinue} />
@@ -32,10 +34,10 @@ export default function LineupForm({ match, onRename, onContinue }) {
             {match.setup.teams[team]}
           </Label>
           <View className="flex-row flex-wrap justify-between gap-y-2">
-            {squadOf(match.setup, team).map((id, place) => (
+            {squadOf(match.setup, team).map((id) => (
               <Field
                 key={id}
-                label={`Player ${place + 1}`}
+                label={labelOf(id)}
                 className="w-[48.5%]"
                 value={typed[id] ?? match.names[id]}
                 error={id in typed ? readName(typed[id]).error : undefined}
