@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { Field, Form, Label, Notice, Screen, Segments } from "../../components/index.js";
+import { Field, ScrollBody, Label, Notice, Screen, Segments } from "../../components/index.js";
 import { useMatchSize } from "../../features/setup/index.js";
 import { useSettings } from "../../hooks/useSettings.js";
 
@@ -10,7 +10,7 @@ export default function Settings() {
   const { overs, players } = useMatchSize(change);
   return (
     <Screen title="Settings">
-      <Form>
+      <ScrollBody>
         {unsaved && (
           <Notice text="Could not save the settings. They hold until the app is closed." />
         )}
@@ -27,7 +27,7 @@ export default function Settings() {
         <Label variant="caption" tone="soft">
           New Match starts with these. Changes are saved as you make them.
         </Label>
-      </Form>
+      </ScrollBody>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { readCode } from "../../../core/live/code.js";
-import { Screen, Vacancy } from "../../components/index.js";
+import { Screen, Placeholder } from "../../components/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { FollowedMatch, NO_SERVER } from "../../features/sharing/index.js";
 
@@ -9,7 +9,7 @@ export default function LiveView({ route }) {
   if (api && code) return <FollowedMatch code={code} />;
   return (
     <Screen title="Live View">
-      <Vacancy
+      <Placeholder
         icon="alert-circle-outline"
         title="This link cannot be opened"
         hint={error ?? NO_SERVER}

@@ -1,6 +1,6 @@
 import { FlatList } from "react-native";
 import { useStore } from "zustand";
-import { Label, Vacancy } from "../../../components/index.js";
+import { Label, Placeholder } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import MatchRow from "./MatchRow.js";
 
@@ -10,7 +10,7 @@ export default function MatchList({ header, ...rowProps }) {
   const { status, ids } = useStore(matches.view);
   const ending = {
     failed: (
-      <Vacancy
+      <Placeholder
         icon="alert-circle-outline"
         title="Could not read your matches"
         hint="They are still on this device. Try again."
@@ -19,7 +19,7 @@ export default function MatchList({ header, ...rowProps }) {
     ),
     ready:
       ids.length === 0 ? (
-        <Vacancy icon="tennisball-outline" title="No matches yet — tap New Match." />
+        <Placeholder icon="tennisball-outline" title="No matches yet — tap New Match." />
       ) : (
         <Label variant="caption" tone="soft" className="text-center">
           Hold a match to delete it.

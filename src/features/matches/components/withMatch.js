@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { Screen, Vacancy } from "../../../components/index.js";
+import { Screen, Placeholder } from "../../../components/index.js";
 import { useSavedMatch } from "../../../hooks/useSavedMatch.js";
 import { PROBLEMS } from "../problems.js";
 
@@ -12,7 +12,7 @@ export function withMatch(page) {
     return (
       <Screen title="Match">
         {PROBLEMS[status] && (
-          <Vacancy
+          <Placeholder
             icon="alert-circle-outline"
             {...PROBLEMS[status]}
             onRetry={status === "failed" && saved.sync}

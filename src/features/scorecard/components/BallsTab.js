@@ -1,5 +1,5 @@
 import { FlatList, View } from "react-native";
-import { Vacancy } from "../../../components/index.js";
+import { Placeholder } from "../../../components/index.js";
 import { oversOfBoard } from "../overs.js";
 import InningsBand from "./InningsBand.js";
 import OverMarks from "./OverMarks.js";
@@ -33,7 +33,7 @@ export default function BallsTab({ board, onBallPress }) {
       maxToRenderPerBatch={4}
       contentContainerClassName="grow px-4 pb-4"
       ListEmptyComponent={
-        <Vacancy
+        <Placeholder
           icon="ellipse-outline"
           title="No balls yet"
           hint="Each ball shows here as it is scored."

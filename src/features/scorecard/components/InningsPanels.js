@@ -1,4 +1,4 @@
-import { Form, Panel } from "../../../components/index.js";
+import { ScrollBody, Panel } from "../../../components/index.js";
 import InningsBand from "./InningsBand.js";
 
 /** A card for each innings. Props: board, titleOf(innings), bodyOf(innings), and children above. */
@@ -6,7 +6,7 @@ export default function InningsPanels({ board, titleOf, bodyOf, children }) {
   // While a chase is on, it comes first.
   const shown = board.state === "live" ? [...board.innings].reverse() : board.innings;
   return (
-    <Form>
+    <ScrollBody>
       {children}
       {shown.map((innings) => (
         <Panel key={innings.team} className="overflow-hidden">
@@ -14,6 +14,6 @@ export default function InningsPanels({ board, titleOf, bodyOf, children }) {
           {bodyOf(innings)}
         </Panel>
       ))}
-    </Form>
+    </ScrollBody>
   );
 }

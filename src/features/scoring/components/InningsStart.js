@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { Button, Form, Row } from "../../../components/index.js";
+import { Button, ScrollBody, Row } from "../../../components/index.js";
 import { useOpeners } from "../hooks/useOpeners.js";
 
 const PARTS = [
@@ -13,7 +13,7 @@ export default function InningsStart({ match, flow, label, footer, children }) {
   const { openers, sides, pick } = useOpeners(match);
   const start = <Button label={label} onPress={() => flow.choose({ type: "start", ...openers })} />;
   return (
-    <Form
+    <ScrollBody
       footer={
         <>
           {footer}
@@ -41,6 +41,6 @@ export default function InningsStart({ match, flow, label, footer, children }) {
           ))}
         </View>
       )}
-    </Form>
+    </ScrollBody>
   );
 }

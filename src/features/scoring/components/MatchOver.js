@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { Button, Form } from "../../../components/index.js";
+import { Button, ScrollBody } from "../../../components/index.js";
 import { InningsBand, ResultBand } from "../../scorecard/index.js";
 
 /** A completed or abandoned match. Props: board, flow, onScorecard, the score header as children. */
@@ -16,7 +16,7 @@ export default function MatchOver({ board, flow, onScorecard, children }) {
     </View>
   );
   return (
-    <Form footer={footer}>
+    <ScrollBody footer={footer}>
       <ResultBand board={board} />
       {board.innings.length > 1 && (
         <InningsBand
@@ -26,6 +26,6 @@ export default function MatchOver({ board, flow, onScorecard, children }) {
         />
       )}
       {children}
-    </Form>
+    </ScrollBody>
   );
 }

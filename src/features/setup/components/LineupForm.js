@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { TEAMS, placeOf, readName, squadOf, teamOf } from "../../../../core/cricket/index.js";
-import { Button, Field, Form, Label, Notice } from "../../../components/index.js";
+import { Button, Field, ScrollBody, Label, Notice } from "../../../components/index.js";
 
 const labelOf = (id) => `Player ${placeOf(id)}`;
 
@@ -27,7 +27,7 @@ export default function LineupForm({ match, onRename, onContinue }) {
     </>
   );
   return (
-    <Form footer={footer}>
+    <ScrollBody footer={footer}>
       {TEAMS.map((team) => (
         <View key={team} role="group" aria-label={match.setup.teams[team]} className="gap-2">
           <Label role="heading" aria-level={2} variant="heading">
@@ -47,6 +47,6 @@ export default function LineupForm({ match, onRename, onContinue }) {
           </View>
         </View>
       ))}
-    </Form>
+    </ScrollBody>
   );
 }

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { DEFAULT_SETUP, TEAMS, readTeamNames } from "../../../../core/cricket/index.js";
-import { Button, Field, Form, Segments, Toggle } from "../../../components/index.js";
+import { Button, Field, ScrollBody, Segments, Toggle } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { useMatchSize } from "../hooks/useMatchSize.js";
 
@@ -33,7 +33,7 @@ export default function MatchForm({ onCreate }) {
   }
 
   return (
-    <Form footer={<Button label="Create" disabled={!valid} onPress={create} />}>
+    <ScrollBody footer={<Button label="Create" disabled={!valid} onPress={create} />}>
       {TEAMS.map((team) => (
         <Field
           key={team}
@@ -52,6 +52,6 @@ export default function MatchForm({ onCreate }) {
         <Toggle label="Last batter may bat alone" {...bind("lastBatterAlone")} />
         <Toggle label="Free hit after a no-ball" {...bind("freeHit")} />
       </View>
-    </Form>
+    </ScrollBody>
   );
 }

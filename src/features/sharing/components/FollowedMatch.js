@@ -1,6 +1,6 @@
 import { ScrollView, View } from "react-native";
 import { isErased } from "../../../../core/live/snapshot.js";
-import { Announcement, Notice, Screen, Tag, Vacancy } from "../../../components/index.js";
+import { Announcement, Notice, Screen, Tag, Placeholder } from "../../../components/index.js";
 import {
   FreeHitBanner,
   ResultBand,
@@ -44,13 +44,13 @@ export default function FollowedMatch({ code }) {
     return (
       <Screen title="Live View" subtitle={code}>
         {board ? (
-          <Vacancy
+          <Placeholder
             icon="close-circle-outline"
             title="Match no longer available."
             hint={`The scorer ${isErased(board) ? "deleted" : "abandoned"} it.`}
           />
         ) : (
-          <Vacancy {...BEFORE_A_SCORE[link]} onRetry={link !== "connecting" && reconnect} />
+          <Placeholder {...BEFORE_A_SCORE[link]} onRetry={link !== "connecting" && reconnect} />
         )}
       </Screen>
     );

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { readCode } from "../../../../core/live/code.js";
-import { Button, Field, Form, Label } from "../../../components/index.js";
+import { Button, Field, ScrollBody, Label } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { NO_SERVER, UNKNOWN_CODE } from "../messages.js";
 
@@ -34,7 +34,7 @@ export default function JoinForm({ onFound }) {
   }
 
   return (
-    <Form
+    <ScrollBody
       footer={<Button label={looking ? "Joining…" : "Join"} disabled={looking} onPress={join} />}
     >
       <Field
@@ -50,6 +50,6 @@ export default function JoinForm({ onFound }) {
       <Label tone="soft">
         Type the six characters from the scorer, or paste their message or link.
       </Label>
-    </Form>
+    </ScrollBody>
   );
 }

@@ -2,7 +2,7 @@ import { setStringAsync } from "expo-clipboard";
 import { useEffect, useState } from "react";
 import { Share } from "react-native";
 import { invitation } from "../../../../core/live/code.js";
-import { Button, Form, Label, Notice, Panel, Tag } from "../../../components/index.js";
+import { Button, ScrollBody, Label, Notice, Panel, Tag } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { usePublishing } from "../hooks/usePublishing.js";
 
@@ -41,7 +41,7 @@ export default function SharePanel({ match, saved }) {
     </>
   );
   return (
-    <Form footer={footer}>
+    <ScrollBody footer={footer}>
       {codeChanged && (
         <Notice
           tint="caution"
@@ -71,6 +71,6 @@ export default function SharePanel({ match, saved }) {
           {`Friends tap Join by Code, or open this link in any browser:\n${link}`}
         </Label>
       )}
-    </Form>
+    </ScrollBody>
   );
 }

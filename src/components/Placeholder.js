@@ -4,9 +4,9 @@ import Icon from "./Icon.js";
 import Label from "./Label.js";
 
 /** An empty or error state. Props: icon, title, hint, onRetry. */
-export default function Vacancy({ icon, title, hint, onRetry }) {
+export default function Placeholder({ icon, title, hint, onRetry }) {
   return (
-    <View testID="vacancy" className="grow items-center justify-center gap-2 px-4 py-8">
+    <View testID="placeholder" className="grow items-center justify-center gap-2 px-4 py-8">
       <Icon name={icon} size={56} tone="faint" />
       <Label variant="heading" className="-mx-4 text-center">
         {title}

@@ -1,7 +1,7 @@
 import { ScrollView, View } from "react-native";
 
 /** Content that scrolls above a fixed footer. Props: footer. */
-export default function Form({ footer, children }) {
+export default function ScrollBody({ footer, children }) {
   return (
     <>
       <ScrollView
