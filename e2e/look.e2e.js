@@ -2,7 +2,8 @@
 import assert from "node:assert/strict";
 import { join as joinPath } from "node:path";
 import axe from "axe-core";
-import { asStored, playScript } from "../tools/script.js";
+import { asStored } from "../tools/asStored.js";
+import { playScript } from "../tools/script.js";
 import { storageOf } from "./support/browser.js";
 import { button, sees, shown } from "./support/scorer.js";
 import { join, longPress, openTab, scenario } from "./support/suite.js";

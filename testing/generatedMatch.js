@@ -7,7 +7,8 @@ import {
   positionOf,
   sidesOf,
 } from "../core/cricket/index.js";
-import { asStored, playScript, readAction } from "../tools/script.js";
+import { asStored } from "../tools/asStored.js";
+import { playScript, readAction } from "../tools/script.js";
 
 // Roughly as often as they come in a limited-overs match.
 const BALLS =

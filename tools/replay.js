@@ -4,7 +4,8 @@ import { createInterface } from "node:readline";
 import { parseArgs } from "node:util";
 import { snapshotOf } from "../core/live/snapshot.js";
 import { answerOf } from "./answer.js";
-import { asStored, playScript } from "./script.js";
+import { asStored } from "./asStored.js";
+import { playScript } from "./script.js";
 
 const { values: options } = parseArgs({ options: { snapshot: { type: "boolean" } } });
 

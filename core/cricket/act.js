@@ -54,20 +54,28 @@ const COMMANDS = {
 };
 
 /** Returns `{ match }`, a new one with the action done, or `{ refusal }`. */
-export function act(match, action) {
+export function act(match, action, { pickSoleBowler = true } = {}) {
+  const done = perform(match, action);
+  return done.match && pickSoleBowler ? { match: withSoleBowler(done.match) } : done;
+}
+
+function perform(match, action) {
+  if (action.type === "rename") {
+    return { match: { ...match, names: { ...match.names, [action.player]: action.name } } };
+  }
   if (isClosed(stateOf(match))) {
     if (action.type !== "reopen") return refuse("match-closed");
     return { match: { ...match, abandoned: false, reopened: isDecided(positionOf(match)) } };
   }
-  const perform = COMMANDS[action.type] ?? (action.type in CORRECTIONS ? correct : append);
-  const done = perform(match, action);
+  const run = COMMANDS[action.type] ?? (action.type in CORRECTIONS ? correct : append);
+  const done = run(match, action);
   // Once a correction undecides a reopened match, it completes by itself again.
   const undecided = done.match?.reopened && !isDecided(positionOf(done.match));
   return undecided ? { match: { ...done.match, reopened: false } } : done;
 }
 
 /** Whether the action only adds to the log, and so means the same after other entries. */
-export const isAddition = (action) => action.type in ENTRIES;
+export const isAddition = (action) => action.type in ENTRIES || action.type === "rename";
 
 export const refusalOf = (match, action) => act(match, action).refusal ?? null;
 

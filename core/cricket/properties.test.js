@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import * as fc from "fast-check";
-import { asStored, playScript, readAction } from "../../tools/script.js";
+import { asStored } from "../../tools/asStored.js";
+import { playScript, readAction } from "../../tools/script.js";
 import { snapshotOf } from "../live/snapshot.js";
 import { publishedSnapshot } from "../live/snapshotSchema.js";
 import { readMatch, writeMatch } from "../record/matchText.js";
@@ -85,7 +86,7 @@ function atEveryStep(claim) {
     for (const [text, dice] of steps) {
       const action = actionFor(before, text, dice);
       const boardBefore = JSON.stringify([before, scoreboardOf(before)]);
-      const { match = before, refusal } = act(before, action);
+      const { match = before, refusal } = act(before, action, { pickSoleBowler: false });
       claim({ before, boardBefore, action, match, refusal });
       before = match;
     }
@@ -121,7 +122,7 @@ test("Undo restores the state before any ball, event or correction", () =>
     const isCorrection = match.corrections.length > before.corrections.length;
     if (refusal || isCommand || (!isCorrection && isAnswer(match.entries.at(-1)))) return;
     const open = nextStep(match) ? match : act(match, { type: "reopen" }).match;
-    const undone = act(open, { type: "undo" }).match;
+    const undone = act(open, { type: "undo" }, { pickSoleBowler: false }).match;
     assert.deepEqual({ ...undone, reopened: before.reopened }, before);
     assert.deepEqual(positionOf(undone), positionOf(before));
   }));

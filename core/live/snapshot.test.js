@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { play } from "../../testing/cases.js";
 import { generatedMatch } from "../../testing/generatedMatch.js";
-import { asStored } from "../../tools/script.js";
+import { asStored } from "../../tools/asStored.js";
 import { erased, snapshotOf } from "./snapshot.js";
 import { receivedSnapshot } from "./snapshotSchema.js";
 

@@ -4,6 +4,7 @@ import { CORRECTIONS } from "../cricket/corrections.js";
 import { isPlayable } from "../cricket/legality.js";
 import { LIMITS, TEAMS } from "../cricket/setup.js";
 import { packEntry, unpackEntry } from "./entryRows.js";
+import { sharingFields, sharingFromFormat1 } from "./sharingFields.js";
 
 const FORMAT = 1;
 
@@ -16,12 +17,7 @@ const storedMatch = z.object({
   createdAt: count,
   updatedAt: count,
   seq: count,
-  code: z.string(),
-  sharedCode: z.string().nullable(),
-  publisherId: z.string(),
-  publishToken: z.string(),
-  publishedSeq: count,
-  publishRefused: z.boolean(),
+  ...sharingFields,
   setup: z.object({
     teams: z.object({ A: z.string(), B: z.string() }),
     overs: within(LIMITS.overs),
@@ -64,7 +60,7 @@ export function readMatch(text) {
   try {
     const stored = JSON.parse(text);
     if (stored.format > FORMAT) return { problem: "newer" };
-    const match = storedMatch.parse(stored);
+    const match = storedMatch.parse({ ...stored, ...sharingFromFormat1(stored) });
     const sound = stored.format === FORMAT && isPlayable(match.setup, match.entries);
     return sound ? { match } : { problem: "damaged" };
   } catch {

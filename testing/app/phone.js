@@ -42,7 +42,7 @@ export async function launch(api = null) {
     boardOf: (id) => scoreboardOf(viewOf(id).match),
     create: (setup) => services.matches.create({ overs: 5, playersPerSide: 5, ...setup }),
     enter: (id, script) =>
-      script.split(", ").map((text) => services.matches.open(id).record(readAction(text))),
+      script.split(", ").map((text) => services.matches.open(id).dispatch(readAction(text))),
     async open(id) {
       viewOf(id);
       await wait();

@@ -10,7 +10,11 @@ export default function Players({ match, saved }) {
   return (
     <Screen title="Players" subtitle="You can also rename them during the match">
       <SaveNotices saved={saved} />
-      <LineupForm match={match} onRename={saved.rename} onContinue={toToss} />
+      <LineupForm
+        match={match}
+        onRename={(player, name) => saved.dispatch({ type: "rename", player, name })}
+        onContinue={toToss}
+      />
     </Screen>
   );
 }

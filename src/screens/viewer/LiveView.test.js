@@ -4,7 +4,8 @@ import { snapshotOf } from "../../../core/live/snapshot.js";
 import { begin, button, openApp, pause, score, tap, type } from "../../../testing/app/screens.js";
 import { generatedMatch } from "../../../testing/generatedMatch.js";
 import { createStandIn } from "../../../testing/standIn.js";
-import { asStored, playScript } from "../../../tools/script.js";
+import { asStored } from "../../../tools/asStored.js";
+import { playScript } from "../../../tools/script.js";
 
 const TOKEN = "t".repeat(32);
 const sees = (text) => expect(screen.getByText(text)).toBeOnTheScreen();

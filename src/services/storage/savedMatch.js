@@ -1,6 +1,6 @@
 import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
-import { act, isAddition, withSoleBowler } from "../../../core/cricket/index.js";
+import { act, isAddition } from "../../../core/cricket/index.js";
 import { readMatch, writeMatch } from "../../../core/record/matchText.js";
 import { backoffMs } from "../../utils/backoff.js";
 
@@ -135,7 +135,7 @@ export function createSavedMatch({ key, storage, beforeSave, afterSave }) {
     },
 
     /** Does a scorer's action. Returns `{ match }` or `{ refusal }`. */
-    record(action) {
+    dispatch(action) {
       const now = Date.now();
       const seen = view.getState().match?.entries.length;
       return apply((match) => {
@@ -143,12 +143,11 @@ export function createSavedMatch({ key, storage, beforeSave, afterSave }) {
         if (!isAddition(action) && match.entries.length !== seen) return {};
         const at = Math.max(Math.round((now - match.createdAt) / 1000), 0);
         const done = act(match, { ...action, at });
-        return done.match ? { match: { ...withSoleBowler(done.match), updatedAt: now } } : done;
+        return done.match ? { match: { ...done.match, updatedAt: now } } : done;
       }, action);
     },
 
     update,
-    rename: (id, name) => update(({ names }) => ({ names: { ...names, [id]: name } })),
 
     /** Notes what the server has. It is saved with the next change: losing it costs one resend. */
     acknowledge({ code, seq }) {

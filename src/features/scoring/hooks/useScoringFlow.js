@@ -43,7 +43,7 @@ export function useScoringFlow(saved, match, { prompts = false } = {}) {
     function record(action) {
       const before = latest();
       const undone = action.type === "undo" && undoTarget(before);
-      const { match: after, refusal } = saved.record(action);
+      const { match: after, refusal } = saved.dispatch(action);
       if (!after) return show((steps) => steps, refusal?.message);
       // New entries close the steps as they are drawn, so the sheet goes straight to its prompt.
       if (after.entries === before.entries) setOpened(CLOSED);
@@ -66,7 +66,7 @@ export function useScoringFlow(saved, match, { prompts = false } = {}) {
       /** From a sheet, where a double tap counts once. */
       choose: (action) => shield.once(() => tap(action)),
       confirm: (action) => shield.once(() => record(action)),
-      rename: saved.rename,
+      rename: (player, name) => saved.dispatch({ type: "rename", player, name }),
       open: (step) => show(() => [step]),
       openBall(number) {
         // For a frame, the screen still shows a ball that Undo has just taken back.
