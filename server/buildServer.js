@@ -2,6 +2,8 @@ import { hash, randomBytes } from "node:crypto";
 import cors from "@fastify/cors";
 import proxyAddr from "@fastify/proxy-addr";
 import Fastify from "fastify";
+import { MAX_SNAPSHOT_BYTES } from "../core/live/envelope.js";
+import { HEADER_NAMES } from "../core/live/headers.js";
 import { createRegistry } from "../core/live/registry.js";
 import { createAudiences } from "./audiences.js";
 import { limitRegistry } from "./limitedRegistry.js";
@@ -9,14 +11,13 @@ import { serveLiveSocket } from "./liveSocket.js";
 import { matchRoutes } from "./matchRoutes.js";
 import { webApp } from "./webApp.js";
 
-const MAX_BODY_BYTES = 256 * 1024;
 const SWEEP_MS = 60 * 60 * 1000;
 
 /** The API, the socket and the web build around a record store, which it closes with itself. */
 export function buildServer({ records, webRoot, trustProxy, heartbeatMs = 15_000, ...limits }) {
   const isProxy = proxyAddr.compile(trustProxy);
   const app = Fastify({
-    bodyLimit: MAX_BODY_BYTES,
+    bodyLimit: MAX_SNAPSHOT_BYTES,
     requestTimeout: 30_000,
     trustProxy: isProxy,
     forceCloseConnections: true,
@@ -28,13 +29,19 @@ export function buildServer({ records, webRoot, trustProxy, heartbeatMs = 15_000
       records,
       hash: (token) => hash("sha256", token),
       makeToken: () => randomBytes(16).toString("hex"),
-      onChange: audiences.publish,
+      deletions: records.deletions,
+      now: Date.now,
+      onChange: (code, { json }) => json && audiences.publish(code, json),
     }),
     limits
   );
 
   // Tokens travel in a header and there are no cookies, so any origin may call.
-  app.register(cors, { methods: ["GET", "POST", "PUT", "DELETE"], maxAge: 86_400 });
+  app.register(cors, {
+    methods: ["GET", "POST", "PUT", "DELETE"],
+    exposedHeaders: HEADER_NAMES,
+    maxAge: 86_400,
+  });
   app.register(matchRoutes, { registry });
   app.register(webApp, { root: webRoot });
 

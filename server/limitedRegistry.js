@@ -14,7 +14,7 @@ export function limitRegistry(registry, { createLimit, guessLimit }) {
     if (!budget.allows(address, code)) {
       return {
         status: 429,
-        headers: { "retry-after": budget.windowMs / 1000 },
+        retryAfterMs: budget.windowMs,
         body: { error: "Too many codes from this address. Try again later." },
       };
     }
@@ -32,13 +32,15 @@ export function limitRegistry(registry, { createLimit, guessLimit }) {
 
   return {
     read: (address, code) => lookUp(address, code, null, () => registry.read(code)),
-    update: (address, code, body, token) =>
-      lookUp(address, code, token, () => registry.update(code, body, token)),
+    update: (address, code, body, token, options) =>
+      lookUp(address, code, token, () => registry.update(code, body, token, options)),
+    check: (address, code, token) =>
+      lookUp(address, code, token, () => registry.check(code, token)),
     remove: (address, code, token) =>
       lookUp(address, code, token, () => registry.remove(code, token)),
-    create: (address, body, token) =>
+    create: (address, body, token, options) =>
       limited(creations, { address, code: body?.code, token, chargedFor: [201, 409] }, () =>
-        registry.create(body, token)
+        registry.create(body, token, options)
       ),
   };
 }

@@ -1,10 +1,13 @@
+import { fromHeaders, toHeaders } from "../core/live/headers.js";
+
 const tokenOf = (request) => /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
 
 const route = (call) => (request, reply) => {
-  const { status, headers = {}, body, json } = call(request, tokenOf(request));
+  const { ageMs } = fromHeaders((name) => request.headers[name]);
+  const { status, body, json, ...fields } = call(request, tokenOf(request), { ageMs });
   reply
     .code(status)
-    .headers(headers)
+    .headers(toHeaders(fields))
     .type("application/json")
     .send(json ?? body);
 };
@@ -23,15 +26,21 @@ export async function matchRoutes(app, { registry }) {
   app.get("/health", async () => ({ status: "ok" }));
   app.post(
     "/matches",
-    route(({ ip, body }, token) => registry.create(ip, body, token))
+    route(({ ip, body }, token, options) => registry.create(ip, body, token, options))
   );
   app.get(
     "/matches/:code",
     route(({ ip, params }) => registry.read(ip, params.code))
   );
+  app.get(
+    "/matches/:code/seq",
+    route(({ ip, params }, token) => registry.check(ip, params.code, token))
+  );
   app.put(
     "/matches/:code",
-    route(({ ip, params, body }, token) => registry.update(ip, params.code, body, token))
+    route(({ ip, params, body }, token, options) =>
+      registry.update(ip, params.code, body, token, options)
+    )
   );
   app.delete(
     "/matches/:code",

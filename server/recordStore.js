@@ -16,6 +16,14 @@ const MIGRATIONS = [
      json TEXT NOT NULL
    ) STRICT;
    CREATE INDEX records_by_age ON records (writtenAt);`,
+  `ALTER TABLE records ADD COLUMN changedAt INTEGER NOT NULL DEFAULT 0;
+   UPDATE records SET changedAt = writtenAt;
+   CREATE TABLE deletions (
+     code TEXT NOT NULL,
+     tokenHash TEXT NOT NULL,
+     writtenAt INTEGER NOT NULL,
+     PRIMARY KEY (code, tokenHash)
+   ) STRICT, WITHOUT ROWID;`,
 ];
 
 function migrate(db) {
@@ -44,9 +52,18 @@ export function openRecordStore(dataDir, now = Date.now) {
   const select = db.prepare("SELECT * FROM records WHERE code = ? AND writtenAt > ?");
   const expire = db.prepare("DELETE FROM records WHERE writtenAt <= ?");
   const upsert = db.prepare(
-    `REPLACE INTO records VALUES (@code, @tokenHash, @publisherId, @seq, @deleted, @writtenAt, @json)`
+    `REPLACE INTO records (code, tokenHash, publisherId, seq, deleted, writtenAt, changedAt, json)
+     VALUES (@code, @tokenHash, @publisherId, @seq, @deleted, @writtenAt, @changedAt, @json)`
+  );
+  const addDeletion = db.prepare("REPLACE INTO deletions VALUES (?, ?, ?)");
+  const findDeletion = db.prepare(
+    "SELECT 1 FROM deletions WHERE code = ? AND tokenHash = coalesce(?, tokenHash)"
   );
   return {
+    deletions: {
+      add: (code, tokenHash) => addDeletion.run(code, tokenHash, now()),
+      has: (code, tokenHash = null) => Boolean(findDeletion.get(code, tokenHash)),
+    },
     get: (code) => select.get(code, now() - RETENTION_MS),
     set: (code, record) =>
       upsert.run({ ...record, code, deleted: Number(record.deleted), writtenAt: now() }),

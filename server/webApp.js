@@ -3,7 +3,9 @@ import fastifyStatic from "@fastify/static";
 const HASHED_NAME = /[.-][0-9a-f]{32}\b/;
 
 /** The addresses in src/navigation/linking.js. */
-const APP_ROUTES = ["/new", "/join", "/settings", "/match/*", "/watch/*"];
+const APP_ROUTES = ["/new", "/join", "/settings", "/match", "/series", "/score", "/watch"].flatMap(
+  (path) => [path, `${path}/*`]
+);
 
 /** The web build. The app's own addresses all get its one page. */
 export async function webApp(app, { root }) {

@@ -8,11 +8,12 @@ const copy = (value) => value && JSON.parse(JSON.stringify(value));
  * - delayMs: how long each call takes
  * - offline: calls fail and sockets will not open
  * - noSockets: only sockets fail
- * - refuseWith: a status that every call gets
+ * - refuseWith: a status that every call gets, with `retryAfterMs` if that is set
  * - loseReplies: calls take effect, but their replies never arrive
  */
 export function createStandIn() {
   const records = new Map();
+  const deletions = new Set();
   const sockets = new Set();
   const calls = [];
   const faults = {};
@@ -23,22 +24,40 @@ export function createStandIn() {
     sockets.forEach((socket) => socket.code === code && socket.receive(text));
   const registry = createRegistry({
     records,
+    deletions: {
+      add: (code, tokenHash) => deletions.add(code).add(`${code} ${tokenHash}`),
+      has: (code, tokenHash) => deletions.has(tokenHash ? `${code} ${tokenHash}` : code),
+    },
+    now: () => Date.now(),
     hash: (token) => `hash of ${token}`,
     makeToken: () => String((tokens += 1)).padStart(32, "0"),
-    onChange: (code, json) => push(code, snapshotMessage(json)),
+    onChange: (code, { json }) => json && push(code, snapshotMessage(json)),
   });
 
-  const call =
-    (name) =>
-    async (...args) => {
-      calls.push(name);
-      if (faults.delayMs) await new Promise((resolve) => setTimeout(resolve, faults.delayMs));
-      if (faults.offline) throw new Error("Network request failed");
-      if (faults.refuseWith) return { status: faults.refuseWith, body: { error: "Refused." } };
-      const { status, body, json } = registry[name](...args.map(copy));
-      if (faults.loseReplies) throw new Error("Network request failed");
-      return { status, body: json ? JSON.parse(json) : body };
-    };
+  async function answer(name, args, { ageMs }) {
+    const { delayMs } = faults;
+    if (delayMs) await new Promise((resolve) => setTimeout(resolve, delayMs));
+    if (faults.offline) throw new Error("Network request failed");
+    const { refuseWith: status, retryAfterMs } = faults;
+    if (status) return { status, body: { error: "Refused." }, retryAfterMs };
+    const { json, body, ...reply } = registry[name](...args.map(copy), { ageMs });
+    if (faults.loseReplies) throw new Error("Network request failed");
+    return { ...reply, body: json ? JSON.parse(json) : body };
+  }
+
+  /** A call that is given up still reaches the server, as a real one may. */
+  function call(name, args, options = {}) {
+    calls.push(name);
+    return new Promise((resolve, reject) => {
+      const abort = () => reject(new Error("Aborted"));
+      if (options.signal?.aborted) return abort();
+      const timer = options.timeoutMs && setTimeout(abort, options.timeoutMs);
+      options.signal?.addEventListener("abort", abort);
+      answer(name, args, options)
+        .then(resolve, reject)
+        .finally(() => clearTimeout(timer));
+    });
+  }
 
   function openSocket() {
     const socket = {
@@ -67,9 +86,11 @@ export function createStandIn() {
 
   return {
     api: {
-      ...Object.fromEntries(
-        ["create", "update", "remove", "read"].map((name) => [name, call(name)])
-      ),
+      create: (snapshot, token, options) => call("create", [snapshot, token], options),
+      update: (code, snapshot, token, options) => call("update", [code, snapshot, token], options),
+      remove: (code, token, options) => call("remove", [code, token], options),
+      check: (code, token, options) => call("check", [code, token], options),
+      read: (code, options) => call("read", [code], options),
       linkTo: (code) => `https://example.com/watch/${code}`,
       openSocket,
     },

@@ -1,47 +1,56 @@
 // Who may change a live record, and how. The server and the tests' stand-in both run this.
+import { CODE_PATTERN } from "./code.js";
+import { envelopeFault } from "./envelope.js";
 import { erased } from "./snapshot.js";
-import { publishedSnapshot } from "./snapshotSchema.js";
 
 const TOKEN_PATTERN = /^[\w.~+/=-]{22,256}$/;
 
-const failure = (status, error) => ({ status, body: { error } });
+const failure = (status, error, more) => ({ status, body: { error, ...more } });
 
+const WEAK_TOKEN = failure(400, "token: use 22 to 256 characters that hold 128 random bits");
 const NO_TOKEN = failure(401, "Send the publish token as a Bearer token.");
 const NOT_YOURS = failure(403, "This match is published by someone else.");
 const UNKNOWN = failure(404, "No live match with this code.");
+const UNKNOWN_AND_DELETED = failure(404, UNKNOWN.body.error, { deleted: true });
 const TAKEN = failure(409, "This code is taken.");
 const DELETED = failure(410, "This match was deleted.");
 
-function readSnapshot(body) {
-  const { data, error } = publishedSnapshot.safeParse(body);
-  if (!error) return { snapshot: data };
-  const [{ path, message }] = error.issues;
-  return { refused: failure(400, `${path.join(".") || "body"}: ${message}`.slice(0, 200)) };
-}
-
 /**
  * - records: `get(code)` and `set(code, record)`, where a record is
- *   `{ tokenHash, publisherId, seq, deleted, json }`
- * - hash(token), makeToken()
- * - onChange(code, json): called after each accepted change is stored
+ *   `{ tokenHash, publisherId, seq, deleted, changedAt, json }`
+ * - deletions: the DELETEs that found no record, by `add(code, tokenHash)` and
+ *   `has(code, tokenHash)`. Without a hash, `has` asks after any
+ * - hash(token), makeToken(), now()
+ * - onChange(code, reply): called after each change is stored, with what `read` now returns
  *
- * Each call returns `{ status, body }`, or `json` in place of `body` for stored text.
+ * Each call returns `{ status, body }`, or `json` in place of `body` for stored text. A read adds
+ * `ageMs`, the time since the score changed. A write takes that as the scorer's phone measured it,
+ * and adds the record's `seq` and whether this very snapshot is the one `stored`.
  */
-export function createRegistry({ records, hash, makeToken, onChange }) {
+export function createRegistry({ records, deletions, hash, makeToken, now, onChange }) {
   const holds = (record, token) => Boolean(token) && record.tokenHash === hash(token);
+  const found = ({ json, changedAt }) => ({
+    status: 200,
+    json,
+    ageMs: Math.max(now() - changedAt, 0),
+  });
 
-  function store(snapshot, tokenHash, deleted = false) {
+  function store(snapshot, fields, ageMs = 0) {
     const { code, publisherId, seq } = snapshot;
     const json = JSON.stringify(snapshot);
-    records.set(code, { tokenHash, publisherId, seq, deleted, json });
-    onChange(code, json);
+    const record = { ...fields, publisherId, seq, changedAt: now() - ageMs, json };
+    records.set(code, record);
+    onChange(code, found(record));
   }
 
-  function revise(record, snapshot, reply) {
+  function revise(record, snapshot, ageMs, body) {
     if (record.deleted) return DELETED;
     if (snapshot.publisherId !== record.publisherId) return NOT_YOURS;
-    if (snapshot.seq > record.seq) store(snapshot, record.tokenHash);
-    return { status: 200, body: reply };
+    const isNewer = snapshot.seq > record.seq;
+    if (isNewer) store(snapshot, record, ageMs);
+    const seq = Math.max(snapshot.seq, record.seq);
+    const stored = isNewer || JSON.stringify(snapshot) === record.json;
+    return { status: 200, body: body ?? { seq }, seq, stored };
   }
 
   function asPublisher(code, token, change) {
@@ -49,6 +58,14 @@ export function createRegistry({ records, hash, makeToken, onChange }) {
     const record = records.get(code);
     if (!record) return UNKNOWN;
     return holds(record, token) ? change(record) : NOT_YOURS;
+  }
+
+  /** The record may have been lost, or its first POST may still be on the way. */
+  function removeUnknown(code, token) {
+    const couldExist = CODE_PATTERN.test(code) && TOKEN_PATTERN.test(token);
+    if (!couldExist || deletions.has(code, hash(token))) return;
+    deletions.add(code, hash(token));
+    onChange(code, UNKNOWN_AND_DELETED);
   }
 
   return {
@@ -59,39 +76,45 @@ export function createRegistry({ records, hash, makeToken, onChange }) {
 
     read(code) {
       const record = records.get(code);
-      return record ? { status: 200, json: record.json } : UNKNOWN;
+      if (record) return found(record);
+      return deletions.has(code) ? UNKNOWN_AND_DELETED : UNKNOWN;
     },
 
-    create(body, token) {
-      const { snapshot, refused } = readSnapshot(body);
-      if (refused) return refused;
-      const { code } = snapshot;
+    check: (code, token) =>
+      asPublisher(code, token, ({ deleted, seq }) =>
+        deleted ? DELETED : { status: 200, body: { seq } }
+      ),
+
+    create(snapshot, token, { ageMs } = {}) {
+      const fault = envelopeFault(snapshot);
+      if (fault) return failure(400, fault);
+      // Before the look-up, or a 400 would tell that the code is free.
+      if (token && !TOKEN_PATTERN.test(token)) return WEAK_TOKEN;
+      const { code, seq } = snapshot;
+      if (token && deletions.has(code, hash(token))) return DELETED;
       const record = records.get(code);
-      if (record) {
-        return holds(record, token)
-          ? revise(record, snapshot, { code, publishToken: token })
-          : TAKEN;
-      }
-      if (token && !TOKEN_PATTERN.test(token)) {
-        return failure(400, "token: use 22 to 256 characters that hold 128 random bits");
-      }
-      const publishToken = token ?? makeToken();
-      store(snapshot, hash(publishToken));
-      return { status: 201, body: { code, publishToken } };
+      if (record && !holds(record, token)) return TAKEN;
+      const body = { code, publishToken: token ?? makeToken() };
+      if (record) return revise(record, snapshot, ageMs, body);
+      store(snapshot, { tokenHash: hash(body.publishToken), deleted: false }, ageMs);
+      return { status: 201, body, seq, stored: true };
     },
 
-    update: (code, body, token) =>
+    update: (code, snapshot, token, { ageMs } = {}) =>
       asPublisher(code, token, (record) => {
-        const { snapshot, refused } = readSnapshot(body);
-        if (refused) return refused;
+        const fault = envelopeFault(snapshot);
+        if (fault) return failure(400, fault);
         if (snapshot.code !== code) return failure(400, "code: differs from the code in the URL");
-        return revise(record, snapshot, { seq: Math.max(snapshot.seq, record.seq) });
+        return revise(record, snapshot, ageMs);
       }),
 
-    remove: (code, token) =>
-      asPublisher(code, token, (record) => {
-        if (!record.deleted) store(erased(JSON.parse(record.json)), record.tokenHash, true);
+    remove(code, token) {
+      const reply = asPublisher(code, token, ({ deleted, json, tokenHash }) => {
+        if (!deleted) store(erased(JSON.parse(json)), { tokenHash, deleted: true });
         return { status: 204 };
-      }),
+      });
+      if (reply === UNKNOWN) removeUnknown(code, token);
+      return reply;
+    },
   };
 }

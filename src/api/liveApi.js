@@ -1,32 +1,54 @@
 import { watchPath } from "../../core/live/code.js";
+import { fromHeaders, toHeaders } from "../../core/live/headers.js";
 
 const TIMEOUT_MS = 8000;
 
 /**
- * The server's four calls and its socket. A call resolves to `{ status, body }`, and rejects when
- * the server cannot be reached in time or something else, such as a Wi-Fi login page, answers.
+ * The server's calls and its socket. A call resolves to `{ status, body }`, with `seq`, `stored`,
+ * `ageMs` and `retryAfterMs` where the reply has them. It rejects when the server cannot be reached
+ * in time or something else, such as a Wi-Fi login page, answers.
+ *
+ * Each call's last argument may hold:
+ * - timeoutMs: how long to wait for the whole reply
+ * - signal: gives the call up early
+ * - ageMs: with a snapshot, how long ago its score changed
  */
-export function createLiveApi(serverUrl, timeoutMs = TIMEOUT_MS) {
-  async function call(method, path, { snapshot, token } = {}) {
-    const response = await fetch(`${serverUrl}/matches${path}`, {
-      method,
-      headers: {
-        ...(snapshot && { "Content-Type": "application/json" }),
-        ...(token && { Authorization: `Bearer ${token}` }),
-      },
-      body: snapshot && JSON.stringify(snapshot),
-      signal: AbortSignal.timeout(timeoutMs),
-    });
-    const { status } = response;
-    return { status, body: status === 204 ? undefined : await response.json() };
+export function createLiveApi(serverUrl, usualTimeoutMs = TIMEOUT_MS) {
+  async function call(method, path, { snapshot, token, ageMs, signal, timeoutMs } = {}) {
+    const request = new AbortController();
+    const abort = () => request.abort();
+    const timer = setTimeout(abort, timeoutMs ?? usualTimeoutMs);
+    signal?.addEventListener("abort", abort);
+    if (signal?.aborted) abort();
+    try {
+      const response = await fetch(`${serverUrl}/matches${path}`, {
+        method,
+        headers: {
+          ...(snapshot && { "Content-Type": "application/json" }),
+          ...(token && { Authorization: `Bearer ${token}` }),
+          ...toHeaders({ ageMs }),
+        },
+        body: snapshot && JSON.stringify(snapshot),
+        signal: request.signal,
+      });
+      const { status, headers } = response;
+      const body = status === 204 ? undefined : await response.json();
+      return { status, body, ...fromHeaders((name) => headers.get(name)) };
+    } finally {
+      clearTimeout(timer);
+      signal?.removeEventListener("abort", abort);
+    }
   }
 
   return {
-    create: (snapshot, token) => call("POST", "", { snapshot, token }),
-    update: (code, snapshot, token) => call("PUT", `/${code}`, { snapshot, token }),
-    remove: (code, token) => call("DELETE", `/${code}`, { token }),
-    read: (code) => call("GET", `/${code}`),
+    create: (snapshot, token, options) => call("POST", "", { ...options, snapshot, token }),
+    update: (code, snapshot, token, options) =>
+      call("PUT", `/${code}`, { ...options, snapshot, token }),
+    remove: (code, token, options) => call("DELETE", `/${code}`, { ...options, token }),
+    check: (code, token, options) => call("GET", `/${code}/seq`, { ...options, token }),
+    read: (code, options) => call("GET", `/${code}`, options),
     linkTo: (code) => serverUrl + watchPath(code),
-    openSocket: () => new WebSocket(`${serverUrl.replace(/^http/i, "ws")}/live`),
+    openSocket: (code) =>
+      new WebSocket(`${serverUrl.replace(/^http/i, "ws")}/live${code ? `?code=${code}` : ""}`),
   };
 }

@@ -1,0 +1,29 @@
+// All that the server asks of a snapshot. It relays the rest, so a newer phone works with it.
+import { z } from "zod";
+import { CODE_PATTERN } from "./code.js";
+
+export const MAX_SNAPSHOT_BYTES = 256 * 1024;
+const MAX_DEPTH = 16;
+
+const id = z.string().min(1).max(64);
+
+const identity = z.object({
+  matchId: id,
+  code: z.string().regex(CODE_PATTERN, "use six characters from A–Z and 2–9, without O and I"),
+  // Deleting raises it once more.
+  seq: z.int().min(0).lt(Number.MAX_SAFE_INTEGER),
+  publisherId: id,
+});
+
+function isDeeperThan(levels, value) {
+  if (typeof value !== "object" || value === null) return false;
+  const items = Array.isArray(value) ? value : Object.values(value);
+  return levels === 0 || items.some((item) => isDeeperThan(levels - 1, item));
+}
+
+/** Why the body cannot be relayed as a snapshot, or null if it can. */
+export function envelopeFault(body) {
+  const issue = identity.safeParse(body).error?.issues[0];
+  if (issue) return `${issue.path[0] ?? "body"}: ${issue.message}`;
+  return isDeeperThan(MAX_DEPTH, body) ? `body: nested more than ${MAX_DEPTH} levels deep` : null;
+}
