@@ -1,8 +1,8 @@
 import "./src/theme/global.css";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Boundary, TapShield } from "./src/components/index.js";
 import { ServicesProvider } from "./src/context/ServicesContext.js";
-import { TapShieldProvider } from "./src/context/TapShieldContext.js";
 import RootStack from "./src/navigation/RootStack.js";
 
 /** Props: services, to stand in for the real ones in tests. */
@@ -11,9 +11,10 @@ export default function App({ services }) {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <ServicesProvider services={services}>
-          <TapShieldProvider>
+          <Boundary>
             <RootStack />
-          </TapShieldProvider>
+          </Boundary>
+          <TapShield />
         </ServicesProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

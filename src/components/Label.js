@@ -1,5 +1,5 @@
 import { Text } from "react-native";
-import { TEXT_GROWTH, TEXT_STYLES, TEXT_TONES } from "../theme/text.js";
+import { MOST_TEXT_GROWTH, TEXT_GROWTH, TEXT_STYLES, TEXT_TONES } from "../theme/text.js";
 import { isolateRtl } from "../utils/bidi.js";
 
 /** All text. Props: variant and tone, from src/theme/text.js, and those of Text. */
@@ -13,7 +13,7 @@ export default function Label({
   return (
     <Text
       className={`${TEXT_STYLES[variant]} ${TEXT_TONES[tone]} ${className}`}
-      maxFontSizeMultiplier={TEXT_GROWTH[variant] ?? 2}
+      maxFontSizeMultiplier={TEXT_GROWTH[variant] ?? MOST_TEXT_GROWTH}
       {...props}
     >
       {typeof children === "string" ? isolateRtl(children) : children}

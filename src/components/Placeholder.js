@@ -4,7 +4,7 @@ import Icon from "./Icon.js";
 import Label from "./Label.js";
 
 /** An empty or error state. Props: icon, title, hint, onRetry. */
-export default function Placeholder({ icon, title, hint, onRetry }) {
+export default function Placeholder({ icon, title, hint, onRetry, children }) {
   return (
     <View testID="placeholder" className="grow items-center justify-center gap-2 px-4 py-8">
       <Icon name={icon} size={56} tone="faint" />
@@ -19,6 +19,7 @@ export default function Placeholder({ icon, title, hint, onRetry }) {
       {onRetry && (
         <Button label="Retry" icon="refresh" className="mt-3 min-w-32" onPress={onRetry} />
       )}
+      {children}
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useShieldOnChange } from "./TapShield.js";
 import TopBar from "./TopBar.js";
 
 /**
@@ -11,10 +12,13 @@ export default function Screen({ title, subtitle, actions, isHome = false, sheet
   const navigation = useNavigation();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const covered = Boolean(sheet);
+  useShieldOnChange(title);
   return (
     <KeyboardAvoidingView behavior="padding" className="flex-1 bg-page">
       <View
         role="main"
+        // Or each sheet, by toggling aria-hidden, would move every native view to a new parent.
+        collapsable={false}
         aria-hidden={covered}
         inert={covered}
         className="w-full max-w-[720px] flex-1 self-center"

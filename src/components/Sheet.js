@@ -2,6 +2,8 @@ import { KeyboardAvoidingView, LogBox, Pressable, useWindowDimensions, View } fr
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Modal from "react-native-modal";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useShieldedPress } from "./TapShield.js";
+import { useBrowserBack } from "./useBrowserBack";
 
 // react-native-modal still calls it, and in development the warning's toast would cover the pad.
 LogBox.ignoreLogs(["InteractionManager has been deprecated"]);
@@ -22,6 +24,8 @@ const takeFocus = (node) =>
 export default function Sheet({ onDismiss, children }) {
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
+  const pressScrim = useShieldedPress("scrim", onDismiss);
+  useBrowserBack(onDismiss);
   const swipeDown = Gesture.Pan()
     .runOnJS(true)
     .onEnd(({ translationY }) => translationY > SWIPE_TO_CLOSE && onDismiss());
@@ -42,7 +46,7 @@ export default function Sheet({ onDismiss, children }) {
         testID="scrim"
         aria-hidden
         tabIndex={-1}
-        onPress={onDismiss}
+        onPress={pressScrim}
         className="absolute inset-0 bg-scrim"
       />
       <KeyboardAvoidingView behavior="padding" className="shrink" style={{ marginTop: top + 48 }}>
@@ -50,6 +54,7 @@ export default function Sheet({ onDismiss, children }) {
           ref={takeFocus}
           role="dialog"
           aria-modal
+          accessibilityViewIsModal
           aria-labelledby="sheet-title"
           tabIndex={-1}
           onKeyDown={({ key }) => key === "Escape" && onDismiss()}

@@ -2,9 +2,11 @@ import { ScrollView, View } from "react-native";
 import IconButton from "./IconButton.js";
 import Label from "./Label.js";
 import Notice from "./Notice.js";
+import { useShieldOnChange } from "./TapShield.js";
 
 /** What a sheet shows. Props: title, subtitle, error, footer, onBack, onClose. */
 export default function SheetPage({ title, subtitle, error, footer, onBack, onClose, children }) {
+  useShieldOnChange(title);
   return (
     <>
       <View className={`flex-row items-center pr-1 pb-2 ${onBack ? "pl-1" : "pl-4"}`}>

@@ -1,28 +1,34 @@
 import { Pressable } from "react-native";
-import { useTapOnLift } from "./useTapOnLift";
+import InstantPressable from "./InstantPressable";
+import { useShieldedPress } from "./TapShield.js";
 
 /**
- * Whatever can be tapped. Props: label (its accessible name), hint, disabled, `dims` (false when
- * it shows being disabled in its own way), `instant` (for scoring keys; in a long list it would
- * also take the touch that stops a scroll), and those of Pressable.
+ * Whatever can be tapped. Other props go to Pressable.
+ * - label, hint: its name and what it does, for screen readers
+ * - onPress: called with nothing, and never for the stray half of a double tap
+ * - dims: false when it shows being `disabled` in its own way
+ * - instant: for scoring keys, which must work while another finger is down. In a long list it
+ *   would also take the touch that stops a scroll.
  */
 export default function Tappable({
   label,
   hint,
+  onPress,
   dims = true,
   instant = false,
   className = "",
   ...props
 }) {
-  const onLift = useTapOnLift(instant && !props.disabled && props.onPress);
+  const press = useShieldedPress(label, onPress);
+  const Control = instant ? InstantPressable : Pressable;
   const look = props.disabled ? (dims ? "opacity-40" : "") : "active:opacity-60";
   return (
-    <Pressable
+    <Control
       role="button"
       aria-label={label}
       accessibilityHint={hint}
       className={`select-none ${look} ${className}`}
-      {...onLift}
+      onPress={press}
       {...props}
     />
   );

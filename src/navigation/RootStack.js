@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { StatusBar } from "expo-status-bar";
 import { useMemo } from "react";
+import { Boundary, raiseTapShield } from "../components/index.js";
 import { withMatch } from "../features/matches/index.js";
 import { useAppearance } from "../hooks/useAppearance.js";
 import Home from "../screens/home/Home.js";
@@ -29,6 +30,10 @@ const SCREENS = {
 
 const DOCUMENT_TITLE = { enabled: false };
 
+const screenLayout = ({ navigation, children }) => (
+  <Boundary onHome={() => navigation.reset({ routes: [{ name: "Home" }] })}>{children}</Boundary>
+);
+
 export default function RootStack() {
   const { ready, dark, pageColor } = useAppearance();
   const theme = useMemo(() => {
@@ -37,9 +42,14 @@ export default function RootStack() {
   }, [dark, pageColor]);
   if (!ready) return null;
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={DOCUMENT_TITLE}
+      onStateChange={raiseTapShield}
+    >
       <StatusBar style={dark ? "light" : "dark"} />
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
         {Object.entries(SCREENS).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

@@ -12,7 +12,8 @@ export const TEXT_STYLES = {
   mark: "font-heading text-[12px] leading-[13px]",
 };
 
-/** How far a phone's large-text setting may enlarge each style. */
+/** How far a phone's large-text setting may enlarge text, and the styles that stop sooner. */
+export const MOST_TEXT_GROWTH = 2;
 export const TEXT_GROWTH = { score: 1.1, bigKey: 1.2, key: 1.1, mark: 1.1 };
 
 export const TEXT_TONES = {

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import App from "../../App.js";
-import { DOUBLE_TAP_MS } from "../../src/context/TapShieldContext.js";
+import { DOUBLE_TAP_MS } from "../../src/components/TapShield.js";
 import { createServices } from "../../src/services/createServices.js";
 import { wait } from "./phone.js";
 

@@ -2,22 +2,13 @@ import { useState } from "react";
 import { View } from "react-native";
 import { isClosed, stateOf } from "../../../core/cricket/index.js";
 import { IconButton, Screen } from "../../components/index.js";
-import { useTapShield } from "../../context/TapShieldContext.js";
 import { DeleteSheet, MatchList } from "../../features/matches/index.js";
 import ActionTile from "./ActionTile.js";
 
-// A browser turns the end of a long-press into a tap, on whatever is under the finger by then.
-const RELEASE_MS = 700;
-
 export default function Home({ navigation }) {
-  const shield = useTapShield();
   const [held, setHeld] = useState(null);
   const open = ({ id, match }) =>
     navigation.navigate(match && isClosed(stateOf(match)) ? "Scorecard" : "Match", { id });
-  function hold(row) {
-    shield.raise(RELEASE_MS);
-    setHeld(row);
-  }
   const tiles = (
     <View className="flex-row gap-3 pb-1">
       <ActionTile
@@ -48,7 +39,7 @@ export default function Home({ navigation }) {
       }
       sheet={held && <DeleteSheet {...held} onClose={() => setHeld(null)} />}
     >
-      <MatchList header={tiles} onOpen={open} onHold={hold} />
+      <MatchList header={tiles} onOpen={open} onHold={setHeld} />
     </Screen>
   );
 }

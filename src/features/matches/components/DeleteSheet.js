@@ -1,18 +1,18 @@
 import { useState } from "react";
-import { Confirmation, Row, Sheet, SheetPage } from "../../../components/index.js";
+import { Confirmation, raiseTapShield, Row, Sheet, SheetPage } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
-import { useTapShield } from "../../../context/TapShieldContext.js";
 import { fixtureText } from "../../scorecard/index.js";
 
 /** Offers Delete, then asks. Props: id, match (null if it cannot be read), onClose. */
 export default function DeleteSheet({ id, match, onClose }) {
   const { matches } = useServices();
-  const shield = useTapShield();
   const [asking, setAsking] = useState(false);
   const [error, setError] = useState(null);
   const name = match ? fixtureText(match.setup.teams) : "Unreadable match";
-  const remove = () =>
+  function remove() {
+    raiseTapShield();
     matches.remove(id).then(onClose, () => setError("Could not delete the match. Try again."));
+  }
   return (
     <Sheet onDismiss={onClose}>
       {asking ? (
@@ -22,16 +22,11 @@ export default function DeleteSheet({ id, match, onClose }) {
           label="Delete"
           error={error}
           onClose={onClose}
-          onConfirm={() => shield.once(remove)}
+          onConfirm={remove}
         />
       ) : (
         <SheetPage title={name} onClose={onClose}>
-          <Row
-            label="Delete"
-            icon="trash-outline"
-            tone="danger"
-            onPress={() => shield.once(() => setAsking(true))}
-          />
+          <Row label="Delete" icon="trash-outline" tone="danger" onPress={() => setAsking(true)} />
         </SheetPage>
       )}
     </Sheet>

@@ -1,31 +1,30 @@
 import { FlatList } from "react-native";
 import { useStore } from "zustand";
-import { Label, Placeholder } from "../../../components/index.js";
+import { Label, Loadable } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import MatchRow from "./MatchRow.js";
+
+const NO_MATCHES = { icon: "tennisball-outline", title: "No matches yet — tap New Match." };
+const UNREADABLE = {
+  title: "Could not read your matches",
+  hint: "They are still on this device. Try again.",
+};
 
 /** This device's matches, newest first. Props: header, and those of MatchRow. */
 export default function MatchList({ header, ...rowProps }) {
   const { matches } = useServices();
   const { status, ids } = useStore(matches.view);
-  const ending = {
-    failed: (
-      <Placeholder
-        icon="alert-circle-outline"
-        title="Could not read your matches"
-        hint="They are still on this device. Try again."
-        onRetry={matches.refresh}
-      />
-    ),
-    ready:
-      ids.length === 0 ? (
-        <Placeholder icon="tennisball-outline" title="No matches yet — tap New Match." />
-      ) : (
-        <Label variant="caption" tone="soft" className="text-center">
-          Hold a match to delete it.
-        </Label>
-      ),
-  };
+  const ending = (
+    <Loadable
+      error={status === "failed" && { ...UNREADABLE, onRetry: matches.refresh }}
+      loading={status === "loading"}
+      empty={ids.length === 0 && NO_MATCHES}
+    >
+      <Label variant="caption" tone="soft" className="text-center">
+        Hold a match to delete it.
+      </Label>
+    </Loadable>
+  );
   return (
     <FlatList
       data={ids}
@@ -35,7 +34,7 @@ export default function MatchList({ header, ...rowProps }) {
       maxToRenderPerBatch={4}
       windowSize={5}
       ListHeaderComponent={header}
-      ListFooterComponent={ending[status]}
+      ListFooterComponent={ending}
       contentContainerClassName="gap-3 px-4 pt-2 pb-4"
     />
   );

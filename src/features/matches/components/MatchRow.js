@@ -11,7 +11,7 @@ const DELETE_ACTION = [{ name: "longpress", label: "Delete" }];
 /** A match in the list. Props: id, and onOpen and onHold, which get `{ id, match }`. */
 function MatchRow({ id, onOpen, onHold }) {
   const { status, match, unsaved } = useSavedMatch(id);
-  // In a browser, letting go of a long-press is also a click.
+  // In a browser, letting go of a long-press is also a click, on whatever is under the finger.
   const [held, setHeld] = useState(false);
   const hold = () => onHold({ id, match });
   const longPress = Gesture.LongPress()
@@ -30,7 +30,9 @@ function MatchRow({ id, onOpen, onHold }) {
         accessibilityActions={DELETE_ACTION}
         onAccessibilityAction={hold}
         onKeyDown={({ key }) => key === "Delete" && hold()}
+        onTouchStart={() => setHeld(false)}
         onPressIn={() => setHeld(false)}
+        onTouchEnd={(event) => held && event.cancelable && event.preventDefault()}
         onPress={() => !held && onOpen({ id, match })}
         className={`min-h-28 justify-center gap-1 px-4 py-3 ${PANEL}`}
       >

@@ -1,0 +1,2 @@
+/** Only for the web twin: on Android, react-native-modal hears Back itself. */
+export function useBrowserBack() {}

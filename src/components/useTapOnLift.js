@@ -1,2 +1,0 @@
-/** Phones already press as the finger lifts. Only browsers need help: see the web twin. */
-export const useTapOnLift = () => null;
