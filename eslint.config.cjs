@@ -6,7 +6,7 @@ const TESTS = ["**/*.test.js"];
 /** Imports run one way along this list. */
 const LAYERS = ["navigation", "screens", "features", "hooks", "context", "services", "api"];
 const BASICS = ["components", "theme", "config", "utils"];
-const FEATURES = ["matches", "scorecard", "scoring", "setup", "sharing"];
+const FEATURES = ["following", "matches", "scorecard", "scoring", "setup", "sharing"];
 const inSrc = (folder) => `./src/${folder}`;
 
 const zones = [

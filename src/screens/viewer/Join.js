@@ -1,5 +1,5 @@
 import { Screen } from "../../components/index.js";
-import { JoinForm } from "../../features/sharing/index.js";
+import { JoinForm } from "../../features/following/index.js";
 
 export default function Join({ navigation }) {
   // The lookup may end after the viewer has gone back.

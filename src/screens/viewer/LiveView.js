@@ -1,7 +1,7 @@
 import { readCode } from "../../../core/live/code.js";
 import { Screen, Placeholder } from "../../components/index.js";
 import { useServices } from "../../context/ServicesContext.js";
-import { FollowedMatch, NO_SERVER } from "../../features/sharing/index.js";
+import { FollowedMatch, NO_SERVER } from "../../features/following/index.js";
 
 export default function LiveView({ route }) {
   const { api } = useServices();
