@@ -1,19 +1,41 @@
-import { Sender } from "ws";
+import { heartbeatMessage, messageFor } from "../core/live/messages.js";
+import { deflatedFrame, plainFrame } from "./frames.js";
 
-const TEXT_FRAME = { fin: true, opcode: 1, mask: false, readOnly: false, rsv1: false };
+const HEARTBEAT = plainFrame(heartbeatMessage());
+// A viewer takes a new snapshot as fresh unless it is told otherwise.
+const FRESH_MS = 2000;
 
-/** A whole WebSocket frame. A server's frames are not masked, so one serves every viewer. */
-export const frameOf = (text) => Buffer.concat(Sender.frame(Buffer.from(text), TEXT_FRAME));
+/** What a read returned, with room for its frames, each made when a viewer first needs it. */
+const newsOf = (reply) => ({
+  text: messageFor(reply),
+  changedAt: reply.json ? Date.now() - reply.ageMs : null,
+  plain: null,
+  deflated: null,
+});
 
-const snapshotFrame = (json) => frameOf(`{"type":"snapshot","data":${json}}`);
-
-/** Who follows which code. A viewer is `{ offer(frame), audience, behind }`. */
+/** Who follows which code. A viewer is `{ offer(frame), deflates, wantsAge, audience, behind }`. */
 export function createAudiences() {
   const audiences = new Map();
 
+  function ageFor({ wantsAge, audience }) {
+    const changedAt = wantsAge && audience?.news.changedAt;
+    return changedAt ? Math.max(Date.now() - changedAt, 0) : null;
+  }
+
+  function sendHeartbeat(viewer) {
+    const ageMs = ageFor(viewer);
+    viewer.offer(ageMs === null ? HEARTBEAT : plainFrame(heartbeatMessage(ageMs)));
+  }
+
   /** A viewer that cannot take more now gets only the latest snapshot, when it can. */
   function deliver(viewer) {
-    viewer.behind = !viewer.offer(viewer.audience.frame);
+    const { news } = viewer.audience;
+    const frame = viewer.deflates
+      ? (news.deflated ??= deflatedFrame(news.text))
+      : (news.plain ??= plainFrame(news.text));
+    const ageMs = ageFor(viewer);
+    const age = ageMs > FRESH_MS && plainFrame(heartbeatMessage(ageMs));
+    viewer.behind = !viewer.offer(frame, age);
   }
 
   function leave(viewer) {
@@ -27,21 +49,24 @@ export function createAudiences() {
 
   return {
     leave,
+    sendHeartbeat,
 
-    join(viewer, code, json) {
+    /** `reply` is what a read of the code returned. An unknown code can be waited on. */
+    join(viewer, code, reply) {
       leave(viewer);
-      if (!audiences.has(code)) {
-        audiences.set(code, { code, viewers: new Set(), frame: snapshotFrame(json) });
-      }
-      viewer.audience = audiences.get(code);
-      viewer.audience.viewers.add(viewer);
+      if (!audiences.has(code)) audiences.set(code, { code, viewers: new Set(), news: null });
+      const audience = audiences.get(code);
+      // A record expires unannounced.
+      if (!audience.news || !reply.json) audience.news = newsOf(reply);
+      audience.viewers.add(viewer);
+      viewer.audience = audience;
       deliver(viewer);
     },
 
-    publish(code, json) {
+    publish(code, reply) {
       const audience = audiences.get(code);
       if (!audience) return;
-      audience.frame = snapshotFrame(json);
+      audience.news = newsOf(reply);
       audience.viewers.forEach(deliver);
     },
 

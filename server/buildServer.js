@@ -1,40 +1,67 @@
 import { hash, randomBytes } from "node:crypto";
 import cors from "@fastify/cors";
-import proxyAddr from "@fastify/proxy-addr";
 import Fastify from "fastify";
 import { MAX_SNAPSHOT_BYTES } from "../core/live/envelope.js";
 import { HEADER_NAMES } from "../core/live/headers.js";
 import { createRegistry } from "../core/live/registry.js";
+import { createAddressReader, limitConnections } from "./addresses.js";
 import { createAudiences } from "./audiences.js";
+import { createHealthCheck } from "./health.js";
 import { limitRegistry } from "./limitedRegistry.js";
 import { serveLiveSocket } from "./liveSocket.js";
 import { matchRoutes } from "./matchRoutes.js";
+import { MEGABYTE } from "./recordStore.js";
 import { webApp } from "./webApp.js";
 
 const SWEEP_MS = 60 * 60 * 1000;
+const IDLE_MS = 75_000;
+// Beside its socket, a browser holds connections for the page and its files.
+const CONNECTIONS_A_SOCKET = 3;
 
-/** The API, the socket and the web build around a record store, which it closes with itself. */
-export function buildServer({ records, webRoot, trustProxy, heartbeatMs = 15_000, ...limits }) {
-  const isProxy = proxyAddr.compile(trustProxy);
+/**
+ * The API, the socket and the web build around a record store, which it closes with itself.
+ * `patienceMs` is how long a client has to send a whole request, or to subscribe.
+ */
+export function buildServer({
+  records,
+  webRoot,
+  trustProxy,
+  heartbeatMs = 15_000,
+  patienceMs = 10_000,
+  logStream,
+  ...limits
+}) {
   const app = Fastify({
     bodyLimit: MAX_SNAPSHOT_BYTES,
-    requestTimeout: 30_000,
-    trustProxy: isProxy,
+    requestTimeout: patienceMs,
+    connectionTimeout: IDLE_MS,
+    // Node gives a body the longer of its two timeouts, and by default looks only every 30 s.
+    http: { headersTimeout: patienceMs, connectionsCheckingInterval: patienceMs / 10 },
     forceCloseConnections: true,
-    logger: { level: "error" },
+    logger: { level: "warn", stream: logStream },
   });
+  const { log } = app;
+  const isFull = () => records.bytes() >= limits.storageMb * MEGABYTE;
   const audiences = createAudiences();
   const registry = limitRegistry(
     createRegistry({
       records,
+      deletions: records.deletions,
       hash: (token) => hash("sha256", token),
       makeToken: () => randomBytes(16).toString("hex"),
-      deletions: records.deletions,
       now: Date.now,
-      onChange: (code, { json }) => json && audiences.publish(code, json),
+      onChange: audiences.publish,
     }),
-    limits
+    { records, isFull, ...limits }
   );
+
+  const addressOf = createAddressReader({ trustProxy, log });
+  limitConnections(app.server, { trustProxy, limit: limits.socketLimit * CONNECTIONS_A_SOCKET });
+  app.decorateRequest("address", "");
+  app.addHook("onRequest", async (request, reply) => {
+    request.address = addressOf(request.raw);
+    reply.header("x-content-type-options", "nosniff");
+  });
 
   // Tokens travel in a header and there are no cookies, so any origin may call.
   app.register(cors, {
@@ -42,22 +69,24 @@ export function buildServer({ records, webRoot, trustProxy, heartbeatMs = 15_000
     exposedHeaders: HEADER_NAMES,
     maxAge: 86_400,
   });
-  app.register(matchRoutes, { registry });
-  app.register(webApp, { root: webRoot });
+  app.register(matchRoutes, { registry, checkHealth: createHealthCheck({ records, isFull, log }) });
+  app.register(webApp, { root: webRoot, registry });
 
   const stopSockets = serveLiveSocket(app.server, {
     registry,
     audiences,
+    addressOf,
+    log,
     heartbeatMs,
-    log: app.log,
-    addressOf: (request) => proxyAddr(request, isProxy),
+    patienceMs,
+    socketLimit: limits.socketLimit,
   });
 
   function sweep() {
     try {
       records.sweep();
     } catch (error) {
-      app.log.error(error);
+      log.error(error);
     }
   }
   sweep();

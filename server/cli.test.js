@@ -17,13 +17,14 @@ test("--help lists the settings", () => {
 });
 
 test("what stops it from starting gets one clear line", async (t) => {
-  const { port, stop } = await startServer();
+  const { port, dataDir, stop } = await startServer();
   t.after(() => stop());
   const lines = [
     [{ PORT: String(port) }, /^Port \d+ is in use\. Set PORT to another\.\n$/],
     [{ PORT: "http" }, /^PORT must be a whole number .*\n$/],
     [{ DATA_DIR: `${CLI}/data` }, /^Cannot use DATA_DIR .*\n$/],
     [{ DATA_DIR: "/proc/cricket/data" }, /^Cannot use DATA_DIR .*\n$/],
+    [{ DATA_DIR: dataDir }, /^Cannot use DATA_DIR .*: another server is using it\n$/],
     [{ TRUST_PROXY: "yes" }, /^TRUST_PROXY must list .*\n$/],
   ];
   for (const [env, line] of lines) {

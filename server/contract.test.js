@@ -84,6 +84,20 @@ const CONTRACT = {
     assert.equal(await statusOf(api.create(late, OTHER_TOKEN)), 201);
   },
 
+  async "a viewer who waits on an unknown code hears of its DELETE, or of its match"(api) {
+    const early = await watch(api, "ZZZZZZ");
+    await api.remove("ZZZZZZ", TOKEN);
+    const late = await watch(api, "ZZZZZZ", { byAddress: true });
+    assert.equal((await api.read("ZZZZZZ")).body.deleted, true);
+    await api.create(at(1, { code: "ZZZZZZ" }), OTHER_TOKEN);
+    await until(() => early.messages.length === 3 && late.messages.length === 2);
+    const expected = [
+      { type: "error", reason: "unknown-code", deleted: true },
+      { type: "snapshot", data: at(1, { code: "ZZZZZZ" }) },
+    ];
+    assert.deepEqual([early.messages.slice(1), late.messages], [expected, expected]);
+  },
+
   async "a viewer can neither change nor delete"(api) {
     const replies = [
       api.update(CODE, at(9)),
@@ -103,7 +117,7 @@ const CONTRACT = {
       api.remove("ZZZZZZ", TOKEN),
     ];
     assert.deepEqual(await Promise.all(replies.map(statusOf)), [404, 404, 404]);
-    assert.deepEqual((await watch(api, "ZZZZZZ")).messages, [
+    assert.deepEqual((await watch(api, "YYYYYY")).messages, [
       { type: "error", reason: "unknown-code" },
     ]);
   },

@@ -1,46 +1,125 @@
 import { CODE_PATTERN } from "../core/live/code.js";
+import { envelopeFault } from "../core/live/envelope.js";
+import { MINUTE, createAllowance } from "./allowance.js";
 import { createCodeBudget } from "./codeBudget.js";
+import { MEGABYTE, ORDINARY_BYTES } from "./recordStore.js";
 
-const MINUTE = 60_000;
+const BYTES_A_WRITE = 16 * 1024;
+// So that one runaway match leaves room for the others at its ground.
+const MATCH_SHARE = 1 / 5;
 
-/** The registry behind the rate limits. Each call takes the caller's address first. */
-export function limitRegistry(registry, { createLimit, guessLimit }) {
-  const creations = createCodeBudget({ limit: createLimit, windowMs: 60 * MINUTE });
-  const guesses = createCodeBudget({ limit: guessLimit, windowMs: 10 * MINUTE });
+const FULL = {
+  status: 507,
+  retryAfterMs: 10 * MINUTE,
+  body: { error: "The server has no room for more matches." },
+};
 
-  function limited(budget, { address, code, token, chargedFor }, call) {
-    const couldExist = typeof code === "string" && CODE_PATTERN.test(code);
-    if (!couldExist || registry.isPublisher(code, token)) return call();
-    if (!budget.allows(address, code)) {
-      return {
-        status: 429,
-        retryAfterMs: budget.windowMs,
-        body: { error: "Too many codes from this address. Try again later." },
-      };
-    }
+const couldExist = (code) => typeof code === "string" && CODE_PATTERN.test(code);
+const isLarge = (body) =>
+  !envelopeFault(body) && Buffer.byteLength(JSON.stringify(body)) > ORDINARY_BYTES;
+
+/**
+ * The registry behind the limits. Each call takes the caller's address first, and a write takes its
+ * body's `bytes` among its options.
+ */
+export function limitRegistry(registry, { records, isFull, ...limits }) {
+  const guesses = createCodeBudget({
+    what: "unknown codes from this address",
+    limit: limits.guessLimit,
+    windowMs: 10 * MINUTE,
+  });
+  const creations = createCodeBudget({
+    what: "new matches from this address",
+    limit: limits.createLimit,
+    windowMs: 60 * MINUTE,
+  });
+  const addressWrites = createAllowance({
+    what: "writes from this address",
+    limit: limits.writeLimit,
+    windowMs: MINUTE,
+  });
+  const matchWrites = createAllowance({
+    what: "writes to this match",
+    limit: limits.writeLimit * MATCH_SHARE,
+    windowMs: MINUTE,
+  });
+  const uploads = createAllowance({
+    what: "bytes stored from this address",
+    limit: limits.uploadMb * MEGABYTE,
+    windowMs: 24 * 60 * MINUTE,
+  });
+
+  const noRoomFor = (address) => (isFull() ? FULL : uploads.refusal(address));
+
+  function chargingGrowth(address, call) {
+    const before = records.bytes();
     const reply = call();
+    if (records.bytes() > before) uploads.spend(address, records.bytes() - before);
+    return reply;
+  }
+
+  /** Any call that names a code tells whether it exists, so all but its publisher's are guesses. */
+  function guess(address, code, call) {
+    if (!couldExist(code)) return call();
+    const reply = guesses.refusal(address, code) ?? call();
     // A request refused before its code was looked up must not buy a free look at it later.
-    if (reply.status !== 400 && reply.status !== 401) {
-      budget.record(address, code, { charged: chargedFor.includes(reply.status) });
+    if ([200, 403, 404].includes(reply.status)) {
+      guesses.note(address, code, { charged: reply.status !== 200 });
     }
     return reply;
   }
 
-  // Any call that names a code tells whether it exists, so all of them count as guesses.
-  const lookUp = (address, code, token, call) =>
-    limited(guesses, { address, code, token, chargedFor: [403, 404] }, call);
+  /** A match of ordinary size has its room already, so it plays on when there is no more. */
+  function revise(address, code, body, { bytes }, call) {
+    const refusal =
+      matchWrites.refusal(code) ??
+      addressWrites.refusal(address) ??
+      (noRoomFor(address) && isLarge(body) && noRoomFor(address));
+    if (refusal) return refusal;
+    const writes = Math.ceil(bytes / BYTES_A_WRITE);
+    matchWrites.spend(code, writes);
+    addressWrites.spend(address, writes);
+    return chargingGrowth(address, call);
+  }
+
+  function claim(address, code, call) {
+    const refusal = creations.refusal(address, code) ?? noRoomFor(address);
+    const reply = refusal ?? chargingGrowth(address, call);
+    if ([201, 409].includes(reply.status)) creations.note(address, code, { charged: true });
+    if (reply.status !== 409) return reply;
+    const outOfGuesses = guesses.refusal(address, code);
+    if (!outOfGuesses) guesses.note(address, code, { charged: true });
+    return outOfGuesses ?? reply;
+  }
 
   return {
-    read: (address, code) => lookUp(address, code, null, () => registry.read(code)),
-    update: (address, code, body, token, options) =>
-      lookUp(address, code, token, () => registry.update(code, body, token, options)),
-    check: (address, code, token) =>
-      lookUp(address, code, token, () => registry.check(code, token)),
-    remove: (address, code, token) =>
-      lookUp(address, code, token, () => registry.remove(code, token)),
-    create: (address, body, token, options) =>
-      limited(creations, { address, code: body?.code, token, chargedFor: [201, 409] }, () =>
-        registry.create(body, token, options)
-      ),
+    read: (address, code) => guess(address, code, () => registry.read(code)),
+
+    check(address, code, token) {
+      const call = () => registry.check(code, token);
+      return registry.isPublisher(code, token) ? call() : guess(address, code, call);
+    },
+
+    create(address, body, token, options) {
+      const call = () => registry.create(body, token, options);
+      if (!couldExist(body?.code)) return call();
+      return registry.isPublisher(body.code, token)
+        ? revise(address, body.code, body, options, call)
+        : claim(address, body.code, call);
+    },
+
+    update(address, code, body, token, options) {
+      const call = () => registry.update(code, body, token, options);
+      return registry.isPublisher(code, token)
+        ? revise(address, code, body, options, call)
+        : guess(address, code, call);
+    },
+
+    remove(address, code, token) {
+      const call = () => registry.remove(code, token);
+      if (registry.isPublisher(code, token)) return call();
+      // The DELETE of an unknown code is kept, so it takes room.
+      return noRoomFor(address) ?? guess(address, code, () => chargingGrowth(address, call));
+    },
   };
 }

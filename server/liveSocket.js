@@ -1,15 +1,16 @@
 import { WebSocket, WebSocketServer } from "ws";
 import { z } from "zod";
-import { frameOf } from "./audiences.js";
+import { CODE_PATTERN } from "../core/live/code.js";
+import { messageFor } from "../core/live/messages.js";
+import { createOpenLimit } from "./allowance.js";
+import { DEFLATE_TERMS, plainFrame, takesDeflated } from "./frames.js";
 
 const MAX_MESSAGE_BYTES = 1024;
+const MESSAGES_A_HEARTBEAT = 200;
 
 const subscription = z.object({ type: z.literal("subscribe"), code: z.string() });
 
-const errorFrame = (reason) => frameOf(JSON.stringify({ type: "error", reason }));
-const HEARTBEAT = frameOf(JSON.stringify({ type: "heartbeat" }));
-const MALFORMED = errorFrame("malformed");
-const REFUSALS = { 404: errorFrame("unknown-code"), 429: errorFrame("rate-limited") };
+const MALFORMED = plainFrame(messageFor({ status: 400 }));
 
 function codeIn(message) {
   try {
@@ -20,68 +21,115 @@ function codeIn(message) {
 }
 
 class Viewer extends WebSocket {
-  /** Writes a ready-made frame, or returns false when the connection is backed up. */
-  offer(frame) {
+  answered = true;
+  messages = 0;
+
+  /** Writes one or two ready-made frames, or returns false when the connection is backed up. */
+  offer(frame, next) {
     if (this.readyState !== WebSocket.OPEN || this.connection.writableNeedDrain) return false;
     this.connection.write(frame);
+    if (next) this.connection.write(next);
     return true;
+  }
+
+  /** Counts something that the viewer sent, and returns whether to answer it. */
+  mayAsk() {
+    this.messages += 1;
+    if (this.messages > MESSAGES_A_HEARTBEAT) this.terminate();
+    return this.readyState === WebSocket.OPEN;
+  }
+
+  /** Drops the socket unless it follows a code by then. */
+  mustFollowWithin(ms) {
+    if (this.audience) this.clearDeadline();
+    else this.deadline ??= setTimeout(() => this.terminate(), ms);
+  }
+
+  clearDeadline() {
+    clearTimeout(this.deadline);
+    this.deadline = null;
   }
 }
 
 /** Serves /live on an HTTP server, and returns a function that stops it. */
-export function serveLiveSocket(server, { registry, audiences, addressOf, heartbeatMs, log }) {
+export function serveLiveSocket(server, { registry, audiences, addressOf, log, ...limits }) {
+  const { heartbeatMs, patienceMs, socketLimit } = limits;
+  const open = createOpenLimit(socketLimit);
   const sockets = new WebSocketServer({
     noServer: true,
     path: "/live",
     maxPayload: MAX_MESSAGE_BYTES,
+    perMessageDeflate: DEFLATE_TERMS,
     autoPong: false,
     // One message a turn, so a flood from one socket holds up nobody else.
     allowSynchronousEvents: false,
+    verifyClient: ({ req }, answer) =>
+      answer(open.admit(addressOf(req), req.socket), 429, "Too many sockets from this address."),
     WebSocket: Viewer,
   });
+
+  function subscribe(viewer, code) {
+    try {
+      const reply = registry.read(viewer.address, code);
+      if (reply.status !== 429 && CODE_PATTERN.test(code)) {
+        audiences.join(viewer, code, reply);
+      } else {
+        audiences.leave(viewer);
+        viewer.offer(plainFrame(messageFor(reply)));
+      }
+      viewer.mustFollowWithin(patienceMs);
+    } catch (error) {
+      log.error(error);
+      viewer.terminate();
+    }
+  }
 
   // Shared by every viewer, which is `this`: closures for each would cost memory at 5,000 viewers.
   const handlers = Object.entries({
     message(message) {
+      if (!this.mayAsk()) return;
       const code = codeIn(message);
-      if (code === null) return this.offer(MALFORMED);
-      try {
-        const { status, json } = registry.read(this.address, code);
-        if (json && this.readyState === WebSocket.OPEN) return audiences.join(this, code, json);
-        audiences.leave(this);
-        this.offer(REFUSALS[status]);
-      } catch (error) {
-        log.error(error);
-        this.terminate();
-      }
+      if (code === null) this.offer(MALFORMED);
+      else subscribe(this, code);
     },
     ping(data) {
-      if (!this.connection.writableNeedDrain) this.pong(data);
+      if (this.mayAsk() && !this.connection.writableNeedDrain) this.pong(data);
     },
     pong() {
-      this.answered = true;
+      this.answered = this.mayAsk();
     },
     close() {
+      this.clearDeadline();
       audiences.leave(this);
     },
     // ws has already begun to close the socket, with the code that fits the error.
     error() {},
   });
 
-  server.on("upgrade", (request, connection, head) => {
-    sockets.handleUpgrade(request, connection, head, (viewer) => {
-      Object.assign(viewer, { connection, address: addressOf(request), answered: true });
-      handlers.forEach(([event, handler]) => viewer.on(event, handler));
-      connection.on("drain", () => audiences.catchUp(viewer));
+  function welcome(viewer, request) {
+    const code = new URLSearchParams(request.url.split("?")[1]).get("code");
+    Object.assign(viewer, {
+      connection: request.socket,
+      address: addressOf(request),
+      deflates: takesDeflated(viewer, request),
+      wantsAge: code !== null,
     });
-  });
+    handlers.forEach(([event, handler]) => viewer.on(event, handler));
+    viewer.connection.on("drain", () => audiences.catchUp(viewer));
+    if (code === null) viewer.mustFollowWithin(patienceMs);
+    else subscribe(viewer, code);
+  }
+
+  server.on("upgrade", (request, connection, head) =>
+    sockets.handleUpgrade(request, connection, head, welcome)
+  );
 
   const heartbeat = setInterval(() => {
     for (const viewer of sockets.clients) {
       if (viewer.answered) {
-        viewer.answered = false;
+        Object.assign(viewer, { answered: false, messages: 0 });
         viewer.ping();
-        viewer.offer(HEARTBEAT);
+        audiences.sendHeartbeat(viewer);
       } else {
         viewer.terminate();
       }

@@ -46,7 +46,7 @@ test("heartbeats reach a live socket, and a dead one is dropped", async (t) => {
 });
 
 test("ten stalled viewers get no backlog of 5,000 updates, and end on the last", async (t) => {
-  const { api, app } = await liveMatch(t, { heartbeatMs: 3_600_000 });
+  const { api, app } = await liveMatch(t, { heartbeatMs: 3_600_000, writeLimit: 100_000 });
   const connections = [];
   app.server.on("upgrade", (_request, connection) => connections.push(connection));
   const viewers = await Promise.all(Array.from({ length: 10 }, () => watch(api, CODE)));
@@ -62,4 +62,40 @@ test("ten stalled viewers get no backlog of 5,000 updates, and end on the last",
   viewers.forEach(({ socket }) => socket.resume());
   await until(() => viewers.every(({ messages }) => messages.at(-1).data.seq === 5001));
   assert.ok(viewers.every(({ messages }) => messages.length < 5000));
+});
+
+test("a socket that floods is dropped", async (t) => {
+  const { api } = await liveMatch(t);
+  const [bystander, { socket }] = [await watch(api, CODE), await watch(api, CODE)];
+  for (let n = 0; n < 500; n++) socket.send(JSON.stringify({ type: "subscribe", code: CODE }));
+  await once(socket, "close");
+  assert.equal(bystander.socket.readyState, WebSocket.OPEN);
+});
+
+test("snapshots are deflated for those who can read the shared frame, and whole for all", async (t) => {
+  const { api, url } = await liveMatch(t);
+  const offers = [true, false, { serverMaxWindowBits: 9 }];
+  const viewers = offers.map((perMessageDeflate) => {
+    const viewer = { seen: [] };
+    new WebSocket(`${url}/live?code=${CODE}`, { perMessageDeflate })
+      .on("upgrade", ({ socket }) => (viewer.connection = socket))
+      .on("message", (text) => JSON.parse(text).data && viewer.seen.push(JSON.parse(text).data));
+    return viewer;
+  });
+  await until(() => viewers.every(({ seen }) => seen.length === 1));
+  const next = { ...SNAPSHOT, seq: 2, teams: { A: "गली XI", B: "🏏" } };
+  await api.update(CODE, next, TOKEN);
+  await until(() => viewers.every(({ seen }) => seen.length === 2));
+  viewers.forEach(({ seen }) => assert.deepEqual(seen, [SNAPSHOT, next]));
+  const isSmall = ({ connection }) => connection.bytesRead < JSON.stringify(SNAPSHOT).length;
+  assert.deepEqual(viewers.map(isSmall), [true, false, false]);
+});
+
+test("a socket with the code in its address is told the age of an old score", async (t) => {
+  const { api } = await serveFor(t);
+  await api.create(SNAPSHOT, TOKEN, { ageMs: 600_000 });
+  const messages = [];
+  api.openSocket(CODE).on("message", (text) => messages.push(JSON.parse(text)));
+  await until(() => messages.length >= 2);
+  assert.deepEqual([messages[1].type, Math.floor(messages[1].ageMs / 60_000)], ["heartbeat", 10]);
 });

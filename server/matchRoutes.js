@@ -1,49 +1,54 @@
 import { fromHeaders, toHeaders } from "../core/live/headers.js";
+import { limitBodies } from "./bodyLimits.js";
 
-const tokenOf = (request) => /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
+/** What the registry's calls take from a request. */
+const partsOf = ({ address, params, body, bodyBytes, headers }) => ({
+  address,
+  code: params.code,
+  body,
+  token: /^Bearer +(\S+)$/i.exec(headers.authorization ?? "")?.[1],
+  options: { bytes: bodyBytes, ageMs: fromHeaders((name) => headers[name]).ageMs },
+});
 
-const route = (call) => (request, reply) => {
-  const { ageMs } = fromHeaders((name) => request.headers[name]);
-  const { status, body, json, ...fields } = call(request, tokenOf(request), { ageMs });
-  reply
-    .code(status)
-    .headers(toHeaders(fields))
-    .type("application/json")
-    .send(json ?? body);
-};
+/** The calls on matches, and the health route. */
+export async function matchRoutes(app, { registry, checkHealth }) {
+  const counted = limitBodies(app);
 
-/** The four calls and the health route. */
-export async function matchRoutes(app, { registry }) {
-  app.addHook("onSend", async (_request, reply) => {
-    reply.header("cache-control", "no-store");
-  });
+  function send(reply, answer) {
+    const { status, body, json, ...fields } = counted(reply.request.address, answer);
+    return reply
+      .code(status)
+      .headers({ ...toHeaders(fields), "cache-control": "no-store" })
+      .type("application/json")
+      .send(json ?? body);
+  }
+
   app.setErrorHandler((error, request, reply) => {
-    const status = error.statusCode ?? 500;
+    const { statusCode: status = 500, message, retryAfterMs } = error;
     if (status >= 500) request.log.error(error);
-    reply.code(status).send({ error: status < 500 ? error.message : "The server failed." });
+    const body = { error: status < 500 ? message : "The server failed." };
+    send(reply, { status, body, retryAfterMs });
   });
 
-  app.get("/health", async () => ({ status: "ok" }));
-  app.post(
-    "/matches",
-    route(({ ip, body }, token, options) => registry.create(ip, body, token, options))
+  const route = (method, url, call) =>
+    app.route({
+      method,
+      url,
+      handler: async (request, reply) => send(reply, await call(partsOf(request))),
+    });
+
+  route("GET", "/health", checkHealth);
+  route("POST", "/matches", ({ address, body, token, options }) =>
+    registry.create(address, body, token, options)
   );
-  app.get(
-    "/matches/:code",
-    route(({ ip, params }) => registry.read(ip, params.code))
+  route("GET", "/matches/:code", ({ address, code }) => registry.read(address, code));
+  route("GET", "/matches/:code/seq", ({ address, code, token }) =>
+    registry.check(address, code, token)
   );
-  app.get(
-    "/matches/:code/seq",
-    route(({ ip, params }, token) => registry.check(ip, params.code, token))
+  route("PUT", "/matches/:code", ({ address, code, body, token, options }) =>
+    registry.update(address, code, body, token, options)
   );
-  app.put(
-    "/matches/:code",
-    route(({ ip, params, body }, token, options) =>
-      registry.update(ip, params.code, body, token, options)
-    )
-  );
-  app.delete(
-    "/matches/:code",
-    route(({ ip, params }, token) => registry.remove(ip, params.code, token))
+  route("DELETE", "/matches/:code", ({ address, code, token }) =>
+    registry.remove(address, code, token)
   );
 }

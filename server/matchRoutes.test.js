@@ -1,11 +1,9 @@
 import assert from "node:assert/strict";
-import { readFileSync, readdirSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
-import { codeFromBytes } from "../core/live/code.js";
-import { CODE, SNAPSHOT, TOKEN, serveFor, watch } from "../testing/liveServer.js";
+import Database from "better-sqlite3";
+import { CODE, SNAPSHOT, TOKEN, onDisk, serveFor, until } from "../testing/liveServer.js";
 
-const codeNumber = (n) => codeFromBytes([n, n >> 5, 0, 0, 0, 0]);
 const post = (app, payload) =>
   app.inject({
     method: "POST",
@@ -25,6 +23,7 @@ test("bad bodies get a clear refusal, and the server goes on", async (t) => {
     [400, JSON.stringify(SNAPSHOT).replace("{", `{"extra":${deep},`)],
     [400, '{"__proto__":{}}'],
     [400, '{"code":{"a":1}}'],
+    [413, JSON.stringify(SNAPSHOT).replace("{", `{"grows":[${Array(20_000).fill("1e20")}],`)],
     [413, JSON.stringify("x".repeat(256 * 1024))],
   ];
   for (const [status, payload] of bodies) {
@@ -41,65 +40,38 @@ test("names stay text, and the token is not on disk", async (t) => {
   const teams = { A: "<script>", B: "'); DROP TABLE records;--" };
   await api.create({ ...SNAPSHOT, teams }, TOKEN);
   assert.deepEqual((await api.read(CODE)).body.teams, teams);
-  const disk = readdirSync(dataDir)
-    .map((file) => readFileSync(join(dataDir, file), "latin1"))
-    .join("");
+  const disk = onDisk(dataDir);
   assert.ok(disk.includes("<script>") && !disk.includes(TOKEN));
 });
 
-test("guessing is limited over HTTP and the socket, but never the ground's own match", async (t) => {
-  const { api } = await serveFor(t, { guessLimit: 3 });
-  await api.create(SNAPSHOT, TOKEN);
-  await api.create({ ...SNAPSHOT, code: "SECRET" }, TOKEN);
-  await api.read(CODE);
-  for (let again = 0; again < 10; again++)
-    assert.equal((await api.read(codeNumber(1))).status, 404);
-  assert.equal((await api.remove(codeNumber(2), TOKEN)).status, 404);
-  assert.equal((await watch(api, codeNumber(3))).messages[0].reason, "unknown-code");
+async function withNamesOnDisk(t) {
+  const server = await serveFor(t);
+  for (let seq = 1; seq <= 30; seq++) await server.api.create({ ...SNAPSHOT, seq }, TOKEN);
+  const hasNames = () => onDisk(server.dataDir).includes(SNAPSHOT.teams.A);
+  assert.ok(hasNames());
+  return { ...server, hasNames };
+}
 
-  assert.equal((await api.read(codeNumber(4))).status, 429);
-  assert.equal((await watch(api, codeNumber(5))).messages[0].reason, "rate-limited");
-  assert.equal((await api.read("SECRET")).status, 429);
-  assert.equal((await api.read(CODE)).status, 200);
-  assert.equal((await api.update(CODE, { ...SNAPSHOT, seq: 2 }, TOKEN)).status, 200);
+test("a DELETE leaves no name in any file", async (t) => {
+  const { api, hasNames } = await withNamesOnDisk(t);
+  await api.remove(CODE, TOKEN);
+  assert.ok(!hasNames());
 });
 
-test("a request with no token buys no free guess", async (t) => {
-  const { api } = await serveFor(t, { guessLimit: 1 });
-  for (const n of [1, 2]) assert.equal((await api.remove(codeNumber(n))).status, 401);
-  assert.deepEqual(
-    [(await api.read(codeNumber(1))).status, (await api.read(codeNumber(2))).status],
-    [404, 429]
-  );
+test("a DELETE during a backup erases the names when the backup ends", async (t) => {
+  const { api, dataDir, hasNames } = await withNamesOnDisk(t);
+  const backup = new Database(join(dataDir, "matches.sqlite"), { readonly: true });
+  backup.exec("BEGIN; SELECT count(*) FROM records");
+  assert.equal((await api.remove(CODE, TOKEN)).status, 204);
+  backup.close();
+  await until(() => !hasNames());
 });
 
-test("creating is limited, but not a retry", async (t) => {
-  const { api } = await serveFor(t, { createLimit: 2 });
-  const statuses = [];
-  for (const n of [1, 2, 3, 1])
-    statuses.push((await api.create({ ...SNAPSHOT, code: codeNumber(n) }, TOKEN)).status);
-  assert.deepEqual(statuses, [201, 201, 429, 200]);
-});
-
-test("the default limits hold 20 scorers and 200 polling viewers behind one address", async (t) => {
-  const { api } = await serveFor(t);
-  for (let n = 0; n < 20; n++)
-    assert.equal((await api.create({ ...SNAPSHOT, code: codeNumber(n) }, TOKEN)).status, 201);
-  for (let poll = 0; poll < 200 * 12; poll++)
-    assert.equal((await api.read(codeNumber(poll % 20))).status, 200);
-});
-
-test("X-Forwarded-For counts only from a trusted proxy", async (t) => {
-  for (const [trustProxy, second] of [
-    [[], 429],
-    [["loopback"], 404],
-  ]) {
-    const { app } = await serveFor(t, { guessLimit: 1, trustProxy });
-    const guess = (n) =>
-      app.inject({
-        url: `/matches/${codeNumber(n)}`,
-        headers: { "x-forwarded-for": `192.0.2.${n}` },
-      });
-    assert.deepEqual([(await guess(1)).statusCode, (await guess(2)).statusCode], [404, second]);
-  }
+test("another origin may read what travels in headers", async (t) => {
+  const { app } = await serveFor(t);
+  const { headers } = await app.inject({
+    url: `/matches/${CODE}`,
+    headers: { origin: "http://localhost:8081" },
+  });
+  assert.match(headers["access-control-expose-headers"], /snapshot-stored.*retry-after/);
 });

@@ -1,73 +1,95 @@
-import { existsSync, mkdirSync } from "node:fs";
-import { dirname, join, resolve } from "node:path";
-import Database from "better-sqlite3";
+import { openDatabase } from "./database.js";
 
 const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+const SCRUB_RETRY_MS = 1000;
 
-/** The schema's version is the number of these that have run. Only append. */
-const MIGRATIONS = [
-  `CREATE TABLE records (
-     code TEXT PRIMARY KEY,
-     tokenHash TEXT NOT NULL,
-     publisherId TEXT NOT NULL,
-     seq INTEGER NOT NULL,
-     deleted INTEGER NOT NULL,
-     writtenAt INTEGER NOT NULL,
-     json TEXT NOT NULL
-   ) STRICT;
-   CREATE INDEX records_by_age ON records (writtenAt);`,
-  `ALTER TABLE records ADD COLUMN changedAt INTEGER NOT NULL DEFAULT 0;
-   UPDATE records SET changedAt = writtenAt;
-   CREATE TABLE deletions (
-     code TEXT NOT NULL,
-     tokenHash TEXT NOT NULL,
-     writtenAt INTEGER NOT NULL,
-     PRIMARY KEY (code, tokenHash)
-   ) STRICT, WITHOUT ROWID;`,
-];
+export const MEGABYTE = 1024 * 1024;
+/** More than the snapshot of a whole 50-over match. Every match counts as at least this. */
+export const ORDINARY_BYTES = 32 * 1024;
+const DELETED_BYTES = 1024;
 
-function migrate(db) {
-  const version = db.pragma("user_version", { simple: true });
-  if (version > MIGRATIONS.length) throw new Error("its database is from a newer release");
-  MIGRATIONS.slice(version).forEach((migration) => db.exec(migration));
-  db.pragma(`user_version = ${MIGRATIONS.length}`);
-}
-
-// Node 20's recursive mkdir never returns where a parent exists but takes no folders, as in /proc.
-function makeFolder(path) {
-  if (existsSync(path)) return;
-  if (dirname(path) !== path) makeFolder(dirname(path));
-  mkdirSync(path);
-}
+const ROOM = `iif(deleted, ${DELETED_BYTES}, max(octet_length(json), ${ORDINARY_BYTES}))`;
 
 /** The live records, in SQLite. A `set` that has returned is on disk. */
 export function openRecordStore(dataDir, now = Date.now) {
-  makeFolder(resolve(dataDir));
-  const db = new Database(join(dataDir, "matches.sqlite"));
-  db.pragma("journal_mode = WAL");
-  db.pragma("synchronous = FULL");
-  db.pragma("secure_delete = ON");
-  db.transaction(migrate)(db);
-
+  const { db, close } = openDatabase(dataDir);
   const select = db.prepare("SELECT * FROM records WHERE code = ? AND writtenAt > ?");
-  const expire = db.prepare("DELETE FROM records WHERE writtenAt <= ?");
   const upsert = db.prepare(
     `REPLACE INTO records (code, tokenHash, publisherId, seq, deleted, writtenAt, changedAt, json)
      VALUES (@code, @tokenHash, @publisherId, @seq, @deleted, @writtenAt, @changedAt, @json)`
   );
-  const addDeletion = db.prepare("REPLACE INTO deletions VALUES (?, ?, ?)");
-  const findDeletion = db.prepare(
-    "SELECT 1 FROM deletions WHERE code = ? AND tokenHash = coalesce(?, tokenHash)"
-  );
+  const addDeletion = db.prepare("INSERT INTO deletions VALUES (?, ?, ?)");
+  const findDeletion = db.prepare("SELECT 1 FROM deletions WHERE code = ? AND tokenHash = ?");
+  const findAnyDeletion = db.prepare("SELECT 1 FROM deletions WHERE code = ?");
+  const roomOf = db.prepare(`SELECT total(${ROOM}) FROM records WHERE code = ?`).pluck();
+  const roomOfAll = db
+    .prepare(
+      `SELECT total(${ROOM}) + (SELECT count(*) FROM deletions) * ${DELETED_BYTES} FROM records`
+    )
+    .pluck();
+  let bytes = 0;
+  let scrubRetry;
+
+  /** Moves the write-ahead log into the database. Returns false if a reader is in the way. */
+  const emptyLog = () => !db.pragma("wal_checkpoint(TRUNCATE)", { simple: true });
+
+  /** secure_delete blanks the database, but the log keeps every recent version of a record. */
+  function scrub() {
+    clearTimeout(scrubRetry);
+    try {
+      if (emptyLog()) return;
+    } catch {
+      // A full disk, which the health check reports.
+    }
+    scrubRetry = setTimeout(scrub, SCRUB_RETRY_MS).unref();
+  }
+
   return {
-    deletions: {
-      add: (code, tokenHash) => addDeletion.run(code, tokenHash, now()),
-      has: (code, tokenHash = null) => Boolean(findDeletion.get(code, tokenHash)),
-    },
+    file: db.name,
+
+    /** The room taken, as counted at the last sweep and kept up since. */
+    bytes: () => bytes,
+
     get: (code) => select.get(code, now() - RETENTION_MS),
-    set: (code, record) =>
-      upsert.run({ ...record, code, deleted: Number(record.deleted), writtenAt: now() }),
-    sweep: () => expire.run(now() - RETENTION_MS).changes,
-    close: () => db.close(),
+
+    set(code, record) {
+      const before = roomOf.get(code);
+      upsert.run({ ...record, code, deleted: Number(record.deleted), writtenAt: now() });
+      bytes += roomOf.get(code) - before;
+      if (record.deleted) scrub();
+    },
+
+    deletions: {
+      add(code, tokenHash) {
+        addDeletion.run(code, tokenHash, now());
+        bytes += DELETED_BYTES;
+      },
+      has: (code, tokenHash) =>
+        Boolean(tokenHash ? findDeletion.get(code, tokenHash) : findAnyDeletion.get(code)),
+    },
+
+    /** Erases what has expired, and returns how many records that was. */
+    sweep() {
+      const [expired] = ["records", "deletions"].map((table) =>
+        db.prepare(`DELETE FROM ${table} WHERE writtenAt <= ?`).run(now() - RETENTION_MS)
+      );
+      bytes = roomOfAll.get();
+      scrub();
+      return expired.changes;
+    },
+
+    /** Throws unless one more match could be written now. */
+    tryWriting() {
+      const blank = { tokenHash: "", publisherId: "", seq: 0, deleted: 0, changedAt: 0 };
+      // An empty log has to grow, so room that it took earlier cannot hide a full disk.
+      emptyLog();
+      upsert.run({ ...blank, code: "", writtenAt: 0, json: " ".repeat(ORDINARY_BYTES) });
+      db.exec("DELETE FROM records WHERE code = ''");
+    },
+
+    close() {
+      clearTimeout(scrubRetry);
+      close();
+    },
   };
 }

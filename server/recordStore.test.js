@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { test } from "node:test";
 import Database from "better-sqlite3";
 import { receivedSnapshot } from "../core/live/snapshotSchema.js";
+import { onDisk } from "../testing/liveServer.js";
 import { scratchFolder } from "../testing/serverProcess.js";
 import { openRecordStore } from "./recordStore.js";
 
@@ -21,7 +22,8 @@ function schema1Folder() {
 }
 
 test("a database of schema 1 opens whole", () => {
-  const { json } = openRecordStore(schema1Folder(), () => WRITTEN).get("ABC234");
+  const { json, changedAt } = openRecordStore(schema1Folder(), () => WRITTEN).get("ABC234");
+  assert.equal(changedAt, WRITTEN);
   assert.deepEqual(
     receivedSnapshot.parse(JSON.parse(json)).innings.map(({ runs }) => runs),
     [26, 5]
@@ -30,12 +32,16 @@ test("a database of schema 1 opens whole", () => {
 
 test("a record lasts 30 days from its last write", () => {
   let now = WRITTEN + 29 * DAY;
-  const records = openRecordStore(schema1Folder(), () => now);
+  const folder = schema1Folder();
+  const records = openRecordStore(folder, () => now);
+  records.deletions.add("ZZZZZZ", "hash");
   records.set("ABC234", records.get("ABC234"));
   now += 29 * DAY;
   assert.deepEqual([records.sweep(), records.get("ABC234").code], [0, "ABC234"]);
   now += DAY;
   assert.deepEqual([records.get("ABC234"), records.sweep()], [undefined, 1]);
+  assert.deepEqual([records.deletions.has("ZZZZZZ"), records.bytes()], [false, 0]);
+  assert.ok(!onDisk(folder).includes("Park Rangers"));
 });
 
 test("a newer database is refused", () => {

@@ -26,6 +26,10 @@ const SETTINGS = {
   trustProxy: ["TRUST_PROXY", proxies, "", "Proxies whose X-Forwarded-For is believed"],
   createLimit: ["CREATE_LIMIT", whole(1, 1e6), "300", "New matches an hour from one address"],
   guessLimit: ["GUESS_LIMIT", whole(1, 1e6), "120", "Unknown codes in 10 minutes from one address"],
+  writeLimit: ["WRITE_LIMIT", whole(5, 1e9), "6000", "Writes a minute from one address"],
+  socketLimit: ["SOCKET_LIMIT", whole(1, 1e6), "1000", "Open sockets from one address"],
+  uploadMb: ["UPLOAD_MB", whole(1, 1e6), "32", "Megabytes that one address may add in a day"],
+  storageMb: ["STORAGE_MB", whole(1, 1e6), "2048", "Megabytes of matches in all"],
 };
 
 export const settingsHelp = Object.values(SETTINGS)

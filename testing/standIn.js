@@ -1,3 +1,4 @@
+import { heartbeatMessage, messageFor } from "../core/live/messages.js";
 import { createRegistry } from "../core/live/registry.js";
 
 const copy = (value) => value && JSON.parse(JSON.stringify(value));
@@ -19,7 +20,10 @@ export function createStandIn() {
   const faults = {};
   let tokens = 0;
 
-  const snapshotMessage = (json) => `{"type":"snapshot","data":${json}}`;
+  function tell(socket, reply) {
+    socket.receive(messageFor(reply));
+    if (socket.wantsAge && reply.json) socket.receive(heartbeatMessage(reply.ageMs));
+  }
   const push = (code, text) =>
     sockets.forEach((socket) => socket.code === code && socket.receive(text));
   const registry = createRegistry({
@@ -31,7 +35,8 @@ export function createStandIn() {
     now: () => Date.now(),
     hash: (token) => `hash of ${token}`,
     makeToken: () => String((tokens += 1)).padStart(32, "0"),
-    onChange: (code, { json }) => json && push(code, snapshotMessage(json)),
+    onChange: (code, reply) =>
+      sockets.forEach((socket) => socket.code === code && tell(socket, reply)),
   });
 
   async function answer(name, args, { ageMs }) {
@@ -59,16 +64,16 @@ export function createStandIn() {
     });
   }
 
-  function openSocket() {
+  function openSocket(codeInAddress) {
+    function subscribe(code) {
+      socket.code = code;
+      tell(socket, registry.read(code));
+    }
     const socket = {
       readyState: 0,
+      wantsAge: Boolean(codeInAddress),
       receive: (data) => socket.onmessage?.({ data }),
-      send(text) {
-        const { code } = JSON.parse(text);
-        const { json } = registry.read(code);
-        socket.code = json && code;
-        socket.receive(json ? snapshotMessage(json) : '{"type":"error","reason":"unknown-code"}');
-      },
+      send: (text) => subscribe(JSON.parse(text).code),
       close() {
         socket.readyState = 3;
         sockets.delete(socket);
@@ -80,6 +85,7 @@ export function createStandIn() {
       socket.readyState = 1;
       sockets.add(socket);
       socket.onopen?.();
+      if (codeInAddress) subscribe(codeInAddress);
     });
     return socket;
   }

@@ -13,13 +13,15 @@ export const invitation = ({ teams, code, link }) =>
   [`Follow ${teams.A} v ${teams.B} live.`, `Match code: ${code}`, link].filter(Boolean).join("\n");
 
 // Team names come first in an invitation and could hold anything, so the last mention wins.
-const MENTION = /(?:\/WATCH\/|CODE:\s*)([A-Z0-9]{6})\b/g;
+const MENTION = /(?:\/WATCH\/|CODE:[\s*_~`"“]*)([A-Z0-9]{3}-?[A-Z0-9]{3})(?![A-Z0-9])/g;
+// Without what a chat puts around a code: quotes, brackets, a full stop or marks for bold.
+const UNWRAPPED = /[\p{L}\p{N}](?:.*[\p{L}\p{N}])?/u;
 
 /** Reads a typed code, or a pasted link or invitation, into `{ value }` or `{ error }`. */
 export function readCode(text) {
   const upper = text.normalize("NFKC").toUpperCase();
   const mentioned = [...upper.matchAll(MENTION)].at(-1)?.[1];
-  const value = mentioned ?? upper.replace(/[\s\p{Pd}\p{Cf}]/gu, "");
+  const value = (mentioned ?? upper).replace(/[\s\p{Pd}\p{Cf}]/gu, "").match(UNWRAPPED)?.[0] ?? "";
   if (CODE_PATTERN.test(value)) return { value };
   if (value.length <= CODE_LENGTH && /[OI01]/.test(value)) {
     return { error: "Codes never hold O, I, 0 or 1." };

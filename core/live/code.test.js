@@ -14,6 +14,13 @@ test("a code is found however it is typed or pasted", () => {
   const teams = { A: "Code: ZZZZZZ", B: "/watch/YYYYYY" };
   const pasted = [
     link,
+    `(${link}).`,
+    `_${link}_`,
+    "https://example.com/watch/kq7-m2x?from=chat",
+    "*KQ7M2X*",
+    "“kq7 m2x”!",
+    "KQ7M2X).",
+    "Match code: *KQ7M2X*",
     `${link}/balls`,
     invitation({ teams, code: "KQ7M2X", link }),
     invitation({ teams, code: "KQ7M2X" }),

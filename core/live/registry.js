@@ -1,6 +1,6 @@
 // Who may change a live record, and how. The server and the tests' stand-in both run this.
 import { CODE_PATTERN } from "./code.js";
-import { envelopeFault } from "./envelope.js";
+import { MAX_SNAPSHOT_BYTES, envelopeFault } from "./envelope.js";
 import { erased } from "./snapshot.js";
 
 const TOKEN_PATTERN = /^[\w.~+/=-]{22,256}$/;
@@ -14,6 +14,14 @@ const UNKNOWN = failure(404, "No live match with this code.");
 const UNKNOWN_AND_DELETED = failure(404, UNKNOWN.body.error, { deleted: true });
 const TAKEN = failure(409, "This code is taken.");
 const DELETED = failure(410, "This match was deleted.");
+const TOO_LARGE = failure(413, "The snapshot is too large.");
+
+function refusalOf(snapshot) {
+  const fault = envelopeFault(snapshot);
+  if (fault) return failure(400, fault);
+  // A body within the limit can grow when written out again, as 1e20 does.
+  return JSON.stringify(snapshot).length > MAX_SNAPSHOT_BYTES ? TOO_LARGE : null;
+}
 
 /**
  * - records: `get(code)` and `set(code, record)`, where a record is
@@ -86,8 +94,8 @@ export function createRegistry({ records, deletions, hash, makeToken, now, onCha
       ),
 
     create(snapshot, token, { ageMs } = {}) {
-      const fault = envelopeFault(snapshot);
-      if (fault) return failure(400, fault);
+      const refusal = refusalOf(snapshot);
+      if (refusal) return refusal;
       // Before the look-up, or a 400 would tell that the code is free.
       if (token && !TOKEN_PATTERN.test(token)) return WEAK_TOKEN;
       const { code, seq } = snapshot;
@@ -102,8 +110,8 @@ export function createRegistry({ records, deletions, hash, makeToken, now, onCha
 
     update: (code, snapshot, token, { ageMs } = {}) =>
       asPublisher(code, token, (record) => {
-        const fault = envelopeFault(snapshot);
-        if (fault) return failure(400, fault);
+        const refusal = refusalOf(snapshot);
+        if (refusal) return refusal;
         if (snapshot.code !== code) return failure(400, "code: differs from the code in the URL");
         return revise(record, snapshot, ageMs);
       }),
