@@ -123,6 +123,7 @@ scenario(
   async (open) => {
     const scorer = await open();
     await scorer.begin();
+    await publishedCode(scorer);
     await sees(scorer.page, "Sharing active");
     await scorer.context.route("**/matches/*", () => {});
     await scorer.enter("1", "2", "3");

@@ -19,26 +19,47 @@ export const launchBrowser = () => chromium.launch({ executablePath: findChromiu
 export const storageOf = (matches) =>
   matches.map((match) => ({ name: `match:${match.id}`, value: writeMatch(match) }));
 
-/** A page that closes too soon loses its last writes, so a second page checks that all arrived. */
-async function fillStorage(context, stored) {
-  const [writer, reader] = await Promise.all([context.newPage(), context.newPage()]);
-  await Promise.all([writer.goto("/health"), reader.goto("/health")]);
-  await writer.evaluate(
-    (items) => items.forEach(({ name, value }) => localStorage.setItem(name, value)),
-    stored
-  );
-  await reader.waitForFunction((count) => localStorage.length === count, stored.length);
-  await Promise.all([writer.close(), reader.close()]);
+/** Runs in a page: stores `items` where the app does, and returns all that is stored there. */
+function exchangeTexts(items) {
+  return new Promise((resolve, reject) => {
+    const opening = indexedDB.open("live-cricket-scoring", 1);
+    opening.onupgradeneeded = () => opening.result.createObjectStore("texts");
+    opening.onerror = () => reject(opening.error);
+    opening.onsuccess = () => {
+      const store = opening.result.transaction("texts", "readwrite").objectStore("texts");
+      items.forEach(({ name, value }) => store.put(value, name));
+      const [keys, texts] = [store.getAllKeys(), store.getAll()];
+      store.transaction.onabort = () => reject(store.transaction.error);
+      store.transaction.oncomplete = () =>
+        resolve(Object.fromEntries(keys.result.map((key, index) => [key, texts.result[index]])));
+      opening.result.close();
+    };
+  });
 }
+
+/** Every stored text by its key, once the writes that the page has begun are on disk. */
+export const storedTexts = (page) => page.evaluate(exchangeTexts, []);
+
+async function fillStorage(context, stored) {
+  const page = await context.newPage();
+  await page.goto("/health");
+  await page.evaluate(exchangeTexts, stored);
+  await page.close();
+}
+
+const SMALL_PHONE = { viewport: { width: 360, height: 640 }, hasTouch: true };
+
+/** A small phone in a browser of its own, whose storage is in the folder `profile`. */
+export const launchPhone = (profile, url) =>
+  chromium.launchPersistentContext(profile, {
+    executablePath: findChromium(),
+    baseURL: url,
+    ...SMALL_PHONE,
+  });
 
 /** A small phone with its own storage. `stored` lists what that storage starts with. */
 export async function newPhone(browser, url, { stored = [], ...options } = {}) {
-  const context = await browser.newContext({
-    baseURL: url,
-    viewport: { width: 360, height: 640 },
-    hasTouch: true,
-    ...options,
-  });
+  const context = await browser.newContext({ baseURL: url, ...SMALL_PHONE, ...options });
   context.setDefaultTimeout(15_000);
   if (stored.length > 0) await fillStorage(context, stored);
   return context;

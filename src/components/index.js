@@ -14,6 +14,7 @@ export { default as Row } from "./Row.js";
 export { default as Screen } from "./Screen.js";
 export { default as ScrollBody } from "./ScrollBody.js";
 export { default as Segments } from "./Segments.js";
+export { default as SendButton } from "./SendButton.js";
 export { default as Sheet } from "./Sheet.js";
 export { default as SheetPage } from "./SheetPage.js";
 export { default as Tag } from "./Tag.js";

@@ -2,26 +2,31 @@ import { createStore } from "zustand/vanilla";
 import { DEFAULT_SETUP } from "../../core/cricket/index.js";
 import { createLiveApi } from "../api/liveApi.js";
 import { SERVER_URL } from "../config/serverUrl.js";
-import { onOtherTabWrite, onWake } from "./hostEvents";
+import { confirmClosing, onBackground, onWake } from "./hostEvents";
 import { createFollower } from "./live/follower.js";
 import { createPublisher } from "./live/publisher.js";
-import { deviceStorage } from "./storage/deviceStorage.js";
+import { openDeviceStorage } from "./storage/deviceStorage";
 import { createMatchLibrary } from "./storage/matchLibrary.js";
 import { createOutbox } from "./storage/outbox.js";
+import { outboxFromRelease1 } from "./storage/outboxFromRelease1.js";
+import { createSaver } from "./storage/saver.js";
 import { createSettingsStore } from "./storage/settingsStore.js";
 
 /** All of the app that runs outside React. `api` is null when there is no server. */
 export function createServices({
-  storage = deviceStorage,
+  storage = openDeviceStorage(),
   api = SERVER_URL && createLiveApi(SERVER_URL),
 } = {}) {
-  const outbox = createOutbox(storage);
-  const settings = createSettingsStore(storage);
-  const matches = createMatchLibrary({ storage, outbox });
+  const saver = createSaver(storage);
+  const outbox = createOutbox({ storage, saver });
+  const settings = createSettingsStore(saver);
+  const matches = createMatchLibrary({ storage, saver, outbox });
   const publisher = createPublisher({ api, matches, outbox });
 
   return {
     api,
+    storage,
+    saver,
     settings,
     matches,
     publisher,
@@ -44,13 +49,17 @@ export function createServices({
     run() {
       settings.sync();
       matches.refresh();
-      publisher.resume();
       const stops = [
-        publisher.stop,
+        publisher.run(),
+        onWake(saver.flush),
         onWake(publisher.resume),
-        onOtherTabWrite(matches.otherTabWrote),
-        onOtherTabWrite(settings.otherTabWrote),
+        onBackground(saver.flush),
+        onBackground(publisher.flush),
+        confirmClosing(saver.hasUnsavedChanges),
+        storage.onOtherTabWrite(saver.otherTabWrote),
+        storage.onOtherTabWrite(matches.otherTabWrote),
       ];
+      outboxFromRelease1({ storage, saver, outbox }).then(publisher.resume, publisher.resume);
       return () => stops.forEach((each) => each());
     },
   };

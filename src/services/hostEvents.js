@@ -1,10 +1,16 @@
+// Each of these returns a function that stops it.
 import { AppState } from "react-native";
 
-/** Calls back when the network may have come or gone. Returns a function that stops it. */
-export function onWake(callback) {
-  const watch = AppState.addEventListener("change", (state) => state === "active" && callback());
+function onAppState(wanted, callback) {
+  const watch = AppState.addEventListener("change", (state) => state === wanted && callback());
   return () => watch.remove();
 }
 
-/** Only browsers have other tabs that write to the same storage. */
-export const onOtherTabWrite = () => () => {};
+/** Calls back when the network may have come or gone. */
+export const onWake = (callback) => onAppState("active", callback);
+
+/** Calls back as the app leaves the screen, after which Android fires none of its timers. */
+export const onBackground = (callback) => onAppState("background", callback);
+
+/** Asks before the app closes while `shouldAsk()`. Only browsers allow it. */
+export const confirmClosing = (_shouldAsk) => () => {};

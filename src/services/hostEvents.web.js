@@ -8,6 +8,10 @@ export const onWake = (callback) =>
     if (event.type !== "visibilitychange" || !document.hidden) callback();
   });
 
-/** The callback gets `{ key, oldValue, newValue }`. */
-export const onOtherTabWrite = (callback) =>
-  listen(window, ["storage"], (write) => write.key && callback(write));
+export const onBackground = (callback) =>
+  listen(window, ["visibilitychange"], () => document.hidden && callback());
+
+export const confirmClosing = (shouldAsk) =>
+  listen(window, ["beforeunload"], (event) => {
+    if (shouldAsk()) event.preventDefault();
+  });

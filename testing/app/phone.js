@@ -2,6 +2,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { scoreboardOf } from "../../core/cricket/index.js";
 import { createServices } from "../../src/services/createServices.js";
 import { readAction } from "../../tools/script.js";
+import { resetAppState } from "./appState.js";
+import { disk } from "./asyncStorage.js";
 
 const HEALTHY = Object.fromEntries(
   ["getItem", "setItem", "removeItem", "getAllKeys"].map((call) => [
@@ -22,12 +24,20 @@ export const breakStorage = (
   fault = () => Promise.reject(new Error("database or disk is full"))
 ) => AsyncStorage[call].mockImplementation((...args) => fault(HEALTHY[call], ...args));
 
-beforeEach(async () => {
+beforeEach(() => {
   jest.clearAllTimers();
   jest.clearAllMocks();
   healStorage();
-  await AsyncStorage.clear();
+  resetAppState();
+  disk.wipe();
 });
+
+/** Ends every launch at once, as the system does. Only what reached the disk is left. */
+export function kill() {
+  jest.clearAllTimers();
+  resetAppState();
+  disk.dropMemory();
+}
 
 /** Launches the app's services, with no screens, on whatever AsyncStorage holds. */
 export async function launch(api = null) {

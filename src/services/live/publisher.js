@@ -1,126 +1,119 @@
-import { createStore } from "zustand/vanilla";
-import { snapshotOf } from "../../../core/live/snapshot.js";
-import { backoffMs } from "../../utils/backoff.js";
+import { isShared, UNSHARED } from "../../../core/record/sharingFields.js";
 import { newChannel } from "../identity.js";
+import { createRecordSync } from "./recordSync.js";
+import { createSendQueue } from "./sendQueue.js";
 
-const REFUSED = [401, 403, 410];
-const RETRIED = ["offline", "busy"];
+// Between balls nothing else would notice a server that has gone, or lost a record.
+const CHECK_MS = 15_000;
+const RECENT_MATCHES = 20;
+const RECENT_MS = 3 * 24 * 60 * 60 * 1000;
 
 /**
- * Sends each saved change to the server, the latest match first, and never holds up a tap.
- * `view` maps a match's id to how its last try went: "active", "offline" or "busy".
+ * Keeps the server up with each shared match, and never holds up a tap. `view` maps a match's id to
+ * how its last try went: see recordSync.js and sendQueue.js. `api` is null when there is no server.
  */
 export function createPublisher({ api, matches, outbox }) {
-  const view = createStore(() => ({}));
-  const wanted = new Set();
-  let draining = false;
-  let stopped = false;
-  let failures = 0;
-  let timer;
+  const toSendWhole = new Set();
+  const attended = new Set();
+  /** The recent shared matches, with the next to be checked first. */
+  let recent = [];
+  let lossNoticed = false;
 
-  /** Changes nothing if the match has moved to another code meanwhile. */
-  function updateChannel({ id, code }, fields) {
-    matches.open(id).update((match) => (match.code === code ? fields : null));
-  }
-  const changeCode = (match) => updateChannel(match, newChannel());
+  const sync = createRecordSync({ api, matches, outbox, onLoss });
+  const queue = createSendQueue(async (id) => {
+    const outcome = api ? await sync(id, { whole: toSendWhole.has(id) }) : {};
+    if (!["offline", "busy"].includes(outcome.state)) toSendWhole.delete(id);
+    return outcome;
+  });
+  const matchOf = (id) => matches.open(id).view.getState().match;
 
-  async function withdraw(id, { code, publishToken }) {
-    const { status } = await api.remove(code, publishToken);
-    if (![204, 404, ...REFUSED].includes(status)) return "busy";
-    await outbox.settle(id, { withdrawn: true });
-  }
-
-  async function send(match) {
-    const { code, publishToken, publishedSeq } = match;
-    const snapshot = snapshotOf(match);
-    const reply = publishedSeq > 0 && (await api.update(code, snapshot, publishToken));
-    return reply && reply.status !== 404 ? reply : api.create(snapshot, publishToken);
+  /** A server that has lost one record has most likely lost them all. */
+  function onLoss(id) {
+    if (!lossNoticed) queue.add(recent.filter((other) => other !== id));
+    lossNoticed = true;
   }
 
-  async function publish(id) {
-    const saved = matches.open(id);
-    if (!saved.saved()) await saved.sync();
-    const match = saved.saved();
-    const settle = () => {
-      const unchanged = !saved.hasUnsavedChanges() && saved.saved()?.seq === match?.seq;
-      return unchanged && outbox.settle(id);
-    };
-    if (!match) {
-      const { status } = saved.view.getState();
-      if (status === "missing") await settle();
-      return status === "failed" ? "busy" : undefined;
+  function sendFirst(id, match) {
+    const others = recent.filter((other) => other !== id);
+    recent = isShared(match) ? [...others, id] : others;
+    queue.sendFirst(id);
+  }
+
+  function publishSaved({ id, match, replaced, deleted, inOtherTab }) {
+    if (!inOtherTab && (deleted || isShared(match) || isShared(replaced))) sendFirst(id, match);
+  }
+
+  /** Checks the match in play, and one of the others in turn. */
+  function checkRecent() {
+    lossNoticed = false;
+    const other = recent.find((id) => id !== queue.inPlay());
+    const due = recent.filter((id) => id === queue.inPlay() || id === other);
+    recent = [...recent.filter((id) => !due.includes(id)), ...due];
+    queue.add(due);
+  }
+
+  /** Drains the queue that is on disk: on launch, and when the network may be back. */
+  async function resume() {
+    queue.retryNow();
+    const { deleted = [], unsent = [], shared = [] } = await outbox.list().catch(() => ({}));
+    const found = [];
+    for (const id of shared.slice(0, RECENT_MATCHES)) {
+      const { match } = await matches.read(id).catch(() => ({}));
+      if (isShared(match) && Date.now() - match.updatedAt < RECENT_MS) found.push(match);
     }
-    const begun = match.entries.length > 0 || match.publishedSeq > 0;
-    if (!begun || match.publishRefused) return void (await settle());
-
-    const { status } = await send(match);
-    if (status === 409) return changeCode(match);
-    if (REFUSED.includes(status)) return updateChannel(match, { publishRefused: true });
-    if (status !== 200 && status !== 201) return "busy";
-    saved.acknowledge(match);
-    await settle();
-    return "active";
+    const ids = found.sort((a, b) => b.updatedAt - a.updatedAt).map(({ id }) => id);
+    recent = [...new Set([...recent.filter((id) => id === queue.inPlay()), ...ids])];
+    if (!queue.inPlay() && ids.length > 0) queue.sendFirst(ids.shift());
+    else ids.unshift(...recent);
+    queue.add([...deleted, ...ids, ...unsent]);
   }
 
-  async function attempt(id) {
-    try {
-      const withdrawal = outbox.withdrawalOf(id);
-      return await (withdrawal ? withdraw(id, withdrawal) : publish(id));
-    } catch {
-      return "offline";
-    }
+  /** The outbox must know of a channel before its match lets go of it. */
+  function leaveChannel(id, fields) {
+    if (!isShared(matchOf(id))) return;
+    outbox.noteChannel(id, matchOf(id));
+    matches.open(id).update((match) => isShared(match) && fields);
   }
-
-  async function drain() {
-    if (draining || stopped) return;
-    draining = true;
-    clearTimeout(timer);
-    const failed = [];
-    while (wanted.size > 0 && !stopped) {
-      const id = [...wanted].at(-1);
-      wanted.delete(id);
-      const outcome = await attempt(id);
-      if (view.getState()[id] !== outcome) view.setState({ [id]: outcome });
-      if (RETRIED.includes(outcome)) failed.push(id);
-      // With no network the rest would fail the same way, and only drain the battery.
-      if (outcome === "offline") break;
-    }
-    draining = false;
-    // What failed goes to the back, so that one stuck match cannot starve the others.
-    const rest = [...wanted];
-    wanted.clear();
-    [...failed, ...rest].forEach((id) => wanted.add(id));
-    if (wanted.size === 0) failures = 0;
-    else if (!stopped) timer = setTimeout(drain, backoffMs(failures++));
-  }
-
-  /** Sends the match again even if nothing changed, which also mends a record that was lost. */
-  function request(id) {
-    if (!api) return;
-    wanted.delete(id);
-    wanted.add(id);
-    clearTimeout(timer);
-    timer = setTimeout(drain, 0);
-  }
-
-  outbox.onNews(request);
 
   return {
-    view,
-    request,
-    changeCode,
+    view: queue.view,
+    resume,
+    flush: queue.retryNow,
+    isShared,
 
-    /** Drains the queue that is on disk: on launch, and when the network may be back. */
-    async resume() {
-      stopped = false;
-      failures = 0;
-      const waiting = await outbox.waiting().catch(() => []);
-      [...waiting, ...wanted].forEach(request);
+    /** Starts publishing an open match, unless it is shared already. Returns its code. */
+    share(id) {
+      const channel = newChannel();
+      matches.open(id).update((match) => !isShared(match) && !match.moved && channel);
+      return matchOf(id).code;
     },
 
-    stop() {
-      stopped = true;
-      clearTimeout(timer);
+    /** Erases the server's record and keeps the match. Sharing it again gives a new code. */
+    stopSharing: (id) => leaveChannel(id, UNSHARED),
+    changeCode: (id) => leaveChannel(id, newChannel()),
+
+    /** For a shared match that comes on screen. Once a run, its whole snapshot is compared. */
+    attend(id) {
+      if (!attended.has(id)) toSendWhole.add(id);
+      attended.add(id);
+      sendFirst(id, matchOf(id));
+    },
+
+    sendAgain(id) {
+      toSendWhole.add(id);
+      queue.sendFirst(id);
+    },
+
+    /** Publishes until the function that it returns is called. */
+    run() {
+      const stopListening = matches.onSaved(publishSaved);
+      const checks = setInterval(checkRecent, CHECK_MS);
+      const stopQueue = queue.run();
+      return () => {
+        stopListening();
+        clearInterval(checks);
+        stopQueue();
+      };
     },
   };
 }

@@ -1,17 +1,56 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import pLimit from "p-limit";
 
-// One call at a time, so that a slow write can never land after a later one.
-const inTurn = pLimit(1);
+/** Texts under keys, on a phone. Every call can reject, and a write that rejects changed nothing. */
+export function openDeviceStorage() {
+  // One call at a time, so that a slow write can never land after a later one.
+  const inTurn = pLimit(1);
+  // iOS serves a failed write from memory, so what the disk still holds is remembered here.
+  const beforeFailure = new Map();
 
-export const deviceStorage = {
-  read: (key) => inTurn(() => AsyncStorage.getItem(key)),
-  write: (key, text) => inTurn(() => AsyncStorage.setItem(key, text)),
-  remove: (key) => inTurn(() => AsyncStorage.removeItem(key)),
+  const read = (key) =>
+    beforeFailure.has(key) ? beforeFailure.get(key) : AsyncStorage.getItem(key);
 
-  /** What follows `prefix` in each key that starts with it. */
-  async namesUnder(prefix) {
-    const keys = await inTurn(() => AsyncStorage.getAllKeys());
-    return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
-  },
-};
+  async function replace(key, old, text) {
+    try {
+      await (text === null ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, text));
+      // What failed may have been iOS's index of keys, which only a short text makes it write again.
+      if (text !== null && beforeFailure.has(key)) await AsyncStorage.setItem("recovered", "1");
+      beforeFailure.delete(key);
+    } catch (error) {
+      beforeFailure.set(key, old);
+      throw error;
+    }
+  }
+
+  /** Stores `textFor(storedText)` with no other write in between. Null stands for no text. */
+  const update = (key, textFor) =>
+    inTurn(async () => {
+      const old = await read(key);
+      await replace(key, old, textFor(old));
+    });
+
+  return {
+    read: (key) => inTurn(() => read(key)),
+    update,
+    write: (key, text) => update(key, () => text),
+
+    /** Works on a text that cannot be read, too. */
+    remove: (key) =>
+      inTurn(async () => {
+        await AsyncStorage.removeItem(key);
+        beforeFailure.delete(key);
+      }),
+
+    /** What follows `prefix` in each key that starts with it. */
+    async namesUnder(prefix) {
+      const keys = await inTurn(() => AsyncStorage.getAllKeys());
+      return keys
+        .filter((key) => key.startsWith(prefix) && beforeFailure.get(key) !== null)
+        .map((key) => key.slice(prefix.length));
+    },
+
+    /** Calls back with each key that another browser tab changes. Returns a function that stops it. */
+    onOtherTabWrite: (_callback) => () => {},
+  };
+}

@@ -1,29 +1,72 @@
-const UNSENT = "unsent:";
-const DELETED = "deleted:";
+import { z } from "zod";
+import { positionOf } from "../../../core/cricket/index.js";
+import { CHANNELS, MATCH, UNSENT } from "./keys.js";
+
+const FORMAT = 1;
+
+const storedChannels = z.object({
+  channels: z.array(z.object({ code: z.string(), publishToken: z.string() })),
+});
+
+function readChannels(text) {
+  try {
+    return { value: storedChannels.parse(JSON.parse(text)).channels };
+  } catch {
+    return { value: [] };
+  }
+}
+
+const ballCount = (match) => positionOf(match).deliveries.length;
 
 /**
- * The publish queue on disk: a mark for each match with a change that the server lacks, and the
- * code and token of each deleted match until the server has been told. It holds no snapshots,
+ * What the server has, and what it lacks. On disk, a mark for each match with an unsent change, and
+ * each match's channels (a code and its token) until they are withdrawn. It holds no snapshots,
  * since the latest one can always be made from the match.
  */
-export function createOutbox(storage) {
+export function createOutbox({ storage, saver }) {
   const marked = new Set();
-  const withdrawals = new Map();
-  let listener = () => {};
+  const channelLists = new Map();
+  const publishedSeqs = new Map();
+
+  /** Apart from the match, so that they outlast its deletion or damage with no further write. */
+  async function channelList(id) {
+    if (!channelLists.has(id)) {
+      const write = (channels) =>
+        channels.length > 0 ? JSON.stringify({ format: FORMAT, channels }) : null;
+      channelLists.set(
+        id,
+        saver.keep({ key: CHANNELS + id, initial: [], read: readChannels, write })
+      );
+    }
+    const list = channelLists.get(id);
+    if (!list.stored()) await list.sync();
+    return list;
+  }
+
+  async function changeChannels(id, channelsFor) {
+    const list = await channelList(id);
+    list.change(channelsFor);
+    await list.flush();
+  }
 
   return {
-    onNews: (callback) => (listener = callback),
-    announce: (id) => listener(id),
-
-    /** The ids of all that waits, from earlier runs too. */
-    async waiting() {
-      const ids = await Promise.all([storage.namesUnder(UNSENT), storage.namesUnder(DELETED)]);
-      for (const id of ids[1]) {
-        const text = await storage.read(DELETED + id);
-        if (text) withdrawals.set(id, text);
-      }
-      return ids.flat().sort();
+    /** From earlier runs too: the ids of the matches that are `deleted`, `unsent` and `shared`. */
+    async list() {
+      const [unsent, withChannels, matches] = await Promise.all(
+        [UNSENT, CHANNELS, MATCH].map(async (prefix) =>
+          (await storage.namesUnder(prefix)).sort().reverse()
+        )
+      );
+      unsent.forEach((id) => marked.add(id));
+      const stored = new Set(matches);
+      return {
+        unsent,
+        deleted: withChannels.filter((id) => !stored.has(id)),
+        shared: withChannels.filter((id) => stored.has(id)),
+      };
     },
+
+    isUnsent: (id) => marked.has(id),
 
     /** Call before the match is written, so that a crash in between loses no update. */
     async markUnsent(id) {
@@ -32,34 +75,49 @@ export function createOutbox(storage) {
       marked.add(id);
     },
 
-    /** `{ code, publishToken }` if the match was deleted, else undefined. */
-    withdrawalOf: (id) => withdrawals.has(id) && JSON.parse(withdrawals.get(id)),
-
-    async withdraw({ id, code, publishToken }, erase) {
-      const text = JSON.stringify({ format: 1, code, publishToken });
-      const note = () => storage.write(DELETED + id, text);
-      // The note goes first, unless storage is so full that the match must make room for it.
-      const noted = await note().then(
-        () => true,
-        () => false
-      );
-      try {
-        await erase();
-      } catch (error) {
-        await storage.remove(DELETED + id);
-        throw error;
-      }
-      withdrawals.set(id, text);
-      listener(id);
-      if (!noted) await note().catch(() => {});
+    async markSent(id) {
+      // A mark that stays behind costs one resend.
+      if (marked.delete(id)) await storage.remove(UNSENT + id).catch(() => {});
     },
 
-    async settle(id, { withdrawn = false } = {}) {
-      marked.delete(id);
-      await storage.remove(UNSENT + id);
-      if (!withdrawn) return;
-      await storage.remove(DELETED + id);
-      withdrawals.delete(id);
+    async channelsOf(id) {
+      const { status, value } = (await channelList(id)).view.getState();
+      if (status === "failed") throw new Error("The match's channels could not be read.");
+      return value;
+    },
+
+    noteChannel: (id, { code, publishToken }) =>
+      changeChannels(
+        id,
+        (channels) =>
+          channels.every((known) => known.publishToken !== publishToken) && [
+            ...channels,
+            { code, publishToken },
+          ]
+      ),
+
+    forgetChannel: (id, { publishToken }) =>
+      changeChannels(id, (channels) =>
+        channels.filter((known) => known.publishToken !== publishToken)
+      ),
+
+    /** The seq that the server has confirmed since the app was launched, or 0. */
+    confirmedSeq: ({ publishToken }) => publishedSeqs.get(publishToken) ?? 0,
+
+    /** It is saved with the match's next change: losing it costs nothing but a resend. */
+    confirm({ publishToken, seq }) {
+      publishedSeqs.set(publishToken, Math.max(seq, publishedSeqs.get(publishToken) ?? 0));
+    },
+
+    /** A changed match with its next seq, and with what the server lacks of it brought up to date. */
+    revised(before, after) {
+      const seq = after.seq + 1;
+      const publishedSeq = publishedSeqs.get(after.publishToken) ?? after.publishedSeq;
+      if (!after.unsentBallSeqs) return { ...after, seq, publishedSeq };
+      const unsent = after.unsentBallSeqs.filter((ballSeq) => ballSeq > publishedSeq);
+      const length = unsent.length + ballCount(after) - ballCount(before);
+      const unsentBallSeqs = Array.from({ length }, (_, index) => unsent[index] ?? seq);
+      return { ...after, seq, publishedSeq, unsentBallSeqs };
     },
   };
 }

@@ -1,6 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { nextStep } from "../../../core/cricket/index.js";
-import { breakStorage, healStorage, launch, wait } from "../../../testing/app/phone.js";
+import { setAppState } from "../../../testing/app/appState.js";
+import { disk } from "../../../testing/app/asyncStorage.js";
+import { breakStorage, healStorage, kill, launch, wait } from "../../../testing/app/phone.js";
 
 const WHOLE_MATCH =
   "start A1 A2 B1, 1, nb+4, 0, wd+1, 0 caught, batter A3, swap, 2lb, edit 6 4, 4, 1 runout A3 keepers-end, " +
@@ -91,9 +93,9 @@ test("unreadable matches are left as they are, and the others open", async () =>
   await wait();
   const unreadable = [
     ["match:damaged", '{"format":1,"entr'],
-    ["match:newer", '{"format":2}'],
+    ["match:newer", '{"format":99}'],
   ];
-  await AsyncStorage.multiSet(unreadable);
+  for (const [key, text] of unreadable) await AsyncStorage.setItem(key, text);
 
   const phone = await launch();
   const statuses = [];
@@ -102,7 +104,7 @@ test("unreadable matches are left as they are, and the others open", async () =>
   expect(statuses).toEqual(["newer", "damaged", "ready"]);
   [id, "damaged", "newer"].forEach((each) => phone.enter(each, "start"));
   await wait();
-  expect(await AsyncStorage.multiGet(unreadable.map(([key]) => key))).toEqual(unreadable);
+  for (const [key, text] of unreadable) expect(await AsyncStorage.getItem(key)).toBe(text);
 });
 
 test("a failed read is not taken for an empty store", async () => {
@@ -134,13 +136,82 @@ test("a failed read is not taken for an empty store", async () => {
   });
 });
 
-test("a match can be deleted to make room when storage is full", async () => {
+describe("with the disk full", () => {
+  // iOS keeps a short text in its index of keys, and a long one in a file of its own.
+  test.each([
+    ["short", 1],
+    ["long", 200],
+  ])("a %s match says Not saved until it is on the disk", async (_name, wides) => {
+    const phone = await launch();
+    const id = phone.create();
+    phone.enter(id, `start${", wd".repeat(wides)}`);
+    await wait();
+    disk.room = 0;
+    phone.enter(id, "4, 6");
+    await wait(30_000);
+    expect(phone.viewOf(id).unsaved).toBe(true);
+
+    disk.room = Infinity;
+    await wait(5000);
+    expect(phone.viewOf(id)).toMatchObject({ unsaved: false, clash: null });
+    kill();
+    expect((await relaunched(id)).boardOf(id).innings[0].runs).toBe(wides + 10);
+  });
+
+  test("a match that outgrows iOS's index just as room runs out loses nothing", async () => {
+    const phone = await launch();
+    const id = phone.create();
+    await wait();
+    disk.room = 1;
+    phone.enter(id, `start${", wd".repeat(200)}`);
+    await wait();
+    disk.room = Infinity;
+    await wait(5000);
+    kill();
+    expect((await relaunched(id)).boardOf(id).innings[0].runs).toBe(200);
+  });
+
+  test.each([
+    ["deleting a match", (phone, old) => phone.matches.remove(old)],
+    ["coming back from another app", () => setAppState("active")],
+    ["leaving the app", () => setAppState("background")],
+  ])("%s saves balls and settings at once if there is room", async (_name, makeRoom) => {
+    const phone = await launch();
+    const [old, id] = [phone.create(), phone.create()];
+    await wait();
+    disk.room = 0;
+    phone.enter(id, "start, 4");
+    phone.settings.change({ theme: "dark" });
+    await wait(30_000);
+    disk.room = Infinity;
+    await makeRoom(phone, old);
+    await wait(0);
+    kill();
+    const next = await relaunched(id);
+    expect([feedOf(next, id), next.settings.view.getState().theme]).toEqual(["4", "dark"]);
+  });
+
+  test("the settings are retried", async () => {
+    const phone = await launch();
+    disk.room = 0;
+    await phone.settings.change({ defaultOvers: 7 });
+    expect(phone.settings.view.getState().unsaved).toBe(true);
+    disk.room = Infinity;
+    await wait(5000);
+    kill();
+    expect((await launch()).settings.view.getState().defaultOvers).toBe(7);
+  });
+});
+
+test("a ball tapped as the phone locks is saved", async () => {
   const phone = await launch();
   const id = phone.create();
+  phone.enter(id, "start, 4");
+  setAppState("background");
+  phone.enter(id, "6");
   await wait();
-  breakStorage("setItem");
-  await phone.matches.remove(id);
-  expect((await launch()).matches.view.getState().ids).toEqual([]);
+  kill();
+  expect(feedOf(await relaunched(id), id)).toBe("4, 6");
 });
 
 describe("two tabs that have not heard of each other's writes", () => {
@@ -173,24 +244,5 @@ describe("two tabs that have not heard of each other's writes", () => {
     await wait();
     expect(feedOf(two, id)).toBe(feed);
     expect(two.viewOf(id).clash.lost).toHaveLength(1);
-  });
-
-  test("keep each ball once when both write in the same instant", async () => {
-    const { id, one, two } = await twoTabs();
-    const key = `match:${id}`;
-    const stored = () => AsyncStorage.getItem(key);
-    const before = await stored();
-    one.enter(id, "4");
-    await wait();
-    const replaced = await stored();
-    await AsyncStorage.setItem(key, before);
-    two.enter(id, "6");
-    await wait();
-    one.matches.otherTabWrote({ key, oldValue: replaced, newValue: await stored() });
-    await wait();
-    two.matches.otherTabWrote({ key, oldValue: before, newValue: replaced });
-    await wait();
-    expect(feedOf(await relaunched(id), id)).toBe("1, 6, 4");
-    expect(one.viewOf(id).clash).toEqual({ lost: [] });
   });
 });

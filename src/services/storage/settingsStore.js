@@ -1,4 +1,3 @@
-import pLimit from "p-limit";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import { LIMITS } from "../../../core/cricket/index.js";
@@ -14,7 +13,7 @@ const storedSettings = z.object({
   theme: z.enum(["system", "light", "dark"]).catch("system"),
   defaultOvers: numberOr(LIMITS.overs, 10),
   defaultPlayers: numberOr(LIMITS.players, 11),
-  deviceId: z.string().catch(newId),
+  deviceId: z.string().nullable().catch(null),
 });
 
 function fieldsIn(text) {
@@ -25,40 +24,30 @@ function fieldsIn(text) {
   }
 }
 
-/** `view` holds the settings, `loaded`, and `unsaved` while a change could not be written. */
-export function createSettingsStore(storage) {
-  const view = createStore(() => ({ ...storedSettings.parse({}), loaded: false, unsaved: false }));
-  const inTurn = pLimit(1);
-  let changes = {};
+function read(text) {
+  const fields = fieldsIn(text);
+  return fields.format > FORMAT ? { problem: "newer" } : { value: storedSettings.parse(fields) };
+}
 
-  // Always reads first, so that a failed read or another tab's change is never written over.
-  const sync = () =>
-    inTurn(async () => {
-      try {
-        const text = await storage.read(KEY);
-        const stored = fieldsIn(text);
-        const saving = changes;
-        const settings = storedSettings.parse({ ...stored, ...saving });
-        view.setState(settings);
-        if (text === null || Object.keys(saving).length > 0) {
-          if (stored.format > FORMAT) throw new Error("The settings are from a newer release.");
-          await storage.write(KEY, JSON.stringify({ format: FORMAT, ...settings }));
-          if (changes === saving) changes = {};
-        }
-        view.setState({ loaded: true, unsaved: false });
-      } catch {
-        view.setState({ loaded: true, unsaved: Object.keys(changes).length > 0 });
-      }
-    });
+/** `view` holds the settings, `loaded`, and `unsaved` while a change could not be written. */
+export function createSettingsStore(saver) {
+  const initial = storedSettings.parse({});
+  const view = createStore(() => ({ ...initial, loaded: false, unsaved: false }));
+  const write = (settings) => JSON.stringify({ format: FORMAT, ...settings });
+  const saved = saver.keep({ key: KEY, initial, read, write });
+  saved.view.subscribe(({ status, value, unsaved }) =>
+    view.setState({ ...value, loaded: status !== "loading", unsaved })
+  );
 
   return {
     view,
-    sync,
-    change(fields) {
-      changes = { ...changes, ...fields };
-      view.setState(fields);
-      return sync();
+    async sync() {
+      await saved.sync();
+      if (saved.stored()) saved.change((old) => !old.deviceId && { ...old, deviceId: newId() });
     },
-    otherTabWrote: ({ key }) => key === KEY && sync(),
+    change(fields) {
+      saved.change((old) => storedSettings.parse({ ...old, ...fields }));
+      return saved.flush();
+    },
   };
 }

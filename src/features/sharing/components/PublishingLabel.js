@@ -1,13 +1,16 @@
 import { Label } from "../../../components/index.js";
 import { usePublishing } from "../hooks/usePublishing.js";
 
-/** How publishing is going, in two words. Props: id. */
+const TEXTS = { active: "Sharing active", unacceptable: "Sharing failed" };
+
+/** How publishing is going, in two words, or nothing for a match that is not shared. Props: id. */
 export default function PublishingLabel({ id }) {
-  const { active, codeChanged } = usePublishing(id);
-  const text = codeChanged ? "Code changed" : `Sharing ${active ? "active" : "pending"}`;
+  const { shared, state, codeChanged } = usePublishing(id);
+  if (!shared) return null;
+  const tone = state === "active" && !codeChanged ? "primary" : "caution";
   return (
-    <Label variant="small" tone={active && !codeChanged ? "primary" : "caution"} numberOfLines={1}>
-      {text}
+    <Label variant="small" tone={tone} numberOfLines={1}>
+      {codeChanged ? "Code changed" : (TEXTS[state] ?? "Sharing pending")}
     </Label>
   );
 }

@@ -1,55 +1,72 @@
-import { setStringAsync } from "expo-clipboard";
-import { useEffect, useState } from "react";
-import { Share } from "react-native";
+import { useEffect } from "react";
 import { invitation } from "../../../../core/live/code.js";
-import { Button, ScrollBody, Label, Notice, Panel, Tag } from "../../../components/index.js";
+import {
+  Button,
+  Label,
+  Notice,
+  Panel,
+  ScrollBody,
+  SendButton,
+  Tag,
+} from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { usePublishing } from "../hooks/usePublishing.js";
+import QrCode from "./QrCode.js";
 
-/** The code, and how its publishing is going. Props: match, saved. */
-export default function SharePanel({ match, saved }) {
+const STATUSES = {
+  active: "Live publishing is active",
+  unacceptable: "Live publishing has failed",
+};
+
+const REASONS = {
+  noServer: "This build of the app has no server address, so it cannot share. Scoring still works.",
+  refused: "The server refused this code, so publishing has stopped. Get a new code to go on.",
+  unacceptable:
+    "The server does not accept this score, so viewers do not see it. The server or this app may need an update.",
+  unsaved: "The match is not saved on this device yet. It is published once it is.",
+  offline:
+    "This device is offline, or cannot reach the server. The score is sent as soon as it can.",
+  slow: "The server is slow to answer, so viewers may be behind.",
+  busy: "The server is not taking the score right now. It is sent as soon as it does.",
+  connecting: "Connecting to the server…",
+};
+
+/** A shared match's code and link, and how publishing is going. Props: match, saved. */
+export default function SharePanel({ match, saved, children }) {
   const { api, publisher } = useServices();
-  const { active, why, refused, codeChanged } = usePublishing(match.id);
-  const [copied, setCopied] = useState(null);
-  const { code, sharedCode } = match;
+  const { id, code, shownCode } = match;
+  const { state, cause, codeChanged } = usePublishing(id);
   const link = api?.linkTo(code);
 
-  const noteShown = () =>
-    saved.update((now) => (now.sharedCode === code ? null : { sharedCode: code }));
+  const noteShown = () => saved.update((now) => now.shownCode !== code && { shownCode: code });
   useEffect(() => {
-    saved.update((now) => (now.sharedCode ? null : { sharedCode: now.code }));
+    saved.update((now) => now.code && !now.shownCode && { shownCode: now.code });
   }, [saved]);
 
-  async function share() {
-    const message = invitation({ teams: match.setup.teams, code, link });
-    noteShown();
-    // Many browsers have no share sheet.
-    await Share.share({ message }).catch(async (error) => {
-      if (error.name !== "AbortError") setCopied(await setStringAsync(message));
-    });
-  }
-
-  const footer = (
-    <>
-      {copied === true && <Notice tint="good" text="Copied. Paste it into any chat." />}
-      {copied === false && <Notice text="Could not copy. Read the code out instead." />}
-      {refused ? (
-        <Button label="Get a new code" icon="refresh" onPress={() => publisher.changeCode(match)} />
-      ) : (
-        <Button label="Share code" icon="share-social" disabled={!api} onPress={share} />
-      )}
-    </>
+  const remedies = {
+    refused: { label: "Get a new code", onPress: () => publisher.changeCode(id) },
+    unacceptable: { label: "Try again", onPress: () => publisher.sendAgain(id) },
+  };
+  const footer = remedies[state] ? (
+    <Button icon="refresh" {...remedies[state]} />
+  ) : (
+    <SendButton
+      label="Share code"
+      message={invitation({ teams: match.setup.teams, code, link })}
+      disabled={!api}
+      onPress={noteShown}
+    />
   );
   return (
     <ScrollBody footer={footer}>
       {codeChanged && (
         <Notice
           tint="caution"
-          text={`The code has changed, and ${sharedCode} no longer shows this match. Share the new one.`}
+          text={`The code has changed, and ${shownCode} no longer shows this match. Share the new one.`}
           onDismiss={noteShown}
         />
       )}
-      <Panel className="items-center gap-2 px-2 py-6">
+      <Panel className="items-center gap-2 px-2 py-3">
         <Label variant="label" tone="soft">
           Match code
         </Label>
@@ -57,20 +74,24 @@ export default function SharePanel({ match, saved }) {
           {code}
         </Label>
         <Tag
-          label={`Live publishing is ${active ? "active" : "pending"}`}
-          tint={active ? "good" : "caution"}
+          label={STATUSES[state] ?? "Live publishing is pending"}
+          tint={state === "active" ? "good" : "caution"}
         />
-        {why && (
+        {REASONS[state] && (
           <Label tone="soft" className="px-2 text-center">
-            {why}
+            {cause ? `${REASONS[state]} It said: ${cause}` : REASONS[state]}
           </Label>
         )}
+        {link && (
+          <>
+            <QrCode link={link} label="QR code of the viewers' link" />
+            <Label variant="caption" tone="soft" selectable className="max-w-full text-center">
+              {`Friends scan this, tap Join by Code, or open\n${link}`}
+            </Label>
+          </>
+        )}
       </Panel>
-      {link && (
-        <Label tone="soft" selectable className="text-center">
-          {`Friends tap Join by Code, or open this link in any browser:\n${link}`}
-        </Label>
-      )}
+      {children}
     </ScrollBody>
   );
 }

@@ -1,0 +1,125 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import FORMAT_1 from "../../../core/record/fixtures/format-1.json";
+import { breakStorage, healStorage, kill, launch, wait } from "../../../testing/app/phone.js";
+import { outboxKeys, scoring } from "../../../testing/app/sharing.js";
+import { createStandIn } from "../../../testing/standIn.js";
+
+const publicCodes = ({ records }) =>
+  [...records.keys()].filter((code) => !records.get(code).deleted);
+
+const ENDINGS = [
+  ["Delete", (phone, id) => phone.matches.remove(id)],
+  ["Stop sharing", (phone, id) => phone.publisher.stopSharing(id)],
+];
+
+describe.each(ENDINGS)("%s erases the server's record", (_name, end) => {
+  test("after a restart, if it was done offline", async () => {
+    const { server, phone, id } = await scoring();
+    server.faults.offline = true;
+    await end(phone, id);
+    await wait();
+    kill();
+    expect(publicCodes(server)).toHaveLength(1);
+    server.faults.offline = false;
+    await launch(server.api);
+    expect([publicCodes(server), await outboxKeys()]).toEqual([[], []]);
+  });
+
+  test.each([1000, 30_000])("when the first POST takes %i ms", async (delayMs) => {
+    const { server, phone, id } = await scoring({ delayMs });
+    server.faults.delayMs = 0;
+    await end(phone, id);
+    await wait(60_000);
+    expect([server.calls, publicCodes(server)]).toEqual([["create", "remove"], []]);
+  });
+
+  test("under every code that the match has had", async () => {
+    const { server, phone, id, enter } = await scoring();
+    server.faults.refuseWith = 401;
+    await enter("4");
+    phone.publisher.changeCode(id);
+    await wait();
+    server.faults.refuseWith = null;
+    phone.publisher.changeCode(id);
+    await wait();
+    expect(publicCodes(server)).toHaveLength(2);
+    await end(phone, id);
+    await wait();
+    expect([publicCodes(server), await outboxKeys()]).toEqual([[], []]);
+  });
+
+  test("and tells viewers, when the server had lost it", async () => {
+    const { server, phone, id, match } = await scoring();
+    const { code } = match();
+    server.records.clear();
+    await end(phone, id);
+    await wait();
+    expect(await server.api.read(code)).toMatchObject({ status: 404, body: { deleted: true } });
+  });
+});
+
+test("a new code withdraws the old one at once", async () => {
+  const { server, phone, id, match } = await scoring();
+  phone.publisher.changeCode(id);
+  await wait();
+  expect([server.records.size, publicCodes(server)]).toEqual([2, [match().code]]);
+});
+
+test("after Stop sharing the match goes on in private, and can be shared under a new code", async () => {
+  const { server, phone, id, enter, published } = await scoring();
+  phone.publisher.stopSharing(id);
+  await enter("4");
+  await enter("6");
+  await wait(60_000);
+  expect(server.calls).toEqual(["create", "remove"]);
+  phone.publisher.share(id);
+  await wait();
+  expect([server.records.size, published().innings[0].runs]).toEqual([2, 10]);
+});
+
+test("a match too damaged to show its code is withdrawn when deleted, and not before", async () => {
+  const { server, id } = await scoring();
+  kill();
+  await AsyncStorage.setItem(`match:${id}`, '{"form');
+  await AsyncStorage.setItem(`unsent:${id}`, "1");
+  const phone = await launch(server.api);
+  expect(publicCodes(server)).toHaveLength(1);
+  await phone.matches.remove(id);
+  await wait();
+  expect([publicCodes(server), await outboxKeys()]).toEqual([[], []]);
+});
+
+test("a match deleted offline with storage full is withdrawn after a restart", async () => {
+  const { server, phone, id } = await scoring();
+  server.faults.offline = true;
+  breakStorage("setItem");
+  await phone.matches.remove(id);
+  await wait();
+  kill();
+  healStorage();
+  server.faults.offline = false;
+  const next = await launch(server.api);
+  expect([next.matches.view.getState().ids, publicCodes(server)]).toEqual([[], []]);
+});
+
+test("of what release 1 published, only a match whose code was shown stays public", async () => {
+  const server = createStandIn();
+  const { publisherId, publishToken } = FORMAT_1;
+  const matchText = (id, code, sharedCode) => JSON.stringify({ ...FORMAT_1, id, code, sharedCode });
+  const stored = {
+    SHARED: ["match:1", matchText("1", "SHARED", "SHARED")],
+    UNSEEN: ["match:2", matchText("2", "UNSEEN", null)],
+    DAMAGE: ["match:3", matchText("3", "DAMAGE", "DAMAGE").slice(0, 400)],
+    ERASED: ["deleted:4", JSON.stringify({ format: 1, code: "ERASED", publishToken })],
+  };
+  for (const [code, [key, text]] of Object.entries(stored)) {
+    await server.api.create({ matchId: key, code, seq: 1, publisherId }, publishToken);
+    await AsyncStorage.setItem(key, text);
+  }
+  const phone = await launch(server.api);
+  expect(publicCodes(server)).toEqual(["SHARED", "DAMAGE"]);
+  expect((await phone.open("2")).match).toMatchObject({ publishToken: null });
+  await phone.matches.remove("3");
+  await wait();
+  expect([publicCodes(server), await outboxKeys()]).toEqual([["SHARED"], ["channels:1"]]);
+});
