@@ -73,7 +73,7 @@ module.exports = [
     rules: {
       "no-restricted-imports": [
         "error",
-        { patterns: [{ regex: "^(?!\\.|zod$)", message: "The core is plain JavaScript." }] },
+        { patterns: [{ regex: "^(?!\\.|zod$|diff/|unicode-segmenter/)", message: "The core is plain JavaScript." }] },
       ],
       "no-restricted-properties": [
         "error",

@@ -80,8 +80,6 @@ for (const colorScheme of ["light", "dark"]) {
     await enter("start", "4", "0 caught", "batter B3", "wd");
     await look("chase");
     await walk("Ball 10: 4", "Edit");
-    await tap("No-ball", "+0");
-    await look("refused-edit");
     await tap("Close");
     await walk("Menu", "Revise overs and target");
     await tap("Back");
@@ -127,6 +125,11 @@ for (const colorScheme of ["light", "dark"]) {
   });
 }
 
+function withNames(match, names) {
+  const renamed = Object.entries(names).map(([id, name]) => [id, { name, person: id }]);
+  return asStored(match, { players: { ...match.players, ...Object.fromEntries(renamed) } });
+}
+
 /** A chase with the longest names, a 14-ball over and a free hit. */
 function crowdedMatch() {
   const name = (letter) => `${letter}${"m".repeat(14)} ${"W".repeat(14)}`;
@@ -136,8 +139,10 @@ function crowdedMatch() {
     { overs: 50, players: 11, teams: { A: name("A"), B: name("B") } },
     script.split(", ")
   );
-  const names = Object.fromEntries(Object.keys(match.names).map((id) => [id, name(id[0])]));
-  return asStored(match, { names });
+  return withNames(
+    match,
+    Object.fromEntries(Object.keys(match.players).map((id) => [id, name(id[0])]))
+  );
 }
 
 const SIZES = [
@@ -193,8 +198,8 @@ scenario(
       { overs: 5, players: 3, teams: { A: "لاہور قلندرز", B: "Kids" } },
       "start A1 A2 B1, 6, end, start B1 B2 A1, 1, 0, 0, 0, 0, 0, bowler A2, 1".split(", ")
     );
-    const names = { ...match.names, B1: "Mohammed Irfan", B2: "Mohammed Imran", A2: "عمر خان" };
-    const stored = asStored(match, { names });
+    const names = { B1: "Mohammed Irfan", B2: "Mohammed Imran", A2: "عمر خان" };
+    const stored = withNames(match, names);
     const { page, enter } = await open({
       stored: storageOf([stored]),
       path: `/match/${stored.id}`,

@@ -1,14 +1,8 @@
-import {
-  act,
-  availableBatters,
-  bowlerRefusal,
-  comingInnings,
-  nextStep,
-  positionOf,
-  sidesOf,
-} from "../core/cricket/index.js";
+import { act, availableBatters, awaited, openersOf, positionOf } from "../core/cricket/index.js";
+import { eligibleBowlers } from "../core/cricket/crease.js";
+import { unnamedPlayer } from "../core/cricket/sides.js";
 import { asStored } from "../tools/asStored.js";
-import { playScript, readAction } from "../tools/script.js";
+import { readAction, scriptedMatch } from "../tools/script.js";
 
 // Roughly as often as they come in a limited-overs match.
 const BALLS =
@@ -23,18 +17,12 @@ function seeded(seed) {
 }
 
 function nextText(match, pick, wickets) {
-  const position = positionOf(match);
-  const innings = position.current;
-  const step = nextStep(match);
-  if (step === "start") {
-    const { batters, bowlers } = sidesOf(match.setup, comingInnings(position).team);
-    return ["start", ...batters.slice(0, 2), ...bowlers.slice(0, 1)].join(" ");
-  }
-  if (step === "batter") return `batter ${availableBatters(innings)[0]}`;
-  if (step === "bowler") {
-    return `bowler ${pick(innings.bowlers.filter((id) => !bowlerRefusal(innings, id)))}`;
-  }
-  const number = position.innings.length;
+  const innings = positionOf(match).current;
+  const next = awaited(match);
+  if (next === "start") return ["start", ...Object.values(openersOf(match))].join(" ");
+  if (next === "batter") return `batter ${availableBatters(innings)[0]}`;
+  if (next === "bowler") return `bowler ${pick(eligibleBowlers(innings))}`;
+  const { number } = innings;
   const due = ((innings.wickets + 1) * innings.overs * 5) / wickets[number - 1];
   if (innings.wickets < wickets[number - 1] && innings.legalBalls >= due && !innings.freeHit) {
     return pick(["0 caught", "0 bowled", "0 lbw"]);
@@ -47,13 +35,14 @@ function nextText(match, pick, wickets) {
 /** A stored match played out from a seed, until it ends or `until(position)` says so. */
 export function generatedMatch({ seed = 1, wickets = [8, 7], until, fields, ...setup }) {
   const pick = seeded(seed * 7919);
-  let { match } = playScript(
-    { players: 11, teams: { A: "Lane Lions", B: "Park Rangers" }, ...setup },
-    []
-  );
-  for (let at = 0; nextStep(match) && !until?.(positionOf(match)); at += 30) {
+  let match = scriptedMatch({
+    players: 11,
+    teams: { A: "Lane Lions", B: "Park Rangers" },
+    ...setup,
+  });
+  for (let at = 0; awaited(match) && !until?.(positionOf(match)); at += 30) {
     match = act(match, { ...readAction(nextText(match, pick, wickets)), at }).match;
   }
-  const names = Object.keys(match.names).map((id) => [id, `Player ${id.slice(1)}`]);
-  return asStored(match, { names: Object.fromEntries(names), ...fields });
+  const players = Object.keys(match.players).map((id) => [id, unnamedPlayer(id)]);
+  return asStored(match, { players: Object.fromEntries(players), ...fields });
 }

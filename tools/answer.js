@@ -1,40 +1,57 @@
-import { chaseOf, nextStep, oversText, runsPerOver, scoreboardOf } from "../core/cricket/index.js";
+import {
+  awaited,
+  chaseOf,
+  fielderName,
+  latestCard,
+  oversText,
+  runRateOf,
+  scoreboardOf,
+  targetInForce,
+} from "../core/cricket/index.js";
 
-const byId = (lines, figures) => Object.fromEntries(lines.map((line) => [line.id, figures(line)]));
-
-const inningsAnswer = ({ team, runs, wickets, legalBalls, extras, fall, batting, bowling }) => ({
-  team,
-  runs,
-  wickets,
-  overs: oversText(legalBalls),
-  extras,
-  fall: fall.map((wicket) => wicket.runs),
-  batting: byId(batting, ({ id, by, ...figures }) => figures),
-  bowling: byId(bowling, ({ id, legalBalls: balls, ...rest }) => ({
-    overs: oversText(balls),
-    ...rest,
-  })),
-});
+function inningsAnswer(card, names) {
+  const { team, runs, wickets, legalBalls, ballsPerOver, extras, deducted, fall } = card;
+  const byName = (lines, figures) =>
+    Object.fromEntries(lines.map(({ id, ...line }) => [names[id], figures(line)]));
+  return {
+    team,
+    runs,
+    wickets,
+    overs: oversText(legalBalls, ballsPerOver),
+    extras,
+    deducted,
+    fall: fall.map((wicket) => wicket.runs),
+    batting: byName(card.batting, ({ by, fielder, ...figures }) => ({
+      ...figures,
+      fielder: fielder && fielderName(fielder, names),
+    })),
+    bowling: byName(card.bowling, ({ legalBalls: balls, ...figures }) => ({
+      overs: oversText(balls, ballsPerOver),
+      ...figures,
+    })),
+  };
+}
 
 /** A played script's scoreboard, in the form that the replay tool prints. */
 export function answerOf({ match, refused }) {
   const board = scoreboardOf(match);
-  const { state, result, striker, nonStriker, bowler, freeHit, target } = board;
-  const latest = board.innings.at(-1);
+  const nameOf = (id) => id && board.players[id];
+  const latest = latestCard(board);
   const chase = chaseOf(board);
   return {
     refused: [...refused.keys()],
-    state,
-    next: nextStep(match),
-    result,
-    striker,
-    nonStriker,
-    bowler,
-    freeHit,
-    runRate: latest ? runsPerOver(latest.runs, latest.legalBalls) : null,
+    state: board.state,
+    next: awaited(match),
+    result: board.result,
+    striker: nameOf(board.striker),
+    nonStriker: nameOf(board.nonStriker),
+    bowler: nameOf(board.bowler),
+    freeHit: board.freeHit,
+    runRate: latest ? runRateOf(latest) : null,
     requiredRate: chase?.requiredRate ?? null,
-    target,
+    target: targetInForce(board),
     ballsLeft: chase?.ballsLeft ?? null,
-    innings: board.innings.map(inningsAnswer),
+    innings: board.innings.map((card) => inningsAnswer(card, board.players)),
+    superOvers: board.superOvers.map((card) => inningsAnswer(card, board.players)),
   };
 }

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { spawnSync } from "node:child_process";
 import { join } from "node:path";
 import { test } from "node:test";
-import { publishedSnapshot } from "../core/live/snapshotSchema.js";
+import { receivedSnapshot } from "../core/live/snapshotSchema.js";
 
 const CASE = JSON.stringify({
   id: 7,
@@ -22,9 +22,9 @@ test("it answers each line, and names one that it cannot read", () => {
   assert.deepEqual([status, stderr], [1, 'line 1: entry 1 is not understood: "four"\n']);
 });
 
-test("--snapshot prints what the server takes", () => {
+test("--snapshot prints what a viewer takes", () => {
   assert.equal(
-    publishedSnapshot.parse(JSON.parse(run(CASE, "--snapshot").stdout)).innings[0].runs,
+    receivedSnapshot.parse(JSON.parse(run(CASE, "--snapshot").stdout)).innings[0].runs,
     4
   );
 });

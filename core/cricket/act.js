@@ -1,87 +1,118 @@
 // The one way to change a match.
-import { CORRECTIONS } from "./corrections.js";
-import { eligibleBowlers } from "./crease.js";
-import { entryRefusal } from "./legality.js";
-import { ballEntry } from "./outcome.js";
+import { CORRECTION_TYPES, correct } from "./corrections.js";
+import { soleBowler } from "./crease.js";
+import { DETAILS, lineupsOf, readPlayer } from "./details.js";
+import { ENTRY_TYPES, OVER_END, entryFor } from "./entries.js";
+import { objection } from "./legality.js";
 import { refuse } from "./refusals.js";
-import { isClosed, isDecided, nextStep, positionOf, stateOf, withEntry } from "./replay.js";
-import { undo, undoTarget, withCorrection } from "./undo.js";
-
-const NOBODY = { striker: null, nonStriker: null, bowler: null, thisOver: [] };
-
-/** The entry for each action, with whatever the position adds to it. */
-const ENTRIES = {
-  start: ({ striker = null, nonStriker = null, bowler = null }) => ({
-    striker,
-    nonStriker,
-    bowler,
-  }),
-  ball: (action, innings) => ballEntry(action, innings, action.at),
-  batter: ({ player }) => ({ player }),
-  bowler: ({ player }, { thisOver }) => ({
-    type: thisOver.length > 0 ? "bowlerChange" : "bowler",
-    player,
-  }),
-  alone: () => ({}),
-  swap: (_action, { nonStriker }) => ({ player: nonStriker }),
-  retire: ({ player = null, hurt = false }) => ({ player, hurt }),
-  earlyRunOut: (_action, { nonStriker }) => ({ player: nonStriker }),
-  penalty: ({ runs }) => ({ runs }),
-  revise: ({ overs = null, target = null }) => ({ overs, target }),
-  end: () => ({}),
-};
+import { awaited, isClosed, positionOf, stateOf, withEntry } from "./replay.js";
+import { isDecided, resultOf } from "./result.js";
+import { TEAMS, freePlace, unnamedPlayer } from "./sides.js";
+import { undo, undoIndex, undoTarget } from "./undo.js";
 
 function append(match, action) {
   const position = positionOf(match);
-  const entry = { type: action.type, ...ENTRIES[action.type](action, position.current ?? NOBODY) };
-  const refused = entryRefusal(position, entry);
-  return refused ? { refusal: refused } : { match: withEntry(match, entry) };
+  const entry = entryFor(action, position);
+  const code = objection(position, entry);
+  return code ? refuse(code) : { match: withEntry(match, entry) };
 }
 
-function correct(match, action) {
-  const { entries, refusal: refused } = CORRECTIONS[action.type](match, action);
-  return refused ? { refusal: refused } : { match: withCorrection(match, action.type, entries) };
+function ball(match, action) {
+  const done = append(match, action);
+  if (done.refusal) return done;
+  const { current, deliveries } = positionOf(done.match);
+  const endsOver = deliveries.at(-1).legal && current.over.legalBalls >= current.rules.ballsPerOver;
+  return endsOver ? { match: withEntry(done.match, OVER_END) } : done;
 }
 
-const COMMANDS = {
+/** With a `delivery`, that comes first, and it is kept even if it leaves nobody to retire. */
+function retire(match, action) {
+  const alone = append(match, action);
+  if (alone.refusal || !action.delivery) return alone;
+  const bowled = ball(match, { ...action.delivery, type: "ball", at: action.at });
+  const both = bowled.match && append(bowled.match, action);
+  return both?.match ? both : bowled;
+}
+
+function addPlayer(match, { team, name, person }) {
+  if (!TEAMS.includes(team)) return refuse("unknown-value");
+  const id = freePlace(team, Object.keys(match.players));
+  const { player, refusal } = readPlayer(name === undefined ? unnamedPlayer(id) : { name, person });
+  if (refusal) return { refusal };
+  return append(
+    { ...match, players: { ...match.players, [id]: player } },
+    { type: "addPlayer", player: id }
+  );
+}
+
+/** Named while its wicket is the last thing done, a fielder is part of that ball. */
+function fielder(match, action) {
+  const done = correct(match, action);
+  const index = done.match && positionOf(match).deliveries[action.number - 1].index;
+  if (index !== undoIndex(match)) return done;
+  const entries = match.entries.slice();
+  entries[index] = { ...entries[index], fielder: action.fielder ?? null };
+  return { match: { ...match, entries } };
+}
+
+/** Back to before Start, keeping the sides, overs and rules as they now are. */
+function retoss(match) {
+  const { deliveries, events, innings } = positionOf(match);
+  if (deliveries.length + events.length > 0) return refuse("scoring-begun");
+  const overs = innings[0]?.overs ?? match.setup.overs;
+  return DETAILS.setup({ ...match, entries: [] }, { overs, lineups: lineupsOf(match) });
+}
+
+const eachWith = (types, perform) => Object.fromEntries(types.map((type) => [type, perform]));
+
+const ACTIONS = {
+  ...eachWith(ENTRY_TYPES, append),
+  ...eachWith(CORRECTION_TYPES, correct),
+  ...DETAILS,
+  ball,
+  retire,
+  addPlayer,
+  fielder,
+  retoss,
+  award: (match, action) => append({ ...match, reopened: false }, action),
   undo: (match) => (undoTarget(match) ? { match: undo(match) } : refuse("nothing-to-undo")),
   abandon: (match) => ({ match: { ...match, abandoned: true } }),
   finish: (match) =>
     match.reopened ? { match: { ...match, reopened: false } } : refuse("match-undecided"),
-  retoss: (match) =>
-    undoTarget(match) ? refuse("scoring-begun") : { match: { ...match, entries: [] } },
-  reopen: () => refuse("match-open"),
+  reopen: (match) =>
+    isClosed(stateOf(match))
+      ? { match: { ...match, abandoned: false, reopened: true } }
+      : refuse("match-open"),
 };
 
-/** Returns `{ match }`, a new one with the action done, or `{ refusal }`. */
+function needsReopening(match, { type }) {
+  if (!isClosed(stateOf(match)) || ["reopen", "rename", "teams", "series"].includes(type))
+    return false;
+  const isTied = !match.abandoned && resultOf(positionOf(match)).kind === "tie";
+  return !(isTied && ["superOver", "award"].includes(type));
+}
+
+function withSoleBowler(match) {
+  const player = awaited(match) === "bowler" && soleBowler(positionOf(match).current);
+  return player ? withEntry(match, { type: "bowler", player, why: "sole" }) : match;
+}
+
+/**
+ * Returns `{ match }`, a new one with the action done, or `{ refusal }`. A correction also returns
+ * what it moved (see rework.js). A script that answers every prompt turns `pickSoleBowler` off.
+ */
 export function act(match, action, { pickSoleBowler = true } = {}) {
-  const done = perform(match, action);
-  return done.match && pickSoleBowler ? { match: withSoleBowler(done.match) } : done;
+  if (!Object.hasOwn(ACTIONS, action.type)) return refuse("unknown-action");
+  if (needsReopening(match, action)) return refuse("match-closed");
+  const done = ACTIONS[action.type](match, action);
+  if (done.refusal) return done;
+  // Once it is undecided, a reopened match completes by itself again.
+  const isUndecided = done.match.reopened && !isDecided(positionOf(done.match));
+  const after = isUndecided ? { ...done.match, reopened: false } : done.match;
+  return { ...done, match: pickSoleBowler ? withSoleBowler(after) : after };
 }
 
-function perform(match, action) {
-  if (action.type === "rename") {
-    return { match: { ...match, names: { ...match.names, [action.player]: action.name } } };
-  }
-  if (isClosed(stateOf(match))) {
-    if (action.type !== "reopen") return refuse("match-closed");
-    return { match: { ...match, abandoned: false, reopened: isDecided(positionOf(match)) } };
-  }
-  const run = COMMANDS[action.type] ?? (action.type in CORRECTIONS ? correct : append);
-  const done = run(match, action);
-  // Once a correction undecides a reopened match, it completes by itself again.
-  const undecided = done.match?.reopened && !isDecided(positionOf(done.match));
-  return undecided ? { match: { ...done.match, reopened: false } } : done;
-}
-
-/** Whether the action only adds to the log, and so means the same after other entries. */
-export const isAddition = (action) => action.type in ENTRIES || action.type === "rename";
+/** Whether the action means the same after other entries, as a correction or an Undo does not. */
+export const isAddition = ({ type }) => ENTRY_TYPES.includes(type) || Object.hasOwn(DETAILS, type);
 
 export const refusalOf = (match, action) => act(match, action).refusal ?? null;
-
-/** Answers the bowler prompt when only one bowler is eligible. */
-export function withSoleBowler(match) {
-  if (nextStep(match) !== "bowler") return match;
-  const [player, other] = eligibleBowlers(positionOf(match).current);
-  return other ? match : act(match, { type: "bowler", player }).match;
-}

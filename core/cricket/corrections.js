@@ -1,124 +1,227 @@
-// Each correction rewrites the entries and returns `{ entries }`, or `{ refusal }`.
-import { battersIn, yetToBat } from "./crease.js";
-import { completedOvers } from "./figures.js";
-import { bowlerRefusal, entryRefusal } from "./legality.js";
-import { ballEntry } from "./outcome.js";
+// Each correction edits a draft of the log (draft.js). It returns `{ refusal }`, or nothing, or
+// changes to the `setup`, the `names` that stand for others, or the innings that it `resumes`.
+import { availableBatters } from "./crease.js";
+import { draftOf } from "./draft.js";
+import { EVENT_TYPES, PLACE_FIELDS } from "./entries.js";
+import { outcomeOf } from "./outcome.js";
 import { refuse } from "./refusals.js";
-import { advance, openingPosition, positionOf } from "./replay.js";
-import { isAnswer } from "./undo.js";
-import { ballNumber, describe, inningsName } from "./wording.js";
+import { positionAt, positionOf } from "./replay.js";
+import { rework } from "./rework.js";
+import { FIXED_RULES, areRules, differingRules } from "./rules.js";
+import { TOSS_CHOICES, changedSetup, firstToBat } from "./setup.js";
+import { TEAMS, otherTeam, teamOf } from "./sides.js";
+import { correctionNote } from "./undo.js";
 
-const CLASHES = {
-  "other-over": "it would move into another over",
-  "innings-ended": "the innings would end before it",
-  "innings-reopened": "the 1st innings would not have ended",
-  "free-hit": "it would be a free hit, when only a run out counts",
-  "awaits-batter": "a new batter would be needed before it",
-  "overs-bowled": "more overs would have been bowled than it allows",
+/** Wraps a correction of the `number`th mark in one of the position's lists. */
+const atMark = (list, missing) => (correction) => (draft, action, match) => {
+  const mark = positionOf(match)[list][action.number - 1];
+  return mark ? correction(draft, mark, action, match) : refuse(missing);
 };
+const atBall = atMark("deliveries", "no-such-ball");
+const atEvent = atMark("events", "no-such-event");
 
-/** These hold no runs or wickets, so one that has lost its place can go. */
-const canBeDropped = (entry) => isAnswer(entry) || ["swap", "bowlerChange"].includes(entry.type);
+const ballAction = (outcome = {}, { at }) => ({ type: "ball", at, ...outcomeOf(outcome) });
 
-function clashOf(position, entry, inningsNumber, delivery) {
-  const innings = position.current;
-  if (entry.type !== "start") {
-    if (position.innings.length < inningsNumber) return "innings-reopened";
-    if (innings.closed) return "innings-ended";
-  }
-  if (delivery && completedOvers(innings.legalBalls) !== delivery.over) return "other-over";
-  return entryRefusal(position, entry)?.code;
+function takeOut(draft, { index }) {
+  draft[index].entry = null;
 }
 
-function inTheWay(entry, inningsNumber, delivery, clash) {
-  const what = delivery
-    ? `Ball ${ballNumber(delivery)} of the ${inningsName(inningsNumber)} (${describe(entry)})`
-    : `“${describe(entry)}” in the ${inningsName(inningsNumber)}`;
-  const why = CLASHES[clash] ?? "it was recorded with other players on the field";
-  return refuse("in-the-way", `${what} is in the way: ${why}. Undo back to the mistake instead.`);
-}
-
-/** Replays rewritten entries, of which `fresh` is the ball that the scorer has just entered. */
-function settle(match, rewritten, fresh) {
-  const recorded = new Map(positionOf(match).deliveries.map((ball) => [ball.entry, ball]));
-  const position = openingPosition(match.setup);
-  const entries = [];
-  let inningsNumber = 0;
-  for (const entry of rewritten) {
-    if (entry.type === "start") inningsNumber += 1;
-    const delivery = recorded.get(entry);
-    const clash = clashOf(position, entry, inningsNumber, delivery);
-    if (!clash) {
-      advance(position, entry);
-      entries.push(entry);
-    } else if (entry === fresh) {
-      return refuse(clash);
-    } else if (!canBeDropped(entry) && !(entry.type === "end" && clash === "innings-ended")) {
-      return inTheWay(entry, inningsNumber, delivery, clash);
-    }
-  }
-  return { entries };
-}
-
-/** Wraps a correction that starts at the match's `number`th delivery, counted from 1. */
-const atBall = (correct) => (match, action) => {
-  const ball = positionOf(match).deliveries[action.number - 1]?.entry;
-  if (!ball) return refuse("no-such-ball");
-  const index = match.entries.indexOf(ball);
-  const around = { before: match.entries.slice(0, index), after: match.entries.slice(index + 1) };
-  return correct(match, action, { ball, ...around });
-};
-
-const edit = atBall((match, { outcome }, { before, ball, after }) => {
-  const fresh = ballEntry(outcome, ball, ball.at);
-  return settle(match, [...before, fresh, ...after], fresh);
+const edit = atBall((draft, ball, { outcome, incoming }) => {
+  Object.assign(draft[ball.index], { action: ballAction(outcome, ball), incoming });
 });
 
-const insert = atBall((match, { outcome }, { before, ball, after }) => {
-  const fresh = ballEntry(outcome, ball, ball.at);
-  return settle(match, [...before, fresh, ball, ...after], fresh);
+const fielder = atBall((draft, ball, action) => {
+  const item = draft[ball.index];
+  item.action = ballAction({ ...item.entry, fielder: action.fielder }, ball);
 });
 
-const remove = atBall((match, _action, { before, after }) => settle(match, [...before, ...after]));
+/**
+ * The items that a ball put in after the one at `index` must wait for, which are the answers to
+ * its wicket, and the rest. The end of the over is among the rest.
+ */
+function splitAfter(items, index) {
+  const waitsFor = ({ entry }) => ["batter", "alone", "timedOut"].includes(entry.type);
+  let end = index + 1;
+  const answers = [];
+  for (let vacancy = items[index].leaver; vacancy && end < items.length; end++) {
+    const item = items[end];
+    if (["ball", "start"].includes(item.entry.type)) break;
+    if (waitsFor(item)) answers.push(item);
+    vacancy = !waitsFor(item) || item.entry.type === "timedOut";
+  }
+  const rest = items.slice(index + 1).filter((item) => !answers.includes(item));
+  return [[...items.slice(0, index + 1), ...answers], rest];
+}
 
-const swapFrom = atBall((match, { number }, { before, ball, after }) => {
-  const { current, deliveries } = positionOf(match);
-  if (!ball.striker) return refuse("no-players");
-  if (!ball.nonStriker) return refuse("no-partner");
-  if (deliveries.length - number >= current.ballsInPartnership)
-    return refuse("earlier-partnership");
-  const exchanged = [ball, ...after].map((entry) =>
-    entry.type === "ball"
-      ? { ...entry, striker: entry.nonStriker, nonStriker: entry.striker }
-      : entry
+const splitAt = (draft, { index }, after) =>
+  after ? splitAfter(draft, index) : [draft.slice(0, index), draft.slice(index)];
+
+/** The position in which a ball that is edited or inserted is bowled. */
+export function positionFor(match, { number, after }) {
+  const [earlier] = splitAt(draftOf(match), positionOf(match).deliveries[number - 1], after);
+  return positionOf({ setup: match.setup, entries: earlier.map(({ entry }) => entry) });
+}
+
+const insert = atBall((draft, ball, { outcome, incoming, after }) => {
+  const { innings, over, alone } = draft[ball.index];
+  const [earlier, later] = splitAt(draft, ball, after);
+  const item = { innings, over, alone, action: ballAction(outcome, ball), incoming };
+  draft.splice(0, draft.length, ...earlier, item, ...later);
+});
+
+const remove = atBall((draft, ball, _action, match) => {
+  const { finished, deliveries } = draft[ball.index].over;
+  const ballsFollow = ball !== positionOf(match).deliveries.at(-1);
+  return finished && deliveries === 1 && ballsFollow ? refuse("only-ball") : takeOut(draft, ball);
+});
+
+const swapFrom = atBall((draft, { index, innings, striker, nonStriker }) => {
+  if (!striker) return refuse("no-players");
+  if (!nonStriker) return refuse("no-partner");
+  draft.splice(index, 0, { innings, action: { type: "swap" } });
+});
+
+const editEvent = atEvent((draft, { index }, { event, incoming }) => {
+  if (!EVENT_TYPES.includes(event?.type)) return refuse("unknown-value");
+  Object.assign(draft[index], { action: { ...event, delivery: null }, incoming });
+});
+
+/** Gives `by` the pick under which the entry at `index` is bowled. */
+function changeBowler(draft, index, bowler, by, match) {
+  if (!bowler) return refuse("no-players");
+  if (!positionOf(match).sides[teamOf(bowler)].includes(by)) return refuse("not-in-side");
+  if (by === bowler) return refuse("same-player");
+  const item = draft.findLast(
+    ({ entry }, at) => at < index && ["start", "bowler"].includes(entry.type)
   );
-  return settle(match, [...before, ...exchanged]);
-});
-
-const PLAYER_FIELDS = ["striker", "nonStriker", "bowler", "out", "player"];
-
-function handOver(match, since, { player, by }) {
-  const first = match.entries.findLastIndex((entry) => since.includes(entry.type));
-  const rewritten = match.entries.map((entry, index) => {
-    const fields = index < first ? [] : PLAYER_FIELDS.filter((field) => entry[field] === player);
-    return fields.reduce((changed, field) => ({ ...changed, [field]: by }), entry);
-  });
-  return settle(match, rewritten);
+  const { entry } = item;
+  item.entry =
+    entry.type === "start"
+      ? { ...entry, bowler: by }
+      : { ...entry, player: by, why: entry.why === "sole" ? "asked" : entry.why };
 }
 
-function replace(match, action) {
-  const innings = positionOf(match).current;
-  if (!innings || innings.closed || !action.player) return refuse("not-on-field");
-  if (action.player === innings.bowler) {
-    const barred = bowlerRefusal(innings, action.by);
-    return barred
-      ? { refusal: barred }
-      : handOver(match, ["start", "bowler", "bowlerChange"], action);
+const bowlerOf = atBall((draft, { index, bowler }, { by }, match) =>
+  changeBowler(draft, index, bowler, by, match)
+);
+
+function replace(draft, { player, by, innings: number }, match) {
+  const { innings: all, current, sides } = positionOf(match);
+  const innings = number ? all[number - 1] : current;
+  if (match.setup.mode === "quick") return refuse("no-players");
+  if (player && innings === current && player === current?.bowler) {
+    return changeBowler(draft, draft.length, player, by, match);
   }
-  if (!battersIn(innings).includes(action.player)) return refuse("not-on-field");
-  if (!innings.batters.includes(action.by)) return refuse("not-in-side");
-  if (!yetToBat(innings).includes(action.by)) return refuse("has-batted");
-  return handOver(match, ["start"], action);
+  if (!innings?.batting.has(player)) return refuse("did-not-bat");
+  if (!sides[innings.team].includes(by)) return refuse("not-in-side");
+  if (by === player) return refuse("same-player");
+
+  const picks = (id) => (item) =>
+    item.innings === innings.number &&
+    ["batter", "timedOut"].includes(item.entry.type) &&
+    item.entry.player === id;
+  function wasFree(id, index) {
+    const then = index >= 0 && positionAt(match, index).current;
+    return then && (!then.batting.has(id) || availableBatters(then).includes(id));
+  }
+  const cameIn = draft.findLastIndex(picks(player));
+  const from = wasFree(by, cameIn)
+    ? cameIn
+    : draft.findIndex((item) => item.innings === innings.number);
+  draft[from].exchange = [player, by];
+  // A later pick of the right one stays as named if it can be a return, as after retiring hurt.
+  const returned = draft.findIndex(
+    (item, index) => index > Math.max(cameIn, from) && picks(by)(item)
+  );
+  if (wasFree(player, returned)) draft[returned].exchange = [player, by];
 }
 
-export const CORRECTIONS = { edit, insert, remove, swapFrom, replace };
+function oneMore(draft, _action, match) {
+  const ball = positionOf(match).deliveries.at(-1);
+  const over = ball && draft[ball.index].over;
+  if (!over?.finished || over.byHand) return refuse("no-over-to-reopen");
+  draft.findLast(({ entry }) => entry.type === "overEnd").entry = null;
+  return { resumes: ball.innings };
+}
+
+function rules(_draft, action, match) {
+  if (!action.rules || !areRules(action.rules)) return refuse("unknown-rule");
+  const { rules: was } = match.setup;
+  const changed = differingRules({ ...was, ...action.rules }, was);
+  const isFixed = positionOf(match).current && changed.some((name) => FIXED_RULES.includes(name));
+  if (isFixed) return refuse("rule-fixed");
+  return { setup: { rules: pick(action.rules, changed) } };
+}
+
+/** Pairs each place that the log names with the one as far down the other side's list. */
+function oppositeNumbers(match) {
+  const { sides } = positionOf(match);
+  const named = new Set(
+    match.entries
+      .filter(({ type }) => type !== "addPlayer" && type !== "dropPlayer")
+      .flatMap((entry) => PLACE_FIELDS.map((field) => entry[field]))
+  );
+  return TEAMS.flatMap((team) => {
+    const [own, other] = [sides[team], sides[otherTeam(team)]];
+    const spare = other.filter((_id, at) => !named.has(own[at]));
+    return own.flatMap((id, at) => (named.has(id) ? [[id, other[at] ?? spare.shift()]] : []));
+  });
+}
+
+function toss(draft, action, match) {
+  const { tossWinner, tossChoice } = { ...match.setup, ...action };
+  if (!TEAMS.includes(tossWinner) || !TOSS_CHOICES.includes(tossChoice))
+    return refuse("unknown-value");
+  const setup = { tossWinner, tossChoice };
+  if (firstToBat(setup) === firstToBat(match.setup)) return { setup };
+  const names = oppositeNumbers(match);
+  if (names.some(([, opposite]) => !opposite)) return refuse("side-too-small");
+  for (const item of draft) {
+    if (item.entry.type === "penalty")
+      item.entry = { ...item.entry, team: otherTeam(item.entry.team) };
+  }
+  return { setup, names };
+}
+
+const CORRECTIONS = {
+  edit,
+  insert,
+  remove,
+  swapFrom,
+  replace,
+  bowlerOf,
+  editEvent,
+  removeEvent: atEvent(takeOut),
+  fielder,
+  oneMore,
+  rules,
+  toss,
+};
+
+export const CORRECTION_TYPES = Object.keys(CORRECTIONS);
+
+function pick(object, fields) {
+  return Object.fromEntries(fields.map((field) => [field, object[field]]));
+}
+
+const overwrittenBy = ({ rules: changed, ...fields }, setup) =>
+  changed ? { rules: pick(setup.rules, Object.keys(changed)) } : pick(setup, Object.keys(fields));
+
+/** Returns `{ refusal }`, or the corrected `match` with rework.js's `fallen` and `replayed`. */
+export function correct(match, action) {
+  const draft = draftOf(match);
+  const plan = CORRECTIONS[action.type](draft, action, match) ?? {};
+  if (plan.refusal) return plan;
+  const setup = plan.setup ? changedSetup(match.setup, plan.setup) : match.setup;
+  const { entries, ...reworked } = rework(setup, draft, plan.names);
+  if (!entries) return reworked;
+  const { current, award } = positionOf({ setup, entries });
+  if (plan.resumes && (current.closed || award || current.number !== plan.resumes))
+    return refuse("innings-ended");
+  const overwritten = plan.setup && overwrittenBy(plan.setup, match.setup);
+  const note = correctionNote(action.type, match.entries, entries, overwritten);
+  return {
+    ...reworked,
+    match: { ...match, setup, entries, corrections: [...match.corrections, note] },
+  };
+}

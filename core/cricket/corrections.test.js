@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DOTS, play, testCases } from "../../testing/cases.js";
+import { readAction, scriptedMatch } from "../../tools/script.js";
+import { act, consequencesText, positionOf } from "./index.js";
 
 const START = "start A1 A2 B1";
 const QUICK = { mode: "quick" };
@@ -16,12 +18,13 @@ testCases([
   ["Undo takes back corrections in turn", `${START}, 1, 2, edit 1 4, 6, remove 2, undo, undo, undo`, { "first.runs": 3, striker: "A2" }],
   ["Undo of an edit restores the picks that it dropped", `${START}, 0 caught, batter A5, edit 1 1, undo`, { striker: "A5", next: "ball" }],
   ["Undo of an edit drops the picks that it asked for", `${START}, 1, edit 1 0 bowled, batter A3, undo`, { striker: "A2", "first.batting.A3": undefined }],
-  ["later balls keep their batters", `${START}, 0, 4, edit 1 1`, { "first.batting.A1.runs": 5, striker: "A1" }],
+  ["later balls follow the strike", `${START}, 1, 4, 1, 0, 6, edit 1 2`, { "first.batting.A1.runs": 7, "first.batting.A2.runs": 6, striker: "A2" }],
   ["a swap still says who is on strike", `${START}, 2, swap, edit 1 1`, { striker: "A2" }],
   ["the new batter stays when the wicket changes", `${START}, 0 caught, batter A3, edit 1 1 runout A2 keepers-end`, { striker: "A3", nonStriker: "A1" }],
   ["an edit can complete the over", `${START}, wd, 0, 0, 0, 0, 0, bowler B2, edit 1 0`, { next: "bowler", "first.overs": "1.0" }],
   ["an edit can reopen the 1st innings", `${START}, ${DOTS}, start B1 B2 A1, edit 6 wd`, { state: "live", target: null, bowler: "B1" }, { overs: 1 }],
-  ["but not under a chase", `start, ${DOTS}, start, penalty 1, reopen, edit 6 wd !in-the-way`, { "first.runs": 0 }, { ...QUICK, overs: 1 }],
+  ["but not once the chase has a ball", `start, 6, 0, 0, 0, 0, 0, start, 1, edit 6 wd`, { "first.overs": "1.0", target: 8 }, { ...QUICK, overs: 1 }],
+  ["a penalty waits for a chase that is put back", "start, 6, 0, 0, 0, 0, 0, target 5, start, penalty 2, one-more, 0, start", { "chase.runs": 2, target: 5 }, { ...QUICK, overs: 1 }],
   ["End Innings gives way to a missed last ball", "start, 1, 1, 1, 1, 1, end, start, 2, insert 5 4", { target: 10, "chase.runs": 2 }, { ...QUICK, overs: 1 }],
   ["a target set by hand outlasts an edit", "start, 6, end, start, target 5, edit 1 2", { target: 5 }, QUICK],
   ["an edit can decide the match", "start, 4, end, start, 1, edit 2 6", { state: "completed" }, QUICK],
@@ -30,27 +33,84 @@ testCases([
   ["an edit obeys the rules of its own ball", `${START}, nb, 0, edit 2 0 bowled !free-hit, edit 3 1 !no-such-ball`, { "first.wickets": 0 }],
   ["an inserted no-ball makes a free hit of the next", `${START}, wd, insert 1 nb`, { freeHit: true, "first.runs": 2 }],
   ["removing the latest wicket brings the batter back", `${START}, 4, 0 lbw, batter A3, remove 2`, { striker: "A1", "first.wickets": 0 }],
-  ["swapping reaches back to the partnership's start", `${START}, 0 bowled, batter A3, 4, 1, swap-from 1 !earlier-partnership, swap-from 2`,
-    { "first.batting.A2.runs": 5, striker: "A3" }],
-  ["a replacement takes over a broken innings whole", `${START}, 4, retire A1 hurt, batter A3, 0 lbw, batter A1, 2, replace A1 A3 !has-batted, replace A3 A4 !not-on-field, replace A1 A5`,
-    { "first.batting.A5.runs": 6, "first.batting.A1": undefined }],
-  ["a replaced bowler keeps earlier overs", `${START}, ${DOTS}, bowler B2, ${DOTS}, bowler B1, 4, replace B1 B2 !bowled-last-over, replace B1 B3`,
-    { "first.bowling.B1.overs": "1.0", "first.bowling.B3.runs": 4 }, { overs: 3 }],
+  ["a swap reaches back past a wicket", `${START}, 0 bowled, batter A3, 4, retire A2 hurt, swap-from 1`,
+    { "first.batting.A2.out": "bowled", "first.batting.A1.out": "retired hurt" }],
+  ["a hurt batter picked by mistake keeps the earlier runs", `${START}, 4, 6, retire A1 hurt, batter A3, 0 lbw, batter A1, 2, replace A1 A4`,
+    { "first.batting.A1.runs": 10, "first.batting.A1.out": "retired hurt", "first.batting.A4.runs": 2 }],
+  ["a batter recorded too late changes places", `${START}, 0 lbw, batter A3, 4, 0 lbw, batter A4, 6, replace A3 A4`,
+    { "first.batting.A4.runs": 4, "first.batting.A3.runs": 6, striker: "A3" }],
+  ["a batter is replaced in an earlier innings", `${START}, 4, end, start B1 B2 A1, 0, replace A1 A3 innings 1`, { "first.batting.A3.runs": 4, bowler: "A1" }],
+  ["a late arrival can take over earlier balls", `${START}, 4, players A 6, players B 6, replace A1 A6, bowler-of 1 B6`,
+    { "first.batting.A6.runs": 4, "first.bowling.B6.runs": 4 }],
+  ["a replaced bowler keeps earlier overs, and no bowling rule binds", `${START}, ${DOTS}, bowler B2, ${DOTS}, bowler B1, 4, replace B1 B2`,
+    { "first.bowling.B1.overs": "1.0", "first.bowling.B2.runs": 4 }, { overs: 3 }],
+  ["an over's missed last ball goes in after its wicket", `${START}, 0, 0, 0, 0, 0 lbw, batter A3, end-over, bowler B2, 4, insert-after 5 1`,
+    { "first.batting.A3.runs": 5, "first.bowling.B1.runs": 1 }],
+  ["a finished over keeps its only ball", `${START}, 1, end-over, bowler B2, 0, remove 1 !only-ball`, { "first.overs": "1.1" }],
+  ["taking a ball back takes back One more ball", `${START}, ${DOTS}, one-more, edit 1 2, remove 2, 0`, { next: "bowler", "first.batting.A1.balls": 6 }],
+  ["One more ball keeps a swap made since", `${START}, ${DOTS}, swap, swap, one-more`, { striker: "A2", bowler: "B1" }],
+  ["One more ball is not for a side that is all out", "start, 0, 0, 0, 0, 0, 0 lbw, one-more !innings-ended", { state: "break" }, { ...QUICK, players: 2 }],
+  ["One more ball can change the result", `start, 2, end, start, ${DOTS}, reopen, one-more, 4`, { result: "B won by 4 wickets" }, { ...QUICK, overs: 1 }],
+  ["a wicket that stands on a free hit can get its fielder", `${START}, 0, 0 caught, edit 1 nb, fielder 2 B3`, { "first.batting.A1.fielder": "B3" }],
+  ["a fielder named at once goes with its ball", `${START}, 0 caught, fielder 1 B3, batter A3, undo`, { "first.wickets": 0 }],
+  ["a batter who was alone stays alone", `${START}, 0 lbw, batter A3, 0 lbw, 1, 1, edit 1 0`,
+    { "first.batting.A2.runs": 2, nonStriker: null, next: "ball" }, { players: 3, lastBatterAlone: true }],
+  ["an innings stays ended without its last wicket", "start, 4, 0 lbw, start, 1, edit 2 0", { "first.wickets": 0, "chase.runs": 1 }, { ...QUICK, players: 2 }],
+  ["balls after a missed last wicket fall away", "start, 4, 0, 6, end, start, 1, edit 2 0 lbw", { target: 5, "chase.runs": 1 }, { ...QUICK, players: 2 }],
+  ["a Super Over falls away with its tie", "start, 1, end, start, 1, end, super-over, start, 6, edit 1 2", { result: "A won by 1 run", superOvers: [] }, QUICK],
+  ["so does a tie-break", "start, 1, end, start, 1, end, award B, reopen, edit 1 2, finish", { result: "A won by 1 run" }, QUICK],
+  ["a retirement that was none", `${START}, 4, retire A1 hurt, batter A3, 2, remove-event 1`, { "first.batting.A1.runs": 6, "first.batting.A3": undefined }],
+  ["the one who stays takes over from their own successor", `${START}, retire A2 out, retire A1 out, batter A3, batter A4, 1, 6, remove-event 2`,
+    { "first.batting.A1.runs": 1, "first.batting.A4.runs": 6, "first.batting.A3": undefined }],
+  ["the wrong batter retired", `${START}, retire A1 hurt, batter A3, 0 lbw, batter A1, 4, edit-event 1 retire A2 hurt`,
+    { "first.batting.A1.out": "lbw", "first.batting.A2.runs": 4 }],
+  ["the wrong batter timed out", `${START}, 0 lbw, timed-out A3, batter A4, 4, edit-event 1 timed-out A4`, { "first.batting.A3.runs": 4 }],
+  ["a toss that put the wrong side in", `${START}, 4, penalty 2, 0 caught B3, batter A5, toss B bat`,
+    { "first.team": "B", "first.runs": 6, "first.batting.B1.fielder": "A3", striker: "B3", bowler: "A1" }, { players: [5, 4] }],
   ["a change of bowler that never happened", `${START}, 0, bowler B2, 0, replace B2 B1, 0, 0, 0, 0`, { "first.bowling.B1.maidens": 1 }],
 ]);
 
 // prettier-ignore
 const IN_THE_WAY = [
-  [`${START}, ${DOTS}, bowler B2, 4, remove 1`, "Ball 1.1 of the 1st innings (Four) is in the way: it would move into another over."],
-  [`${START}, 0 bowled, batter A3, 2, edit 1 0`, "Ball 0.2 of the 1st innings (2 runs) is in the way: it was recorded with other players on the field."],
-  [`${START}, 0, 1, edit 1 0 lbw`, "Ball 0.2 of the 1st innings (1 run) is in the way: a new batter would be needed before it."],
-  [`${START}, 0, 0 caught, edit 1 nb`, "Ball 0.2 of the 1st innings (Caught) is in the way: it would be a free hit, when only a run out counts."],
-  [`${START}, 6, end, start B1 B2 A1, 2, wd, edit 1 1`, "Ball 0.2 of the 2nd innings (Wide) is in the way: the innings would end before it."],
-  [`${START}, 0 bowled, batter A3, retire A3 out, edit 1 0`, "“Retired out” in the 1st innings is in the way: it was recorded with other players on the field."],
+  [`${START}, 0 bowled, timed-out A3, edit 1 0`, "“Timed out” in the 1st innings is in the way: no batter would be due."],
+  [`${START}, retire A1 hurt, batter A3, 0 lbw, batter A1, 2, edit-event 1 retire A1 out`, "“New batter” in the 1st innings is in the way: that batter would be out or batting already."],
 ];
 for (const [script, message] of IN_THE_WAY) {
   test(message, () => {
     const [refusal] = play(`${script} !in-the-way`).refused.values();
-    assert.equal(refusal.message, `${message} Undo back to the mistake instead.`);
+    assert.equal(refusal.message, message);
   });
 }
+
+// prettier-ignore
+const CONSEQUENCES = [
+  [`${START}, 0, 4, 0, 2, 6`, "edit 1 1", "4 later balls moved to A2. A2 is on strike."],
+  [`${START}, 0, 1, 0 lbw, batter A3`, "edit 1 1", "2 later balls moved between A2 and A1. A1 was out, not A2."],
+  [`${START}, 0, 4`, "bowler-of 1 B3", "2 balls moved to B3."],
+  [`${START}, 6, end, start B1 B2 A1, 2, 0, penalty 1`, "edit 1 0", "1 later ball and 1 other entry fell away. The target is 1."],
+  [`${START}, 4, 1`, "edit 1 6", "Nothing else moved."],
+];
+for (const [script, correction, words] of CONSEQUENCES) {
+  test(words, () => {
+    const { match } = play(script);
+    assert.equal(consequencesText(match, act(match, readAction(correction))), words);
+  });
+}
+
+test("a bowler whom the app picked is picked again", () => {
+  const actions = `${START}, ${DOTS}, 4, bowler-of 1 B2`.split(", ").map(readAction);
+  const match = actions.reduce(
+    (before, action) => act(before, action).match,
+    scriptedMatch({ overs: 2, players: 2 })
+  );
+  assert.equal(positionOf(match).deliveries.at(-1).bowler, "B1");
+});
+
+test("a retirement off a no-ball keeps the no-ball, and one Undo takes back both", () => {
+  const { match } = play(START);
+  const retirement = { ...readAction("retire A1 hurt"), delivery: { call: "noball" } };
+  const after = act(match, retirement).match;
+  const { runs, freeHit, batting } = positionOf(after).current;
+  assert.deepEqual([runs, freeHit, batting.get("A1").out], [1, true, "retired hurt"]);
+  assert.deepEqual(act(after, { type: "undo" }).match, match);
+});

@@ -1,8 +1,11 @@
 // Each reader turns what was typed into `{ value }` or `{ error }`.
-import { LIMITS, isWithin, limitText } from "./setup.js";
+import { countGraphemes } from "unicode-segmenter/grapheme";
+import { LIMITS, isWithin, limitText } from "./limits.js";
 
 const DIGIT = /\p{Nd}/u;
 const VISIBLE = /[\p{L}\p{N}\p{P}\p{S}]/u;
+// A letter can carry any number of marks, so a name also has a limit in UTF-16 units.
+const MOST_NAME_UNITS = 400;
 
 /** Unicode lays each script's digits out in a run from zero to nine. */
 function digitValue(digit) {
@@ -18,12 +21,16 @@ export function readNumber(text, limit) {
   return isWithin(value, limit) ? { value } : { error: limitText(limit) };
 }
 
+/** A name's length is in letters as a reader sees them, whatever the script. */
 export function readName(text) {
   const value = text
     .normalize("NFC")
     .replace(/[\s\p{Cc}\u200b]+/gu, " ")
     .trim();
-  const fits = VISIBLE.test(value) && isWithin([...value].length, LIMITS.name);
+  const fits =
+    value.length <= MOST_NAME_UNITS &&
+    VISIBLE.test(value) &&
+    isWithin(countGraphemes(value), LIMITS.name);
   return fits ? { value } : { error: limitText(LIMITS.name) };
 }
 

@@ -32,7 +32,7 @@ test("the teams may not share a name", () => {
 
 test("rates round half up, and need a ball", () => {
   assert.deepEqual(
-    [runsPerOver(67, 400), strikeRate(1, 32), strikeRate(0, 0)],
+    [runsPerOver(67, 400, 6), strikeRate(1, 32), strikeRate(0, 0)],
     ["1.01", "3.13", null]
   );
 });

@@ -1,29 +1,39 @@
-export { act, isAddition, refusalOf, withSoleBowler } from "./act.js";
-export { availableBatters, battersIn, sidesOf, squadOf, yetToBat } from "./crease.js";
+export { act, isAddition, refusalOf } from "./act.js";
+export { consequencesText, fallenText } from "./consequences.js";
+export { positionFor } from "./corrections.js";
+export {
+  availableBatters,
+  ballsLeftFor,
+  battersIn,
+  bowlingWarning,
+  dueToRetire,
+  isPairs,
+  nonStrikerOf,
+  strikerOf,
+  wouldOverbowl,
+  yetToBat,
+} from "./crease.js";
+export { lineupsOf, openersOf } from "./details.js";
+export * from "./dismissals.js";
+export { comingInnings } from "./effects.js";
 export { readName, readNumber, readTeamNames } from "./fields.js";
 export * from "./figures.js";
-export { bowlerRefusal, dismissalRefusal, runChoices } from "./legality.js";
-export { ballsInMarks, readMark, runsInMarks } from "./notation.js";
-export { boundaryOf, outcomeOf } from "./outcome.js";
+export { dismissalRefusal, endMatters, runChoices } from "./legality.js";
+export { LIMITS, limitText } from "./limits.js";
+export { BYE_NAMES, CALL_NAMES, boundaryOf, callRuns, outcomeOf } from "./outcome.js";
+export { awaited, isClosed, positionAt, positionOf, stateOf } from "./replay.js";
+export { resultOf } from "./result.js";
 export {
-  comingInnings,
-  isClosed,
-  nextStep,
-  positionOf,
-  resultOf,
-  stateOf,
-  targetOf,
-} from "./replay.js";
+  DEFAULT_RULES,
+  FIXED_RULES,
+  PRESETS,
+  RULES,
+  differingRules,
+  presetOf,
+  ruleTexts,
+} from "./rules.js";
 export { scoreboardOf } from "./scoreboard.js";
-export {
-  DEFAULT_SETUP,
-  LIMITS,
-  TEAMS,
-  blankMatch,
-  firstToBat,
-  otherTeam,
-  placeOf,
-  teamOf,
-} from "./setup.js";
+export { DEFAULT_SETUP, blankMatch, firstToBat } from "./setup.js";
+export { TEAMS, byTeam, otherTeam, serialOf, teamOf } from "./sides.js";
 export { undoTarget } from "./undo.js";
 export * from "./wording.js";

@@ -2,6 +2,8 @@
 // object a shape of its own, and with many shapes the engine looks up every field the slow way.
 
 const blankExtras = () => ({ wides: 0, noBalls: 0, byes: 0, legByes: 0, penalty: 0 });
+
+/** `out` is a key of DISMISSALS, and `by` the bowler who is credited. */
 export const battingLine = (id) => ({
   id,
   runs: 0,
@@ -10,44 +12,68 @@ export const battingLine = (id) => ({
   sixes: 0,
   out: null,
   by: null,
+  fielder: null,
+  outs: 0,
 });
+
 export const bowlingLine = (id) => ({ id, legalBalls: 0, maidens: 0, runs: 0, wickets: 0 });
 
-export const blankInnings = ({
+/** `runs` is after any that its wickets cost. */
+export const blankPartnership = (batters) => ({ batters, runs: 0, balls: 0, wickets: 0 });
+
+export const blankOver = (number) => ({
+  number,
+  marks: [],
+  runs: 0,
+  total: 0,
+  wickets: 0,
+  deliveries: 0,
+  // As bowled, however many the over counts as.
+  legalBalls: 0,
+  charged: 0,
+  // In the order of their turns.
+  bowlers: [],
+  // Takes the balls that make the over a whole one.
+  finisher: null,
+  finished: false,
+  byHand: false,
+});
+
+export const blankInnings = ({ number, team, overs, target, rules, named }) => ({
+  number,
   team,
   overs,
   target,
-  batters,
-  bowlers,
-  wicketLimit,
-  freeHitRule,
-}) => ({
-  team,
-  overs,
-  target,
-  batters,
-  bowlers,
-  wicketLimit,
-  freeHitRule,
+  rules,
+  // False in Quick mode, where nobody is at the crease and nobody is asked for.
+  named,
+  batters: [],
+  bowlers: [],
+  wicketLimit: null,
   runs: 0,
   wickets: 0,
+  // As counted: every finished over is a whole one.
   legalBalls: 0,
+  deducted: 0,
   extras: blankExtras(),
   batting: new Map(),
   bowling: new Map(),
   fall: [],
-  feed: [],
-  striker: null,
-  nonStriker: null,
+  partnerships: [],
+  overByOver: [],
+  // The last of each of those, while it is still going.
+  partnership: null,
+  over: null,
+  // A batter keeps one of these two slots until leaving. `onStrike` is the slot that faces.
+  crease: [null, null],
+  onStrike: 0,
+  // The end of the over will not pass the strike on.
+  strikeHeld: false,
+  choseAlone: false,
   bowler: null,
-  alone: false,
   freeHit: false,
+  endedByHand: false,
   closed: false,
-  ballsInPartnership: 0,
-  // The bowler of each delivery, and the runs charged, in this over and the one before.
-  thisOver: [],
-  chargedThisOver: 0,
-  lastOver: [],
 });
 
 function copyLines(lines, blankLine) {
@@ -56,14 +82,28 @@ function copyLines(lines, blankLine) {
   return copy;
 }
 
-/** A copy that can be played on without changing the original. */
-export const copyInnings = (innings) =>
-  Object.assign(blankInnings(innings), innings, {
+const copyOver = (over) =>
+  Object.assign(blankOver(over.number), over, {
+    marks: over.marks.slice(),
+    bowlers: over.bowlers.slice(),
+  });
+
+const withLast = (list, last) => (last ? [...list.slice(0, -1), last] : list.slice());
+
+/** A copy that can be played on. Finished overs stay the same objects, so lists skip their rows. */
+export function copyInnings(innings) {
+  const over = innings.over && copyOver(innings.over);
+  const partnership =
+    innings.partnership && Object.assign(blankPartnership([]), innings.partnership);
+  return Object.assign(blankInnings(innings), innings, {
     extras: Object.assign(blankExtras(), innings.extras),
     batting: copyLines(innings.batting, battingLine),
     bowling: copyLines(innings.bowling, bowlingLine),
     fall: innings.fall.slice(),
-    // Only the last over can still change. The rest stay the same arrays, so lists skip their rows.
-    feed: innings.feed.map((over) => (over === innings.feed.at(-1) ? over.slice() : over)),
-    thisOver: innings.thisOver.slice(),
+    crease: innings.crease.slice(),
+    over,
+    partnership,
+    overByOver: withLast(innings.overByOver, over),
+    partnerships: withLast(innings.partnerships, partnership),
   });
+}

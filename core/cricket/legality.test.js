@@ -1,8 +1,15 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DOTS, play, testCases } from "../../testing/cases.js";
-import { dismissalRefusal, nextStep, outcomeOf, positionOf, withSoleBowler } from "./index.js";
-import { BOWLERS_WICKETS } from "./outcome.js";
+import {
+  BALL_DISMISSALS,
+  act,
+  awaited,
+  dismissalRefusal,
+  outcomeOf,
+  positionOf,
+  refusalOf,
+} from "./index.js";
 
 const START = "start A1 A2 B1";
 const QUICK = { mode: "quick" };
@@ -31,7 +38,7 @@ testCases([
 ]);
 
 const ALLOWED = [
-  ["a fair ball", "0", "0", {}, BOWLERS_WICKETS],
+  ["a fair ball", "0", "0", {}, BALL_DISMISSALS],
   ["a wide", "0", "wd", { call: "wide" }, ["stumped", "hitwicket"]],
   ["a no-ball", "0", "nb", { call: "noball" }, []],
   ["a free hit", "nb", "0", {}, []],
@@ -39,7 +46,7 @@ const ALLOWED = [
 ];
 for (const [name, before, text, outcome, allowed] of ALLOWED) {
   test(`the Wicket sheet offers what the rules take off ${name}`, () => {
-    for (const dismissal of [...BOWLERS_WICKETS, "runout"]) {
+    for (const dismissal of BALL_DISMISSALS) {
       const refusal = dismissalRefusal(before === "nb", outcomeOf({ ...outcome, dismissal }));
       assert.equal(!refusal, dismissal === "runout" || allowed.includes(dismissal));
       play(`start, ${before}, ${text} ${dismissal}${refusal ? ` !${refusal.code}` : ""}`, QUICK);
@@ -48,7 +55,41 @@ for (const [name, before, text, outcome, allowed] of ALLOWED) {
 }
 
 test("a sole eligible bowler is picked unasked, and only then", () => {
-  const afterAnOver = (players) => withSoleBowler(play(`${START}, ${DOTS}`, { players }).match);
+  const afterAnOver = (players) =>
+    act(play(`${START}, 0, 0, 0, 0, 0`, { players }).match, { type: "ball" }).match;
   assert.equal(positionOf(afterAnOver(2)).current.bowler, "B2");
-  assert.equal(nextStep(afterAnOver(3)), "bowler");
+  assert.equal(awaited(afterAnOver(3)), "bowler");
+});
+
+test("unknown values are refused, so none can reach a saved match", () => {
+  const { match } = play(`${START}, penalty 1, 0`);
+  // prettier-ignore
+  const actions = [
+    [{ type: "constructor" }, "unknown-action"],
+    [{ type: "ball", dismissal: "mankad" }, "unknown-dismissal"],
+    [{ type: "ball", dismissal: "retired out" }, "unknown-dismissal"],
+    [{ type: "ball", call: "dead" }, "unknown-value"],
+    [{ type: "ball", runs: 1, byes: "overthrow" }, "unknown-value"],
+    [{ type: "ball", runs: "4" }, "runs-range"],
+    [{ type: "ball", at: 1.5 }, "unknown-value"],
+    [{ type: "ball", dismissal: "bowled", out: "A2" }, "unknown-value"],
+    [{ type: "ball", dismissal: "runout", out: "A1", end: "far" }, "unknown-value"],
+    [{ type: "ball", dismissal: "bowled", fielder: "B2" }, "no-fielder"],
+    [{ type: "ball", dismissal: "caught", fielder: "A3" }, "not-in-side"],
+    [{ type: "edit", number: 1, outcome: { dismissal: "toString" } }, "unknown-dismissal"],
+    [{ type: "editEvent", number: 1, event: { type: "end" } }, "unknown-value"],
+    [{ type: "retire", player: "A1", dismissal: "tired" }, "unknown-dismissal"],
+    [{ type: "award", team: "C" }, "unknown-value"],
+    [{ type: "addPlayer", team: "C" }, "unknown-value"],
+    [{ type: "toss", tossChoice: "field" }, "unknown-value"],
+    [{ type: "rules", rules: { wideRuns: 6 } }, "unknown-rule"],
+    [{ type: "rules", rules: { powerplay: true } }, "unknown-rule"],
+    [{ type: "rename", player: "A1", name: " " }, "bad-name"],
+    [{ type: "teams", teams: { A: "Lions", B: "lions" } }, "bad-name"],
+    [{ type: "setup", overs: 3 }, "match-started"],
+  ];
+  assert.deepEqual(
+    actions.map(([action]) => [action, refusalOf(match, action)?.code]),
+    actions
+  );
 });

@@ -1,54 +1,52 @@
-// The short text of the ball feed: "4", "wd+1", "nb+2lb", "0 caught", "penalty 5", "retire hurt".
-import { DISMISSALS, outcomeOf, teamRuns } from "./outcome.js";
+// Marks as short text, for snapshots and scripts: "4", "wd+1", "nb+2lb", "0 caught", "penalty 5".
+import { BALL_DISMISSALS } from "./dismissals.js";
+import { outcomeOf } from "./outcome.js";
 
-const CALL_MARKS = { wide: "wd", noball: "nb" };
-const BYE_MARKS = { bye: "b", legbye: "lb" };
-const markedAs = (marks, mark) => Object.keys(marks).find((key) => marks[key] === mark);
+const CALL_WORDS = { wide: "wd", noball: "nb" };
+const BYE_WORDS = { bye: "b", legbye: "lb" };
+const RETIREMENT_WORDS = {
+  "retired hurt": "hurt",
+  "retired not out": "notout",
+  "retired out": "out",
+};
+const EVENT_WORDS = { earlyRunOut: "early-runout", timedOut: "timed-out" };
+const meaningOf = (words, word) => Object.keys(words).find((key) => words[key] === word);
 
 const BALL = new RegExp(
-  `^(?:(wd|nb)(?:\\+(?=\\d)|(?= |$))|(?=\\d))(?:(\\d+)(r|b|lb)?)?(?: (${DISMISSALS.join("|")}))?$`
+  `^(?:(wd|nb)(?:\\+(?=\\d)|(?= |$))|(?=\\d))(?:(\\d+)(r|b|lb|d)?)?(?: (${BALL_DISMISSALS.join("|")}))?$`
 );
 
-export function writeBall({ call, runs, byes, allRun, dismissal }) {
-  const scored = byes ? runs + BYE_MARKS[byes] : allRun ? `${runs}r` : `${runs}`;
-  const text = call ? CALL_MARKS[call] + (runs ? `+${scored}` : "") : scored;
+function writeBall({ call, runs, byes, allRun, declared, dismissal }) {
+  const scored = `${runs}${BYE_WORDS[byes] ?? (declared ? "d" : allRun ? "r" : "")}`;
+  const text = call ? CALL_WORDS[call] + (runs ? `+${scored}` : "") : scored;
   return dismissal ? `${text} ${dismissal}` : text;
 }
 
-const EVENT_WRITERS = {
-  penalty: ({ runs }) => `penalty ${runs}`,
-  retire: ({ hurt }) => (hurt ? "retire hurt" : "retire out"),
-  earlyRunOut: () => "early-runout",
-};
+export function writeMark(mark) {
+  if (mark.type === "ball") return writeBall(mark);
+  if (mark.type === "penalty") return `penalty ${mark.runs}${mark.toFielding ? " fielding" : ""}`;
+  return EVENT_WORDS[mark.type] ?? `retire ${RETIREMENT_WORDS[mark.dismissal]}`;
+}
 
-export const writeEvent = (entry) => EVENT_WRITERS[entry.type](entry);
-
-/** The entry that a mark stands for, without its players, or null when it is no mark. */
+/** The action that the text stands for, without its players, or null when it is no mark. */
 export function readMark(text) {
   const ball = BALL.exec(text);
   if (ball) {
     const [, call, runs = 0, how, dismissal] = ball;
     const outcome = outcomeOf({
-      call: markedAs(CALL_MARKS, call),
+      call: meaningOf(CALL_WORDS, call),
       runs: Number(runs),
-      byes: markedAs(BYE_MARKS, how),
+      byes: meaningOf(BYE_WORDS, how),
       allRun: how === "r",
+      declared: how === "d",
       dismissal,
     });
     return { type: "ball", ...outcome };
   }
-  if (text === "early-runout") return { type: "earlyRunOut" };
-  if (/^retire (hurt|out)$/.test(text)) return { type: "retire", hurt: text.endsWith("hurt") };
-  const penalty = /^penalty (\d+)$/.exec(text);
-  return penalty && { type: "penalty", runs: Number(penalty[1]) };
+  const type = meaningOf(EVENT_WORDS, text);
+  if (type) return { type };
+  const dismissal = meaningOf(RETIREMENT_WORDS, /^retire (\w+)$/.exec(text)?.[1]);
+  if (dismissal) return { type: "retire", dismissal };
+  const penalty = /^penalty (-?\d+)( fielding)?$/.exec(text);
+  return penalty && { type: "penalty", runs: Number(penalty[1]), toFielding: Boolean(penalty[2]) };
 }
-
-/** The deliveries in one over of the feed. Every tap counts them all, so no mark is read whole. */
-export const ballsInMarks = (marks) =>
-  marks.reduce((count, mark) => count + Number(/^[\dwn]/.test(mark)), 0);
-
-/** The runs in one over of the feed. */
-export const runsInMarks = (marks) =>
-  marks
-    .map(readMark)
-    .reduce((sum, entry) => sum + (entry.type === "ball" ? teamRuns(entry) : (entry.runs ?? 0)), 0);

@@ -1,46 +1,25 @@
 // Replays a match's entries into its position: everything that is shown, and never stored.
 import { needsBatter, needsBowler } from "./crease.js";
-import { completedOvers, countText } from "./figures.js";
-import { EFFECTS, bowl, hasReachedTarget, isOver, openInnings } from "./innings.js";
+import { advance } from "./effects.js";
 import { copyInnings } from "./inningsState.js";
-import { BALLS_PER_OVER, firstToBat, otherTeam } from "./setup.js";
+import { isDecided } from "./result.js";
 
-export const openingPosition = (setup) => ({ setup, innings: [], current: null, deliveries: [] });
-
-/** The terms of the innings that starts next. */
-export function comingInnings({ setup, innings: [first] }) {
-  if (!first) return { team: firstToBat(setup), overs: setup.overs, target: null };
-  return { team: otherTeam(first.team), overs: first.overs, target: first.runs + 1 };
-}
-
-/** Plays one allowed entry, in place. */
-export function advance(position, entry) {
-  const { type } = entry;
-  if (type === "start") {
-    position.current = openInnings(position.setup, comingInnings(position), entry);
-    position.innings.push(position.current);
-    return;
-  }
-  const innings = position.current;
-  if (type === "ball") {
-    const { legalBalls, freeHit } = innings;
-    position.deliveries.push({
-      entry,
-      innings: position.innings.length,
-      over: completedOvers(legalBalls),
-      ballInOver: (legalBalls % BALLS_PER_OVER) + 1,
-      freeHit,
-      counted: bowl(innings, entry),
-    });
-  } else {
-    EFFECTS[type](innings, entry);
-  }
-  innings.closed ||= isOver(innings);
-}
+export const openingPosition = (setup) => ({
+  setup,
+  sides: setup.sides,
+  innings: [],
+  current: null,
+  deliveries: [],
+  events: [],
+  inningsDue: 2,
+  chaseTerms: { overs: null, target: null },
+  headStart: 0,
+  award: null,
+});
 
 export function replay(setup, entries) {
   const position = openingPosition(setup);
-  for (const entry of entries) advance(position, entry);
+  for (let index = 0; index < entries.length; index++) advance(position, entries[index], index);
   return position;
 }
 
@@ -55,24 +34,25 @@ export function positionOf({ setup, entries }) {
   return entries[POSITION];
 }
 
+/** The position just before the entry at `index`. */
+export const positionAt = ({ setup, entries }, index) => replay(setup, entries.slice(0, index));
+
 /** Appends an allowed entry. It plays on from a copy, so the last over costs what the first did. */
 export function withEntry(match, entry) {
-  const { setup, innings, current, deliveries } = positionOf(match);
-  const copy = current && copyInnings(current);
-  const position = {
-    setup,
-    innings: innings.map((each) => (each === current ? copy : each)),
-    current: copy,
-    deliveries: deliveries.slice(),
-  };
-  advance(position, entry);
+  const before = positionOf(match);
+  const current = before.current && copyInnings(before.current);
+  const position = Object.assign(openingPosition(before.setup), before, {
+    innings: before.innings.map((each) => (each === before.current ? current : each)),
+    current,
+    deliveries: before.deliveries.slice(),
+    events: before.events.slice(),
+  });
+  advance(position, entry, match.entries.length);
   return { ...match, entries: remember(match.entries.concat(entry), position) };
 }
 
-export const isDecided = ({ innings }) => innings.length === 2 && innings[1].closed;
-
 /** What the log waits for: start, batter, bowler, ball or, once decided, finish. */
-export function awaited(position) {
+export function awaitedAt(position) {
   const innings = position.current;
   if (isDecided(position)) return "finish";
   if (!innings || innings.closed) return "start";
@@ -91,22 +71,4 @@ export function stateOf(match) {
 export const isClosed = (state) => state === "completed" || state === "abandoned";
 
 /** What the scorer is asked for, or null when the match takes nothing until it is reopened. */
-export const nextStep = (match) => (isClosed(stateOf(match)) ? null : awaited(positionOf(match)));
-
-export function targetOf(position) {
-  const [first, chase] = position.innings;
-  if (chase) return chase.target;
-  return first?.closed ? comingInnings(position).target : null;
-}
-
-/** The result that the entries give, or null while the match is undecided. */
-export function resultOf(position) {
-  if (!isDecided(position)) return null;
-  const { teams } = position.setup;
-  const [first, chase] = position.innings;
-  if (hasReachedTarget(chase)) {
-    return `${teams[chase.team]} won by ${countText(chase.wicketLimit - chase.wickets, "wicket")}`;
-  }
-  const margin = chase.target - 1 - chase.runs;
-  return margin === 0 ? "Match tied" : `${teams[first.team]} won by ${countText(margin, "run")}`;
-}
+export const awaited = (match) => (isClosed(stateOf(match)) ? null : awaitedAt(positionOf(match)));

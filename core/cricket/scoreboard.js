@@ -1,44 +1,78 @@
-import { positionOf, resultOf, stateOf, targetOf } from "./replay.js";
+import { nonStrikerOf, strikerOf } from "./crease.js";
+import { comingInnings } from "./effects.js";
+import { bowlingLine } from "./inningsState.js";
+import { awaitedAt, positionOf, stateOf } from "./replay.js";
+import { resultOf } from "./result.js";
+import { resultText } from "./wording.js";
 
-function inningsCard(innings) {
-  const { team, overs, closed, runs, wickets, legalBalls, extras, fall, feed } = innings;
-  const hasBowled = (line) => line.legalBalls > 0 || line.runs > 0;
-  const isBowling = (line) => !closed && line.id === innings.bowler;
+function cardOf(innings, { award }) {
+  const { number, team, overs, target, runs, wickets, legalBalls, deducted, bowler } = innings;
+  const closed = innings.closed || award !== null;
+  const aboutToBowl =
+    !closed && bowler && !innings.bowling.has(bowler) ? [bowlingLine(bowler)] : [];
   return {
+    number,
     team,
     overs,
+    ballsPerOver: innings.rules.ballsPerOver,
+    target,
     closed,
     runs,
     wickets,
     legalBalls,
-    extras,
-    fall,
+    deducted,
+    extras: innings.extras,
+    fall: innings.fall,
     batting: [...innings.batting.values()],
-    bowling: [...innings.bowling.values()].filter((line) => hasBowled(line) || isBowling(line)),
-    feed,
+    bowling: [...innings.bowling.values(), ...aboutToBowl],
+    partnerships: innings.partnerships,
+    overByOver: innings.overByOver,
   };
+}
+
+// The same players give the same object, so a screen can skip the parts that only show names.
+const names = new WeakMap();
+const NOBODY = {};
+
+function namesOf({ players, setup }) {
+  if (setup.mode === "quick") return NOBODY;
+  if (!names.has(players)) {
+    names.set(
+      players,
+      Object.fromEntries(Object.entries(players).map(([id, { name }]) => [id, name]))
+    );
+  }
+  return names.get(players);
 }
 
 /** All that the score header and the Scorecard show, as plain data. Viewers get the same. */
 export function scoreboardOf(match) {
-  const { teams, mode, overs, tossWinner, tossChoice } = match.setup;
+  const { teams, mode, overs, rules, tossWinner, tossChoice } = match.setup;
   const position = positionOf(match);
   const state = stateOf(match);
-  const inPlay = state === "live" && !position.current.closed ? position.current : null;
+  const cards = position.innings.map((innings) => cardOf(innings, position));
+  const inPlay = state === "live" && cards.at(-1)?.closed === false ? position.current : null;
+  const coming = awaitedAt(position) === "start" ? comingInnings(position) : null;
+  const result = state === "completed" ? resultOf(position) : null;
   return {
     state,
     mode,
     teams,
-    players: match.names,
+    rules,
+    sides: position.sides,
+    players: namesOf(match),
     tossWinner,
     tossChoice,
-    overs: position.current?.overs ?? overs,
-    target: targetOf(position),
-    result: state === "completed" ? resultOf(position) : null,
-    striker: inPlay?.striker ?? null,
-    nonStriker: inPlay?.nonStriker ?? null,
-    bowler: inPlay?.bowler ?? null,
+    overs: (cards[1] ?? cards[0])?.overs ?? overs,
+    target: (cards[1] ?? coming)?.target ?? null,
+    coming,
+    result: result && resultText(result, teams),
+    winner: result && result.winner,
+    striker: inPlay && strikerOf(inPlay),
+    nonStriker: inPlay && nonStrikerOf(inPlay),
+    bowler: inPlay && inPlay.bowler,
     freeHit: inPlay?.freeHit ?? false,
-    innings: position.innings.map(inningsCard),
+    innings: cards.slice(0, 2),
+    superOvers: cards.slice(2),
   };
 }

@@ -1,45 +1,78 @@
 // The log holds entries as corrected. Each correction leaves a note of what it overwrote, so a
 // replay never pays for corrections and Undo can still take them back, newest first.
-
-const ANSWERS = ["start", "batter", "bowler", "alone"];
+import { diffArrays } from "diff/lib/diff/array.js";
+import { changedSetup } from "./setup.js";
 
 /** An answer to a prompt is not undone by itself: it goes with the entry before it. */
-export const isAnswer = (entry) => ANSWERS.includes(entry.type);
-
-/** Gives the match the corrected entries, and notes the stretch that changed. */
-export function withCorrection(match, type, entries) {
-  const before = match.entries;
-  const shorter = Math.min(before.length, entries.length);
-  let from = 0;
-  while (from < shorter && before[from] === entries[from]) from++;
-  let kept = 0;
-  while (kept < shorter - from && before.at(-1 - kept) === entries.at(-1 - kept)) kept++;
-
-  const overwritten = before.slice(from, before.length - kept);
-  const note = { type, from, to: entries.length - kept, length: entries.length, overwritten };
-  return { ...match, entries, corrections: [...match.corrections, note] };
+export function isAnswer({ type, why, byHand }) {
+  if (type === "bowler") return why !== "change";
+  return type === "overEnd" ? !byHand : ["start", "batter", "alone"].includes(type);
 }
 
-function lastUndoable({ entries, corrections }) {
-  const index = entries.findLastIndex((entry) => !isAnswer(entry));
-  const correction = corrections.at(-1);
-  return correction && correction.length > index ? { correction } : { index };
+const sameEntry = (one, other) =>
+  one === other || Object.keys(one).every((field) => one[field] === other[field]);
+
+/** Each change says that the `count` entries from `at` in `after` took the place of `overwritten`. */
+function changesBetween(before, after) {
+  const changes = [];
+  let at = 0;
+  for (const { added, removed, value } of diffArrays(before, after, { comparator: sameEntry })) {
+    const last = changes.at(-1);
+    const continues = last && last.at + last.count === at;
+    if ((added || removed) && !continues) changes.push({ at, count: 0, overwritten: [] });
+    if (removed) changes.at(-1).overwritten.push(...value);
+    else at += value.length;
+    if (added) changes.at(-1).count += value.length;
+  }
+  return changes;
 }
 
-/** The entry or correction that Undo would take back, or null. */
-export function undoTarget(match) {
-  const { correction, index } = lastUndoable(match);
-  return correction ?? match.entries[index] ?? null;
-}
+/** `setup` holds the fields and rules of the setup that the correction overwrote, or null. */
+export const correctionNote = (type, before, after, setup = null) => ({
+  type,
+  length: after.length,
+  changes: changesBetween(before, after),
+  setup,
+});
 
-export function undo(match) {
-  const { entries, corrections } = match;
-  const { correction, index } = lastUndoable(match);
-  if (!correction) return { ...match, entries: entries.slice(0, index) };
-  const { from, to, length, overwritten } = correction;
+/** The match as it was just before its latest correction. */
+export function beforeCorrection(match) {
+  const { length, changes, setup } = match.corrections.at(-1);
+  const entries = match.entries.slice(0, length);
+  for (const { at, count, overwritten } of [...changes].reverse())
+    entries.splice(at, count, ...overwritten);
   return {
     ...match,
-    entries: [...entries.slice(0, from), ...overwritten, ...entries.slice(to, length)],
-    corrections: corrections.slice(0, -1),
+    setup: setup ? changedSetup(match.setup, setup) : match.setup,
+    entries,
+    corrections: match.corrections.slice(0, -1),
+  };
+}
+
+/** The index of the entry that Undo would take back, or -1 when it is a correction or nothing. */
+export function undoIndex({ entries, corrections }) {
+  const index = entries.findLastIndex((entry) => !isAnswer(entry));
+  return index < (corrections.at(-1)?.length ?? 0) ? -1 : index;
+}
+
+/** The entry or the correction's note that Undo would take back, or null. */
+export const undoTarget = (match) =>
+  match.entries[undoIndex(match)] ?? match.corrections.at(-1) ?? null;
+
+export function undo(match) {
+  const index = undoIndex(match);
+  if (index < 0) return beforeCorrection(match);
+  const { type, player, joined } = match.entries[index];
+  const { [player]: _added, ...others } = match.players;
+  const earlier = match.entries.slice(0, index);
+  return {
+    ...match,
+    players: type === "addPlayer" ? others : match.players,
+    entries: joined
+      ? earlier.slice(
+          0,
+          earlier.findLastIndex((entry) => !isAnswer(entry))
+        )
+      : earlier,
   };
 }

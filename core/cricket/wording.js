@@ -1,73 +1,132 @@
-// Entries in a scorer's words, for refusals, Undo and screen readers.
-import { countText } from "./figures.js";
-import { boundaryOf } from "./outcome.js";
-
-export const DISMISSAL_NAMES = {
-  bowled: "Bowled",
-  caught: "Caught",
-  lbw: "LBW",
-  stumped: "Stumped",
-  hitwicket: "Hit wicket",
-  runout: "Run out",
-};
-export const CALL_NAMES = { wide: "Wide", noball: "No-ball" };
-export const BYE_NAMES = { bye: "Bye", legbye: "Leg-bye" };
+// The match in a scorer's words.
+import { DISMISSALS, SUBSTITUTE } from "./dismissals.js";
+import { chaseOf, countText, latestCard, oversText } from "./figures.js";
+import { BYE_NAMES, CALL_NAMES, boundaryOf } from "./outcome.js";
 
 function runsText(ball) {
   if (ball.byes) return countText(ball.runs, BYE_NAMES[ball.byes].toLowerCase());
+  if (ball.declared) return countText(ball.runs, "declared run");
   return { 4: "Four", 6: "Six" }[boundaryOf(ball)] ?? countText(ball.runs, "run");
 }
 
 function ballText(ball) {
   const scored = [CALL_NAMES[ball.call], ball.runs > 0 && runsText(ball)].filter(Boolean);
-  const parts = [scored.join(" + "), DISMISSAL_NAMES[ball.dismissal]].filter(Boolean);
+  const parts = [scored.join(" + "), DISMISSALS[ball.dismissal]?.name].filter(Boolean);
   return parts.join(", ") || "Dot ball";
 }
 
-const NAMES = {
-  swap: "Strike swap",
-  bowlerChange: "Bowler change",
-  earlyRunOut: "Run out before the ball",
-  revise: "Revision",
-  end: "End Innings",
-  edit: "Ball edit",
-  insert: "Inserted ball",
-  remove: "Ball removal",
-  swapFrom: "Batter swap",
-  replace: "Replacement",
-};
-
-/** Names anything that Undo can take back. */
-export function describe(entry) {
-  if (entry.type === "ball") return ballText(entry);
-  if (entry.type === "retire") return entry.hurt ? "Retired hurt" : "Retired out";
-  if (entry.type === "penalty") return countText(entry.runs, "penalty run");
-  return NAMES[entry.type];
+function penaltyText({ runs, toFielding }) {
+  if (runs < 0)
+    return `${countText(-runs, "run")} taken ${toFielding ? "from the fielding side" : "away"}`;
+  return countText(runs, "penalty run") + (toFielding ? " to the fielding side" : "");
 }
 
-const BRIEF_NAMES = {
-  swap: "Swap",
-  bowlerChange: "Bowler",
-  earlyRunOut: "Run out",
-  retire: "Retired",
-  penalty: "Penalty",
-  end: "End",
-  edit: "Edit",
-  insert: "Insert",
-  remove: "Remove",
-  swapFrom: "Swap",
-  replace: "Replace",
+/** Each in full, then in a word that fits on a key. */
+const NAMES = {
+  batter: ["New batter"],
+  swap: ["Strike swap", "Swap"],
+  bowler: ["Bowler change", "Bowler"],
+  retire: [null, "Retired"],
+  penalty: [null, "Penalty"],
+  earlyRunOut: ["Run out before the ball", "Run out"],
+  timedOut: ["Timed out"],
+  noFreeHit: ["Not a free hit", "Free hit"],
+  overEnd: ["End over"],
+  revise: ["Revision"],
+  end: ["End Innings", "End"],
+  addPlayer: ["Added player", "Player"],
+  dropPlayer: ["Dropped player", "Player"],
+  superOver: ["Super Over", "Super"],
+  award: ["Award"],
+  edit: ["Ball edit", "Edit"],
+  insert: ["Inserted ball", "Insert"],
+  remove: ["Ball removal", "Remove"],
+  swapFrom: ["Batter swap", "Swap"],
+  replace: ["Replacement", "Replace"],
+  bowlerOf: ["Bowler correction", "Bowler"],
+  editEvent: ["Edit"],
+  removeEvent: ["Removal", "Remove"],
+  fielder: ["Fielder"],
+  oneMore: ["One more ball", "One more"],
+  rules: ["Rule change", "Rules"],
+  toss: ["Toss correction", "Toss"],
 };
 
-/** The same in a word or two, to fit on a key. */
+/** Names a mark, or anything that Undo can take back. */
+export function describe(entry) {
+  if (entry.type === "ball") return ballText(entry);
+  if (entry.type === "retire") return DISMISSALS[entry.dismissal].name;
+  if (entry.type === "penalty") return penaltyText(entry);
+  return NAMES[entry.type]?.[0] ?? entry.text;
+}
+
 export function describeBriefly(entry) {
+  if (entry.type !== "ball") return NAMES[entry.type].at(-1);
   if (entry.dismissal) return "Wicket";
   if (entry.call) return CALL_NAMES[entry.call] + (entry.runs ? `+${entry.runs}` : "");
   if (entry.byes) return `${BYE_NAMES[entry.byes]} ${entry.runs}`;
-  return BRIEF_NAMES[entry.type] ?? describe(entry);
+  return entry.declared ? `${entry.runs}D` : describe(entry);
 }
 
-export const inningsName = (number) => (number === 1 ? "1st innings" : "2nd innings");
+export function inningsName(number) {
+  if (number <= 2) return number === 1 ? "1st innings" : "2nd innings";
+  return number <= 4 ? "Super Over" : `Super Over ${Math.ceil(number / 2) - 1}`;
+}
 
 /** "2.4" is the fourth ball of the third over. A wide or no-ball shares the next ball's number. */
 export const ballNumber = ({ over, ballInOver }) => `${over}.${ballInOver}`;
+
+export const fielderName = (id, names) => (id === SUBSTITUTE ? "sub" : names[id]);
+
+/** How a batting line ended. A dismissal from a later release is shown as it came. */
+export function dismissalText({ out, by, fielder, outs }, names) {
+  if (!out) return outs > 0 ? `out ${["once", "twice"][outs - 1] ?? `${outs} times`}` : "not out";
+  if (!Object.hasOwn(DISMISSALS, out)) return out;
+  const ownBowling = Boolean(by) && by === fielder;
+  return DISMISSALS[out].card({
+    bowler: names[by],
+    fielder: fielderName(fielder, names),
+    ownBowling,
+  });
+}
+
+const RESULT_TEXTS = {
+  runs: (winner, margin) => `${winner} won by ${countText(margin, "run")}`,
+  wickets: (winner, margin) => `${winner} won by ${countText(margin, "wicket")}`,
+  tie: () => "Match tied",
+  superOver: (winner) => `Match tied (${winner} won the Super Over)`,
+  tieBreak: (winner) => `Match tied (${winner} won the tie-break)`,
+  awarded: (winner) => `Match awarded to ${winner}`,
+};
+
+export const resultText = ({ kind, winner, margin }, teams) =>
+  RESULT_TEXTS[kind](teams[winner], margin);
+
+/** "Need 14 off 9" while a chase is on, else null. */
+export function needText(board) {
+  const chase = chaseOf(board);
+  if (!chase?.requiredRate) return null;
+  const { needed, lead, ballsLeft } = chase;
+  return lead > 0 ? `Lead by ${lead}, ${ballsLeft} to go` : `Need ${needed} off ${ballsLeft}`;
+}
+
+export const scoreText = ({ runs, wickets }) => `${runs}/${wickets}`;
+
+export const scoreLine = (card) =>
+  `${scoreText(card)} (${oversText(card.legalBalls, card.ballsPerOver)})`;
+
+export const fixtureText = ({ A, B }) => `${A} v ${B}`;
+
+/** The match in one line, such as "Tigers 96/4, need 14 off 9". */
+export function headlineOf(board) {
+  const { teams, result, state, coming } = board;
+  const card = latestCard(board);
+  if (result) return result;
+  if (state === "abandoned") return "Match abandoned";
+  if (!card) return fixtureText(teams);
+  if (coming && coming.target === null) return "Scores level, Super Over to come";
+  const side = `${card.number > 2 ? "Super Over: " : ""}${teams[card.team]}`;
+  if (coming) return `${side} ${scoreText(card)}, ${teams[coming.team]} need ${coming.target}`;
+  const need = needText(board)?.toLowerCase();
+  return need ? `${side} ${scoreText(card)}, ${need}` : `${side} ${scoreLine(card)}`;
+}

@@ -1,10 +1,16 @@
-import { batRuns, isLegal } from "../cricket/outcome.js";
+import { batRuns } from "../cricket/outcome.js";
 import { positionOf } from "../cricket/replay.js";
 import { scoreboardOf } from "../cricket/scoreboard.js";
+import { writeFeed } from "./feed.js";
 
-export const RECENT_BALLS = 12;
+/** Rises only if a field ever has to change its meaning. A snapshot without one is format 1. */
+export const SNAPSHOT_FORMAT = 1;
 
-function ballRecord({ counted: ball, innings, over, ballInOver, freeHit }, seq, matchCreatedAt) {
+const RECENT_BALLS = 12;
+
+/** A delivery in full, from its mark. */
+function ballOf(ball, matchCreatedAt) {
+  const { number: seq, innings, over, ballInOver, freeHit } = ball;
   return {
     id: `b${seq}`,
     inningsId: `i${innings}`,
@@ -19,30 +25,37 @@ function ballRecord({ counted: ball, innings, over, ballInOver, freeHit }, seq, 
     extraRuns: ball.runs - batRuns(ball),
     byes: ball.byes,
     allRun: ball.allRun,
-    legal: isLegal(ball),
+    legal: ball.legal,
     wicket: ball.dismissal !== null,
     dismissal: ball.dismissal,
-    outPlayerId: ball.dismissal && (ball.out ?? ball.striker),
+    outPlayerId: ball.out,
     end: ball.end,
+    ...(ball.fielder && { fielderId: ball.fielder }),
+    ...(ball.declared && { declared: true }),
     freeHit,
     createdAt: new Date(matchCreatedAt + ball.at * 1000).toISOString(),
   };
 }
 
+const withFeed = ({ overByOver, ...card }) => ({ ...card, ...writeFeed(overByOver) });
+
 /** The LiveSnapshot of a stored match: its scoreboard, its last balls and what identifies it. */
 export function snapshotOf(match) {
-  const { deliveries } = positionOf(match);
-  const skipped = Math.max(deliveries.length - RECENT_BALLS, 0);
+  const board = scoreboardOf(match);
   return {
+    format: SNAPSHOT_FORMAT,
     matchId: match.id,
     code: match.code,
     seq: match.seq,
     publisherId: match.publisherId,
     updatedAt: new Date(match.updatedAt).toISOString(),
-    ...scoreboardOf(match),
-    balls: deliveries
-      .slice(skipped)
-      .map((delivery, index) => ballRecord(delivery, skipped + index + 1, match.createdAt)),
+    ...(match.nextCode && { nextCode: match.nextCode }),
+    ...board,
+    innings: board.innings.map(withFeed),
+    superOvers: board.superOvers.map(withFeed),
+    balls: positionOf(match)
+      .deliveries.slice(-RECENT_BALLS)
+      .map((mark) => ballOf(mark, match.createdAt)),
   };
 }
 

@@ -1,100 +1,122 @@
+// What a viewer makes of a snapshot, from this release, an earlier one or a later one.
 import { z } from "zod";
-import { RETIRED_HURT } from "../cricket/crease.js";
-import { readMark } from "../cricket/notation.js";
-import { DISMISSALS, ENDS } from "../cricket/outcome.js";
-import { ALL_PLAYER_IDS, LIMITS, TEAMS } from "../cricket/setup.js";
+import { DEFAULT_RULES, takesRule } from "../cricket/rules.js";
+import { MODES, TOSS_CHOICES } from "../cricket/setup.js";
+import { PLACE_ID, TEAMS, byTeam, otherTeam, teamOf } from "../cricket/sides.js";
 import { CODE_PATTERN } from "./code.js";
-import { RECENT_BALLS } from "./snapshot.js";
+import { readFeed } from "./feed.js";
+import { SNAPSHOT_FORMAT } from "./snapshot.js";
 
 const count = z.int().min(0);
+const runs = z.int();
 const id = z.string().min(1).max(64);
-const time = z.iso.datetime();
+const code = z.string().regex(CODE_PATTERN);
 const team = z.enum(TEAMS);
-const player = z.enum(ALL_PLAYER_IDS);
+const player = z.string().regex(PLACE_ID);
 const anyone = player.nullable();
-const overs = z.int().min(LIMITS.overs.min).max(LIMITS.overs.max);
-// A name's limit is in code points, and one can take two UTF-16 units.
-const name = z
-  .string()
-  .min(1)
-  .max(LIMITS.name.max * 2);
-const mark = z.string().max(24).refine(readMark, "not a ball or an event");
+const text = z.string().max(1000);
 
-/** Checks the length first, so that a huge list of wrong items is refused at once. */
-const list = (item, most) => z.array(z.unknown()).max(most).pipe(z.array(item));
+const identity = { matchId: id, code, seq: count, publisherId: id };
 
-const identity = { matchId: id, code: z.string().regex(CODE_PATTERN), seq: count, publisherId: id };
-
-function snapshotSchema(object) {
-  const lines = (shape) => list(object(shape), LIMITS.players.max);
-  const innings = object({
+// Whatever is optional, or has a default, is missing from the snapshots of release 1.0.0.
+const card = z
+  .object({
     team,
-    overs,
+    overs: count,
+    ballsPerOver: z.int().min(1).default(6),
+    target: runs.nullable().optional(),
     closed: z.boolean(),
-    runs: count,
+    runs,
     wickets: count,
     legalBalls: count,
-    extras: object({ wides: count, noBalls: count, byes: count, legByes: count, penalty: count }),
-    fall: lines({ id: anyone, runs: count, legalBalls: count }),
-    batting: lines({
-      id: player,
-      runs: count,
-      balls: count,
-      fours: count,
-      sixes: count,
-      out: z.enum([...DISMISSALS, "retired out", RETIRED_HURT]).nullable(),
-      by: anyone,
-    }),
-    bowling: lines({ id: player, legalBalls: count, maidens: count, runs: count, wickets: count }),
-    feed: list(list(mark, 1000), LIMITS.overs.max),
-  });
-  const ball = object({
-    id,
-    inningsId: id,
-    seq: count,
-    over: count,
-    ballInOver: count,
-    batterId: anyone,
-    nonStrikerId: anyone,
-    bowlerId: anyone,
-    batRuns: count,
-    extraType: z.enum(["none", "wide", "noball", "bye", "legbye"]),
-    extraRuns: count,
-    byes: z.enum(["bye", "legbye"]).nullable(),
-    allRun: z.boolean(),
-    legal: z.boolean(),
-    wicket: z.boolean(),
-    dismissal: z.enum(DISMISSALS).nullable(),
-    outPlayerId: anyone,
-    end: z.enum(ENDS).nullable(),
-    freeHit: z.boolean(),
-    createdAt: time,
-  });
-  return object({
-    ...identity,
-    updatedAt: time,
-    state: z.enum(["setup", "live", "break", "completed", "abandoned"]),
-    mode: z.enum(["quick", "detailed"]),
-    teams: object({ A: name, B: name }),
-    players: object(Object.fromEntries(ALL_PLAYER_IDS.map((each) => [each, name.optional()]))),
-    tossWinner: team,
-    tossChoice: z.enum(["bat", "bowl"]),
-    overs,
-    target: count.nullable(),
-    result: z.string().max(128).nullable(),
-    striker: anyone,
-    nonStriker: anyone,
-    bowler: anyone,
-    freeHit: z.boolean(),
-    innings: list(innings, 2),
-    balls: list(ball, RECENT_BALLS),
-  });
+    deducted: count.default(0),
+    extras: z
+      .object({ wides: count, noBalls: count, byes: count, legByes: count, penalty: runs })
+      .catchall(runs),
+    fall: z.array(z.object({ id: anyone, runs, legalBalls: count })),
+    batting: z.array(
+      z.object({
+        id: player,
+        runs: count,
+        balls: count,
+        fours: count,
+        sixes: count,
+        out: text.nullable(),
+        by: anyone,
+        fielder: anyone.or(z.literal("sub")).default(null),
+        outs: count.default(0),
+      })
+    ),
+    bowling: z.array(
+      z.object({ id: player, legalBalls: count, maidens: count, runs: count, wickets: count })
+    ),
+    partnerships: z
+      .array(z.object({ batters: z.array(player), runs, balls: count, wickets: count }))
+      .default([]),
+    feed: z.array(z.array(text)),
+    feedDetail: z.array(z.tuple([runs, runs, count, z.string()], z.unknown())).optional(),
+  })
+  .refine(({ feed, feedDetail = feed }) => feed.length === feedDetail.length);
+
+const snapshot = z.object({
+  ...identity,
+  format: z.literal(SNAPSHOT_FORMAT).optional(),
+  updatedAt: z.iso.datetime(),
+  nextCode: code.optional(),
+  state: z.enum(["setup", "live", "break", "completed", "abandoned"]),
+  mode: z.enum(MODES),
+  teams: z.object(byTeam(() => text)),
+  rules: z.record(z.string(), z.unknown()).default({}),
+  sides: z.object(byTeam(() => z.array(player))).optional(),
+  players: z.record(player, text),
+  tossWinner: team,
+  tossChoice: z.enum(TOSS_CHOICES),
+  overs: count,
+  target: runs.nullable(),
+  coming: z
+    .object({ number: count, team, overs: count, target: runs.nullable() })
+    .nullable()
+    .optional(),
+  result: text.nullable(),
+  winner: team.nullable().default(null),
+  striker: anyone,
+  nonStriker: anyone,
+  bowler: anyone,
+  freeHit: z.boolean(),
+  innings: z.array(card).max(2),
+  superOvers: z.array(card).default([]),
+});
+
+function boardOf(data) {
+  const { state, overs, target, players } = data;
+  const cards = [...data.innings, ...data.superOvers].map(
+    ({ feed, feedDetail, ...rest }, index) => ({
+      number: index + 1,
+      target: index === 1 ? target : null,
+      ...rest,
+      overByOver: readFeed({ feed, feedDetail }),
+    })
+  );
+  const rules = Object.entries(data.rules);
+  const isKnown = ([name, value]) => takesRule(name, value);
+  const chaseIsDue = state === "break" && cards.length === 1;
+  return {
+    sides: byTeam((each) => Object.keys(players).filter((place) => teamOf(place) === each)),
+    coming: chaseIsDue ? { number: 2, team: otherTeam(cards[0].team), overs, target } : null,
+    ...data,
+    rules: { ...DEFAULT_RULES, ...Object.fromEntries(rules.filter(isKnown)) },
+    unknownRules: rules
+      .filter((rule) => !isKnown(rule))
+      .map(([name, value]) => `${name}: ${JSON.stringify(value)}`),
+    innings: cards.slice(0, 2),
+    superOvers: cards.slice(2),
+  };
 }
 
 const erasedSnapshot = z.strictObject({ ...identity, state: z.literal("abandoned") });
 
-/** What the server takes: nothing that it does not know. */
-export const publishedSnapshot = snapshotSchema(z.strictObject);
-
-/** What a viewer takes. Unknown fields are dropped, so a phone can follow a later release. */
-export const receivedSnapshot = z.union([snapshotSchema(z.object), erasedSnapshot]);
+/**
+ * Gives the snapshot's identity with its Scoreboard, or what is left of a deleted match. Unknown
+ * fields are dropped, and rules from a later release are listed as text in `unknownRules`.
+ */
+export const receivedSnapshot = z.union([snapshot.transform(boardOf), erasedSnapshot]);

@@ -1,66 +1,72 @@
-// Entries as short rows of numbers. Stored matches depend on every order in this file: only append.
-import { ALL_PLAYER_IDS } from "../cricket/setup.js";
+// The rows of format 2. Stored matches depend on every order in this file: only append.
+import { serialOf, teamOf } from "../cricket/sides.js";
+import { FLAG, NUMBER, NUMBER_OR_NULL, oneOf, rowFormat } from "./rows.js";
 
-const PLAYER = [null, ...ALL_PLAYER_IDS];
-const FLAG = [false, true];
-const COUNT = "count";
-const OPTIONAL_COUNT = "optional count";
+const TEAM = oneOf("A", "B");
 
-const LAYOUTS = Object.entries({
+/** Nobody is 0, a substitute 1, and then A1, B1, A2, B2 and so on, without end. */
+const NO_PLACE = [null, "sub"];
+const PLAYER = {
+  pack: (id) =>
+    NO_PLACE.includes(id) ? NO_PLACE.indexOf(id) : serialOf(id) * 2 + TEAM.pack(teamOf(id)),
+  unpack: (cell) =>
+    cell in NO_PLACE ? NO_PLACE[cell] : TEAM.unpack(cell % 2) + Math.floor(cell / 2),
+};
+
+const { pack, unpack } = rowFormat({
   ball: {
-    at: COUNT,
-    striker: PLAYER,
-    nonStriker: PLAYER,
-    bowler: PLAYER,
-    runs: COUNT,
-    call: [null, "wide", "noball"],
-    byes: [null, "bye", "legbye"],
-    dismissal: [null, "bowled", "caught", "lbw", "stumped", "hitwicket", "runout"],
-    out: PLAYER,
-    end: [null, "keepers-end", "bowlers-end"],
+    at: NUMBER,
+    runs: NUMBER,
+    call: oneOf(null, "wide", "noball"),
+    byes: oneOf(null, "bye", "legbye"),
     allRun: FLAG,
+    declared: FLAG,
+    dismissal: oneOf(
+      null,
+      "bowled",
+      "caught",
+      "lbw",
+      "stumped",
+      "hitwicket",
+      "runout",
+      "hitout",
+      "obstructing",
+      "hittwice"
+    ),
+    out: PLAYER,
+    end: oneOf(null, "keepers-end", "bowlers-end"),
+    fielder: PLAYER,
+    joined: FLAG,
   },
-  start: { striker: PLAYER, nonStriker: PLAYER, bowler: PLAYER },
+  overEnd: { byHand: FLAG },
+  bowler: { player: PLAYER, why: oneOf("asked", "change", "sole") },
   batter: { player: PLAYER },
-  bowler: { player: PLAYER },
-  bowlerChange: { player: PLAYER },
-  alone: {},
   swap: { player: PLAYER },
-  retire: { player: PLAYER, hurt: FLAG },
+  start: { striker: PLAYER, nonStriker: PLAYER, bowler: PLAYER },
+  alone: {},
+  retire: {
+    player: PLAYER,
+    dismissal: oneOf("retired out", "retired hurt", "retired not out"),
+    joined: FLAG,
+  },
   earlyRunOut: { player: PLAYER },
-  penalty: { runs: COUNT },
-  revise: { overs: OPTIONAL_COUNT, target: OPTIONAL_COUNT },
+  timedOut: { player: PLAYER },
+  noFreeHit: {},
+  penalty: { runs: NUMBER, team: TEAM },
+  revise: { overs: NUMBER_OR_NULL, target: NUMBER_OR_NULL, chase: FLAG },
   end: {},
-}).map(([type, fields]) => ({ type, fields: Object.entries(fields) }));
-
-function rowOf(entry) {
-  const layout = LAYOUTS.findIndex(({ type }) => type === entry.type);
-  const cells = LAYOUTS[layout].fields.map(([name, kind]) =>
-    Array.isArray(kind) ? kind.indexOf(entry[name]) : (entry[name] ?? 0)
-  );
-  while (cells.at(-1) === 0) cells.pop();
-  return [layout, ...cells];
-}
+  addPlayer: { player: PLAYER },
+  dropPlayer: { player: PLAYER },
+  superOver: {},
+  award: { team: TEAM, tieBreak: FLAG },
+});
 
 // Every tap saves the whole log, so each entry is packed only once.
 const rows = new WeakMap();
 
 export function packEntry(entry) {
-  if (!rows.has(entry)) rows.set(entry, rowOf(entry));
+  if (!rows.has(entry)) rows.set(entry, pack(entry));
   return rows.get(entry);
 }
 
-function cellValue(kind, cell) {
-  if (kind === COUNT) return cell;
-  if (kind === OPTIONAL_COUNT) return cell || null;
-  if (cell >= kind.length) throw new RangeError(`${cell} is not a known choice`);
-  return kind[cell];
-}
-
-/** Throws on a row that `packEntry` could not have made. */
-export function unpackEntry([layout, ...cells]) {
-  const { type, fields } = LAYOUTS[layout];
-  const entry = { type };
-  fields.forEach(([name, kind], index) => (entry[name] = cellValue(kind, cells[index] ?? 0)));
-  return entry;
-}
+export const unpackEntry = unpack;

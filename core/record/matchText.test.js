@@ -3,16 +3,19 @@ import { readFileSync } from "node:fs";
 import { test } from "node:test";
 import { generatedMatch } from "../../testing/generatedMatch.js";
 import { act, scoreboardOf } from "../cricket/index.js";
+import { writeMark } from "../cricket/notation.js";
 import { readMatch, writeMatch } from "./matchText.js";
 
 // Holds every kind of entry. Every release must open it, so it is never rewritten.
 const FORMAT_1 = readFileSync(new URL("fixtures/format-1.json", import.meta.url), "utf8");
 
+const feedOf = ({ overByOver }) => overByOver.map(({ marks }) => marks.map(writeMark));
+
 test("a match of format 1 opens whole", () => {
   const board = scoreboardOf(readMatch(FORMAT_1).match);
   const [first, chase] = board.innings;
   assert.deepEqual(board.teams, { A: "गली XI", B: "Park Rangers" });
-  assert.deepEqual(first.feed, [
+  assert.deepEqual(feedOf(first), [
     [
       "4r",
       "wd+1",
@@ -27,7 +30,7 @@ test("a match of format 1 opens whole", () => {
     ],
     ["retire hurt", "4"],
   ]);
-  assert.deepEqual(chase.feed, [["early-runout", "wd stumped", "3", "1"]]);
+  assert.deepEqual(feedOf(chase), [["early-runout", "wd stumped", "3", "1"]]);
   assert.deepEqual(
     first.bowling.map(({ id, runs, wickets }) => [id, runs, wickets]),
     [
@@ -52,7 +55,7 @@ test("its corrections can still be undone", () => {
 test("what cannot be read says whether it is newer or damaged", () => {
   const stored = JSON.parse(FORMAT_1);
   const changed = (fields) => JSON.stringify({ ...stored, ...fields });
-  assert.deepEqual(readMatch('{"format":2}'), { problem: "newer" });
+  assert.deepEqual(readMatch('{"format":3}'), { problem: "newer" });
   const damaged = [
     "",
     "null",
@@ -68,7 +71,8 @@ test("what cannot be read says whether it is newer or damaged", () => {
 
 test("a 20-over Detailed match with the longest names takes at most 10 KB", () => {
   const match = generatedMatch({ overs: 20 });
-  const names = Object.fromEntries(Object.keys(match.names).map((id) => [id, "क".repeat(30)]));
+  const player = { name: "क".repeat(30), person: match.id };
+  const players = Object.fromEntries(Object.keys(match.players).map((id) => [id, player]));
   assert.equal(scoreboardOf(match).innings[1].legalBalls, 120);
-  assert.ok(Buffer.byteLength(writeMatch({ ...match, names })) <= 10_000);
+  assert.ok(Buffer.byteLength(writeMatch({ ...match, players })) <= 10_000);
 });

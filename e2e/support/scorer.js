@@ -1,3 +1,4 @@
+import { DISMISSALS } from "../../core/cricket/index.js";
 import { readAction } from "../../tools/script.js";
 
 const WORDS = {
@@ -83,7 +84,7 @@ export function scorerOn(page, nameOf = (id) => `Player ${id.slice(1)}`) {
   const ball = (number) => page.getByRole("button", { name: new RegExp(`^Ball ${number}:`) });
   function tapsFor(action) {
     const { type, player, number, outcome } = action;
-    const way = action.hurt ? "Retired hurt" : "Retired out";
+    const way = DISMISSALS[action.dismissal]?.name;
     const taps = {
       ball: () => tapsForBall(action, nameOf),
       batter: () => [nameOf(player)],

@@ -4,4 +4,5 @@ export { default as ResultBand } from "./components/ResultBand.js";
 export { default as ScorecardTabs } from "./components/ScorecardTabs.js";
 export { default as ScoreHeader } from "./components/ScoreHeader.js";
 export { default as ScorePanel } from "./components/ScorePanel.js";
-export { bowlingText, fixtureText, needText, scoreLine, spokenScore } from "./text.js";
+export { fixtureText, needText, scoreLine } from "../../../core/cricket/index.js";
+export { bowlingText, spokenScore } from "./text.js";

@@ -1,26 +1,56 @@
-import { act, positionOf, resultOf, targetOf, undoTarget } from "../../../core/cricket/index.js";
+import {
+  act,
+  countText,
+  fallenText,
+  positionOf,
+  resultOf,
+  resultText,
+  scoreboardOf,
+  targetInForce,
+  undoTarget,
+  wouldOverbowl,
+} from "../../../core/cricket/index.js";
 
 const UNASKED = ["ball", "reopen", "finish"];
 
-// Taking back an entry returns to a match that was still being played, so it decides nothing.
+// Taking back an entry returns to where the scorer just was, so it surprises nobody.
 const goesUnasked = (match, { type }) =>
   UNASKED.includes(type) || (type === "undo" && undoTarget(match) !== match.corrections.at(-1));
 
+const isSameResult = (one, other) =>
+  ["kind", "winner", "margin"].every((field) => one?.[field] === other?.[field]);
+
+const question = (title, lines, label) => ({
+  title,
+  text: lines.filter(Boolean).join("\n"),
+  label,
+});
+
 /** The question to ask before an action, or null. Only a ball may decide a match unasked. */
 export function confirmationFor(match, action) {
-  const after = !goesUnasked(match, action) && act(match, action).match;
-  if (!after) return null;
+  const done = !goesUnasked(match, action) && act(match, action);
+  if (!done?.match) return null;
+  const { teams, rules } = match.setup;
+  const result = resultOf(positionOf(done.match));
+  const resultLine = result && `Result: ${resultText(result, teams)}`;
+  const fallen = fallenText(done);
+
   if (action.type === "abandon") {
     const text = "All that was scored is kept, with no result. You can reopen the match later.";
-    return { title: "Abandon this match?", text, label: "Abandon" };
+    return question("Abandon this match?", [text], "Abandon");
   }
-  const result = resultOf(positionOf(after));
   if (action.type === "end") {
-    const text = result
-      ? `Result: ${result}`
-      : `The target will be ${targetOf(positionOf(after))}.`;
-    return { title: "End the innings?", text, label: "End Innings" };
+    const targetLine = `The target will be ${targetInForce(scoreboardOf(done.match))}.`;
+    return question("End the innings?", [resultLine ?? targetLine], "End Innings");
   }
-  if (!result || result === resultOf(positionOf(match))) return null;
-  return { title: "This decides the match", text: `Result: ${result}`, label: "Confirm" };
+  if (action.type === "bowler" && wouldOverbowl(positionOf(match).current, action.player)) {
+    const text = `${match.players[action.player].name} would bowl more than ${countText(rules.bowlerOvers, "over")}.`;
+    return question("Go past the limit?", [text], "Bowl anyway");
+  }
+  if (fallen) {
+    const text = `${fallen} would fall away. Undo brings everything back.`;
+    return question("Play would have ended sooner", [text, resultLine], "Confirm");
+  }
+  if (!result || isSameResult(result, resultOf(positionOf(match)))) return null;
+  return question("This decides the match", [resultLine], "Confirm");
 }

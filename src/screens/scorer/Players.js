@@ -1,12 +1,10 @@
 import { Screen } from "../../components/index.js";
-import { useTapShield } from "../../context/TapShieldContext.js";
 import { SaveNotices } from "../../features/matches/index.js";
 import { LineupForm } from "../../features/setup/index.js";
 
 /** Props: match, saved. */
 export default function Players({ match, saved }) {
-  const shield = useTapShield();
-  const toToss = () => shield.once(() => saved.update(() => ({ lineupSet: true })));
+  const toToss = () => saved.update(() => ({ lineupSet: true }));
   return (
     <Screen title="Players" subtitle="You can also rename them during the match">
       <SaveNotices saved={saved} />

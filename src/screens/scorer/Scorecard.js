@@ -1,25 +1,28 @@
 import { View } from "react-native";
-import { isClosed, nextStep, scoreboardOf } from "../../../core/cricket/index.js";
-import { Button, IconButton, Screen } from "../../components/index.js";
+import { isClosed, awaited, scoreboardOf } from "../../../core/cricket/index.js";
+import { Announcement, Button, IconButton, Screen } from "../../components/index.js";
 import { SaveNotices } from "../../features/matches/index.js";
 import { ResultBand, ScorecardTabs, fixtureText } from "../../features/scorecard/index.js";
-import { useScoringFlow } from "../../features/scoring/index.js";
+import {
+  CorrectionNotice,
+  MenuButton,
+  TieOffer,
+  useScoringFlow,
+} from "../../features/scoring/index.js";
 
 /** Props: match, saved, navigation. */
 export default function Scorecard({ match, saved, navigation }) {
   const { id } = match;
-  const { flow, sheet } = useScoringFlow(saved, match);
+  const { flow, sheet, notice } = useScoringFlow(saved, match);
   const board = scoreboardOf(match);
   const closed = isClosed(board.state);
 
-  function reopen() {
-    flow.choose({ type: "reopen" });
-    navigation.popTo("Match", { id });
-  }
+  const toScoring = () => navigation.popTo("Match", { id });
+  const reopen = () => flow.apply({ type: "reopen" }, toScoring);
 
   const actions = (
     <>
-      {nextStep(match) === "finish" && (
+      {awaited(match) === "finish" && (
         <Button label="Finish" onPress={() => flow.choose({ type: "finish" })} />
       )}
       <IconButton
@@ -27,19 +30,28 @@ export default function Scorecard({ match, saved, navigation }) {
         label="Share"
         onPress={() => navigation.navigate("Share", { id })}
       />
+      {closed && <MenuButton flow={flow} />}
     </>
   );
   return (
     <Screen title="Scorecard" subtitle={fixtureText(board.teams)} actions={actions} sheet={sheet}>
       <SaveNotices saved={saved} />
       {closed && (
-        <View className="px-4 py-1">
+        <View className="gap-2 px-4 py-1">
           <ResultBand board={board}>
             <Button label="Reopen" variant="outline" onPress={reopen} />
           </ResultBand>
+          <TieOffer match={match} flow={flow} onSuperOver={toScoring} />
         </View>
       )}
-      <ScorecardTabs board={board} onBallPress={flow.openBall} />
+      <CorrectionNotice text={notice} onUndo={flow.undoCorrection} className="mx-4 my-1" />
+      <ScorecardTabs
+        board={board}
+        onMarkPress={flow.openMark}
+        onBowlerPress={flow.openBowlerOf}
+        onPlayerPress={flow.openPlayer}
+      />
+      <Announcement text={notice} />
     </Screen>
   );
 }

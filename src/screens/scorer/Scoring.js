@@ -6,7 +6,7 @@ import {
   InPlay,
   InningsBreak,
   KeepAwake,
-  LatestScore,
+  MenuButton,
   MatchOver,
   useScoringFlow,
 } from "../../features/scoring/index.js";
@@ -23,16 +23,18 @@ const FEW_BALLS = 4;
 
 /** Mistakes are noticed a few balls late, so the over before stays while there is room for it. */
 const oversInReach = ({ mode, state, innings }) =>
-  mode === "quick" || (state === "live" && innings.at(-1).feed.at(-1)?.length <= FEW_BALLS) ? 2 : 1;
+  mode === "quick" ||
+  (state === "live" && innings.at(-1).overByOver.at(-1)?.marks.length <= FEW_BALLS)
+    ? 2
+    : 1;
 
 /** A match from its first ball to its result. Props: match, saved, navigation. */
 export default function Scoring({ match, saved, navigation }) {
   const { id } = match;
-  const { flow, sheet, lastDone } = useScoringFlow(saved, match, { prompts: true });
+  const { flow, sheet, notice, lastDone } = useScoringFlow(saved, match, { prompts: true });
   const board = scoreboardOf(match);
   const closed = isClosed(board.state);
   const { title, Stage } = STAGES[board.state];
-  const onPlayerPress = (player) => flow.open({ name: "player", id: player });
   const toScorecard = () => navigation.navigate("Scorecard", { id });
 
   const actions = (
@@ -43,13 +45,7 @@ export default function Scoring({ match, saved, navigation }) {
         label="Share"
         onPress={() => navigation.navigate("Share", { id })}
       />
-      {!closed && (
-        <IconButton
-          icon="ellipsis-vertical"
-          label="Menu"
-          onPress={() => flow.open({ name: "menu" })}
-        />
-      )}
+      <MenuButton flow={flow} />
     </>
   );
 
@@ -57,19 +53,18 @@ export default function Scoring({ match, saved, navigation }) {
     <>
       <Screen title={title} subtitle={<PublishingLabel id={id} />} actions={actions} sheet={sheet}>
         <SaveNotices saved={saved} />
-        <Stage match={match} board={board} flow={flow} onScorecard={toScorecard}>
+        <Stage match={match} board={board} flow={flow} notice={notice} onScorecard={toScorecard}>
           {board.innings.length > 0 && (
             <ScoreHeader
               board={board}
               overCount={oversInReach(board)}
-              score={<LatestScore saved={saved} />}
-              onPlayerPress={onPlayerPress}
-              onBallPress={flow.openBall}
+              onPlayerPress={flow.openPlayer}
+              onMarkPress={flow.openMark}
             />
           )}
         </Stage>
       </Screen>
-      <Announcement text={lastDone && `${lastDone}. ${spokenScore(board)}`} />
+      <Announcement text={lastDone && `${notice ?? `${lastDone}.`} ${spokenScore(board)}`} />
       {!closed && <KeepAwake />}
     </>
   );

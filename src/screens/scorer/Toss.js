@@ -1,7 +1,7 @@
 import { IconButton, Screen } from "../../components/index.js";
 import { SaveNotices } from "../../features/matches/index.js";
 import { fixtureText } from "../../features/scorecard/index.js";
-import { InningsStart, useScoringFlow } from "../../features/scoring/index.js";
+import { InningsStart, MenuButton, useScoringFlow } from "../../features/scoring/index.js";
 import { TossFields } from "../../features/setup/index.js";
 
 /** Props: match, saved. */
@@ -18,12 +18,20 @@ export default function Toss({ match, saved }) {
     <Screen
       title="Toss"
       subtitle={fixtureText(match.setup.teams)}
-      actions={toPlayers}
+      actions={
+        <>
+          {toPlayers}
+          <MenuButton flow={flow} />
+        </>
+      }
       sheet={sheet}
     >
       <SaveNotices saved={saved} />
       <InningsStart match={match} flow={flow} label="Start">
-        <TossFields match={match} saved={saved} />
+        <TossFields
+          setup={match.setup}
+          onChange={(toss) => saved.dispatch({ type: "setup", ...toss })}
+        />
       </InningsStart>
     </Screen>
   );

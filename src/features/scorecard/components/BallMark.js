@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { View } from "react-native";
-import { boundaryOf, describe, readMark } from "../../../../core/cricket/index.js";
+import { DISMISSALS, boundaryOf, describe } from "../../../../core/cricket/index.js";
 import { Label, Tappable } from "../../../components/index.js";
 
 const LOOKS = {
@@ -16,7 +16,7 @@ const LOOKS = {
 const SHORT = { wide: "Wd", noball: "Nb", bye: "b", legbye: "lb" };
 
 function ballFace(ball) {
-  const runs = `${ball.runs}${SHORT[ball.byes] ?? ""}`;
+  const runs = `${ball.runs}${SHORT[ball.byes] ?? (ball.declared ? "D" : "")}`;
   const scored = ball.call ? [SHORT[ball.call], ball.runs > 0 && `+${runs}`] : [runs];
   if (!ball.dismissal) return { look: ball.call ?? ball.byes ?? boundaryOf(ball), lines: scored };
   const withWicket = (ball.call || ball.runs > 0) && scored.filter(Boolean).join("");
@@ -25,16 +25,19 @@ function ballFace(ball) {
 
 const FACES = {
   ball: ballFace,
-  penalty: ({ runs }) => ({ look: 0, lines: ["Pen", `+${runs}`] }),
-  retire: ({ hurt }) =>
-    hurt ? { look: 0, lines: ["Ret"] } : { look: "wicket", lines: ["W", "Ret"] },
+  penalty: ({ runs }) => ({ look: 0, lines: ["Pen", runs > 0 ? `+${runs}` : `−${-runs}`] }),
+  retire: ({ dismissal }) =>
+    !DISMISSALS[dismissal].wicket
+      ? { look: 0, lines: ["Ret"] }
+      : { look: "wicket", lines: ["W", "Ret"] },
   earlyRunOut: () => ({ look: "wicket", lines: ["W", "RO"] }),
+  timedOut: () => ({ look: "wicket", lines: ["W", "TO"] }),
+  unknown: ({ text }) => ({ look: 0, lines: [text] }),
 };
 
-/** One mark of the feed. Props: mark, and for a ball that can be corrected, number and onPress. */
-function BallMark({ mark, number, onPress }) {
-  const entry = readMark(mark);
-  const { look, lines } = FACES[entry.type](entry);
+/** One mark of the feed. Props: mark, and onPress(mark) where it can be corrected. */
+function BallMark({ mark, onPress }) {
+  const { look, lines } = FACES[mark.type](mark);
   const [top, bottom] = lines;
   const { box, tone } = LOOKS[look];
   const circle = `m-0.5 h-10 min-w-10 items-center justify-center rounded-full px-[5px] ${box}`;
@@ -43,18 +46,22 @@ function BallMark({ mark, number, onPress }) {
       {bottom ? `${top}\n${bottom}` : top}
     </Label>
   );
-  return onPress && entry.type === "ball" ? (
+  return onPress ? (
     <Tappable
-      label={`Ball ${number}: ${bottom ? `${top} ${bottom}` : top}`}
-      hint={`${describe(entry)}. Opens corrections.`}
+      label={
+        mark.type === "ball"
+          ? `Ball ${mark.number}: ${bottom ? `${top} ${bottom}` : top}`
+          : describe(mark)
+      }
+      hint={`${describe(mark)}. Opens corrections.`}
       hitSlop={2}
-      onPress={() => onPress(number)}
+      onPress={() => onPress(mark)}
       className={circle}
     >
       {text}
     </Tappable>
   ) : (
-    <View role="img" accessible aria-label={describe(entry)} className={circle}>
+    <View role="img" accessible aria-label={describe(mark)} className={circle}>
       {text}
     </View>
   );

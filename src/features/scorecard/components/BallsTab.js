@@ -1,15 +1,15 @@
 import { FlatList, View } from "react-native";
 import { Placeholder } from "../../../components/index.js";
-import { oversOfBoard } from "../overs.js";
+import { cardsOf } from "../../../../core/cricket/index.js";
 import InningsBand from "./InningsBand.js";
 import OverMarks from "./OverMarks.js";
 
-/** The feed, latest over first. Props: board, onBallPress(number). */
-export default function BallsTab({ board, onBallPress }) {
-  const rows = oversOfBoard(board)
-    .flatMap((overs, index) => [
-      ...overs.map((over) => ({ key: `${index}.${over.number}`, over })),
-      ...(overs.length > 0 ? [{ key: `${index}`, innings: board.innings[index] }] : []),
+/** The feed, latest over first. Props: board, onMarkPress(mark). */
+export default function BallsTab({ board, onMarkPress }) {
+  const rows = cardsOf(board)
+    .flatMap((innings, index) => [
+      ...innings.overByOver.map((over) => ({ key: `${index}.${over.number}`, over })),
+      ...(innings.overByOver.length > 0 ? [{ key: `${index}`, innings }] : []),
     ])
     .reverse();
   const renderRow = ({ item: { innings, over } }) =>
@@ -21,7 +21,7 @@ export default function BallsTab({ board, onBallPress }) {
       />
     ) : (
       <View className="py-2">
-        <OverMarks {...over} onBallPress={onBallPress} />
+        <OverMarks over={over} onMarkPress={onMarkPress} />
       </View>
     );
   return (

@@ -1,5 +1,5 @@
-import { strikeRate, totalExtras } from "../../../../core/cricket/index.js";
-import { dismissalText, extrasText, orDash } from "../text.js";
+import { dismissalText, strikeRate, totalExtras } from "../../../../core/cricket/index.js";
+import { extrasText, orDash } from "../text.js";
 import Fact from "./Fact.js";
 import FiguresTable from "./FiguresTable.js";
 import InningsPanels from "./InningsPanels.js";

@@ -7,17 +7,27 @@ const COLUMNS = { O: "plain", M: "narrow", R: "plain", W: "narrow", Econ: "wide"
 
 /** Props: board. */
 export default function BowlingTab({ board }) {
-  const lineOf = ({ id, legalBalls, maidens, runs, wickets }) => ({
+  const lineOf = ({ id, legalBalls, maidens, runs, wickets }, ballsPerOver) => ({
     id,
     name: board.players[id],
-    figures: [oversText(legalBalls), maidens, runs, wickets, orDash(runsPerOver(runs, legalBalls))],
+    figures: [
+      oversText(legalBalls, ballsPerOver),
+      maidens,
+      runs,
+      wickets,
+      orDash(runsPerOver(runs, legalBalls, ballsPerOver)),
+    ],
   });
   return (
     <InningsPanels
       board={board}
       titleOf={({ team }) => `${board.teams[otherTeam(team)]} bowling`}
-      bodyOf={({ bowling }) => (
-        <FiguresTable heading="Bowler" columns={COLUMNS} lines={bowling.map(lineOf)} />
+      bodyOf={({ bowling, ballsPerOver }) => (
+        <FiguresTable
+          heading="Bowler"
+          columns={COLUMNS}
+          lines={bowling.map((line) => lineOf(line, ballsPerOver))}
+        />
       )}
     />
   );

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { Label } from "../../../components/index.js";
-import { scoreLine } from "../text.js";
+import { scoreLine } from "../../../../core/cricket/index.js";
 
 /** An innings' heading. Props: title, innings. */
 export default function InningsBand({ title, innings, className = "" }) {

@@ -1,16 +1,26 @@
 import { View } from "react-native";
-import { chaseOf, oversText, runsPerOver } from "../../../../core/cricket/index.js";
+import {
+  chaseOf,
+  inningsName,
+  latestCard,
+  needText,
+  oversText,
+  runRateOf,
+  scoreText,
+  targetInForce,
+} from "../../../../core/cricket/index.js";
 import { Label, Panel } from "../../../components/index.js";
-import { needText, orDash, scoreText } from "../text.js";
+import { orDash } from "../text.js";
 
 /** The latest innings' score and, in a chase, what is needed. Props: board. */
 export default function ScorePanel({ board }) {
-  const innings = board.innings.at(-1);
+  const innings = latestCard(board);
+  const target = targetInForce(board);
   const need = needText(board);
   return (
     <Panel className="px-3 py-2">
       <Label variant="label" numberOfLines={1}>
-        {board.teams[innings.team]}
+        {`${innings.number > 2 ? `${inningsName(innings.number)} · ` : ""}${board.teams[innings.team]}`}
       </Label>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Label testID="score" variant="score">
@@ -19,23 +29,23 @@ export default function ScorePanel({ board }) {
         <View className="grow items-end">
           <Label variant="small" tone="soft">
             <Label testID="overs" variant="title">
-              {oversText(innings.legalBalls)}
+              {oversText(innings.legalBalls, innings.ballsPerOver)}
             </Label>
             {` / ${innings.overs} ov`}
           </Label>
           <Label variant="small" tone="soft">
-            {`Run rate ${orDash(runsPerOver(innings.runs, innings.legalBalls))}`}
+            {`Run rate ${orDash(runRateOf(innings))}`}
           </Label>
         </View>
       </View>
-      {board.target !== null && (
+      {target !== null && (
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Label variant="heading" tone="chase">
-            {need ?? `Target ${board.target}`}
+            {need ?? `Target ${target}`}
           </Label>
           {need && (
             <Label variant="small" tone="soft">
-              {`Target ${board.target} · Req. ${chaseOf(board).requiredRate}`}
+              {`Target ${target} · Req. ${chaseOf(board).requiredRate}`}
             </Label>
           )}
         </View>

@@ -25,8 +25,8 @@ const WhileShown = ({ name, children }) =>
     </View>
   );
 
-/** The Scorecard, for scorer and viewer alike. Props: board, onBallPress(number). */
-export default function ScorecardTabs({ board, onBallPress }) {
+/** The Scorecard, for scorer and viewer alike. Props: board, and for the scorer onMarkPress(mark), onBowlerPress(ball) and onPlayerPress(id, innings). */
+export default function ScorecardTabs({ board, ...corrections }) {
   return (
     <Tabs.Navigator
       backBehavior="none"
@@ -39,7 +39,7 @@ export default function ScorecardTabs({ board, onBallPress }) {
           <Tabs.Screen key={name} name={name} options={{ icon }}>
             {() => (
               <WhileShown name={name}>
-                <Content board={board} onBallPress={onBallPress} />
+                <Content board={board} {...corrections} />
               </WhileShown>
             )}
           </Tabs.Screen>

@@ -4,8 +4,8 @@ import { extrasText, orDash } from "../text.js";
 import Fact from "./Fact.js";
 import InningsPanels from "./InningsPanels.js";
 
-function fallText({ id, runs, legalBalls }, index, players) {
-  const when = [players[id], oversText(legalBalls)].filter(Boolean).join(", ");
+function fallText({ id, runs, legalBalls }, index, { players, rules }) {
+  const when = [players[id], oversText(legalBalls, rules.ballsPerOver)].filter(Boolean).join(", ");
   return `${runs}/${index + 1} (${when})`;
 }
 
@@ -13,12 +13,15 @@ function fallText({ id, runs, legalBalls }, index, players) {
 export default function SummaryTab({ board }) {
   const bodyOf = ({ runs, legalBalls, extras, fall }) => (
     <>
-      <Fact name="Run rate" value={orDash(runsPerOver(runs, legalBalls))} />
+      <Fact
+        name="Run rate"
+        value={orDash(runsPerOver(runs, legalBalls, board.rules.ballsPerOver))}
+      />
       <Fact name="Extras" value={totalExtras(extras)} note={extrasText(extras)} />
       {fall.length > 0 && (
         <Fact
           name="Fall of wickets"
-          note={fall.map((wicket, index) => fallText(wicket, index, board.players)).join("\n")}
+          note={fall.map((wicket, index) => fallText(wicket, index, board)).join("\n")}
         />
       )}
     </>

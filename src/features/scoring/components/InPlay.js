@@ -1,21 +1,22 @@
 import { ScrollView, View } from "react-native";
 import {
+  awaited,
   describeBriefly,
-  nextStep,
   positionOf,
-  refusalOf,
   resultOf,
+  resultText,
   undoTarget,
 } from "../../../../core/cricket/index.js";
 import { Button, Notice } from "../../../components/index.js";
 import { FreeHitBanner } from "../../scorecard/index.js";
+import CorrectionNotice from "./CorrectionNotice.js";
 import Pad from "./Pad.js";
 
 const REMINDERS = { batter: "Choose the new batter", bowler: "Choose the next bowler" };
 
-/** The score above the pad. Props: match, board, flow, and the score header as children. */
-export default function InPlay({ match, board, flow, children }) {
-  const next = nextStep(match);
+/** The score above the pad. Props: match, board, flow, notice, and the score header as children. */
+export default function InPlay({ match, board, flow, notice, children }) {
+  const next = awaited(match);
   const undoable = undoTarget(match);
   return (
     <>
@@ -23,13 +24,14 @@ export default function InPlay({ match, board, flow, children }) {
         {children}
       </ScrollView>
       <View className="gap-1 px-4">
+        <CorrectionNotice text={notice} />
         {board.freeHit && <FreeHitBanner />}
         {REMINDERS[next] && <Button label={REMINDERS[next]} onPress={flow.prompt} />}
         {next === "finish" && (
           <>
             <Notice
               tint="caution"
-              text={`As it stands: ${resultOf(positionOf(match))}. Correct it, or finish.`}
+              text={`As it stands: ${resultText(resultOf(positionOf(match)), board.teams)}. Correct it, or finish.`}
             />
             <Button label="Finish" onPress={() => flow.choose({ type: "finish" })} />
           </>
@@ -37,9 +39,10 @@ export default function InPlay({ match, board, flow, children }) {
       </View>
       <Pad
         flow={flow}
+        setup={match.setup}
         undoText={undoable && describeBriefly(undoable)}
         canBowl={next === "ball"}
-        canSwap={!refusalOf(match, { type: "swap" })}
+        canSwap={Boolean(board.striker && board.nonStriker)}
         inPlay={next !== "finish"}
       />
     </>

@@ -1,24 +1,58 @@
-import { comingInnings, countText, positionOf } from "../../../../core/cricket/index.js";
+import {
+  act,
+  countText,
+  inningsName,
+  latestCard,
+  stateOf,
+} from "../../../../core/cricket/index.js";
 import { Label } from "../../../components/index.js";
+import AddPlayerRow from "./AddPlayerRow.js";
+import CorrectionNotice from "./CorrectionNotice.js";
+import FielderChips from "./FielderChips.js";
 import InningsStart from "./InningsStart.js";
 import UndoRow from "./UndoRow.js";
 
-/** Props: match, board, flow, and the score header as children. */
-export default function InningsBreak({ match, board, flow, children }) {
-  const { team, target, overs } = comingInnings(positionOf(match));
+const taskText = ({ target, overs }) =>
+  target === null
+    ? "bat first in the Super Over"
+    : `need ${countText(target, "run")} from ${countText(overs, "over")}`;
+
+/** Between two innings. Props: match, board, flow, notice, and the score header as children. */
+export default function InningsBreak({ match, board, flow, notice, children }) {
+  const { coming, teams } = board;
+  const { team } = latestCard(board);
+  const withLatecomer = act(match, { type: "addPlayer", team }).match;
+  const wouldBatOn = Boolean(withLatecomer) && stateOf(withLatecomer) === "live";
+  const footer = (
+    <>
+      <CorrectionNotice text={notice} />
+      <UndoRow match={match} flow={flow} />
+    </>
+  );
+  const isReply = coming.number > 2 && coming.target !== null;
   return (
     <InningsStart
       match={match}
       flow={flow}
-      label="Start 2nd innings"
-      footer={<UndoRow match={match} flow={flow} />}
+      label={`Start ${isReply ? "the reply" : inningsName(coming.number)}`}
+      footer={footer}
     >
       {children}
+      <FielderChips match={match} flow={flow} />
+      {wouldBatOn && (
+        <AddPlayerRow
+          match={match}
+          flow={flow}
+          team={team}
+          as="batter"
+          detail={`${teams[team]} bat on`}
+        />
+      )}
       <Label
         role="heading"
         aria-level={2}
         variant="label"
-      >{`${board.teams[team]} need ${countText(target, "run")} from ${countText(overs, "over")}`}</Label>
+      >{`${teams[coming.team]} ${taskText(coming)}`}</Label>
     </InningsStart>
   );
 }

@@ -1,42 +1,31 @@
 import { View } from "react-native";
-import { Button, ScrollBody, Row } from "../../../components/index.js";
-import { useOpeners } from "../hooks/useOpeners.js";
+import { openersOf } from "../../../../core/cricket/index.js";
+import { Button, Row, ScrollBody } from "../../../components/index.js";
 
-const PARTS = [
-  { part: "striker", title: "Striker", side: "batters" },
-  { part: "nonStriker", title: "Non-striker", side: "batters" },
-  { part: "bowler", title: "Opening bowler", side: "bowlers" },
-];
+const PARTS = { striker: "Striker", nonStriker: "Non-striker", bowler: "Opening bowler" };
 
 /** Asks for the openers in Detailed mode, and starts the innings. Props: match, flow, label, footer. */
 export default function InningsStart({ match, flow, label, footer, children }) {
-  const { openers, sides, pick } = useOpeners(match);
-  const start = <Button label={label} onPress={() => flow.choose({ type: "start", ...openers })} />;
+  const openers = openersOf(match);
+  const parts = Object.entries(PARTS).filter(([part]) => openers[part]);
   return (
     <ScrollBody
       footer={
         <>
           {footer}
-          {start}
+          <Button label={label} onPress={() => flow.choose({ type: "start", ...openers })} />
         </>
       }
     >
       {children}
-      {match.setup.mode === "detailed" && (
+      {parts.length > 0 && (
         <View className="gap-2">
-          {PARTS.map(({ part, title, side }) => (
+          {parts.map(([part, title]) => (
             <Row
               key={part}
               label={title}
-              value={match.names[openers[part]]}
-              onPress={() =>
-                flow.open({
-                  name: "opener",
-                  title,
-                  ids: sides[side],
-                  onChoose: (id) => pick(part, id),
-                })
-              }
+              value={match.players[openers[part]].name}
+              onPress={() => flow.open({ name: "opener", part, title })}
             />
           ))}
         </View>

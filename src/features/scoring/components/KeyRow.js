@@ -1,5 +1,5 @@
 import { View } from "react-native";
 
-export default function KeyRow({ children }) {
-  return <View className="flex-row gap-1.5">{children}</View>;
+export default function KeyRow({ className = "", children }) {
+  return <View className={`flex-row gap-1.5 ${className}`}>{children}</View>;
 }

@@ -1,9 +1,11 @@
 import { View } from "react-native";
 import { Button, ScrollBody } from "../../../components/index.js";
 import { InningsBand, ResultBand } from "../../scorecard/index.js";
+import CorrectionNotice from "./CorrectionNotice.js";
+import TieOffer from "./TieOffer.js";
 
-/** A completed or abandoned match. Props: board, flow, onScorecard, the score header as children. */
-export default function MatchOver({ board, flow, onScorecard, children }) {
+/** A completed or abandoned match. Props: match, board, flow, notice, onScorecard, the score header as children. */
+export default function MatchOver({ match, board, flow, notice, onScorecard, children }) {
   const footer = (
     <View className="flex-row gap-2">
       <Button
@@ -18,6 +20,8 @@ export default function MatchOver({ board, flow, onScorecard, children }) {
   return (
     <ScrollBody footer={footer}>
       <ResultBand board={board} />
+      <CorrectionNotice text={notice} onUndo={flow.undoCorrection} />
+      <TieOffer match={match} flow={flow} />
       {board.innings.length > 1 && (
         <InningsBand
           title={board.teams[board.innings[0].team]}

@@ -1,13 +1,14 @@
 import { useWindowDimensions, View } from "react-native";
 import BallKeys from "./BallKeys.js";
+import CaptionedKey from "./CaptionedKey.js";
 import Key from "./Key.js";
-import UndoKey from "./UndoKey.js";
+import KeyRow from "./KeyRow.js";
 
 const SHARE_OF_SCREEN = 0.37;
 const MOST_HEIGHT = 380;
 
-/** The fixed keys. Props: flow, undoText (null when there is nothing to undo), and what is allowed. */
-export default function Pad({ flow, undoText, canBowl, canSwap, inPlay }) {
+/** The fixed keys. Props: flow, setup, undoText (null for nothing to undo), and what is allowed. */
+export default function Pad({ flow, setup: { mode, rules }, undoText, canBowl, canSwap, inPlay }) {
   const { height } = useWindowDimensions();
   return (
     <View
@@ -15,20 +16,28 @@ export default function Pad({ flow, undoText, canBowl, canSwap, inPlay }) {
       className="gap-1.5 px-4 pt-1 pb-2"
       style={{ minHeight: Math.min(height * SHARE_OF_SCREEN, MOST_HEIGHT) }}
     >
-      <View className="grow flex-row gap-1.5">
-        <UndoKey target={undoText} onPress={() => flow.tap({ type: "undo" })} />
-        <Key
-          label="Swap"
+      <KeyRow className="grow">
+        <CaptionedKey
+          label="Undo"
           kind="tool"
-          hint="Swaps the strike"
-          disabled={!canSwap}
-          onPress={() => flow.tap({ type: "swap" })}
+          caption={undoText}
+          hint={undoText ? `Takes back: ${undoText}` : undefined}
+          disabled={!undoText}
+          onPress={() => flow.tap({ type: "undo" })}
         />
+        {mode === "detailed" && !rules.oneBatter && (
+          <Key
+            label="Swap"
+            kind="tool"
+            hint="Swaps the strike"
+            disabled={!canSwap}
+            onPress={() => flow.tap({ type: "swap" })}
+          />
+        )}
         <Key
           label="More"
           kind="tool"
-          hint="Other runs and penalties"
-          disabled={!inPlay}
+          hint="Other runs, penalties and the length of the over"
           onPress={() => flow.open({ name: "more" })}
         />
         <Key
@@ -37,11 +46,12 @@ export default function Pad({ flow, undoText, canBowl, canSwap, inPlay }) {
           disabled={!inPlay}
           onPress={() => flow.open({ name: "wicket" })}
         />
-      </View>
+      </KeyRow>
       <BallKeys
-        onRuns={(runs) => flow.tap({ type: "ball", runs })}
+        rules={rules}
+        onBall={(outcome) => flow.tap({ type: "ball", ...outcome })}
         onStep={flow.open}
-        disabled={!canBowl}
+        isDisabled={() => !canBowl}
       />
     </View>
   );

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { placeOf } from "../../../../core/cricket/index.js";
+import { serialOf } from "../../../../core/cricket/index.js";
 import { IconButton, Row } from "../../../components/index.js";
 
 /**
@@ -7,7 +7,7 @@ import { IconButton, Row } from "../../../components/index.js";
  * detailOf(id) and refusalOf(id). Those who cannot be picked come last.
  */
 export default function PlayerChoices({ match, flow, ids, onChoose, detailOf, refusalOf }) {
-  const choices = ids.map((id) => ({ id, name: match.names[id], refusal: refusalOf?.(id) }));
+  const choices = ids.map((id) => ({ id, name: match.players[id].name, refusal: refusalOf?.(id) }));
   const isShared = (name) => choices.filter((choice) => choice.name === name).length > 1;
   const ordered = [
     ...choices.filter((each) => !each.refusal),
@@ -18,7 +18,7 @@ export default function PlayerChoices({ match, flow, ids, onChoose, detailOf, re
       <Row
         label={name}
         detail={
-          [isShared(name) && `No. ${placeOf(id)}`, detailOf?.(id)].filter(Boolean).join(" · ") ||
+          [isShared(name) && `No. ${serialOf(id)}`, detailOf?.(id)].filter(Boolean).join(" · ") ||
           null
         }
         refusal={refusal}

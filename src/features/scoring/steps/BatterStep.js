@@ -1,40 +1,56 @@
 import {
   availableBatters,
+  battersIn,
+  isPairs,
   positionOf,
-  refusalOf,
   yetToBat,
 } from "../../../../core/cricket/index.js";
-import { SheetPage } from "../../../components/index.js";
-import { scoreLine } from "../../scorecard/index.js";
+import { Row } from "../../../components/index.js";
 import ActionRow from "../components/ActionRow.js";
+import AddPlayerRow from "../components/AddPlayerRow.js";
+import FielderChips from "../components/FielderChips.js";
 import PlayerChoices from "../components/PlayerChoices.js";
-import UndoRow from "../components/UndoRow.js";
+import PromptPage from "../components/PromptPage.js";
 
-const ALONE = { type: "alone" };
+function titleOf(innings) {
+  const isNewPair = isPairs(innings) && !innings.over && !innings.rules.oneBatter;
+  if (!isNewPair) return "New batter";
+  return `Next pair: ${battersIn(innings).length === 0 ? "striker" : "partner"}`;
+}
 
 /** The prompt for a new batter. */
-export default function BatterStep({ page, match, flow }) {
+export default function BatterStep({ page, match, flow, notice }) {
   const innings = positionOf(match).current;
   const fresh = yetToBat(innings);
-  const hurt = availableBatters(innings).filter((id) => !fresh.includes(id));
+  const returning = availableBatters(innings).filter((id) => !fresh.includes(id));
   const shared = { match, flow };
+  function detailOf(id) {
+    const line = innings.batting.get(id);
+    return line && `Has ${line.out ?? "batted"}: ${line.runs} (${line.balls})`;
+  }
   return (
-    <SheetPage
-      {...page}
-      title="New batter"
-      subtitle={scoreLine(innings)}
-      footer={<UndoRow {...shared} />}
-    >
+    <PromptPage {...page} {...shared} notice={notice} title={titleOf(innings)}>
+      <FielderChips {...shared} />
       <PlayerChoices
         {...shared}
-        ids={[...fresh, ...hurt]}
-        detailOf={(id) => hurt.includes(id) && "Returns after retiring hurt"}
+        ids={[...fresh, ...returning]}
+        detailOf={detailOf}
         onChoose={(player) => flow.choose({ type: "batter", player })}
       />
-      {!refusalOf(match, ALONE) && (
-        <ActionRow {...shared} action={ALONE} label="Bat alone" icon="person-outline" />
-      )}
-      {fresh.length === 0 && (
+      <ActionRow
+        {...shared}
+        rare
+        action={{ type: "alone" }}
+        label="Bat alone"
+        icon="person-outline"
+      />
+      <AddPlayerRow {...shared} team={innings.team} as="batter" />
+      <Row
+        label="Timed out"
+        icon="hourglass-outline"
+        onPress={() => flow.push({ name: "timedOut" })}
+      />
+      {fresh.length === 0 && !isPairs(innings) && (
         <ActionRow
           {...shared}
           action={{ type: "end" }}
@@ -42,6 +58,6 @@ export default function BatterStep({ page, match, flow }) {
           icon="stop-circle-outline"
         />
       )}
-    </SheetPage>
+    </PromptPage>
   );
 }

@@ -1,22 +1,69 @@
+import { availableBatters, refusalOf } from "../../../../core/cricket/index.js";
 import { Row, SheetPage } from "../../../components/index.js";
-import AllRunKeys from "../components/AllRunKeys.js";
-import RunGrid from "../components/RunGrid.js";
+import ActionRow from "../components/ActionRow.js";
+import Key from "../components/Key.js";
+import KeyRow from "../components/KeyRow.js";
+import RareRunKeys from "../components/RareRunKeys.js";
 
 const RARE_RUNS = [5, 7, 8, 9];
 
-/** The runs that have no key on the pad. */
-export default function MoreStep({ page, flow, delivery, enter }) {
+function OtherEntries({ match, flow, innings }) {
+  const shared = { match, flow, rare: true };
+  const [partner] = availableBatters(innings);
   return (
-    <SheetPage {...page} title="More" subtitle="Runs off the bat, with any overthrows">
-      {delivery.isNext && (
+    <>
+      <Row
+        label="Penalty runs"
+        icon="flag-outline"
+        refusal={refusalOf(match, { type: "penalty", runs: 1 })}
+        onPress={() => flow.push({ name: "penalty" })}
+      />
+      <ActionRow
+        {...shared}
+        action={{ type: "overEnd" }}
+        label="End over"
+        icon="play-skip-forward-outline"
+      />
+      <ActionRow
+        {...shared}
+        action={{ type: "oneMore" }}
+        label="One more ball"
+        icon="play-back-outline"
+      />
+      <ActionRow
+        {...shared}
+        action={{ type: "noFreeHit" }}
+        label="Not a free hit"
+        icon="flash-off-outline"
+      />
+      {innings.choseAlone && partner && (
         <Row
-          label="Penalty runs"
-          icon="flag-outline"
-          onPress={() => flow.push({ name: "penalty" })}
+          label="Send in a partner"
+          icon="people-outline"
+          onPress={() => flow.push({ name: "batter" })}
         />
       )}
-      <AllRunKeys onChoose={enter} />
-      <RunGrid choices={RARE_RUNS} onChoose={(runs) => enter({ runs })} />
+    </>
+  );
+}
+
+/** The runs, and the other entries, that have no key on the pad. */
+export default function MoreStep({ page, match, flow, moment, enter }) {
+  const subtitle =
+    moment.refusal?.message ?? "Runs off the bat. D is declared: the batters keep their ends";
+  return (
+    <SheetPage {...page} title="More" subtitle={subtitle}>
+      {moment.isNow && <OtherEntries match={match} flow={flow} innings={moment.innings} />}
+      {!moment.refusal && (
+        <>
+          <RareRunKeys onChoose={enter} />
+          <KeyRow className="min-h-14">
+            {RARE_RUNS.map((runs) => (
+              <Key key={runs} label={String(runs)} onPress={() => enter({ runs })} />
+            ))}
+          </KeyRow>
+        </>
+      )}
     </SheetPage>
   );
 }

@@ -1,15 +1,19 @@
+import { comingInnings, otherTeam, positionOf } from "../../../../core/cricket/index.js";
 import { SheetPage } from "../../../components/index.js";
 import PlayerChoices from "../components/PlayerChoices.js";
 
-/** Picks an opening batter or bowler. Nothing is recorded until the innings starts. */
-export default function OpenerStep({ page, match, flow, title, ids, onChoose }) {
-  function choose(id) {
-    onChoose(id);
-    flow.close();
-  }
+/** Picks an opening batter or bowler for the innings that is yet to start. */
+export default function OpenerStep({ page, match, flow, part, title }) {
+  const position = positionOf(match);
+  const { team } = comingInnings(position);
   return (
     <SheetPage {...page} title={title}>
-      <PlayerChoices match={match} flow={flow} ids={ids} onChoose={choose} />
+      <PlayerChoices
+        match={match}
+        flow={flow}
+        ids={position.sides[part === "bowler" ? otherTeam(team) : team]}
+        onChoose={(player) => flow.choose({ type: "opener", part, player })}
+      />
     </SheetPage>
   );
 }

@@ -1,34 +1,34 @@
 import { View } from "react-native";
-import { battersIn, positionOf } from "../../../../core/cricket/index.js";
+import { CALL_NAMES, DISMISSALS, RETIREMENTS, battersIn } from "../../../../core/cricket/index.js";
 import { Label, SheetPage } from "../../../components/index.js";
 import ActionRow from "../components/ActionRow.js";
 
-const WAYS = [
-  { hurt: true, label: "Retired hurt", detail: "No wicket; may return" },
-  { hurt: false, label: "Retired out", detail: "Counts as a wicket" },
-];
-
-export default function RetireStep({ page, match, flow }) {
-  const batters = battersIn(positionOf(match).current);
+/** Who retires, and how. `delivery` is the wide or no-ball whose sheet led here. */
+export default function RetireStep({ page, match, names, flow, moment, delivery }) {
+  const { innings } = moment;
+  const subtitle = delivery
+    ? `The ${CALL_NAMES[delivery.call].toLowerCase()} is scored first`
+    : "Uses no ball";
   return (
-    <SheetPage {...page} title="Retired">
-      {(batters.length > 0 ? batters : [null]).map((player) => (
-        <View key={player} role="group" aria-label={match.names[player]} className="gap-1">
-          {player && <Label variant="heading">{match.names[player]}</Label>}
-          <View className="flex-row gap-2">
-            {WAYS.map(({ hurt, ...row }) => (
-              <ActionRow
-                key={row.label}
-                match={match}
-                flow={flow}
-                action={{ type: "retire", player, hurt }}
-                className="flex-1"
-                {...row}
-              />
-            ))}
-          </View>
+    <SheetPage {...page} title="Retired" subtitle={subtitle}>
+      {(innings.named ? battersIn(innings) : [null]).map((player) => (
+        <View key={player} role="group" aria-label={names[player]} className="gap-1">
+          {player && <Label variant="heading">{names[player]}</Label>}
+          {RETIREMENTS.map((dismissal) => (
+            <ActionRow
+              key={dismissal}
+              match={match}
+              flow={flow}
+              action={moment.eventAction({ type: "retire", player, dismissal, delivery })}
+              label={DISMISSALS[dismissal].name}
+              detail={DISMISSALS[dismissal].wicket ? "Counts as a wicket" : "No wicket; may return"}
+            />
+          ))}
         </View>
       ))}
+      {innings.named && battersIn(innings).length === 0 && (
+        <Label tone="soft">Nobody is at the crease.</Label>
+      )}
     </SheetPage>
   );
 }

@@ -1,47 +1,45 @@
-import { useState } from "react";
 import { View } from "react-native";
-import { LIMITS, positionOf, readNumber, refusalOf } from "../../../../core/cricket/index.js";
+import {
+  LIMITS,
+  latestCard,
+  readNumber,
+  refusalOf,
+  scoreboardOf,
+} from "../../../../core/cricket/index.js";
 import { Button, Field, SheetPage } from "../../../components/index.js";
 
-/** New overs and, in a chase, a new target, as one entry. */
-export default function ReviseStep({ page, match, flow }) {
-  const innings = positionOf(match).current;
-  const inChase = innings.target !== null;
-  const [oversText, setOversText] = useState(String(innings.overs));
-  const [targetText, setTargetText] = useState(String(innings.target));
-  const overs = readNumber(oversText, LIMITS.overs);
-  const target = inChase ? readNumber(targetText, LIMITS.target) : { value: null };
+/** New overs and, from the break on, a new target, as one entry. */
+export default function ReviseStep({ page, match, flow, typed, onType }) {
+  const board = scoreboardOf(match);
+  const terms = board.coming ?? latestCard(board);
+  const isChase = terms.target !== null;
+  const texts = { overs: String(terms.overs), target: String(terms.target), ...typed };
+  const overs = readNumber(texts.overs, LIMITS.overs);
   const oversError =
     overs.error ?? refusalOf(match, { type: "revise", overs: overs.value })?.message;
-
   // A target that was left alone keeps following the 1st innings' total.
-  const newTarget = target.value === innings.target ? null : target.value;
-  const unchanged = overs.value === innings.overs && newTarget === null;
+  const target =
+    texts.target === String(terms.target)
+      ? { value: null }
+      : readNumber(texts.target, LIMITS.target);
+
+  const unchanged = overs.value === terms.overs && target.value === null;
   const apply = () =>
     unchanged
       ? flow.close()
-      : flow.choose({ type: "revise", overs: overs.value, target: newTarget });
+      : flow.choose({ type: "revise", overs: overs.value, target: target.value });
 
-  const field = { inputMode: "numeric", className: "flex-1" };
+  const field = (name) => ({
+    inputMode: "numeric",
+    className: "flex-1",
+    value: texts[name],
+    onChangeText: (text) => onType({ [name]: text }),
+  });
   return (
-    <SheetPage {...page} title="Revise" subtitle={inChase ? "For this chase" : "For both innings"}>
+    <SheetPage {...page} title="Revise" subtitle={isChase ? "For the chase" : "For both innings"}>
       <View className="flex-row gap-3">
-        <Field
-          {...field}
-          label="Overs"
-          value={oversText}
-          error={oversError}
-          onChangeText={setOversText}
-        />
-        {inChase && (
-          <Field
-            {...field}
-            label="Target"
-            value={targetText}
-            error={target.error}
-            onChangeText={setTargetText}
-          />
-        )}
+        <Field {...field("overs")} label="Overs" error={oversError} />
+        {isChase && <Field {...field("target")} label="Target" error={target.error} />}
       </View>
       <Button label="Apply" disabled={Boolean(oversError ?? target.error)} onPress={apply} />
     </SheetPage>

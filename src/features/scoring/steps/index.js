@@ -1,49 +1,64 @@
-import BallStep from "./BallStep.js";
+import AwardStep from "./AwardStep.js";
+import { BallStep, FielderStep, IncomingStep, OutcomeStep } from "./BallSteps.js";
 import BatterStep from "./BatterStep.js";
 import BowlerStep from "./BowlerStep.js";
 import ConfirmStep from "./ConfirmStep.js";
+import EventStep from "./EventStep.js";
 import ExtraStep from "./ExtraStep.js";
 import MenuStep from "./MenuStep.js";
 import MoreStep from "./MoreStep.js";
+import { AddPlayerStep, RenameStep } from "./NameSteps.js";
 import OpenerStep from "./OpenerStep.js";
-import OutcomeStep from "./OutcomeStep.js";
 import PenaltyStep from "./PenaltyStep.js";
-import PlayerStep from "./PlayerStep.js";
-import RenameStep from "./RenameStep.js";
-import ReplaceStep from "./ReplaceStep.js";
+import { PlayerStep, WrongBatterStep, WrongBowlerStep } from "./PlayerSteps.js";
+import RetireOfferStep from "./RetireOfferStep.js";
 import RetireStep from "./RetireStep.js";
 import ReviseStep from "./ReviseStep.js";
-import RunOutStep from "./RunOutStep.js";
+import RulesStep from "./RulesStep.js";
+import { RunOutStep, WhichEndStep, WhoIsOutStep } from "./RunOutSteps.js";
 import SquadsStep from "./SquadsStep.js";
-import WhichEndStep from "./WhichEndStep.js";
-import WhoIsOutStep from "./WhoIsOutStep.js";
-import WicketStep from "./WicketStep.js";
+import TeamsStep from "./TeamsStep.js";
+import TossStep from "./TossStep.js";
+import { RareWicketStep, TimedOutStep, WicketStep } from "./WicketSteps.js";
 
 /**
  * The pages of the scoring sheet. Each gets its step's own fields, and:
  * - page: props for its SheetPage
- * - match, flow
- * - delivery: the ball being described (see delivery.js), and enter(outcome), which records it
+ * - match, names (by place), flow, and the `notice` of a correction
+ * - moment: the point of the match being described (see moment.js), and enter(outcome) for its ball
+ * - typed: its form's values so far, and onType(values) to add to them
  */
 export const STEPS = {
+  addPlayer: AddPlayerStep,
+  award: AwardStep,
   ball: BallStep,
   batter: BatterStep,
   bowler: BowlerStep,
   confirm: ConfirmStep,
+  event: EventStep,
   extra: ExtraStep,
+  fielder: FielderStep,
+  incoming: IncomingStep,
   menu: MenuStep,
   more: MoreStep,
   opener: OpenerStep,
   outcome: OutcomeStep,
   penalty: PenaltyStep,
   player: PlayerStep,
+  rareWicket: RareWicketStep,
   rename: RenameStep,
-  replace: ReplaceStep,
   retire: RetireStep,
+  retireOffer: RetireOfferStep,
   revise: ReviseStep,
+  rules: RulesStep,
   runOut: RunOutStep,
   squads: SquadsStep,
+  teams: TeamsStep,
+  timedOut: TimedOutStep,
+  toss: TossStep,
   whichEnd: WhichEndStep,
   whoIsOut: WhoIsOutStep,
   wicket: WicketStep,
+  wrongBatter: WrongBatterStep,
+  wrongBowler: WrongBowlerStep,
 };

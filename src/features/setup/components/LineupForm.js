@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { TEAMS, placeOf, readName, squadOf, teamOf } from "../../../../core/cricket/index.js";
+import { TEAMS, serialOf, readName, teamOf } from "../../../../core/cricket/index.js";
 import { Button, Field, ScrollBody, Label, Notice } from "../../../components/index.js";
 
-const labelOf = (id) => `Player ${placeOf(id)}`;
+const labelOf = (id) => `Player ${serialOf(id)}`;
 
 /** Both sides' names. Props: match, onRename(id, name) as each is typed, onContinue. */
 export default function LineupForm({ match, onRename, onContinue }) {
@@ -34,12 +34,12 @@ export default function LineupForm({ match, onRename, onContinue }) {
             {match.setup.teams[team]}
           </Label>
           <View className="flex-row flex-wrap justify-between gap-y-2">
-            {squadOf(match.setup, team).map((id) => (
+            {match.setup.sides[team].map((id) => (
               <Field
                 key={id}
                 label={labelOf(id)}
                 className="w-[48.5%]"
-                value={typed[id] ?? match.names[id]}
+                value={typed[id] ?? match.players[id].name}
                 error={id in typed ? readName(typed[id]).error : undefined}
                 onChangeText={(text) => type(id, text)}
               />

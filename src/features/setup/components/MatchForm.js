@@ -22,6 +22,10 @@ export default function MatchForm({ onCreate }) {
     value: draft[name],
     onChange: (value) => setupDraft.setState({ [name]: value }),
   });
+  const bindRule = (name) => ({
+    value: draft.rules[name],
+    onChange: (value) => setupDraft.setState({ rules: { ...draft.rules, [name]: value } }),
+  });
   function create() {
     onCreate({
       ...draft,
@@ -49,8 +53,8 @@ export default function MatchForm({ onCreate }) {
       </View>
       <Segments label="Mode" options={MODES} hint={MODE_HINTS[draft.mode]} {...bind("mode")} />
       <View className="-mt-2">
-        <Toggle label="Last batter may bat alone" {...bind("lastBatterAlone")} />
-        <Toggle label="Free hit after a no-ball" {...bind("freeHit")} />
+        <Toggle label="Last batter may bat alone" {...bindRule("lastBatterAlone")} />
+        <Toggle label="Free hit after a no-ball" {...bindRule("freeHit")} />
       </View>
     </ScrollBody>
   );

@@ -3,16 +3,9 @@ import { Segments } from "../../../components/index.js";
 
 const CHOICES = { bat: "Bat", bowl: "Bowl" };
 
-/** Props: match, saved. */
-export default function TossFields({ match: { setup }, saved }) {
-  const bind = (name) => ({
-    value: setup[name],
-    onChange: (value) =>
-      // Another tab may have started the match meanwhile, and then the toss stands.
-      saved.update((match) =>
-        match.entries.length > 0 ? null : { setup: { ...match.setup, [name]: value } }
-      ),
-  });
+/** Props: setup, and onChange, which gets `{ tossWinner }` or `{ tossChoice }`. */
+export default function TossFields({ setup, onChange }) {
+  const bind = (name) => ({ value: setup[name], onChange: (value) => onChange({ [name]: value }) });
   return (
     <>
       <Segments label="Toss won by" options={setup.teams} {...bind("tossWinner")} />

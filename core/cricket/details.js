@@ -1,0 +1,117 @@
+// What a match holds outside its log. Each action returns `{ match }` or `{ refusal }`.
+import { comingInnings } from "./effects.js";
+import { readName, readTeamNames } from "./fields.js";
+import { LIMITS, isWithin } from "./limits.js";
+import { refuse } from "./refusals.js";
+import { positionOf } from "./replay.js";
+import { areRules } from "./rules.js";
+import { MODES, TOSS_CHOICES, changedSetup } from "./setup.js";
+import { TEAMS, byTeam, otherTeam, placesFrom } from "./sides.js";
+
+const readText = (text) => readName(typeof text === "string" ? text : "");
+
+/** `{ player }` with its name tidied, or `{ refusal }`. */
+export function readPlayer({ name, person = null }) {
+  const { value, error } = readText(name);
+  if (error) return refuse("bad-name", error);
+  return person === null || typeof person === "string"
+    ? { player: { name: value, person } }
+    : refuse("unknown-value");
+}
+
+/** Each side as it is now, in the form that `blankMatch` and the `setup` action take. */
+export const lineupsOf = (match) =>
+  byTeam((team) => positionOf(match).sides[team].map((id) => ({ id, ...match.players[id] })));
+
+/** Who opens the coming innings: those picked who are still in their sides, else the first names. */
+export function openersOf(match) {
+  const position = positionOf(match);
+  if (match.setup.mode === "quick") return { striker: null, nonStriker: null, bowler: null };
+  const { team } = comingInnings(position);
+  const picked = match.openers[team] ?? {};
+  const choose = (side, id, other) =>
+    side.includes(id) && id !== other ? id : side.find((each) => each !== other);
+  const { oneBatter } = match.setup.rules;
+  const striker = choose(position.sides[team], picked.striker, !oneBatter && picked.nonStriker);
+  return {
+    striker,
+    nonStriker: oneBatter ? null : choose(position.sides[team], picked.nonStriker, striker),
+    bowler: choose(position.sides[otherTeam(team)], picked.bowler),
+  };
+}
+
+/** Picks the `player` for one `part`. Picking the other opener exchanges the two. */
+function opener(match, { part, player }) {
+  const position = positionOf(match);
+  const { team } = comingInnings(position);
+  const openers = openersOf(match);
+  if (!Object.hasOwn(openers, part) || !openers[part]) return refuse("unknown-value");
+  if (!position.sides[part === "bowler" ? otherTeam(team) : team].includes(player))
+    return refuse("not-in-side");
+  const holder = Object.keys(openers).find((other) => openers[other] === player) ?? part;
+  const picked = { ...openers, [holder]: openers[part], [part]: player };
+  return { match: { ...match, openers: { ...match.openers, [team]: picked } } };
+}
+
+/** The place keeps its `person` unless another is given. */
+function rename(match, { player: id, name, person }) {
+  if (!Object.hasOwn(match.players, id)) return refuse("not-in-side");
+  const { player, refusal } = readPlayer({
+    name,
+    person: person === undefined ? match.players[id].person : person,
+  });
+  return refusal
+    ? { refusal }
+    : { match: { ...match, players: { ...match.players, [id]: player } } };
+}
+
+function teams(match, action) {
+  const { A, B } = readTeamNames(String(action.teams?.A ?? ""), String(action.teams?.B ?? ""));
+  if (A.error || B.error) return refuse("bad-name", A.error ?? B.error);
+  return { match: { ...match, setup: { ...match.setup, teams: { A: A.value, B: B.value } } } };
+}
+
+/** Either name can be null, for none. */
+function series(match, action) {
+  const { series: name, knockout } = { ...match, ...action };
+  const read = [name, name === null ? null : knockout].map((text) =>
+    text === null ? { value: null } : readText(text)
+  );
+  const error = read[0].error ?? read[1].error;
+  if (error) return refuse("bad-name", error);
+  return { match: { ...match, series: read[0].value, knockout: read[1].value } };
+}
+
+/** Any of `teams`, `mode`, `overs`, `rules`, `lineups` and the toss, before the match starts. */
+function setup(match, action) {
+  if (positionOf(match).current) return refuse("match-started");
+  const {
+    mode,
+    overs,
+    tossWinner,
+    tossChoice,
+    rules,
+    teams: names,
+  } = changedSetup(match.setup, action);
+  const lineups = action.lineups ?? lineupsOf(match);
+  const isKnown =
+    MODES.includes(mode) && TEAMS.includes(tossWinner) && TOSS_CHOICES.includes(tossChoice);
+  if (!isKnown) return refuse("unknown-value");
+  if (!isWithin(overs, LIMITS.overs)) return refuse("overs-range");
+  if (!areRules(rules)) return refuse("unknown-rule");
+  if (!TEAMS.every((team) => isWithin(lineups[team]?.length, LIMITS.side)))
+    return refuse("side-range");
+  const { sides, players } = placesFrom(lineups);
+  for (const id of Object.keys(players)) {
+    const { player, refusal } = readPlayer(players[id]);
+    if (refusal) return { refusal };
+    players[id] = player;
+  }
+  const changed = { ...match.setup, mode, overs, tossWinner, tossChoice, rules, sides };
+  return teams(
+    { ...match, setup: changed, players, entries: [], corrections: [] },
+    { teams: names }
+  );
+}
+
+export const DETAILS = { opener, rename, teams, series, setup };

@@ -1,0 +1,39 @@
+// Teams, and the places in their sides.
+
+export const TEAMS = ["A", "B"];
+export const PLACE_ID = /^[AB][1-9]\d{0,3}$/;
+
+export const otherTeam = (team) => (team === "A" ? "B" : "A");
+export const byTeam = (valueFor) => ({ A: valueFor("A"), B: valueFor("B") });
+
+export const teamOf = (id) => id[0];
+export const serialOf = (id) => Number(id.slice(1));
+
+/** The lowest id of the team that is not among `taken`. */
+export function freePlace(team, taken) {
+  let serial = 1;
+  while (taken.includes(team + serial)) serial += 1;
+  return team + serial;
+}
+
+export const unnamedPlayer = (id) => ({ name: `Player ${serialOf(id)}`, person: null });
+
+/**
+ * Turns each team's lineup, a list of `{ id, name, person }`, into `{ sides, players }`. All three
+ * fields are optional. A place keeps its id for as long as it stays in its team.
+ */
+export function placesFrom(lineups) {
+  const players = {};
+  const sides = byTeam((team) => {
+    const kept = lineups[team]
+      .map(({ id }) => id)
+      .filter((id) => PLACE_ID.test(id) && teamOf(id) === team);
+    return lineups[team].map(({ id: given, name, person }) => {
+      const keeps = kept.includes(given) && !players[given];
+      const id = keeps ? given : freePlace(team, [...kept, ...Object.keys(players)]);
+      players[id] = name === undefined ? unnamedPlayer(id) : { name, person: person ?? null };
+      return id;
+    });
+  });
+  return { sides, players };
+}

@@ -1,0 +1,20 @@
+import { TEAMS } from "../../../../core/cricket/index.js";
+import { SheetPage } from "../../../components/index.js";
+import ActionRow from "../components/ActionRow.js";
+
+export default function AwardStep({ page, match, flow }) {
+  return (
+    <SheetPage {...page} title="Who wins?" subtitle="For a walkover, a par score or a bowl-out">
+      {TEAMS.map((team) => (
+        <ActionRow
+          key={team}
+          match={match}
+          flow={flow}
+          action={{ type: "award", team }}
+          label={match.setup.teams[team]}
+          className="min-h-14"
+        />
+      ))}
+    </SheetPage>
+  );
+}

@@ -1,0 +1,195 @@
+// Correcting a ball: what is wrong with it, what it should have been, and who that brings in.
+import {
+  DISMISSALS,
+  ENDS,
+  ballNumber,
+  describe,
+  inningsName,
+  positionOf,
+  runChoices,
+} from "../../../../core/cricket/index.js";
+import { Label, Notice, Row, SheetPage } from "../../../components/index.js";
+import ActionRow from "../components/ActionRow.js";
+import BallKeys, { ballKeysFor } from "../components/BallKeys.js";
+import CorrectionPage from "../components/CorrectionPage.js";
+import { fielderLabel, fieldersFor } from "../components/FielderChips.js";
+import Key from "../components/Key.js";
+import KeyRow from "../components/KeyRow.js";
+import PlayerChoices from "../components/PlayerChoices.js";
+import { incomingChoices, refusalWhoeverCameIn } from "../incoming.js";
+
+export function BallStep({ page, match, names, flow, number }) {
+  const { deliveries } = positionOf(match);
+  const [ball, next] = [deliveries[number - 1], deliveries[number]];
+  const { bowler, striker, nonStriker, out, fielder } = ball;
+  const isLastOfOver = next?.innings !== ball.innings || next.over !== ball.over;
+  const enterAgain = (fields) => flow.push({ name: "outcome", correction: { number, ...fields } });
+  const shared = { match, flow };
+  return (
+    <CorrectionPage
+      {...page}
+      {...shared}
+      title={`${ballNumber(ball)} · ${describe(ball)}`}
+      subtitle={
+        bowler
+          ? `${names[bowler]} to ${names[striker]}${DISMISSALS[ball.dismissal]?.running ? ` · ${names[out]} out` : ""}`
+          : inningsName(ball.innings)
+      }
+    >
+      <ActionRow
+        {...shared}
+        action={{ type: "remove", number }}
+        label="Remove"
+        icon="trash-outline"
+        tone="danger"
+      />
+      {bowler && (
+        <Row
+          label="Wrong bowler"
+          icon="tennisball-outline"
+          onPress={() => flow.push({ name: "wrongBowler", number })}
+        />
+      )}
+      {nonStriker && (
+        <ActionRow
+          {...shared}
+          action={{ type: "swapFrom", number }}
+          label="Swap batters from this ball"
+          icon="swap-horizontal"
+        />
+      )}
+      <Row
+        label="Insert a missed ball before"
+        icon="add-circle-outline"
+        onPress={() => enterAgain({ type: "insert" })}
+      />
+      {isLastOfOver && next && (
+        <Row
+          label="Insert a missed ball after"
+          icon="add-circle-outline"
+          onPress={() => enterAgain({ type: "insert", after: true })}
+        />
+      )}
+      {fieldersFor(match, ball) && (
+        <Row
+          label="Fielder"
+          icon="hand-left-outline"
+          detail={fielder && fielderLabel(match, fielder)}
+          onPress={() => flow.push({ name: "fielder", number })}
+        />
+      )}
+      <Row
+        label="Edit"
+        icon="pencil"
+        className="min-h-16"
+        onPress={() => enterAgain({ type: "edit" })}
+      />
+    </CorrectionPage>
+  );
+}
+
+/** Each key's refusal, tried with its plainest ball, so that nobody enters a whole one in vain. */
+function keyRefusals(match, moment) {
+  const refusalOf = (outcome) => refusalWhoeverCameIn(match, moment, moment.ballAction(outcome));
+  const runOuts = [moment.striker, moment.nonStriker ?? moment.striker].map((out) =>
+    refusalOf({ dismissal: "runout", out, end: Object.keys(ENDS)[0] })
+  );
+  return Object.fromEntries([
+    ...ballKeysFor(match.setup.rules).map(({ label, outcome }) => [
+      label,
+      refusalOf({ runs: runChoices(outcome)[0], ...outcome }),
+    ]),
+    ["More", refusalOf({ runs: 5 })],
+    ["Wicket", runOuts.every(Boolean) ? runOuts[0] : null],
+  ]);
+}
+
+/** The pad again, for a ball that is being edited or inserted. */
+export function OutcomeStep({ page, match, flow, moment, enter, correction }) {
+  const ball = positionOf(match).deliveries[correction.number - 1];
+  const heading =
+    correction.type === "edit"
+      ? { title: `Edit ball ${ballNumber(ball)}`, subtitle: `Now: ${describe(ball)}` }
+      : {
+          title: "Missed ball",
+          subtitle: `Goes in ${correction.after ? "after" : "before"} ball ${ballNumber(ball)}`,
+        };
+  const refusals = keyRefusals(match, moment);
+  const refusal = Object.values(refusals).find(Boolean);
+  const isDisabled = (label) => Boolean(refusals[label]);
+  return (
+    <SheetPage {...page} {...heading}>
+      {refusal && <Notice tint="caution" text={`Some keys are off. ${refusal.message}`} />}
+      <KeyRow>
+        <Key
+          label="More"
+          kind="tool"
+          disabled={isDisabled("More")}
+          onPress={() => flow.push({ name: "more" })}
+        />
+        <Key
+          label="Wicket"
+          kind="wicket"
+          disabled={isDisabled("Wicket")}
+          onPress={() => flow.push({ name: "wicket" })}
+        />
+      </KeyRow>
+      <BallKeys
+        rules={match.setup.rules}
+        onBall={enter}
+        onStep={flow.push}
+        isDisabled={isDisabled}
+      />
+    </SheetPage>
+  );
+}
+
+const CAME_IN_LATER = { message: "Recorded as coming in later" };
+
+/** Who came in after a wicket that was missed. `action` is the correction that needs to know. */
+export function IncomingStep({ page, match, flow, moment, action }) {
+  const choices = incomingChoices(match, moment, action);
+  const { batting } = positionOf(match).innings[moment.innings.number - 1];
+  function refusalOf(id) {
+    const { refusal } = choices.find((choice) => choice.id === id);
+    return refusal && batting.has(id) ? CAME_IN_LATER : refusal;
+  }
+  const ids = choices.map(({ id }) => id);
+  return (
+    <SheetPage {...page} title="Who came in?" subtitle="They take over the later balls">
+      {ids.map(refusalOf).includes(CAME_IN_LATER) && (
+        <Label variant="caption" tone="soft">
+          If the right one is recorded as coming in later, pick whoever really came in then.
+          Afterwards tap either name, and Wrong player, to exchange the two.
+        </Label>
+      )}
+      <PlayerChoices
+        match={match}
+        flow={flow}
+        ids={ids}
+        refusalOf={refusalOf}
+        onChoose={(incoming) => flow.choose({ ...action, incoming })}
+      />
+    </SheetPage>
+  );
+}
+
+export function FielderStep({ page, match, flow, number }) {
+  const ball = positionOf(match).deliveries[number - 1];
+  const choose = (fielder) => flow.choose({ type: "fielder", number, fielder });
+  return (
+    <SheetPage {...page} title={`${DISMISSALS[ball.dismissal].name} by`}>
+      {ball.fielder && (
+        <Row label="Nobody" icon="close-circle-outline" onPress={() => choose(null)} />
+      )}
+      {fieldersFor(match, ball).map((id) => (
+        <Row
+          key={id}
+          label={fielderLabel(match, id)}
+          detail={id === ball.bowler ? "The bowler" : null}
+          onPress={() => choose(id)}
+        />
+      ))}
+    </SheetPage>
+  );
+}

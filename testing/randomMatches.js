@@ -1,0 +1,63 @@
+import * as fc from "fast-check";
+import { DEFAULT_RULES, awaited, openersOf, positionOf } from "../core/cricket/index.js";
+
+export const RUNS = {
+  seed: Number(process.env.SEED ?? 2027),
+  numRuns: Number(process.env.RUNS ?? 250),
+};
+
+const HOUSE_VALUES = {
+  lastBatterAlone: [true],
+  freeHit: [false],
+  bowlerOvers: [1],
+  wicketRuns: [2, 5],
+  retireAt: [{ runs: 6 }, { balls: 3 }],
+  wideRuns: [0, 2],
+  noBallRuns: [0, 3],
+  pairOvers: [1, 2],
+  lbw: [false],
+  byes: [false],
+  ballsPerOver: [3, 5, 8],
+  rebowl: ["never", "last-over"],
+  wickets: [1, 3],
+  oneBatter: [true],
+  consecutiveOvers: [true],
+  declaredRuns: [true],
+};
+
+const rules = Object.entries(DEFAULT_RULES).map(([name, standard]) => [
+  name,
+  fc.oneof({ weight: 3, arbitrary: fc.constant(standard) }, fc.constantFrom(...HOUSE_VALUES[name])),
+]);
+
+/** A script's setup with random rules, and sides of `fewest` to `most` players. */
+export function setups(fewest, most) {
+  const side = fc.integer({ min: fewest, max: most });
+  return fc.record({
+    overs: fc.integer({ min: 1, max: 4 }),
+    players: fc.tuple(side, side),
+    mode: fc.constantFrom("detailed", "detailed", "detailed", "quick"),
+    batFirst: fc.constantFrom("A", "B"),
+    ...Object.fromEntries(rules),
+  });
+}
+
+/** BATTER stands for a batter who is in. */
+export const BALLS = [
+  ..."0,0,0,1,1,1,1d,2,3,4,4r,6,7,1b,2lb,wd,wd+1,nb,nb+4,nb+1b".split(","),
+  ..."0 bowled,0 caught,0 hittwice,wd stumped".split(","),
+  "1 runout BATTER keepers-end",
+  "nb+2 runout BATTER bowlers-end",
+];
+
+export const withBatter = (text, batter) =>
+  batter ? text.replace("BATTER", batter) : text.replace(/ BATTER( \S+-end)?/, "");
+
+/** Every action that could answer what the match waits for. */
+export function answersTo(match) {
+  const { batters, bowlers } = positionOf(match).current ?? {};
+  const type = awaited(match) ?? "reopen";
+  const players = { batter: batters, bowler: bowlers }[type];
+  if (players) return players.map((player) => ({ type, player }));
+  return [type === "start" ? { type, ...openersOf(match) } : { type }];
+}
