@@ -114,7 +114,7 @@ scenario(
   async (open) => {
     const { page, context, begin } = await open();
     await begin();
-    await button(page, "0").tap({ trial: true });
+    await button(page, "1").tap({ trial: true });
     const input = await context.newCDPSession(page);
     const touch = (type, ...touchPoints) =>
       input.send("Input.dispatchTouchEvent", { type, touchPoints });
@@ -138,7 +138,7 @@ scenario(
 scenario("twenty fast taps record twenty balls in order", async (open) => {
   const { page, begin, tap } = await open();
   await begin();
-  await button(page, "0").tap({ trial: true });
+  await button(page, "1").tap({ trial: true });
   const runs = [..."11122033446611023400"];
   const spots = await Promise.all(runs.map((key) => centreOf(button(page, key))));
   for (const { x, y } of spots) await page.touchscreen.tap(x, y);
@@ -170,7 +170,7 @@ scenario("a double tap in a sheet records one, and never falls through", async (
   await tap("Wicket");
   await doubleTap("LBW");
   await doubleTap("Player 10");
-  await button(page, "0").tap({ trial: true });
+  await button(page, "1").tap({ trial: true });
   assert.deepEqual(await marksOn(page), ["Wd+1", "W"]);
   assert.match(await page.getByTestId("Striker").innerText(), /Player 10/);
 });
