@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { nextStep } from "../../../core/cricket/index.js";
+import { awaited } from "../../../core/cricket/index.js";
+import { snapshotOf } from "../../../core/live/snapshot.js";
 import { setAppState } from "../../../testing/app/appState.js";
 import { disk } from "../../../testing/app/asyncStorage.js";
 import { breakStorage, healStorage, kill, launch, wait } from "../../../testing/app/phone.js";
@@ -13,7 +14,7 @@ async function relaunched(id) {
   await phone.open(id);
   return phone;
 }
-const feedOf = (phone, id) => phone.boardOf(id).innings[0].feed.flat().join(", ");
+const feedOf = (phone, id) => snapshotOf(phone.viewOf(id).match).innings[0].feed.flat().join(", ");
 
 test("a restart after every entry resumes at the same state and prompt", async () => {
   let phone = await launch();
@@ -24,7 +25,7 @@ test("a restart after every entry resumes at the same state and prompt", async (
     const { match } = phone.viewOf(id);
     phone = await relaunched(id);
     expect(phone.viewOf(id).match).toEqual(match);
-    expect(nextStep(phone.viewOf(id).match)).toBe(nextStep(match));
+    expect(awaited(phone.viewOf(id).match)).toBe(awaited(match));
   }
   expect(phone.boardOf(id).result).toBe("Team B won by 4 wickets");
 });
