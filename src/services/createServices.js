@@ -5,6 +5,7 @@ import { SERVER_URL } from "../config/serverUrl.js";
 import { confirmClosing, onBackground, onWake } from "./hostEvents";
 import { createFollower } from "./live/follower.js";
 import { createPublisher } from "./live/publisher.js";
+import { createSeriesIndex } from "./series/seriesIndex.js";
 import { openDeviceStorage } from "./storage/deviceStorage";
 import { createMatchLibrary } from "./storage/matchLibrary.js";
 import { createOutbox } from "./storage/outbox.js";
@@ -22,6 +23,7 @@ export function createServices({
   const settings = createSettingsStore(saver);
   const matches = createMatchLibrary({ storage, saver, outbox });
   const publisher = createPublisher({ api, matches, outbox });
+  const seriesIndex = createSeriesIndex(storage);
 
   return {
     api,
@@ -30,6 +32,7 @@ export function createServices({
     settings,
     matches,
     publisher,
+    seriesIndex,
 
     /** What New Match holds so far, so that leaving it loses no typed name. */
     setupDraft: createStore(() => DEFAULT_SETUP),
@@ -49,8 +52,10 @@ export function createServices({
     run() {
       settings.sync();
       matches.refresh();
+      seriesIndex.sync();
       const stops = [
         publisher.run(),
+        matches.onSaved(seriesIndex.note),
         onWake(saver.flush),
         onWake(publisher.resume),
         onBackground(saver.flush),

@@ -36,6 +36,7 @@ export default function MenuStep({ page, match, flow }) {
       {stepRow("teams", "Team names", "pencil")}
       {hasStarted && stepRow("toss", "Toss", "sync-outline")}
       {hasStarted && stepRow("rules", "Rules", "book-outline", presetOf(match.setup.rules))}
+      {stepRow("series", "Series", "trophy-outline", match.series)}
       {canRevise &&
         stepRow(
           "revise",

@@ -16,6 +16,7 @@ import RetireStep from "./RetireStep.js";
 import ReviseStep from "./ReviseStep.js";
 import RulesStep from "./RulesStep.js";
 import { RunOutStep, WhichEndStep, WhoIsOutStep } from "./RunOutSteps.js";
+import SeriesStep from "./SeriesStep.js";
 import SquadsStep from "./SquadsStep.js";
 import TeamsStep from "./TeamsStep.js";
 import TossStep from "./TossStep.js";
@@ -52,6 +53,7 @@ export const STEPS = {
   revise: ReviseStep,
   rules: RulesStep,
   runOut: RunOutStep,
+  series: SeriesStep,
   squads: SquadsStep,
   teams: TeamsStep,
   timedOut: TimedOutStep,

@@ -1,0 +1,1 @@
+export { default as SeriesField } from "./components/SeriesField.js";
