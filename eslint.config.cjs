@@ -6,7 +6,7 @@ const TESTS = ["**/*.test.js"];
 /** Imports run one way along this list. */
 const LAYERS = ["navigation", "screens", "features", "hooks", "context", "services", "api"];
 const BASICS = ["components", "theme", "config", "utils"];
-const FEATURES = ["following", "matches", "scorecard", "scoring", "setup", "sharing"];
+const FEATURES = ["files", "following", "matches", "scorecard", "scoring", "setup", "sharing"];
 const inSrc = (folder) => `./src/${folder}`;
 
 const zones = [
@@ -73,7 +73,14 @@ module.exports = [
     rules: {
       "no-restricted-imports": [
         "error",
-        { patterns: [{ regex: "^(?!\\.|zod$|diff/|unicode-segmenter/)", message: "The core is plain JavaScript." }] },
+        {
+          patterns: [
+            {
+              regex: "^(?!\\.|zod$|diff/|unicode-segmenter/)",
+              message: "The core is plain JavaScript.",
+            },
+          ],
+        },
       ],
       "no-restricted-properties": [
         "error",

@@ -17,3 +17,6 @@ jest.mock("uniwind", () => ({
   useUniwind: () => ({ theme: "light" }),
   useCSSVariable: () => "white",
 }));
+jest.mock("expo-file-system", () => require("./sentFiles.js"));
+jest.mock("expo-sharing", () => require("./sentFiles.js"));
+jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn(async () => "iVBORw0KGgo=") }));

@@ -1,0 +1,36 @@
+import { useState } from "react";
+import { Button, Notice, raiseTapShield } from "../../../components/index.js";
+import { sendFile } from "../sendFile";
+
+// A name may hold a team's, and these would make a path of it or be refused.
+const NOT_IN_A_NAME = /[\s/\\:*?"<>|#%[\]{}^`]+/g;
+const MOST_NAME_LETTERS = 50;
+
+const safeName = (name) => [...name.replace(NOT_IN_A_NAME, "-")].slice(-MOST_NAME_LETTERS).join("");
+
+/**
+ * Shares a file, or in a browser that cannot, downloads it. Props: those of Button, and
+ * - makeFile: resolves to `{ name, type, text }` or `{ name, type, base64 }`
+ * - failure: what to say if it cannot be made or sent
+ */
+export default function SendFileButton({ makeFile, failure, ...button }) {
+  const [busy, setBusy] = useState(false);
+  const [failed, setFailed] = useState(false);
+
+  async function send() {
+    raiseTapShield();
+    setFailed(false);
+    setBusy(true);
+    await makeFile()
+      .then((file) => sendFile({ ...file, name: safeName(file.name) }))
+      .catch(() => setFailed(true));
+    setBusy(false);
+  }
+
+  return (
+    <>
+      {failed && <Notice text={failure} />}
+      <Button {...button} disabled={busy || button.disabled} aria-busy={busy} onPress={send} />
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { default as SendFileButton } from "./components/SendFileButton.js";
+export { default as SendImageButton } from "./components/SendImageButton.js";
