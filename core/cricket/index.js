@@ -21,6 +21,7 @@ export * from "./figures.js";
 export { dismissalRefusal, endMatters, runChoices } from "./legality.js";
 export { LIMITS, limitText } from "./limits.js";
 export { BYE_NAMES, CALL_NAMES, boundaryOf, callRuns, outcomeOf } from "./outcome.js";
+export * from "./performers.js";
 export { awaited, isClosed, positionAt, positionOf, stateOf } from "./replay.js";
 export { resultOf } from "./result.js";
 export {

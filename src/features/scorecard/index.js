@@ -1,3 +1,4 @@
+export { default as BestPerformers } from "./components/BestPerformers.js";
 export { default as FreeHitBanner } from "./components/FreeHitBanner.js";
 export { default as InningsBand } from "./components/InningsBand.js";
 export { default as ResultBand } from "./components/ResultBand.js";

@@ -1,11 +1,11 @@
 import { FlatList, View } from "react-native";
-import { Placeholder } from "../../../components/index.js";
-import { cardsOf } from "../../../../core/cricket/index.js";
+import { Label, Placeholder, Tappable } from "../../../components/index.js";
+import { cardsOf, spellsOf } from "../../../../core/cricket/index.js";
 import InningsBand from "./InningsBand.js";
 import OverMarks from "./OverMarks.js";
 
 /** The feed, latest over first. Props: board, onMarkPress(mark). */
-export default function BallsTab({ board, onMarkPress }) {
+export default function BallsTab({ board, header, onMarkPress, onBowlerPress }) {
   const rows = cardsOf(board)
     .flatMap((innings, index) => [
       ...innings.overByOver.map((over) => ({ key: `${index}.${over.number}`, over })),
@@ -22,12 +22,26 @@ export default function BallsTab({ board, onMarkPress }) {
     ) : (
       <View className="py-2">
         <OverMarks over={over} onMarkPress={onMarkPress} />
+        {onBowlerPress &&
+          spellsOf(over).map((ball) => (
+            <Tappable
+              key={ball.number}
+              label={`Over ${over.number} bowler: ${board.players[ball.bowler]}`}
+              onPress={() => onBowlerPress(ball)}
+              className="min-h-11 justify-center"
+            >
+              <Label variant="label" tone="primary">
+                {board.players[ball.bowler]}
+              </Label>
+            </Tappable>
+          ))}
       </View>
     );
   return (
     <FlatList
       data={rows}
       renderItem={renderRow}
+      ListHeaderComponent={header}
       tabIndex={0}
       initialNumToRender={5}
       maxToRenderPerBatch={4}

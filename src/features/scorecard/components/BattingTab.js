@@ -7,7 +7,7 @@ import InningsPanels from "./InningsPanels.js";
 const COLUMNS = { R: "plain", B: "plain", "4s": "narrow", "6s": "narrow", SR: "wide" };
 
 /** Props: board. */
-export default function BattingTab({ board }) {
+export default function BattingTab({ board, header, onPlayerPress }) {
   const lineOf = (line) => ({
     id: line.id,
     name: board.players[line.id],
@@ -20,11 +20,21 @@ export default function BattingTab({ board }) {
       orDash(strikeRate(line.runs, line.balls)),
     ],
   });
-  const bodyOf = ({ batting, extras }) => (
+  const bodyOf = ({ number, batting, extras }) => (
     <>
-      <FiguresTable heading="Batter" columns={COLUMNS} lines={batting.map(lineOf)} />
+      <FiguresTable
+        heading="Batter"
+        columns={COLUMNS}
+        innings={number}
+        onPlayerPress={onPlayerPress}
+        lines={batting.map(lineOf)}
+      />
       <Fact name="Extras" value={totalExtras(extras)} note={extrasText(extras)} />
     </>
   );
-  return <InningsPanels board={board} bodyOf={bodyOf} />;
+  return (
+    <InningsPanels board={board} bodyOf={bodyOf}>
+      {header}
+    </InningsPanels>
+  );
 }

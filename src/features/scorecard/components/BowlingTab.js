@@ -6,7 +6,7 @@ import InningsPanels from "./InningsPanels.js";
 const COLUMNS = { O: "plain", M: "narrow", R: "plain", W: "narrow", Econ: "wide" };
 
 /** Props: board. */
-export default function BowlingTab({ board }) {
+export default function BowlingTab({ board, header, onPlayerPress }) {
   const lineOf = ({ id, legalBalls, maidens, runs, wickets }, ballsPerOver) => ({
     id,
     name: board.players[id],
@@ -22,13 +22,17 @@ export default function BowlingTab({ board }) {
     <InningsPanels
       board={board}
       titleOf={({ team }) => `${board.teams[otherTeam(team)]} bowling`}
-      bodyOf={({ bowling, ballsPerOver }) => (
+      bodyOf={({ number, bowling, ballsPerOver }) => (
         <FiguresTable
           heading="Bowler"
           columns={COLUMNS}
+          innings={number}
+          onPlayerPress={onPlayerPress}
           lines={bowling.map((line) => lineOf(line, ballsPerOver))}
         />
       )}
-    />
+    >
+      {header}
+    </InningsPanels>
   );
 }

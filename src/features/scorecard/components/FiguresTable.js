@@ -1,11 +1,11 @@
 import { View } from "react-native";
-import { Label } from "../../../components/index.js";
+import { Label, Tappable } from "../../../components/index.js";
 
 // In rem, so that the columns widen with the text.
 const WIDTHS = { narrow: "w-[1.75rem]", plain: "w-[2.25rem]", wide: "w-[3.75rem]" };
 
 /** Props: heading, columns (heading to width), lines ({ id, name, note, figures }). */
-export default function FiguresTable({ heading, columns, lines }) {
+export default function FiguresTable({ heading, columns, lines, innings, onPlayerPress }) {
   const widths = Object.values(columns);
   const cells = (texts, props) => (
     <View className="ml-auto flex-row">
@@ -33,6 +33,16 @@ export default function FiguresTable({ heading, columns, lines }) {
             <Label role="cell" variant="caption" tone="soft" className="w-full">
               {note}
             </Label>
+          )}
+          {onPlayerPress && (
+            <View role="cell" className="absolute inset-0">
+              <Tappable
+                testID={`line-${innings}-${id}`}
+                label={`Correct ${name}`}
+                onPress={() => onPlayerPress(id, innings)}
+                className="flex-1"
+              />
+            </View>
           )}
         </View>
       ))}

@@ -25,8 +25,11 @@ const WhileShown = ({ name, children }) =>
     </View>
   );
 
-/** The Scorecard, for scorer and viewer alike. Props: board, and for the scorer onMarkPress(mark), onBowlerPress(ball) and onPlayerPress(id, innings). */
-export default function ScorecardTabs({ board, ...corrections }) {
+/**
+ * The Scorecard, for scorer and viewer alike. Props: board, `header`, which scrolls away with each
+ * tab, and for the scorer onMarkPress(mark), onBowlerPress(ball) and onPlayerPress(id, innings).
+ */
+export default function ScorecardTabs({ board, ...props }) {
   return (
     <Tabs.Navigator
       backBehavior="none"
@@ -39,7 +42,7 @@ export default function ScorecardTabs({ board, ...corrections }) {
           <Tabs.Screen key={name} name={name} options={{ icon }}>
             {() => (
               <WhileShown name={name}>
-                <Content board={board} {...corrections} />
+                <Content board={board} {...props} />
               </WhileShown>
             )}
           </Tabs.Screen>

@@ -10,7 +10,7 @@ function fallText({ id, runs, legalBalls }, index, { players, rules }) {
 }
 
 /** Props: board. */
-export default function SummaryTab({ board }) {
+export default function SummaryTab({ board, header }) {
   const bodyOf = ({ runs, legalBalls, extras, fall }) => (
     <>
       <Fact
@@ -33,6 +33,7 @@ export default function SummaryTab({ board }) {
   ];
   return (
     <InningsPanels board={board} bodyOf={bodyOf}>
+      {header}
       <Label tone="soft">{`${story.filter(Boolean).join(". ")}.`}</Label>
     </InningsPanels>
   );
