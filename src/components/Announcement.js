@@ -1,10 +1,10 @@
-import { useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
+import { useAnnouncement } from "./useAnnouncement.js";
 
-/** Reads `text` out through the screen reader whenever it changes. */
+/**
+ * Words for screen readers alone.
+ * - text: read out whenever it changes
+ */
 export default function Announcement({ text }) {
-  useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+  useAnnouncement(text);
   return null;
 }

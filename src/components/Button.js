@@ -8,7 +8,12 @@ const VARIANTS = {
   danger: { box: "bg-wicket-key", tone: "onWicketKey" },
 };
 
-/** Props: label, icon, variant ("primary", "outline" or "danger"), and those of Tappable. */
+/**
+ * A filled or outlined button. Other props go to Tappable.
+ * - label: its text
+ * - icon: an Ionicon's name, drawn before the text
+ * - variant: "primary", "outline" or "danger"
+ */
 export default function Button({ label, icon, variant = "primary", className = "", ...props }) {
   const { box, tone } = VARIANTS[variant];
   return (

@@ -1,17 +1,21 @@
-import { View } from "react-native";
 import Button from "./Button.js";
 import Label from "./Label.js";
 import SheetPage from "./SheetPage.js";
+import SideBySide from "./SideBySide.js";
 
-/** A sheet's page that asks first. Props: text, label, onConfirm, and those of SheetPage. */
+/**
+ * A sheet's page that asks first. Other props go to SheetPage, whose onClose also cancels.
+ * - text: what will happen
+ * - label, onConfirm: the button that goes ahead
+ */
 export default function Confirmation({ text, label, onConfirm, ...page }) {
   return (
     <SheetPage {...page}>
       <Label className="pb-2">{text}</Label>
-      <View className="flex-row gap-2">
-        <Button label="Cancel" variant="outline" className="flex-1" onPress={page.onClose} />
-        <Button label={label} variant="danger" className="flex-1" onPress={onConfirm} />
-      </View>
+      <SideBySide>
+        <Button label="Cancel" variant="outline" className="grow" onPress={page.onClose} />
+        <Button label={label} variant="danger" className="grow" onPress={onConfirm} />
+      </SideBySide>
     </SheetPage>
   );
 }

@@ -1,16 +1,30 @@
-import { useId } from "react";
-import { TextInput, View } from "react-native";
+import { useId, useImperativeHandle, useLayoutEffect, useRef } from "react";
+import { Platform, TextInput, View } from "react-native";
 import Label from "./Label.js";
+import { useAnnouncement } from "./useAnnouncement.js";
 
-/** A text field with its label above and its error below. Props: label, error, those of TextInput. */
-export default function Field({ label, error, className = "", ...props }) {
+/**
+ * A text field. Other props, and `ref`, go to TextInput.
+ * - label: shown above it, and its name for screen readers
+ * - error: shown below it, and read out
+ */
+export default function Field({ label, error, autoFocus, ref, className = "", ...props }) {
   const errorId = useId();
+  const input = useRef(null);
+  useImperativeHandle(ref, () => input.current);
+  useAnnouncement(error);
+  useLayoutEffect(() => {
+    // On iOS, autoFocus skips selectTextOnFocus, whereas focus() honours it.
+    if (autoFocus && Platform.OS === "ios") input.current.focus();
+  }, [autoFocus]);
   return (
     <View className={`gap-1 ${className}`}>
       <Label variant="label" tone="soft">
         {label}
       </Label>
       <TextInput
+        ref={input}
+        autoFocus={autoFocus}
         aria-label={label}
         aria-invalid={Boolean(error)}
         aria-describedby={error ? errorId : undefined}

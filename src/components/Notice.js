@@ -2,10 +2,17 @@ import { View } from "react-native";
 import { TINTS } from "../theme/text.js";
 import IconButton from "./IconButton.js";
 import Label from "./Label.js";
+import { useAnnouncement } from "./useAnnouncement.js";
 
-/** A message in a tinted strip. Props: text, tint, onDismiss. */
+/**
+ * A message in a tinted strip.
+ * - text: shown, and read out by screen readers
+ * - tint: a key of TINTS
+ * - onDismiss: shows a button that closes it
+ */
 export default function Notice({ text, tint = "danger", onDismiss, className = "" }) {
   const { box, tone } = TINTS[tint];
+  useAnnouncement(text);
   return (
     <View role="alert" className={`flex-row items-center rounded-xl ${box} ${className}`}>
       <Label variant="label" tone={tone} className="flex-1 px-3 py-2">

@@ -3,7 +3,12 @@ import Button from "./Button.js";
 import Icon from "./Icon.js";
 import Label from "./Label.js";
 
-/** An empty or error state. Props: icon, title, hint, onRetry. */
+/**
+ * An empty or error state. Its children are further buttons.
+ * - icon: an Ionicon's name
+ * - title, hint: what is the matter, and what to do next
+ * - onRetry: shows Retry
+ */
 export default function Placeholder({ icon, title, hint, onRetry, children }) {
   return (
     <View testID="placeholder" className="grow items-center justify-center gap-2 px-4 py-8">

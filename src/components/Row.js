@@ -5,10 +5,11 @@ import Label from "./Label.js";
 import Tappable from "./Tappable.js";
 
 /**
- * A bordered choice, as in a sheet. Props: label, detail, value (shown on the right), icon, tone,
- * `refusal`, which disables it and shows why, and those of Tappable.
- *
- * The detail lies over the button and not inside it, so that the button's text is just its name.
+ * A bordered choice, as in a sheet. Other props go to Tappable.
+ * - label, icon, tone: its name, the Ionicon before it, and their colour
+ * - detail: a line below. It lies over the button, so that the button's text is just its name.
+ * - value: what is chosen now, shown on the right
+ * - refusal: disables it, and shows the refusal's message as its detail
  */
 export default function Row({
   label,
@@ -40,21 +41,17 @@ export default function Row({
             <Icon name={icon} tone={refusal ? "faint" : tone} />
           </View>
         )}
-        <Label
-          variant={refusal ? "body" : "label"}
-          tone={refusal ? "soft" : tone}
-          className="shrink"
-        >
-          {label}
-        </Label>
-        {value && (
-          <>
-            <Label numberOfLines={1} className="flex-1 text-right">
-              {value}
-            </Label>
-            <Icon name="chevron-down" size={18} tone="soft" />
-          </>
-        )}
+        <View className="shrink grow flex-row flex-wrap items-center justify-between gap-x-3">
+          <Label
+            variant={refusal ? "body" : "label"}
+            tone={refusal ? "soft" : tone}
+            className="max-w-full"
+          >
+            {label}
+          </Label>
+          {value && <Label className="max-w-full">{value}</Label>}
+        </View>
+        {value && <Icon name="chevron-down" size={18} tone="soft" />}
       </Tappable>
       {note && (
         <View

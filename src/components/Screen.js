@@ -5,10 +5,21 @@ import { useShieldOnChange } from "./TapShield.js";
 import TopBar from "./TopBar.js";
 
 /**
- * A screen's frame, clear of the system bars and the keyboard. Props: title, subtitle and actions for
- * TopBar, isHome, and `sheet`, which puts the rest out of reach while it is there.
+ * A screen's frame, clear of the system bars and the keyboard.
+ * - title, subtitle, actions: for TopBar
+ * - isHome: leaves out the back arrow
+ * - wide: makes room for two columns on a laptop
+ * - sheet: the open Sheet, if any, which puts the rest out of reach
  */
-export default function Screen({ title, subtitle, actions, isHome = false, sheet, children }) {
+export default function Screen({
+  title,
+  subtitle,
+  actions,
+  isHome = false,
+  wide = false,
+  sheet,
+  children,
+}) {
   const navigation = useNavigation();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const covered = Boolean(sheet);
@@ -21,7 +32,7 @@ export default function Screen({ title, subtitle, actions, isHome = false, sheet
         collapsable={false}
         aria-hidden={covered}
         inert={covered}
-        className="w-full max-w-[720px] flex-1 self-center"
+        className={`w-full flex-1 self-center ${wide ? "max-w-[1100px]" : "max-w-[720px]"}`}
         style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
       >
         <TopBar

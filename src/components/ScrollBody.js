@@ -1,11 +1,15 @@
 import { ScrollView, View } from "react-native";
 
-/** Content that scrolls above a fixed footer. Props: footer. */
+/**
+ * Content that scrolls, and keeps the focused field above the keyboard.
+ * - footer: stays in sight below it
+ */
 export default function ScrollBody({ footer, children }) {
   return (
     <>
       <ScrollView
         tabIndex={0}
+        automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow gap-4 px-4 pt-2 pb-4"
       >

@@ -16,7 +16,8 @@ const takeFocus = (node) =>
   void (node?.matches?.(":not(:focus-within)") && node.focus({ preventScroll: true }));
 
 /**
- * The bottom sheet, shown for as long as it is mounted. Props: onDismiss.
+ * The bottom sheet, shown for as long as it is mounted.
+ * - onDismiss: called by the scrim, a swipe down, Escape, and Android's or the browser's Back
  *
  * It is drawn inside the screen and not in a native modal, because phones cannot open one modal
  * while another closes, and a wicket leads straight to the next prompt.

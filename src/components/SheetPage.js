@@ -1,25 +1,37 @@
 import { ScrollView, View } from "react-native";
+import { LARGE_TEXT } from "../theme/text.js";
 import IconButton from "./IconButton.js";
 import Label from "./Label.js";
 import Notice from "./Notice.js";
 import { useShieldOnChange } from "./TapShield.js";
+import { useTextScale } from "./useTextScale";
 
-/** What a sheet shows. Props: title, subtitle, error, footer, onBack, onClose. */
+/**
+ * What a sheet shows: a header over children that scroll.
+ * - title, subtitle: the question, and a line under it
+ * - error: why the last answer was refused
+ * - footer: stays in sight below the children
+ * - onBack: shows the back arrow
+ * - onClose: for the close button
+ */
 export default function SheetPage({ title, subtitle, error, footer, onBack, onClose, children }) {
   useShieldOnChange(title);
+  // Under large text the fixed header would leave no room for the choices.
+  const large = useTextScale() >= LARGE_TEXT;
+  const caption = subtitle && (
+    <Label variant="caption" tone="soft">
+      {subtitle}
+    </Label>
+  );
   return (
     <>
       <View className={`flex-row items-center pr-1 pb-2 ${onBack ? "pl-1" : "pl-4"}`}>
         {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} />}
         <View className="flex-1">
-          <Label id="sheet-title" role="heading" variant="title" numberOfLines={2}>
+          <Label id="sheet-title" role="heading" variant={large ? "heading" : "title"}>
             {title}
           </Label>
-          {subtitle && (
-            <Label variant="caption" tone="soft">
-              {subtitle}
-            </Label>
-          )}
+          {!large && caption}
         </View>
         <IconButton icon="close" label="Close" tone="soft" onPress={onClose} />
       </View>
@@ -29,6 +41,7 @@ export default function SheetPage({ title, subtitle, error, footer, onBack, onCl
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-2 px-4 pb-4"
       >
+        {large && caption}
         {children}
       </ScrollView>
       {footer && <View className="gap-2 border-t border-line px-4 py-3">{footer}</View>}

@@ -2,7 +2,11 @@ import { View } from "react-native";
 import Label from "./Label.js";
 import Tappable from "./Tappable.js";
 
-/** A switch whose whole row is the target. Props: label, value, onChange. */
+/**
+ * A switch whose whole row is the target.
+ * - label: its text
+ * - value, onChange: whether it is on, and a call with the opposite
+ */
 export default function Toggle({ label, value, onChange }) {
   return (
     <Tappable

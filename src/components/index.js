@@ -17,6 +17,7 @@ export { default as Segments } from "./Segments.js";
 export { default as SendButton } from "./SendButton.js";
 export { default as Sheet } from "./Sheet.js";
 export { default as SheetPage } from "./SheetPage.js";
+export { default as SideBySide } from "./SideBySide.js";
 export { default as Tag } from "./Tag.js";
 export { default as Tappable } from "./Tappable.js";
 export { default as TapShield, raiseTapShield } from "./TapShield.js";

@@ -55,6 +55,9 @@
 
 @theme {
   --spacing: 4px;
+  --radius-lg: 8px;
+  --radius-xl: 12px;
+  --radius-2xl: 16px;
   --shadow-card: 0 1px 2px #0000000d;
 
   --color-scrim: #00000066;

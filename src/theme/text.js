@@ -7,6 +7,8 @@ export const TEXT_STYLES = {
   small: "font-label text-xs leading-[1rem]",
   body: "font-body text-sm leading-[1.25rem]",
   caption: "font-body text-xs leading-[1.125rem]",
+  bar: "font-heading text-[20px] leading-[26px]",
+  narrowBar: "font-heading text-[16px] leading-[22px]",
   bigKey: "font-heading text-[28px] leading-[34px]",
   key: "font-heading text-[14px] leading-[18px]",
   mark: "font-heading text-[12px] leading-[13px]",
@@ -14,7 +16,10 @@ export const TEXT_STYLES = {
 
 /** How far a phone's large-text setting may enlarge text, and the styles that stop sooner. */
 export const MOST_TEXT_GROWTH = 2;
-export const TEXT_GROWTH = { score: 1.1, bigKey: 1.2, key: 1.1, mark: 1.1 };
+export const TEXT_GROWTH = { score: 1.1, bar: 1.1, narrowBar: 1, bigKey: 1.2, key: 1.1, mark: 1.1 };
+
+/** The text scale from which words no longer fit side by side on a small phone. */
+export const LARGE_TEXT = 1.25;
 
 export const TEXT_TONES = {
   ink: "text-ink",

@@ -4,7 +4,7 @@ import { Icon, Label, PANEL, Tappable } from "../../components/index.js";
 export default function ActionTile({ label, icon, main = false, ...props }) {
   const box = main ? "rounded-2xl border border-primary bg-primary" : PANEL;
   return (
-    <Tappable label={label} className={`flex-1 gap-4 px-3 py-4 ${box}`} {...props}>
+    <Tappable label={label} className={`grow gap-4 px-3 py-4 ${box}`} {...props}>
       <Icon name={icon} size={32} tone={main ? "onPrimary" : "primary"} />
       <Label variant="heading" tone={main ? "onPrimary" : "ink"}>
         {label}

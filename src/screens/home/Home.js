@@ -1,7 +1,6 @@
 import { useState } from "react";
-import { View } from "react-native";
 import { isClosed, stateOf } from "../../../core/cricket/index.js";
-import { IconButton, Screen } from "../../components/index.js";
+import { IconButton, Screen, SideBySide } from "../../components/index.js";
 import { DeleteSheet, MatchList } from "../../features/matches/index.js";
 import ActionTile from "./ActionTile.js";
 
@@ -10,7 +9,7 @@ export default function Home({ navigation }) {
   const open = ({ id, match }) =>
     navigation.navigate(match && isClosed(stateOf(match)) ? "Scorecard" : "Match", { id });
   const tiles = (
-    <View className="flex-row gap-3 pb-1">
+    <SideBySide className="gap-3 pb-1">
       <ActionTile
         label="New Match"
         hint="Score ball by ball"
@@ -24,7 +23,7 @@ export default function Home({ navigation }) {
         icon="radio-outline"
         onPress={() => navigation.navigate("Join")}
       />
-    </View>
+    </SideBySide>
   );
   return (
     <Screen

@@ -20,16 +20,16 @@ export default function MatchSummary({ match, unsaved }) {
   const outcome = board.result ?? (board.state === "live" ? needText(board) : null);
   return (
     <>
-      <View className="flex-row items-center gap-2">
-        <Label variant="caption" tone="soft" className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <Label variant="caption" tone="soft" className="max-w-full grow">
           {`${DAY.format(match.createdAt)} · ${countText(match.setup.overs, "over")}`}
         </Label>
         {unsaved && <Tag label="Not saved" tint="danger" />}
         <Tag {...STATE_TAGS[board.state]} />
       </View>
       {[first, otherTeam(first)].map((team, index) => (
-        <View key={team} className="flex-row justify-between gap-3">
-          <Label variant="heading" numberOfLines={1} className="flex-1">
+        <View key={team} className="flex-row flex-wrap justify-between gap-x-3">
+          <Label variant="heading" className="max-w-full">
             {board.teams[team]}
           </Label>
           {board.innings[index] && (
