@@ -144,23 +144,26 @@ scenario("with no share sheet, the invitation is copied and can be pasted whole"
   await seesScore(scorer.page, "0/0");
 });
 
-scenario("a viewer's first visit is under 1 MB, and only hashed files are cached", async (open) => {
-  const { viewer } = await watched(open);
-  const files = await viewer.page.evaluate(() =>
-    performance
-      .getEntries()
-      .filter((entry) => entry.transferSize)
-      .map(({ name, transferSize }) => ({ name, transferSize }))
-  );
-  const bytes = files.reduce((sum, file) => sum + file.transferSize, 0);
-  assert.equal(files.filter(({ name }) => name.endsWith(".ttf")).length, 4);
-  assert.ok(bytes <= 1_000_000, `${bytes} bytes`);
-  for (const { name } of files.filter((file) => /\.(js|css|ttf)$|watch/.test(file.name))) {
-    const { headers } = await fetch(name, { method: "HEAD" });
-    assert.match(
-      headers.get("cache-control"),
-      name.includes("watch") ? /^no-cache$/ : /immutable/,
-      name
+scenario(
+  "a viewer's first visit is within 450 KB, and only hashed files are cached",
+  async (open) => {
+    const { viewer } = await watched(open);
+    const files = await viewer.page.evaluate(() =>
+      performance
+        .getEntries()
+        .filter((entry) => entry.transferSize)
+        .map(({ name, transferSize }) => ({ name, transferSize }))
     );
+    const bytes = files.reduce((sum, file) => sum + file.transferSize, 0);
+    assert.equal(files.filter(({ name }) => name.endsWith(".woff2")).length, 4);
+    assert.ok(bytes <= 450_000, `${bytes} bytes`);
+    for (const { name } of files.filter((file) => /\.(js|css|woff2)$|watch/.test(file.name))) {
+      const { headers } = await fetch(name, { method: "HEAD" });
+      assert.match(
+        headers.get("cache-control"),
+        name.includes("watch") ? /^no-cache$/ : /immutable/,
+        name
+      );
+    }
   }
-});
+);

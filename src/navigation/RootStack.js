@@ -1,33 +1,28 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { StatusBar } from "expo-status-bar";
 import { useMemo } from "react";
 import { Boundary, raiseTapShield } from "../components/index.js";
-import { withMatch } from "../features/matches/index.js";
 import { useAppearance } from "../hooks/useAppearance.js";
 import Home from "../screens/home/Home.js";
-import Settings from "../screens/home/Settings.js";
-import Match from "../screens/scorer/Match.js";
-import NewMatch from "../screens/scorer/NewMatch.js";
-import Scorecard from "../screens/scorer/Scorecard.js";
-import Share from "../screens/scorer/Share.js";
 import Join from "../screens/viewer/Join.js";
 import LiveView from "../screens/viewer/LiveView.js";
 import { linking } from "./linking.js";
+import ScorerScreen from "./ScorerScreen";
+import { useOfflineApp } from "./useOfflineApp";
 
 const Stack = createNativeStackNavigator();
 
-const SCREENS = {
-  Home,
-  Settings,
-  NewMatch,
-  Match: withMatch(Match),
-  Scorecard: withMatch(Scorecard),
-  Share: withMatch(Share),
-  Join,
-  LiveView,
-};
+/** What a viewer downloads. Every other address in linking.js is in scorerScreens.js. */
+const VIEWER_SCREENS = { Home, Join, LiveView };
 
+// From iOS 26 a swipe anywhere goes back, so a thumb that slid on the pad would leave the match.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 const DOCUMENT_TITLE = { enabled: false };
 
 const screenLayout = ({ navigation, children }) => (
@@ -40,18 +35,28 @@ export default function RootStack() {
     const base = dark ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: pageColor } };
   }, [dark, pageColor]);
+  const container = useNavigationContainerRef();
+  const reach = useOfflineApp();
+  function arrive() {
+    const { routes, index } = container.getRootState();
+    raiseTapShield();
+    reach(routes[index].name);
+  }
   if (!ready) return null;
   return (
     <NavigationContainer
+      ref={container}
       theme={theme}
+      direction="ltr"
       linking={linking}
       documentTitle={DOCUMENT_TITLE}
-      onStateChange={raiseTapShield}
+      onReady={arrive}
+      onStateChange={arrive}
     >
       <StatusBar style={dark ? "light" : "dark"} />
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
-        {Object.entries(SCREENS).map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={screenLayout}>
+        {Object.keys(linking.config.screens).map((name) => (
+          <Stack.Screen key={name} name={name} component={VIEWER_SCREENS[name] ?? ScorerScreen} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,0 +1,11 @@
+// Every screen that a viewer can do without, under its name in linking.js. New screens go here.
+import { withMatch } from "../features/matches/index.js";
+import MatchScreen from "../screens/scorer/Match.js";
+import ScorecardScreen from "../screens/scorer/Scorecard.js";
+import ShareScreen from "../screens/scorer/Share.js";
+
+export { default as Settings } from "../screens/home/Settings.js";
+export { default as NewMatch } from "../screens/scorer/NewMatch.js";
+export const Match = withMatch(MatchScreen);
+export const Scorecard = withMatch(ScorecardScreen);
+export const Share = withMatch(ShareScreen);

@@ -1,0 +1,4 @@
+const ignore = () => {};
+
+/** A phone has the whole app already. See the web twin. */
+export const useOfflineApp = () => ignore;

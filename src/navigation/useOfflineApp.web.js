@@ -1,0 +1,39 @@
+import { useServices } from "../context/ServicesContext.js";
+import { loadScorerScreens } from "./ScorerScreen.web.js";
+
+// Only tools/buildWeb.js makes a worker, and browsers offer them only on https and localhost.
+const WORKER = process.env.EXPO_PUBLIC_SERVICE_WORKER;
+const workers = WORKER && navigator.serviceWorker;
+
+let currentScreen;
+let replaced = false;
+
+async function keepUpToDate(mayReload) {
+  const registration = await workers.register(WORKER);
+  if (!mayReload()) return;
+  if (replaced) return location.reload();
+  if (!registration.waiting || !workers.controller) return registration.update();
+  workers.oncontrollerchange = () => {
+    replaced = true;
+    if (mayReload()) location.reload();
+  };
+  registration.waiting.postMessage("activate-if-alone");
+}
+
+/**
+ * Returns a function to call with each screen's name as it is reached. It fetches the rest of the
+ * app for use offline, unless the visitor only watches, and takes up a new release on Home.
+ */
+export function useOfflineApp() {
+  const { saver } = useServices();
+  const mayReload = () => currentScreen === "Home" && !saver.hasUnsavedChanges();
+  return (screen) => reach(screen, mayReload);
+}
+
+function reach(screen, mayReload) {
+  currentScreen = screen;
+  if (screen === "LiveView") return;
+  loadScorerScreens();
+  // It fails with no network, and the next screen tries again.
+  if (workers) keepUpToDate(mayReload).catch(() => {});
+}
