@@ -1,6 +1,6 @@
 import { Text } from "react-native";
 import { MOST_TEXT_GROWTH, TEXT_GROWTH, TEXT_STYLES, TEXT_TONES } from "../theme/text.js";
-import { isolateRtl } from "../utils/bidi.js";
+import { isolateRtl } from "../../core/text/bidi.js";
 
 // Arabic and the Indic scripts. A phone clips their letters to a line height set for Latin ones.
 const TALL_LETTERS = /[\u0600-\u0dff]/;
