@@ -6,7 +6,7 @@ export const oversText = (legalBalls, ballsPerOver) =>
 export const countText = (count, noun) => `${count} ${noun}${Math.abs(count) === 1 ? "" : "s"}`;
 
 /** Rounds half away from zero in whole numbers, because toFixed alone turns 1.005 into 1.00. */
-function rate(amount, balls) {
+export function rate(amount, balls) {
   if (balls <= 0) return null;
   const hundredths = Math.floor((Math.abs(amount) * 200 + balls) / (balls * 2));
   return ((Math.sign(amount) * hundredths) / 100).toFixed(2);

@@ -31,3 +31,10 @@ export function groupBySeries(ids, names) {
   }
   return [...groups.values()];
 }
+
+/** Returns a function from any spelling of a team in these matches to its first. */
+export function firstSpellings(summaries) {
+  const names = summaries.flatMap(({ teams }) => [teams.A, teams.B]).reverse();
+  const spellings = new Map(names.map((name) => [nameKey(name), name]));
+  return (name) => spellings.get(nameKey(name));
+}
