@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { generatedMatch } from "../testing/generatedMatch.js";
 import { startServer } from "../testing/serverProcess.js";
-import { storageOf } from "./support/browser.js";
+import { storageOf, storedTexts } from "./support/browser.js";
 import { sees, seesScore, shown } from "./support/scorer.js";
 import { longPress, marksOn, openTab, publishedCode, scenario } from "./support/suite.js";
 
@@ -118,17 +118,58 @@ scenario("matches scored and deleted offline come right after a restart", async 
   }
 });
 
+scenario("a PUT that stalls shows as pending, and the next ball overtakes it", async (open) => {
+  const { scorer, viewer } = await watched(open);
+  await scorer.context.route("**/matches/*", () => {}, { times: 1 });
+  await scorer.enter("1");
+  await sees(scorer.page, "Sharing pending");
+  await scorer.enter("2");
+  await seesScore(viewer.page, "3/0");
+  await sees(scorer.page, "Sharing active");
+});
+
+scenario("a match is on the server only from Share until Stop sharing", async (open) => {
+  const scorer = await open();
+  const calls = [];
+  scorer.context.on("request", (request) => {
+    if (request.url().includes("/matches")) calls.push(request.method());
+  });
+  await scorer.begin();
+  await scorer.enter("4");
+  await storedTexts(scorer.page);
+  await scorer.page.reload();
+  await seesScore(scorer.page, "4/0");
+  assert.deepEqual([calls, await shown(scorer.page, /^Sharing/).count()], [[], 0]);
+
+  const viewer = await open({ path: `/watch/${await publishedCode(scorer)}` });
+  await seesScore(viewer.page, "4/0");
+  await scorer.tap("Share", "Stop sharing", "Stop sharing");
+  await sees(viewer.page, "Match no longer available.");
+  await scorer.enter("6");
+  await seesScore(scorer.page, "10/0");
+  await storedTexts(scorer.page);
+  assert.deepEqual([calls.at(-1), await shown(scorer.page, /^Sharing/).count()], ["DELETE", 0]);
+});
+
 scenario(
-  "scoring goes on while the server hangs, and the timeout shows as pending",
-  async (open) => {
-    const scorer = await open();
+  "from Home, a lost record comes back and a Delete made meanwhile is told",
+  async (open, t) => {
+    let server = await startServer();
+    t.after(() => server.stop());
+    const { scorer, viewer } = await watched(open, {}, server);
+    await scorer.tap("Back");
     await scorer.begin();
-    await publishedCode(scorer);
-    await sees(scorer.page, "Sharing active");
-    await scorer.context.route("**/matches/*", () => {});
-    await scorer.enter("1", "2", "3");
-    await seesScore(scorer.page, "6/0");
-    await sees(scorer.page, "Sharing pending");
+    await scorer.enter("6");
+    const code = await publishedCode(scorer);
+    await scorer.tap("Back");
+
+    await server.stop("SIGKILL");
+    await longPress(scorer.page.getByTestId("match-row").last());
+    await scorer.tap("Delete", "Delete");
+    server = await startServer({ port: server.port });
+    await sees(viewer.page, "Match no longer available.", { timeout: 90_000 });
+    await viewer.page.goto(`/watch/${code}`);
+    await seesScore(viewer.page, "6/0", "0.1", { timeout: 90_000 });
   }
 );
 

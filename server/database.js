@@ -15,6 +15,9 @@ const MIGRATIONS = [
    ) STRICT;
    CREATE INDEX records_by_age ON records (writtenAt);`,
   `ALTER TABLE records ADD COLUMN changedAt INTEGER NOT NULL DEFAULT 0;
+   ALTER TABLE records ADD COLUMN offerKeyHash TEXT;
+   ALTER TABLE records ADD COLUMN offeredMatch TEXT;
+   ALTER TABLE records ADD COLUMN handOvers TEXT;
    UPDATE records SET changedAt = writtenAt;
    CREATE TABLE deletions (
      code TEXT NOT NULL,

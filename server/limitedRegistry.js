@@ -15,8 +15,10 @@ const FULL = {
 };
 
 const couldExist = (code) => typeof code === "string" && CODE_PATTERN.test(code);
-const isLarge = (body) =>
-  !envelopeFault(body) && Buffer.byteLength(JSON.stringify(body)) > ORDINARY_BYTES;
+const bytesIn = (text) => (typeof text === "string" ? Buffer.byteLength(text) : 0);
+const isLarge = (snapshot, offeredMatch) =>
+  !envelopeFault(snapshot) &&
+  bytesIn(JSON.stringify(snapshot)) + bytesIn(offeredMatch) > ORDINARY_BYTES;
 
 /**
  * The registry behind the limits. Each call takes the caller's address first, and a write takes its
@@ -70,11 +72,11 @@ export function limitRegistry(registry, { records, isFull, ...limits }) {
   }
 
   /** A match of ordinary size has its room already, so it plays on when there is no more. */
-  function revise(address, code, body, { bytes }, call) {
+  function revise(address, code, body, { bytes, match }, call) {
     const refusal =
       matchWrites.refusal(code) ??
       addressWrites.refusal(address) ??
-      (noRoomFor(address) && isLarge(body) && noRoomFor(address));
+      (noRoomFor(address) && isLarge(body, match) && noRoomFor(address));
     if (refusal) return refusal;
     const writes = Math.ceil(bytes / BYTES_A_WRITE);
     matchWrites.spend(code, writes);
@@ -114,6 +116,18 @@ export function limitRegistry(registry, { records, isFull, ...limits }) {
         ? revise(address, code, body, options, call)
         : guess(address, code, call);
     },
+
+    offer(address, code, body, token, options) {
+      const call = () => registry.offer(code, body, token, options);
+      return registry.isPublisher(code, token)
+        ? revise(address, code, body?.snapshot, { ...options, match: body?.match }, call)
+        : guess(address, code, call);
+    },
+
+    readOffer: (address, code, key) => guess(address, code, () => registry.readOffer(code, key)),
+
+    takeOver: (address, code, body, key) =>
+      guess(address, code, () => chargingGrowth(address, () => registry.takeOver(code, body, key))),
 
     remove(address, code, token) {
       const call = () => registry.remove(code, token);

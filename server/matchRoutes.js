@@ -51,4 +51,13 @@ export async function matchRoutes(app, { registry, checkHealth }) {
   route("DELETE", "/matches/:code", ({ address, code, token }) =>
     registry.remove(address, code, token)
   );
+  route("PUT", "/matches/:code/handover", ({ address, code, body, token, options }) =>
+    registry.offer(address, code, body, token, options)
+  );
+  route("GET", "/matches/:code/handover", ({ address, code, token: key }) =>
+    registry.readOffer(address, code, key)
+  );
+  route("POST", "/matches/:code/handover", ({ address, code, body, token: key }) =>
+    registry.takeOver(address, code, body, key)
+  );
 }

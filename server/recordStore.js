@@ -8,15 +8,32 @@ export const MEGABYTE = 1024 * 1024;
 export const ORDINARY_BYTES = 32 * 1024;
 const DELETED_BYTES = 1024;
 
-const ROOM = `iif(deleted, ${DELETED_BYTES}, max(octet_length(json), ${ORDINARY_BYTES}))`;
+const TEXT_BYTES = "octet_length(json) + ifnull(octet_length(offeredMatch), 0)";
+const ROOM = `iif(deleted, ${DELETED_BYTES}, max(${TEXT_BYTES}, ${ORDINARY_BYTES}))
+  + ifnull(octet_length(handOvers), 0)`;
+
+/** Every column, with what it holds when a record leaves it out. */
+const BLANK = {
+  code: "",
+  tokenHash: "",
+  publisherId: "",
+  seq: 0,
+  deleted: 0,
+  writtenAt: 0,
+  changedAt: 0,
+  json: "",
+  offerKeyHash: null,
+  offeredMatch: null,
+  handOvers: null,
+};
+const COLUMNS = Object.keys(BLANK);
 
 /** The live records, in SQLite. A `set` that has returned is on disk. */
 export function openRecordStore(dataDir, now = Date.now) {
   const { db, close } = openDatabase(dataDir);
   const select = db.prepare("SELECT * FROM records WHERE code = ? AND writtenAt > ?");
   const upsert = db.prepare(
-    `REPLACE INTO records (code, tokenHash, publisherId, seq, deleted, writtenAt, changedAt, json)
-     VALUES (@code, @tokenHash, @publisherId, @seq, @deleted, @writtenAt, @changedAt, @json)`
+    `REPLACE INTO records (${COLUMNS}) VALUES (${COLUMNS.map((column) => `@${column}`)})`
   );
   const addDeletion = db.prepare("INSERT INTO deletions VALUES (?, ?, ?)");
   const findDeletion = db.prepare("SELECT 1 FROM deletions WHERE code = ? AND tokenHash = ?");
@@ -54,7 +71,7 @@ export function openRecordStore(dataDir, now = Date.now) {
 
     set(code, record) {
       const before = roomOf.get(code);
-      upsert.run({ ...record, code, deleted: Number(record.deleted), writtenAt: now() });
+      upsert.run({ ...BLANK, ...record, code, deleted: Number(record.deleted), writtenAt: now() });
       bytes += roomOf.get(code) - before;
       if (record.deleted) scrub();
     },
@@ -80,10 +97,9 @@ export function openRecordStore(dataDir, now = Date.now) {
 
     /** Throws unless one more match could be written now. */
     tryWriting() {
-      const blank = { tokenHash: "", publisherId: "", seq: 0, deleted: 0, changedAt: 0 };
       // An empty log has to grow, so room that it took earlier cannot hide a full disk.
       emptyLog();
-      upsert.run({ ...blank, code: "", writtenAt: 0, json: " ".repeat(ORDINARY_BYTES) });
+      upsert.run({ ...BLANK, json: " ".repeat(ORDINARY_BYTES) });
       db.exec("DELETE FROM records WHERE code = ''");
     },
 

@@ -4,25 +4,26 @@ import { join } from "node:path";
 import { test } from "node:test";
 import Database from "better-sqlite3";
 import { receivedSnapshot } from "../core/live/snapshotSchema.js";
-import { onDisk } from "../testing/liveServer.js";
+import { readMatch } from "../core/record/matchText.js";
+import { TOKEN, onDisk, serveFor } from "../testing/liveServer.js";
 import { scratchFolder } from "../testing/serverProcess.js";
 import { openRecordStore } from "./recordStore.js";
 
 const WRITTEN = Date.UTC(2027, 0, 1);
 const DAY = 86_400_000;
 
-// Every release must open this database, so it is never rewritten.
-function schema1Folder() {
+// Every release must open these databases, so they are never rewritten.
+function folderWithSchema(version) {
   const folder = scratchFolder();
   copyFileSync(
-    join(import.meta.dirname, "fixtures/schema-1.sqlite"),
+    join(import.meta.dirname, `fixtures/schema-${version}.sqlite`),
     join(folder, "matches.sqlite")
   );
   return folder;
 }
 
 test("a database of schema 1 opens whole", () => {
-  const { json, changedAt } = openRecordStore(schema1Folder(), () => WRITTEN).get("ABC234");
+  const { json, changedAt } = openRecordStore(folderWithSchema(1), () => WRITTEN).get("ABC234");
   assert.equal(changedAt, WRITTEN);
   assert.deepEqual(
     receivedSnapshot.parse(JSON.parse(json)).innings.map(({ runs }) => runs),
@@ -30,9 +31,26 @@ test("a database of schema 1 opens whole", () => {
   );
 });
 
+test("a database of schema 2 opens whole, hand-overs and deletions included", async (t) => {
+  const { api } = await serveFor(t, {
+    records: openRecordStore(folderWithSchema(2), () => WRITTEN),
+  });
+  const { innings, seq } = (await api.read("ABC234")).body;
+  assert.deepEqual(
+    innings.map(({ runs }) => runs),
+    [26, 5]
+  );
+  assert.equal((await api.check("ABC234", TOKEN)).body.movedAtSeq, seq - 1);
+  assert.equal((await api.readOffer("ABC234", "k".repeat(32))).status, 410);
+  const offer = await api.readOffer("ABC234", "n".repeat(32));
+  assert.equal(readMatch(offer.body.match).match.seq, seq);
+  assert.equal((await api.check("ERASED", TOKEN)).status, 410);
+  assert.equal((await api.read("ZZZZZZ")).body.deleted, true);
+});
+
 test("a record lasts 30 days from its last write", () => {
   let now = WRITTEN + 29 * DAY;
-  const folder = schema1Folder();
+  const folder = folderWithSchema(1);
   const records = openRecordStore(folder, () => now);
   records.deletions.add("ZZZZZZ", "hash");
   records.set("ABC234", records.get("ABC234"));
@@ -45,7 +63,7 @@ test("a record lasts 30 days from its last write", () => {
 });
 
 test("a newer database is refused", () => {
-  const folder = schema1Folder();
+  const folder = folderWithSchema(1);
   new Database(join(folder, "matches.sqlite")).exec("PRAGMA user_version = 99").close();
   assert.throws(() => openRecordStore(folder), /newer release/);
 });

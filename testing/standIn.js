@@ -1,5 +1,6 @@
 import { heartbeatMessage, messageFor } from "../core/live/messages.js";
 import { createRegistry } from "../core/live/registry.js";
+import { scorerPath } from "../core/live/scorerLink.js";
 
 const copy = (value) => value && JSON.parse(JSON.stringify(value));
 
@@ -97,6 +98,10 @@ export function createStandIn() {
       remove: (code, token, options) => call("remove", [code, token], options),
       check: (code, token, options) => call("check", [code, token], options),
       read: (code, options) => call("read", [code], options),
+      offer: (code, body, token, options) => call("offer", [code, body, token], options),
+      readOffer: (code, key) => call("readOffer", [code, key]),
+      takeOver: (code, body, key) => call("takeOver", [code, body, key]),
+      scorerLinkTo: (link) => `https://example.com${scorerPath(link)}`,
       linkTo: (code) => `https://example.com/watch/${code}`,
       openSocket,
     },

@@ -1,13 +1,10 @@
 // Who may change a live record, and how. The server and the tests' stand-in both run this.
 import { CODE_PATTERN } from "./code.js";
 import { MAX_SNAPSHOT_BYTES, envelopeFault } from "./envelope.js";
+import { NOT_OFFERED, createHandOver } from "./handOver.js";
+import { failure, isStrongSecret, weakSecret } from "./replies.js";
 import { erased } from "./snapshot.js";
 
-const TOKEN_PATTERN = /^[\w.~+/=-]{22,256}$/;
-
-const failure = (status, error, more) => ({ status, body: { error, ...more } });
-
-const WEAK_TOKEN = failure(400, "token: use 22 to 256 characters that hold 128 random bits");
 const NO_TOKEN = failure(401, "Send the publish token as a Bearer token.");
 const NOT_YOURS = failure(403, "This match is published by someone else.");
 const UNKNOWN = failure(404, "No live match with this code.");
@@ -25,7 +22,7 @@ function refusalOf(snapshot) {
 
 /**
  * - records: `get(code)` and `set(code, record)`, where a record is
- *   `{ tokenHash, publisherId, seq, deleted, changedAt, json }`
+ *   `{ tokenHash, publisherId, seq, deleted, changedAt, json }` and the fields of handOver.js
  * - deletions: the DELETEs that found no record, by `add(code, tokenHash)` and
  *   `has(code, tokenHash)`. Without a hash, `has` asks after any
  * - hash(token), makeToken(), now()
@@ -37,11 +34,9 @@ function refusalOf(snapshot) {
  */
 export function createRegistry({ records, deletions, hash, makeToken, now, onChange }) {
   const holds = (record, token) => Boolean(token) && record.tokenHash === hash(token);
-  const found = ({ json, changedAt }) => ({
-    status: 200,
-    json,
-    ageMs: Math.max(now() - changedAt, 0),
-  });
+  const ageOf = ({ changedAt }) => Math.max(now() - changedAt, 0);
+  const found = (record) => ({ status: 200, json: record.json, ageMs: ageOf(record) });
+  const { offerIn, readOffer, takeOver, movedFrom } = createHandOver({ records, hash, ageOf });
 
   function store(snapshot, fields, ageMs = 0) {
     const { code, publisherId, seq } = snapshot;
@@ -51,13 +46,14 @@ export function createRegistry({ records, deletions, hash, makeToken, now, onCha
     onChange(code, found(record));
   }
 
-  function revise(record, snapshot, ageMs, body) {
+  function revise(record, snapshot, { ageMs, body, offer }) {
     if (record.deleted) return DELETED;
     if (snapshot.publisherId !== record.publisherId) return NOT_YOURS;
     const isNewer = snapshot.seq > record.seq;
-    if (isNewer) store(snapshot, record, ageMs);
+    if (isNewer) store(snapshot, { ...record, ...NOT_OFFERED, ...offer }, ageMs);
     const seq = Math.max(snapshot.seq, record.seq);
     const stored = isNewer || JSON.stringify(snapshot) === record.json;
+    if (offer && stored && !isNewer) records.set(snapshot.code, { ...record, ...offer });
     return { status: 200, body: body ?? { seq }, seq, stored };
   }
 
@@ -65,12 +61,20 @@ export function createRegistry({ records, deletions, hash, makeToken, now, onCha
     if (!token) return NO_TOKEN;
     const record = records.get(code);
     if (!record) return UNKNOWN;
-    return holds(record, token) ? change(record) : NOT_YOURS;
+    return holds(record, token) ? change(record) : (movedFrom(record, token) ?? NOT_YOURS);
   }
+
+  const update = (code, snapshot, token, options) =>
+    asPublisher(code, token, (record) => {
+      const refusal = refusalOf(snapshot);
+      if (refusal) return refusal;
+      if (snapshot.code !== code) return failure(400, "code: differs from the code in the URL");
+      return revise(record, snapshot, options);
+    });
 
   /** The record may have been lost, or its first POST may still be on the way. */
   function removeUnknown(code, token) {
-    const couldExist = CODE_PATTERN.test(code) && TOKEN_PATTERN.test(token);
+    const couldExist = CODE_PATTERN.test(code) && isStrongSecret(token);
     if (!couldExist || deletions.has(code, hash(token))) return;
     deletions.add(code, hash(token));
     onChange(code, UNKNOWN_AND_DELETED);
@@ -97,28 +101,29 @@ export function createRegistry({ records, deletions, hash, makeToken, now, onCha
       const refusal = refusalOf(snapshot);
       if (refusal) return refusal;
       // Before the look-up, or a 400 would tell that the code is free.
-      if (token && !TOKEN_PATTERN.test(token)) return WEAK_TOKEN;
+      if (token && !isStrongSecret(token)) return weakSecret("token");
       const { code, seq } = snapshot;
       if (token && deletions.has(code, hash(token))) return DELETED;
       const record = records.get(code);
-      if (record && !holds(record, token)) return TAKEN;
+      if (record && !holds(record, token)) return movedFrom(record, token) ?? TAKEN;
       const body = { code, publishToken: token ?? makeToken() };
-      if (record) return revise(record, snapshot, ageMs, body);
+      if (record) return revise(record, snapshot, { ageMs, body });
       store(snapshot, { tokenHash: hash(body.publishToken), deleted: false }, ageMs);
       return { status: 201, body, seq, stored: true };
     },
 
-    update: (code, snapshot, token, { ageMs } = {}) =>
-      asPublisher(code, token, (record) => {
-        const refusal = refusalOf(snapshot);
-        if (refusal) return refusal;
-        if (snapshot.code !== code) return failure(400, "code: differs from the code in the URL");
-        return revise(record, snapshot, ageMs);
-      }),
+    update: (code, snapshot, token, { ageMs } = {}) => update(code, snapshot, token, { ageMs }),
+
+    offer(code, body, token, { ageMs } = {}) {
+      const { offer, refusal } = offerIn(body, token);
+      return refusal ?? update(code, body.snapshot, token, { ageMs, offer });
+    },
+    readOffer,
+    takeOver,
 
     remove(code, token) {
-      const reply = asPublisher(code, token, ({ deleted, json, tokenHash }) => {
-        if (!deleted) store(erased(JSON.parse(json)), { tokenHash, deleted: true });
+      const reply = asPublisher(code, token, ({ deleted, json, tokenHash, handOvers }) => {
+        if (!deleted) store(erased(JSON.parse(json)), { tokenHash, handOvers, deleted: true });
         return { status: 204 };
       });
       if (reply === UNKNOWN) removeUnknown(code, token);

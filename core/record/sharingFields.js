@@ -35,9 +35,6 @@ export const isShared = (match) => Boolean(match?.publishToken);
 
 /** Format 1 gave every match a code. Only one whose Share screen was opened stays shared. */
 export function sharingFromFormat1(stored) {
-  if ("shownCode" in stored) {
-    return Object.fromEntries(Object.keys(sharingFields).map((field) => [field, stored[field]]));
-  }
   const { publisherId, code, publishToken, publishedSeq, publishRefused, sharedCode } = stored;
   const published = { code, publishToken, publishedSeq, publishRefused, shownCode: sharedCode };
   return { publisherId, ...UNSHARED, ...(sharedCode && published) };

@@ -1,5 +1,6 @@
 import { watchPath } from "../../core/live/code.js";
 import { fromHeaders, toHeaders } from "../../core/live/headers.js";
+import { scorerPath } from "../../core/live/scorerLink.js";
 
 const TIMEOUT_MS = 8000;
 
@@ -14,7 +15,7 @@ const TIMEOUT_MS = 8000;
  * - ageMs: with a snapshot, how long ago its score changed
  */
 export function createLiveApi(serverUrl, usualTimeoutMs = TIMEOUT_MS) {
-  async function call(method, path, { snapshot, token, ageMs, signal, timeoutMs } = {}) {
+  async function call(method, path, { sent, token, ageMs, signal, timeoutMs } = {}) {
     const request = new AbortController();
     const abort = () => request.abort();
     const timer = setTimeout(abort, timeoutMs ?? usualTimeoutMs);
@@ -24,11 +25,11 @@ export function createLiveApi(serverUrl, usualTimeoutMs = TIMEOUT_MS) {
       const response = await fetch(`${serverUrl}/matches${path}`, {
         method,
         headers: {
-          ...(snapshot && { "Content-Type": "application/json" }),
+          ...(sent && { "Content-Type": "application/json" }),
           ...(token && { Authorization: `Bearer ${token}` }),
           ...toHeaders({ ageMs }),
         },
-        body: snapshot && JSON.stringify(snapshot),
+        body: sent && JSON.stringify(sent),
         signal: request.signal,
       });
       const { status, headers } = response;
@@ -41,12 +42,17 @@ export function createLiveApi(serverUrl, usualTimeoutMs = TIMEOUT_MS) {
   }
 
   return {
-    create: (snapshot, token, options) => call("POST", "", { ...options, snapshot, token }),
+    create: (snapshot, token, options) => call("POST", "", { ...options, sent: snapshot, token }),
     update: (code, snapshot, token, options) =>
-      call("PUT", `/${code}`, { ...options, snapshot, token }),
+      call("PUT", `/${code}`, { ...options, sent: snapshot, token }),
     remove: (code, token, options) => call("DELETE", `/${code}`, { ...options, token }),
     check: (code, token, options) => call("GET", `/${code}/seq`, { ...options, token }),
     read: (code, options) => call("GET", `/${code}`, options),
+    offer: (code, sent, token, options) =>
+      call("PUT", `/${code}/handover`, { ...options, sent, token }),
+    readOffer: (code, key) => call("GET", `/${code}/handover`, { token: key }),
+    takeOver: (code, sent, key) => call("POST", `/${code}/handover`, { sent, token: key }),
+    scorerLinkTo: (link) => serverUrl + scorerPath(link),
     linkTo: (code) => serverUrl + watchPath(code),
     openSocket: (code) =>
       new WebSocket(`${serverUrl.replace(/^http/i, "ws")}/live${code ? `?code=${code}` : ""}`),

@@ -1,3 +1,4 @@
+import { getPathFromState } from "@react-navigation/native";
 import { createURL } from "expo-linking";
 
 const tabs = { Batting: "batting", Bowling: "bowling", Summary: "summary", Balls: "balls" };
@@ -5,6 +6,9 @@ const tabs = { Batting: "batting", Bowling: "bowling", Summary: "summary", Balls
 /** Each screen's address. server/webApp.js answers the same ones with the app's page. */
 export const linking = {
   prefixes: [createURL("/")],
+  // A hand-over key rides in the fragment, so that a reload never sends it to the server.
+  getPathFromState: (...route) =>
+    getPathFromState(...route).replace(/^(\/score\/\w+)\?key=/, "$1#"),
   config: {
     initialRouteName: "Home",
     screens: {
@@ -15,6 +19,7 @@ export const linking = {
       Match: "match/:id",
       Scorecard: { path: "match/:id/scorecard", screens: tabs },
       Share: "match/:id/share",
+      TakeOver: "score/:code",
       LiveView: { path: "watch/:code", screens: tabs },
     },
   },

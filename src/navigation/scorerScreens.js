@@ -6,6 +6,7 @@ import ShareScreen from "../screens/scorer/Share.js";
 
 export { default as Settings } from "../screens/home/Settings.js";
 export { default as NewMatch } from "../screens/scorer/NewMatch.js";
+export { default as TakeOver } from "../screens/scorer/TakeOver.js";
 export const Match = withMatch(MatchScreen);
 export const Scorecard = withMatch(ScorecardScreen);
 export const Share = withMatch(ShareScreen);

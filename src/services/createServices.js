@@ -4,6 +4,7 @@ import { createLiveApi } from "../api/liveApi.js";
 import { SERVER_URL } from "../config/serverUrl.js";
 import { confirmClosing, onBackground, onWake } from "./hostEvents";
 import { createFollower } from "./live/follower.js";
+import { createHandOver } from "./live/handOver.js";
 import { createPublisher } from "./live/publisher.js";
 import { createSeriesIndex } from "./series/seriesIndex.js";
 import { openDeviceStorage } from "./storage/deviceStorage";
@@ -33,6 +34,7 @@ export function createServices({
     matches,
     publisher,
     seriesIndex,
+    handOver: createHandOver({ api, storage, matches }),
 
     /** What New Match holds so far, so that leaving it loses no typed name. */
     setupDraft: createStore(() => DEFAULT_SETUP),

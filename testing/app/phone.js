@@ -1,6 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { scoreboardOf } from "../../core/cricket/index.js";
 import { createServices } from "../../src/services/createServices.js";
+import { newId } from "../../src/services/identity.js";
+import { openDeviceStorage } from "../../src/services/storage/deviceStorage.js";
 import { readAction } from "../../tools/script.js";
 import { resetAppState } from "./appState.js";
 import { disk } from "./asyncStorage.js";
@@ -40,8 +42,8 @@ export function kill() {
 }
 
 /** Launches the app's services, with no screens, on whatever AsyncStorage holds. */
-export async function launch(api = null) {
-  const services = createServices({ api });
+export async function launch(api = null, storage = undefined) {
+  const services = createServices({ api, storage });
   const quit = services.run();
   await wait();
   const viewOf = (id) => services.matches.open(id).view.getState();
@@ -59,4 +61,15 @@ export async function launch(api = null) {
       return viewOf(id);
     },
   };
+}
+
+/** Launches the services on a phone with empty storage of its own. */
+export function anotherPhone(api) {
+  const storage = openDeviceStorage();
+  const prefix = `${newId()}/`;
+  const calls = ["read", "write", "update", "remove", "namesUnder"].map((name) => [
+    name,
+    (key, ...rest) => storage[name](prefix + key, ...rest),
+  ]);
+  return launch(api, { ...storage, ...Object.fromEntries(calls) });
 }

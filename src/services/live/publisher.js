@@ -7,6 +7,8 @@ import { createSendQueue } from "./sendQueue.js";
 const CHECK_MS = 15_000;
 const RECENT_MATCHES = 20;
 const RECENT_MS = 3 * 24 * 60 * 60 * 1000;
+// Unsent balls are still counted, in case another phone turns out to have taken over first.
+const { unsentBallSeqs, ...STOPPED } = UNSHARED;
 
 /**
  * Keeps the server up with each shared match, and never holds up a tap. `view` maps a match's id to
@@ -89,7 +91,7 @@ export function createPublisher({ api, matches, outbox }) {
     },
 
     /** Erases the server's record and keeps the match. Sharing it again gives a new code. */
-    stopSharing: (id) => leaveChannel(id, UNSHARED),
+    stopSharing: (id) => leaveChannel(id, STOPPED),
     changeCode: (id) => leaveChannel(id, newChannel()),
 
     /** For a shared match that comes on screen. Once a run, its whole snapshot is compared. */

@@ -1,9 +1,11 @@
 import { snapshotOf } from "../../../core/live/snapshot.js";
 import { isShared } from "../../../core/record/sharingFields.js";
 import { newChannel } from "../identity.js";
+import { movedFields, offeredText } from "./handOver.js";
 
 const REFUSED = [401, 403, 410];
 const UNACCEPTABLE = [400, 413];
+const OFFER_REFUSED = [...UNACCEPTABLE, 404, 507];
 
 const busy = ({ retryAfterMs }) => ({ state: "busy", retryAfterMs });
 
@@ -13,11 +15,15 @@ const busy = ({ retryAfterMs }) => ({ state: "busy", retryAfterMs });
  * only asks for the record's seq, unless `whole` is set. `onLoss` hears of a record that has gone.
  *
  * It resolves to an outcome for the send queue, whose `state` is "active", "offline", "busy",
- * "unacceptable" (with the server's `cause`), or absent when there is nothing to publish.
+ * "unacceptable" (with the server's `cause`), or absent when there is nothing to publish. An active
+ * one names the scorer's link that the server took, as `offeredKey`, or would not, as `refusedKey`.
  */
 export function createRecordSync({ api, matches, outbox, onLoss }) {
   const unacceptable = new Map();
   const refusedTokens = new Set();
+  const offers = new Map();
+
+  const active = ({ id }) => ({ state: "active", ...offers.get(id) });
 
   /** Changes nothing if the match has left this channel meanwhile. */
   function updateOn({ id, publishToken }, fieldsFor) {
@@ -25,27 +31,44 @@ export function createRecordSync({ api, matches, outbox, onLoss }) {
     return {};
   }
 
+  /** A match with a scorer's link sends its log too. */
   async function send(match, isLost) {
-    const { code, publishToken } = match;
+    const { code, publishToken, handOverKey: key } = match;
     const snapshot = snapshotOf(match);
     const options = { ageMs: Math.max(Date.now() - match.updatedAt, 0) };
+
+    async function update() {
+      if (key) {
+        const body = { snapshot, key, match: offeredText(match) };
+        const reply = await api.offer(code, body, publishToken, options);
+        // Viewers still get the score from a server that will not take the log.
+        if (!OFFER_REFUSED.includes(reply.status)) return { ...reply, offeredKey: key };
+      }
+      return { ...(await api.update(code, snapshot, publishToken, options)), refusedKey: key };
+    }
+
     const wasPublished = match.publishedSeq > 0 || outbox.confirmedSeq(match) > 0;
     if (wasPublished && !isLost) {
-      const reply = await api.update(code, snapshot, publishToken, options);
+      const reply = await update();
       if (reply.status !== 404) return reply;
     }
     if (wasPublished || isLost) onLoss(match.id);
-    return api.create(snapshot, publishToken, options);
+    const reply = await api.create(snapshot, publishToken, options);
+    return key && reply.status < 300 ? update() : reply;
   }
 
-  function refusal(match, reply) {
+  async function refusal(match, reply) {
     if (!REFUSED.includes(reply.status)) return busy(reply);
-    return updateOn(match, () => ({ publishRefused: true }));
+    const { movedAtSeq } = reply.body;
+    if (movedAtSeq === undefined) return updateOn(match, () => ({ publishRefused: true }));
+    // The record is the other phone's now, so this one must never withdraw it.
+    await outbox.forgetChannel(match.id, match);
+    return updateOn(match, (now) => movedFields(now, movedAtSeq));
   }
 
   async function publish(match, { isLost = false } = {}) {
     const reply = await send(match, isLost);
-    const { status, body, seq, stored } = reply;
+    const { status, body, seq, stored, offeredKey, refusedKey } = reply;
     if (status === 409) return { ...updateOn(match, newChannel), counted: true };
     if (UNACCEPTABLE.includes(status)) {
       const outcome = { state: "unacceptable", cause: body?.error };
@@ -56,7 +79,8 @@ export function createRecordSync({ api, matches, outbox, onLoss }) {
     // The server holds changes that this device has lost, and only a higher seq replaces them.
     if (stored === false) return updateOn(match, (now) => now.seq === match.seq && { seq });
     outbox.confirm(match);
-    return { state: "active", counted: status === 201 };
+    offers.set(match.id, { offeredKey, refusedKey });
+    return { ...active(match), counted: status === 201 };
   }
 
   async function check(match) {
@@ -69,7 +93,7 @@ export function createRecordSync({ api, matches, outbox, onLoss }) {
     const agrees = seq === match.seq || (seq > match.seq && isConfirmed);
     if (!agrees) return publish(match);
     outbox.confirm(match);
-    return { state: "active" };
+    return active(match);
   }
 
   async function keepPublished(match, whole) {
@@ -93,7 +117,11 @@ export function createRecordSync({ api, matches, outbox, onLoss }) {
       const reply = await api.remove(code, publishToken);
       const isRefused = REFUSED.includes(reply.status);
       if (!isRefused && reply.status !== 204 && reply.status !== 404) return busy(reply);
-      if (isRefused && !isLastTry) refusedTokens.add(publishToken);
+      const movedAtSeq = reply.body?.movedAtSeq;
+      if (movedAtSeq !== undefined) {
+        saved.update((now) => !isShared(now) && now.unsentBallSeqs && movedFields(now, movedAtSeq));
+      }
+      if (isRefused && !isLastTry && movedAtSeq === undefined) refusedTokens.add(publishToken);
       else await outbox.forgetChannel(id, channel);
       counted ||= reply.status !== 204;
     }

@@ -1,5 +1,5 @@
 import { useStore } from "zustand";
-import { describe, outcomeOf } from "../../../../core/cricket/index.js";
+import { countText, describe, outcomeOf } from "../../../../core/cricket/index.js";
 import { Notice } from "../../../components/index.js";
 
 const UNSAVED =
@@ -13,18 +13,26 @@ function clashText({ lost }) {
   return `This match was also changed in another tab.${missing} Check the last few balls.`;
 }
 
-/** Says when the match on screen is not the match in storage. Props: saved. */
-export default function SaveNotices({ saved }) {
+function movedText({ unsentBalls }) {
+  const unsent = `${countText(unsentBalls, "ball")} entered here never reached it.`;
+  const sent = unsentBalls > 0 ? unsent : "It got every ball entered here.";
+  return `Scoring has moved to another phone. ${sent} This copy stays as it was.`;
+}
+
+/** Says when the match on screen is not the one in storage, or in play. Props: saved, className. */
+export default function SaveNotices({ saved, className = "mx-4 mb-2" }) {
   const unsaved = useStore(saved.view, (view) => view.unsaved);
   const clash = useStore(saved.view, (view) => view.clash);
+  const moved = useStore(saved.view, (view) => view.match?.moved);
   return (
     <>
-      {unsaved && <Notice text={UNSAVED} className="mx-4 mb-2" />}
+      {moved && <Notice tint="caution" text={movedText(moved)} className={className} />}
+      {unsaved && <Notice text={UNSAVED} className={className} />}
       {clash && (
         <Notice
           tint="caution"
           text={clashText(clash)}
-          className="mx-4 mb-2"
+          className={className}
           onDismiss={saved.dismissClash}
         />
       )}

@@ -1,4 +1,5 @@
 import { useEffect } from "react";
+import { View } from "react-native";
 import { invitation } from "../../../../core/live/code.js";
 import {
   Button,
@@ -31,7 +32,7 @@ const REASONS = {
   connecting: "Connecting to the server…",
 };
 
-/** A shared match's code and link, and how publishing is going. Props: match, saved. */
+/** A shared match's code and link, and how publishing is going. Props: match, saved, children. */
 export default function SharePanel({ match, saved, children }) {
   const { api, publisher } = useServices();
   const { id, code, shownCode } = match;
@@ -91,7 +92,7 @@ export default function SharePanel({ match, saved, children }) {
           </>
         )}
       </Panel>
-      {children}
+      <View className="gap-2">{children}</View>
     </ScrollBody>
   );
 }

@@ -1,0 +1,9 @@
+// What the registry and hand-over both refuse with.
+export const failure = (status, error, more) => ({ status, body: { error, ...more } });
+
+/** Whether a token or key is long enough to hold 128 bits, and fits in a header. */
+export const isStrongSecret = (secret) =>
+  typeof secret === "string" && /^[\w.~+/=-]{22,256}$/.test(secret);
+
+export const weakSecret = (name) =>
+  failure(400, `${name}: use 22 to 256 characters that hold 128 random bits`);

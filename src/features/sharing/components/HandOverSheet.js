@@ -1,0 +1,58 @@
+import { fixtureText } from "../../../../core/cricket/index.js";
+import { Button, Label, Notice, SendButton, Sheet, SheetPage } from "../../../components/index.js";
+import { useServices } from "../../../context/ServicesContext.js";
+import { usePublishing } from "../hooks/usePublishing.js";
+import QrCode from "./QrCode.js";
+
+const ABOUT =
+  "A private link lets one other phone carry on this match under the same code, now or later, even if this phone is off. You go on scoring until it is used.";
+
+const NOTICES = {
+  ready: { tint: "good", text: "Ready. Whoever has this link can take over." },
+  sending: { tint: "caution", text: "Sending the match to the server…" },
+  behind: { tint: "caution", text: "Not ready: the server lacks this device's latest changes." },
+  refused: { text: "This server cannot hand the match over. Viewers still get the score." },
+  withdrawing: {
+    tint: "caution",
+    text: "An earlier link may work until this device reaches the server.",
+  },
+};
+
+function noticeFor({ handOverKey, unsentBallSeqs }, { state, offeredKey, refusedKey }) {
+  const isReaching = state === "active" || state === "connecting";
+  if (!handOverKey) return unsentBallSeqs && !isReaching && NOTICES.withdrawing;
+  if (!isReaching) return NOTICES.behind;
+  if (refusedKey === handOverKey) return NOTICES.refused;
+  return offeredKey === handOverKey ? NOTICES.ready : NOTICES.sending;
+}
+
+/** Makes, shows and withdraws a shared match's scorer's link. Props: match, onClose. */
+export default function HandOverSheet({ match, onClose }) {
+  const { api, handOver } = useServices();
+  const { id, code, handOverKey: key } = match;
+  const notice = noticeFor(match, usePublishing(id));
+  const link = key && api.scorerLinkTo({ code, key });
+  return (
+    <Sheet onDismiss={onClose}>
+      {/* Keyed, so that a double tap on Make does not land on Withdraw. */}
+      <SheetPage key={key} title={key ? "Scorer's link" : "Hand over scoring"} onClose={onClose}>
+        {notice && <Notice {...notice} />}
+        {key ? (
+          <>
+            <QrCode link={link} label="QR code of the scorer's link" />
+            <SendButton
+              label="Send link"
+              message={`Take over scoring ${fixtureText(match.setup.teams)}. Keep this link private.\n${link}`}
+            />
+            <Button label="Withdraw link" variant="outline" onPress={() => handOver.withdraw(id)} />
+          </>
+        ) : (
+          <>
+            <Label className="pb-2">{ABOUT}</Label>
+            <Button label="Make a scorer's link" onPress={() => handOver.offer(id)} />
+          </>
+        )}
+      </SheetPage>
+    </Sheet>
+  );
+}

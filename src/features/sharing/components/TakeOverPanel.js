@@ -1,0 +1,76 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { countText } from "../../../../core/cricket/index.js";
+import { Button, Label, Loadable, Notice, ScrollBody } from "../../../components/index.js";
+import { useServices } from "../../../context/ServicesContext.js";
+import MatchGlance from "./MatchGlance.js";
+
+const PROBLEMS = {
+  unknown: {
+    title: "This link does not work",
+    hint: "It is wrong or was withdrawn, or the scorer's phone has not reached the server yet.",
+    canRetry: true,
+  },
+  used: { title: "This link has been used", hint: "Ask whoever is scoring now for a new one." },
+  own: { title: "This device is scoring the match", hint: "Open the link on the other phone." },
+  limited: {
+    title: "Too many wrong codes from this network",
+    hint: "Try again in a few minutes.",
+    canRetry: true,
+  },
+  unreachable: {
+    title: "Could not reach the server",
+    hint: "Check your connection and try again.",
+    canRetry: true,
+  },
+  storage: {
+    title: "This device cannot save the match",
+    hint: "Free some space and try again. The link still works.",
+    canRetry: true,
+  },
+  newer: {
+    title: "This match needs a newer app",
+    hint: "Update the app, and open the link again.",
+  },
+  damaged: { title: "This match cannot be read", hint: "Ask the scorer for a new link." },
+};
+
+/** The match behind a scorer's link. Props: code, linkKey, onScoring(id) once it is this device's. */
+export default function TakeOverPanel({ code, linkKey: key, onScoring }) {
+  const { handOver } = useServices();
+  const [request, setRequest] = useState({ call: "look" });
+  const [answer, setAnswer] = useState({});
+  const onTaken = useEffectEvent(onScoring);
+
+  useEffect(() => {
+    let isWanted = true;
+    handOver[request.call]({ code, key }).then((found) => {
+      if (isWanted && found.id) onTaken(found.id);
+      else if (isWanted) setAnswer({ ...found, request });
+    });
+    return () => {
+      isWanted = false;
+    };
+  }, [handOver, request, code, key]);
+
+  const { match, problem, unsentBalls } = answer.request === request ? answer : {};
+  const { canRetry, ...error } = PROBLEMS[problem] ?? {};
+  const onRetry = canRetry && (() => setRequest({ ...request }));
+  if (!match) return <Loadable loading error={problem && { ...error, onRetry }} />;
+  return (
+    <ScrollBody
+      footer={<Button label="Take over scoring" onPress={() => setRequest({ call: "takeOver" })} />}
+    >
+      <MatchGlance match={match} />
+      {unsentBalls > 0 && (
+        <Notice
+          tint="caution"
+          text={`Your copy has ${countText(unsentBalls, "ball")} that the other phone never got. It will be kept as a separate match.`}
+        />
+      )}
+      <Label tone="soft">
+        You get every ball so far, and the other phone stops scoring. Viewers keep the same code.
+        You can also open this link again later.
+      </Label>
+    </ScrollBody>
+  );
+}

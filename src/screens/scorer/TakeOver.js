@@ -1,0 +1,30 @@
+import { readScorerLink, scorerPath } from "../../../core/live/scorerLink.js";
+import { Loadable, Screen } from "../../components/index.js";
+import { TakeOverPanel, useFragment } from "../../features/sharing/index.js";
+
+const INCOMPLETE = {
+  title: "This link is incomplete",
+  hint: "A match code alone does not let you score. Ask the scorer for the whole scorer's link.",
+};
+
+/** Where a scorer's link leads. Its route has the `code`, and the `key` if the link was pasted. */
+export default function TakeOver({ route, navigation }) {
+  const { code, key } = route.params;
+  const fragment = useFragment();
+  const link =
+    readScorerLink(`/score/${code}${fragment}`) ?? readScorerLink(scorerPath({ code, key }));
+  return (
+    <Screen title="Take Over">
+      <Loadable error={!link && INCOMPLETE}>
+        {link && (
+          <TakeOverPanel
+            key={link.key}
+            code={link.code}
+            linkKey={link.key}
+            onScoring={(id) => navigation.replace("Match", { id })}
+          />
+        )}
+      </Loadable>
+    </Screen>
+  );
+}
