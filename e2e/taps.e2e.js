@@ -48,18 +48,17 @@ scenario("a double tap neither answers the sheet it opens nor passes its scrim",
 });
 
 scenario("quick taps from a sheet to the pad all count", async (open) => {
-  const { page, begin } = await open();
+  const { page, begin, tap } = await open();
   await begin();
   await button(page, "2").tap({ trial: true });
-  const [wide, two, three] = await Promise.all(
-    ["Wide", "2", "3"].map((name) => centreOf(button(page, name)))
-  );
+  const [two, three] = await Promise.all(["2", "3"].map((name) => centreOf(button(page, name))));
+  await tap("Wide");
+  await button(page, "+1").tap({ trial: true });
   // No timer as long as a double tap ends from here on, however slow the machine.
   await page.evaluate(() => {
     const start = window.setTimeout;
     window.setTimeout = (run, ms) => start(run, ms >= 300 ? 60_000 : ms);
   });
-  await touch(page, wide);
   const answer = await centreOf(button(page, "+1"));
   const [key, runs] = answer.x < 180 ? [two, 2] : [three, 3];
   for (const point of [answer, key, key, key]) await touch(page, point);
