@@ -6,7 +6,17 @@ const TESTS = ["**/*.test.js"];
 /** Imports run one way along this list. */
 const LAYERS = ["navigation", "screens", "features", "hooks", "context", "services", "api"];
 const BASICS = ["components", "theme", "config", "utils"];
-const FEATURES = ["files", "following", "matches", "scorecard", "scoring", "setup", "sharing"];
+const FEATURES = [
+  "files",
+  "following",
+  "matches",
+  "people",
+  "rules",
+  "scorecard",
+  "scoring",
+  "setup",
+  "sharing",
+];
 const inSrc = (folder) => `./src/${folder}`;
 
 const zones = [

@@ -23,21 +23,24 @@ export function readPlayer({ name, person = null }) {
 export const lineupsOf = (match) =>
   byTeam((team) => positionOf(match).sides[team].map((id) => ({ id, ...match.players[id] })));
 
-/** Who opens the coming innings: those picked who are still in their sides, else the first names. */
-export function openersOf(match) {
-  const position = positionOf(match);
-  if (match.setup.mode === "quick") return { striker: null, nonStriker: null, bowler: null };
-  const { team } = comingInnings(position);
-  const picked = match.openers[team] ?? {};
+/** Those `picked` who are still in their sides, else the first names. */
+function openersAmong(sides, team, { oneBatter }, picked = {}) {
   const choose = (side, id, other) =>
     side.includes(id) && id !== other ? id : side.find((each) => each !== other);
-  const { oneBatter } = match.setup.rules;
-  const striker = choose(position.sides[team], picked.striker, !oneBatter && picked.nonStriker);
+  const striker = choose(sides[team], picked.striker, !oneBatter && picked.nonStriker);
   return {
     striker,
-    nonStriker: oneBatter ? null : choose(position.sides[team], picked.nonStriker, striker),
-    bowler: choose(position.sides[otherTeam(team)], picked.bowler),
+    nonStriker: oneBatter ? null : choose(sides[team], picked.nonStriker, striker),
+    bowler: choose(sides[otherTeam(team)], picked.bowler),
   };
+}
+
+/** Who opens the coming innings. */
+export function openersOf(match) {
+  if (match.setup.mode === "quick") return { striker: null, nonStriker: null, bowler: null };
+  const position = positionOf(match);
+  const { team } = comingInnings(position);
+  return openersAmong(position.sides, team, match.setup.rules, match.openers[team]);
 }
 
 /** Picks the `player` for one `part`. Picking the other opener exchanges the two. */
@@ -108,8 +111,15 @@ function setup(match, action) {
     players[id] = player;
   }
   const changed = { ...match.setup, mode, overs, tossWinner, tossChoice, rules, sides };
+  // A dropped opener's id may go to a newcomer, who must not inherit the pick.
+  const openers = Object.fromEntries(
+    Object.entries(match.openers).map(([team, picked]) => [
+      team,
+      openersAmong(sides, team, rules, picked),
+    ])
+  );
   return teams(
-    { ...match, setup: changed, players, entries: [], corrections: [] },
+    { ...match, setup: changed, players, openers, entries: [], corrections: [] },
     { teams: names }
   );
 }

@@ -34,9 +34,12 @@ export function readName(text) {
   return fits ? { value } : { error: limitText(LIMITS.name) };
 }
 
+/** The same for names that differ only in letter case or spaces. */
+export const nameKey = (name) => name.replace(/\s/g, "").toUpperCase().toLowerCase();
+
 export function readTeamNames(textA, textB) {
   const A = readName(textA);
   const B = readName(textB);
-  const same = A.value && A.value.toLowerCase() === B.value?.toLowerCase();
+  const same = A.value && B.value && nameKey(A.value) === nameKey(B.value);
   return { A, B: same ? { error: "The two teams need different names." } : B };
 }

@@ -16,7 +16,7 @@ export {
 export { lineupsOf, openersOf } from "./details.js";
 export * from "./dismissals.js";
 export { comingInnings } from "./effects.js";
-export { readName, readNumber, readTeamNames } from "./fields.js";
+export { nameKey, readName, readNumber, readTeamNames } from "./fields.js";
 export * from "./figures.js";
 export { dismissalRefusal, endMatters, runChoices } from "./legality.js";
 export { LIMITS, limitText } from "./limits.js";
@@ -35,6 +35,6 @@ export {
 } from "./rules.js";
 export { scoreboardOf } from "./scoreboard.js";
 export { DEFAULT_SETUP, blankMatch, firstToBat } from "./setup.js";
-export { TEAMS, byTeam, otherTeam, serialOf, teamOf } from "./sides.js";
+export { TEAMS, byTeam, isNamed, otherTeam, serialOf, teamOf } from "./sides.js";
 export { undoTarget } from "./undo.js";
 export * from "./wording.js";

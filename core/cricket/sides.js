@@ -18,6 +18,11 @@ export function freePlace(team, taken) {
 
 export const unnamedPlayer = (id) => ({ name: `Player ${serialOf(id)}`, person: null });
 
+export const isNamed = ({ name }) => name !== undefined && !/^player \d+$/i.test(name);
+
+/** A place as another side or match takes it: with no id, and numbered afresh if it is unnamed. */
+export const freshPlace = ({ name, person }) => (isNamed({ name }) ? { name, person } : {});
+
 /**
  * Turns each team's lineup, a list of `{ id, name, person }`, into `{ sides, players }`. All three
  * fields are optional. A place keeps its id for as long as it stays in its team.

@@ -71,6 +71,7 @@ const storedMatch = z.object({
   series: z.string().nullable(),
   knockout: z.string().nullable(),
   lineupSet: z.boolean(),
+  follows: z.object({ id: z.string(), shares: z.boolean() }).optional(),
   reopened: z.boolean(),
   abandoned: z.boolean(),
   entries,

@@ -1,12 +1,15 @@
 // Every screen that a viewer can do without, under its name in linking.js. New screens go here.
 import { withMatch } from "../features/matches/index.js";
 import MatchScreen from "../screens/scorer/Match.js";
+import MatchSetupScreen from "../screens/scorer/MatchSetup.js";
 import ScorecardScreen from "../screens/scorer/Scorecard.js";
 import ShareScreen from "../screens/scorer/Share.js";
 
+export { default as People } from "../screens/home/People.js";
 export { default as Settings } from "../screens/home/Settings.js";
 export { default as NewMatch } from "../screens/scorer/NewMatch.js";
 export { default as TakeOver } from "../screens/scorer/TakeOver.js";
 export const Match = withMatch(MatchScreen);
+export const MatchSetup = withMatch(MatchSetupScreen);
 export const Scorecard = withMatch(ScorecardScreen);
 export const Share = withMatch(ShareScreen);

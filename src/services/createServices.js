@@ -1,5 +1,3 @@
-import { createStore } from "zustand/vanilla";
-import { DEFAULT_SETUP } from "../../core/cricket/index.js";
 import { createLiveApi } from "../api/liveApi.js";
 import { SERVER_URL } from "../config/serverUrl.js";
 import { confirmClosing, onBackground, onWake } from "./hostEvents";
@@ -8,9 +6,11 @@ import { createHandOver } from "./live/handOver.js";
 import { createPublisher } from "./live/publisher.js";
 import { createSeriesIndex } from "./series/seriesIndex.js";
 import { openDeviceStorage } from "./storage/deviceStorage";
+import { createMatchDraft } from "./storage/matchDraft.js";
 import { createMatchLibrary } from "./storage/matchLibrary.js";
 import { createOutbox } from "./storage/outbox.js";
 import { outboxFromRelease1 } from "./storage/outboxFromRelease1.js";
+import { createPeopleStore } from "./storage/peopleStore.js";
 import { createSaver } from "./storage/saver.js";
 import { createSettingsStore } from "./storage/settingsStore.js";
 
@@ -23,6 +23,8 @@ export function createServices({
   const outbox = createOutbox({ storage, saver });
   const settings = createSettingsStore(saver);
   const matches = createMatchLibrary({ storage, saver, outbox });
+  const matchDraft = createMatchDraft(saver);
+  const people = createPeopleStore({ saver, matches });
   const publisher = createPublisher({ api, matches, outbox });
   const seriesIndex = createSeriesIndex(storage);
 
@@ -32,12 +34,11 @@ export function createServices({
     saver,
     settings,
     matches,
+    matchDraft,
+    people,
     publisher,
     seriesIndex,
     handOver: createHandOver({ api, storage, matches }),
-
-    /** What New Match holds so far, so that leaving it loses no typed name. */
-    setupDraft: createStore(() => DEFAULT_SETUP),
 
     /** A follower whose `run` starts it and returns a function that stops it. */
     follow(code) {
@@ -53,6 +54,8 @@ export function createServices({
     /** Loads what is stored and starts publishing. Returns a function that stops it. */
     run() {
       settings.sync();
+      matchDraft.sync();
+      people.sync();
       matches.refresh();
       seriesIndex.sync();
       const stops = [

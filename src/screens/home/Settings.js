@@ -1,13 +1,11 @@
-import { View } from "react-native";
-import { Field, ScrollBody, Label, Notice, Screen, Segments } from "../../components/index.js";
-import { useMatchSize } from "../../features/setup/index.js";
+import { ScrollBody, Label, Notice, Row, Screen, Segments } from "../../components/index.js";
+import { DefaultsFields } from "../../features/setup/index.js";
 import { useSettings } from "../../hooks/useSettings.js";
 
 const THEMES = { system: "System", light: "Light", dark: "Dark" };
 
-export default function Settings() {
+export default function Settings({ navigation }) {
   const { theme, unsaved, change } = useSettings();
-  const { overs, players } = useMatchSize(change);
   return (
     <Screen title="Settings">
       <ScrollBody>
@@ -20,13 +18,16 @@ export default function Settings() {
           value={theme}
           onChange={(value) => change({ theme: value })}
         />
-        <View className="flex-row gap-3">
-          <Field label="Default overs" {...overs.field} />
-          <Field label="Default players" {...players.field} />
-        </View>
+        <DefaultsFields />
         <Label variant="caption" tone="soft">
           New Match starts with these. Changes are saved as you make them.
         </Label>
+        <Row
+          label="Teams and people"
+          icon="people-outline"
+          detail="Remembered from your matches"
+          onPress={() => navigation.navigate("People")}
+        />
       </ScrollBody>
     </Screen>
   );

@@ -1,16 +1,26 @@
-import { Screen, raiseTapShield } from "../../components/index.js";
+import { useStore } from "zustand";
+import { raiseTapShield } from "../../components/index.js";
 import { useServices } from "../../context/ServicesContext.js";
-import { MatchForm } from "../../features/setup/index.js";
+import { MatchForm, blankBase } from "../../features/setup/index.js";
+import { useSettings } from "../../hooks/useSettings.js";
 
 export default function NewMatch({ navigation }) {
-  const { matches } = useServices();
-  function create(setup) {
+  const { matches, matchDraft } = useServices();
+  const draft = useStore(matchDraft.view, ({ value }) => value);
+  const base = blankBase(useSettings());
+  function create(choices) {
     raiseTapShield();
-    navigation.replace("Match", { id: matches.create(setup) });
+    navigation.replace("Match", { id: matches.create(choices) });
+    matchDraft.change(() => ({}));
   }
   return (
-    <Screen title="New Match">
-      <MatchForm onCreate={create} />
-    </Screen>
+    <MatchForm
+      title="New Match"
+      base={base}
+      draft={draft}
+      onChange={(fields) => matchDraft.change((old) => ({ ...old, ...fields }))}
+      label="Create"
+      onDone={create}
+    />
   );
 }

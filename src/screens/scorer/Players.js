@@ -1,18 +1,20 @@
-import { Screen } from "../../components/index.js";
+import { IconButton } from "../../components/index.js";
 import { SaveNotices } from "../../features/matches/index.js";
 import { LineupForm } from "../../features/setup/index.js";
 
-/** Props: match, saved. */
-export default function Players({ match, saved }) {
-  const toToss = () => saved.update(() => ({ lineupSet: true }));
+/** Props: match, saved, navigation. */
+export default function Players({ match, saved, navigation }) {
+  const toSetup = () => navigation.navigate("MatchSetup", { id: match.id });
   return (
-    <Screen title="Players" subtitle="You can also rename them during the match">
+    <LineupForm
+      title="Players"
+      subtitle="You can also name them as they play"
+      actions={<IconButton icon="options-outline" label="Match setup" onPress={toSetup} />}
+      match={match}
+      saved={saved}
+      onContinue={() => saved.update(() => ({ lineupSet: true }))}
+    >
       <SaveNotices saved={saved} />
-      <LineupForm
-        match={match}
-        onRename={(player, name) => saved.dispatch({ type: "rename", player, name })}
-        onContinue={toToss}
-      />
-    </Screen>
+    </LineupForm>
   );
 }

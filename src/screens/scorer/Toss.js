@@ -1,33 +1,45 @@
-import { IconButton, Screen } from "../../components/index.js";
+import { fixtureText } from "../../../core/cricket/index.js";
+import { IconButton, Label, Screen, Toggle } from "../../components/index.js";
 import { SaveNotices } from "../../features/matches/index.js";
-import { fixtureText } from "../../features/scorecard/index.js";
 import { InningsStart, MenuButton, useScoringFlow } from "../../features/scoring/index.js";
-import { TossFields } from "../../features/setup/index.js";
+import { SetupRow, TossFields, useSharingAgain } from "../../features/setup/index.js";
 
-/** Props: match, saved. */
-export default function Toss({ match, saved }) {
+/** Props: match, saved, navigation. */
+export default function Toss({ match, saved, navigation }) {
   const { flow, sheet } = useScoringFlow(saved, match);
-  const toPlayers = match.setup.mode === "detailed" && (
-    <IconButton
-      icon="people-outline"
-      label="Players"
-      onPress={() => saved.update(() => ({ lineupSet: false }))}
-    />
+  const sharing = useSharingAgain(saved, match);
+  const toPlayers = () =>
+    match.setup.mode === "quick"
+      ? flow.open({ name: "squads" })
+      : saved.update(() => ({ lineupSet: false }));
+
+  const actions = (
+    <>
+      <IconButton icon="people-outline" label="Players" onPress={toPlayers} />
+      <MenuButton flow={flow} />
+    </>
+  );
+  const sharingSwitch = sharing && (
+    <>
+      <Toggle label="Share this match too" value={sharing.isOn} onChange={sharing.turn} />
+      <Label variant="caption" tone="soft" className="-mt-2">
+        {sharing.isOn ? "The last match's viewers will be offered it." : "It stays on this device."}
+      </Label>
+    </>
   );
   return (
-    <Screen
-      title="Toss"
-      subtitle={fixtureText(match.setup.teams)}
-      actions={
-        <>
-          {toPlayers}
-          <MenuButton flow={flow} />
-        </>
-      }
-      sheet={sheet}
-    >
+    <Screen title="Toss" subtitle={fixtureText(match.setup.teams)} actions={actions} sheet={sheet}>
       <SaveNotices saved={saved} />
-      <InningsStart match={match} flow={flow} label="Start">
+      <InningsStart
+        match={match}
+        flow={{ ...flow, choose: (start) => flow.apply(start, sharing?.start) }}
+        label="Start"
+        footer={sharingSwitch}
+      >
+        <SetupRow
+          match={match}
+          onPress={() => navigation.navigate("MatchSetup", { id: match.id })}
+        />
         <TossFields
           setup={match.setup}
           onChange={(toss) => saved.dispatch({ type: "setup", ...toss })}

@@ -1,52 +1,83 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { TEAMS, serialOf, readName, teamOf } from "../../../../core/cricket/index.js";
-import { Button, Field, ScrollBody, Label, Notice } from "../../../components/index.js";
+import { LIMITS, TEAMS, countText, limitText, teamOf } from "../../../../core/cricket/index.js";
+import { Button, Chip, Label, Notice, Row, Screen, ScrollBody } from "../../../components/index.js";
+import { useLineupEditor } from "../hooks/useLineupEditor.js";
+import PasteSheet from "./PasteSheet.js";
+import PlaceField from "./PlaceField.js";
 
-const labelOf = (id) => `Player ${serialOf(id)}`;
+const FULL = { message: limitText(LIMITS.side) };
 
-/** Both sides' names. Props: match, onRename(id, name) as each is typed, onContinue. */
-export default function LineupForm({ match, onRename, onContinue }) {
-  const [typed, setTyped] = useState({});
-  const wrong = Object.keys(typed).find((id) => readName(typed[id]).error);
+/**
+ * The whole screen of both sides' names. Other props go to Screen, and children above the form.
+ * Props: match, saved, onContinue.
+ */
+export default function LineupForm({ match, saved, onContinue, children, ...screen }) {
+  const editor = useLineupEditor(saved, match);
+  const [inputs] = useState(() => new Map());
+  const { lineups, teams, typing, done } = editor;
+  const places = TEAMS.flatMap((team) => lineups[team]);
+  const wrong = places.find(({ id }) => typing[id]?.error);
+  const placeText = (place) =>
+    `Player ${lineups[teamOf(place.id)].indexOf(place) + 1} of ${teams[teamOf(place.id)]}`;
 
-  function type(id, text) {
-    setTyped({ ...typed, [id]: text });
-    const { value } = readName(text);
-    if (value) onRename(id, value);
+  function placeField(place, index) {
+    const next = places[places.indexOf(place) + 1];
+    return (
+      <PlaceField
+        key={place.id}
+        ref={(input) => void inputs.set(place.id, input)}
+        editor={editor}
+        place={place}
+        index={index}
+        onNext={next && (() => inputs.get(next.id).focus())}
+      />
+    );
   }
 
   const footer = (
     <>
-      {wrong && (
-        <Notice
-          text={`Mend the name of ${labelOf(wrong)} of ${match.setup.teams[teamOf(wrong)]}.`}
-        />
+      {wrong && <Notice text={`Correct the name of ${placeText(wrong)}.`} />}
+      {done && !wrong && (
+        <View className="flex-row items-center gap-2">
+          <Notice tint="good" text={done.text} className="flex-1" />
+          <Button label="Undo" variant="outline" onPress={editor.undo} />
+        </View>
       )}
       <Button label="Continue" disabled={Boolean(wrong)} onPress={onContinue} />
     </>
   );
   return (
-    <ScrollBody footer={footer}>
-      {TEAMS.map((team) => (
-        <View key={team} role="group" aria-label={match.setup.teams[team]} className="gap-2">
-          <Label role="heading" aria-level={2} variant="heading">
-            {match.setup.teams[team]}
-          </Label>
-          <View className="flex-row flex-wrap justify-between gap-y-2">
-            {match.setup.sides[team].map((id) => (
-              <Field
-                key={id}
-                label={labelOf(id)}
-                className="w-[48.5%]"
-                value={typed[id] ?? match.players[id].name}
-                error={id in typed ? readName(typed[id]).error : undefined}
-                onChangeText={(text) => type(id, text)}
+    <Screen {...screen} sheet={editor.pasting && <PasteSheet editor={editor} />}>
+      {children}
+      <ScrollBody footer={footer}>
+        {TEAMS.map((team) => (
+          <View key={team} role="group" aria-label={teams[team]} className="pb-2">
+            <View className="flex-row flex-wrap items-center justify-between gap-2">
+              <View className="max-w-full">
+                <Label role="heading" aria-level={2} variant="heading">
+                  {teams[team]}
+                </Label>
+                <Label variant="caption" tone="soft">
+                  {countText(lineups[team].length, "player")}
+                </Label>
+              </View>
+              <Chip
+                label="Paste a list"
+                onPress={() => editor.setPasting({ team, from: 0, text: "" })}
               />
-            ))}
+            </View>
+            {lineups[team].map(placeField)}
+            <Row
+              label="Add a player"
+              icon="person-add-outline"
+              className="mt-4"
+              refusal={lineups[team].length < LIMITS.side.max ? null : FULL}
+              onPress={() => editor.add(team)}
+            />
           </View>
-        </View>
-      ))}
-    </ScrollBody>
+        ))}
+      </ScrollBody>
+    </Screen>
   );
 }

@@ -1,61 +1,118 @@
+import { useState } from "react";
 import { View } from "react-native";
-import { useStore } from "zustand";
-import { DEFAULT_SETUP, TEAMS, readTeamNames } from "../../../../core/cricket/index.js";
-import { Button, Field, ScrollBody, Segments, Toggle } from "../../../components/index.js";
-import { useServices } from "../../../context/ServicesContext.js";
-import { useMatchSize } from "../hooks/useMatchSize.js";
+import { RULES, TEAMS, isNamed, nameKey, otherTeam } from "../../../../core/cricket/index.js";
+import {
+  Button,
+  Field,
+  Screen,
+  ScrollBody,
+  Segments,
+  Sheet,
+  SideBySide,
+  Toggle,
+} from "../../../components/index.js";
+import { useRemembered } from "../../people/index.js";
+import { RulesPage, RulesRow } from "../../rules/index.js";
+import { SeriesField } from "../../series/index.js";
+import { readDraft } from "../draft.js";
+import TeamField from "./TeamField.js";
 
-const MODES = { quick: "Quick", detailed: "Detailed" };
+export const MODE_NAMES = { quick: "Quick", detailed: "Detailed" };
 const MODE_HINTS = {
   quick: "Team totals and every ball, with no player names.",
   detailed: "A full scorecard, with every batter and bowler.",
 };
+const SWITCHES = ["lastBatterAlone", "freeHit"];
 
-/** Props: onCreate(setup). */
-export default function MatchForm({ onCreate }) {
-  const { setupDraft } = useServices();
-  const draft = useStore(setupDraft);
-  const { overs, players } = useMatchSize();
-  const teams = readTeamNames(draft.teams.A, draft.teams.B);
-  const valid = [teams.A, teams.B, overs, players].every(({ value }) => value !== undefined);
-  const bind = (name) => ({
-    value: draft[name],
-    onChange: (value) => setupDraft.setState({ [name]: value }),
-  });
-  const bindRule = (name) => ({
-    value: draft.rules[name],
-    onChange: (value) => setupDraft.setState({ rules: { ...draft.rules, [name]: value } }),
-  });
-  function create() {
-    onCreate({
-      ...draft,
-      teams: { A: teams.A.value, B: teams.B.value },
-      overs: overs.value,
-      playersPerSide: players.value,
-    });
-    setupDraft.setState(DEFAULT_SETUP);
+/**
+ * The whole screen of a match's choices. Other props go to Screen, and children above the form.
+ * - base, draft, onChange: see draft.js, and a call with the draft's changed fields
+ * - matchId: the match being changed, if it is made already
+ * - label, onDone: the main button, and a call with the choices
+ */
+export default function MatchForm({
+  base,
+  draft,
+  onChange,
+  matchId,
+  label,
+  onDone,
+  children,
+  ...screen
+}) {
+  const [showsRules, setShowsRules] = useState(false);
+  const remembered = useRemembered(matchId);
+  const { teams, overs, players, rules, series, isValid, choices } = readDraft(draft, base);
+
+  const typeRules = (fields) => onChange({ rules: { ...draft.rules, ...fields } });
+  const rulesProps = { form: rules, lastRules: remembered.lastRules, onType: typeRules };
+  const hideRules = () => setShowsRules(false);
+  const sheet = showsRules && (
+    <Sheet onDismiss={hideRules}>
+      <RulesPage {...rulesProps} label="Done" onDone={hideRules} onClose={hideRules} />
+    </Sheet>
+  );
+
+  function teamField(team) {
+    const lineup = choices.lineups[team];
+    const isOwn = draft.picked?.[team] || lineup.some(isNamed) || lineup.length !== players.value;
+    const opponent = nameKey(teams[otherTeam(team)].text);
+    const pick = (picked) =>
+      onChange({
+        teams: { ...draft.teams, [team]: picked?.name ?? base.teams[team] },
+        picked: { ...draft.picked, [team]: picked },
+      });
+    return (
+      <TeamField
+        key={team}
+        team={team}
+        {...teams[team]}
+        onType={(text) => onChange({ teams: { ...draft.teams, [team]: text } })}
+        offered={remembered.teams.filter(({ name }) => nameKey(name) !== opponent)}
+        onPick={pick}
+        onUnpick={draft.picked?.[team] ? () => pick(null) : undefined}
+        lineup={isOwn ? lineup : null}
+      />
+    );
   }
+  const numberProps = (name, { text, error }) => ({
+    value: text,
+    error,
+    inputMode: "numeric",
+    onChangeText: (typed) => onChange({ [name]: typed }),
+  });
 
   return (
-    <ScrollBody footer={<Button label="Create" disabled={!valid} onPress={create} />}>
-      {TEAMS.map((team) => (
-        <Field
-          key={team}
-          label={`Team ${team}`}
-          value={draft.teams[team]}
-          error={teams[team].error}
-          onChangeText={(text) => setupDraft.setState({ teams: { ...draft.teams, [team]: text } })}
+    <Screen {...screen} sheet={sheet}>
+      {children}
+      <ScrollBody
+        footer={<Button label={label} disabled={!isValid} onPress={() => onDone(choices)} />}
+      >
+        {TEAMS.map(teamField)}
+        <SideBySide className="gap-3">
+          <Field label="Overs" {...numberProps("overs", overs)} />
+          <Field label="Players per side" {...numberProps("players", players)} />
+        </SideBySide>
+        <Segments
+          label="Mode"
+          options={MODE_NAMES}
+          hint={MODE_HINTS[choices.mode]}
+          value={choices.mode}
+          onChange={(mode) => onChange({ mode })}
         />
-      ))}
-      <View className="flex-row gap-3">
-        <Field label="Overs" {...overs.field} />
-        <Field label="Players per side" {...players.field} />
-      </View>
-      <Segments label="Mode" options={MODES} hint={MODE_HINTS[draft.mode]} {...bind("mode")} />
-      <View className="-mt-2">
-        <Toggle label="Last batter may bat alone" {...bindRule("lastBatterAlone")} />
-        <Toggle label="Free hit after a no-ball" {...bindRule("freeHit")} />
-      </View>
-    </ScrollBody>
+        <View className="-my-2">
+          {SWITCHES.map((name) => (
+            <Toggle
+              key={name}
+              label={RULES[name].label}
+              value={choices.rules[name]}
+              onChange={(value) => typeRules({ [name]: value })}
+            />
+          ))}
+        </View>
+        <RulesRow {...rulesProps} onOpen={() => setShowsRules(true)} />
+        <SeriesField {...series} onChange={onChange} />
+      </ScrollBody>
+    </Screen>
   );
 }

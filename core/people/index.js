@@ -1,0 +1,4 @@
+export * from "./identity.js";
+export * from "./lineups.js";
+export * from "./nameList.js";
+export { freshLineupsOf, rememberedFrom } from "./remembered.js";

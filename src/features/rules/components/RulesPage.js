@@ -1,0 +1,71 @@
+import { View } from "react-native";
+import { PRESETS, RULES, differingRules, presetOf } from "../../../../core/cricket/index.js";
+import { Button, Chip, Label, Notice, Row, SheetPage } from "../../../components/index.js";
+import { fieldsOf } from "../ruleFields.js";
+import { differencesText } from "../text.js";
+import RuleField from "./RuleField.js";
+
+const GROUPS = {
+  Bowling: ["bowlerOvers", "ballsPerOver", "consecutiveOvers"],
+  Extras: ["wideRuns", "noBallRuns", "rebowl", "freeHit", "byes"],
+};
+const isGrouped = (name) => Object.values(GROUPS).flat().includes(name);
+const SECTIONS = { Batting: Object.keys(RULES).filter((name) => !isGrouped(name)), ...GROUPS };
+const FIXED = { message: "Fixed once an innings has started." };
+
+/**
+ * A sheet's page with the presets and every rule. Other props go to SheetPage.
+ * - form, onType: from `readRules`, and a call with changed fields
+ * - lastRules: offered after the presets
+ * - fixed: the names of the rules that cannot change. A preset that would change one is left out
+ * - label, onDone: the button at the bottom
+ */
+export default function RulesPage({ form, onType, lastRules, fixed = [], label, onDone, ...page }) {
+  const { rules, problem } = form;
+  const presets = Object.entries({
+    ...PRESETS,
+    ...(lastRules && { "Last rules": lastRules }),
+  }).filter(([, preset]) => !differingRules(preset, rules).some((name) => fixed.includes(name)));
+  const isLast = lastRules && differingRules(rules, lastRules).length === 0;
+  const chosen = presetOf(rules) ?? (isLast && "Last rules");
+  const footer = (
+    <>
+      {problem && <Notice text={problem} />}
+      <Button label={label} disabled={Boolean(problem)} onPress={onDone} />
+    </>
+  );
+  return (
+    <SheetPage {...page} title="Rules" footer={footer}>
+      <View role="radiogroup" aria-label="Presets" className="flex-row flex-wrap gap-2">
+        {presets.map(([name, preset]) => (
+          <Chip
+            key={name}
+            role="radio"
+            label={name}
+            chosen={name === chosen}
+            aria-checked={name === chosen}
+            className="grow"
+            onPress={() => onType(fieldsOf(preset))}
+          />
+        ))}
+      </View>
+      <Label variant="caption" tone="soft">
+        {differencesText(rules) || "The game by the book."}
+      </Label>
+      {Object.entries(SECTIONS).map(([title, names]) => (
+        <View key={title} className="gap-2 pt-2">
+          <Label role="heading" aria-level={2} variant="heading">
+            {title}
+          </Label>
+          {names.map((name) =>
+            fixed.includes(name) ? (
+              <Row key={name} label={RULES[name].text(rules[name])} refusal={FIXED} />
+            ) : (
+              <RuleField key={name} name={name} form={form} onType={onType} />
+            )
+          )}
+        </View>
+      ))}
+    </SheetPage>
+  );
+}

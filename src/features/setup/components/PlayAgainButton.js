@@ -1,0 +1,21 @@
+import { useNavigation } from "@react-navigation/native";
+import { freshLineupsOf } from "../../../../core/people/index.js";
+import { Button, raiseTapShield } from "../../../components/index.js";
+import { useServices } from "../../../context/ServicesContext.js";
+
+/** Opens the Toss of a new match like this one. Props: match, and those of Button. */
+export default function PlayAgainButton({ match, ...props }) {
+  const { matches } = useServices();
+  const navigation = useNavigation();
+  function playAgain() {
+    raiseTapShield();
+    const { teams, mode, overs, rules } = match.setup;
+    const lineups = freshLineupsOf(match);
+    const id = matches.create({ teams, mode, overs, rules, lineups, series: match.series });
+    matches.open(id).update(() => ({ lineupSet: true, follows: { id: match.id, shares: true } }));
+    // Back leads to wherever the old match was opened from.
+    const below = navigation.getState().routes.filter(({ params }) => params?.id !== match.id);
+    navigation.reset({ routes: [...below, { name: "Match", params: { id } }] });
+  }
+  return <Button label="Play again" onPress={playAgain} {...props} />;
+}

@@ -1,0 +1,57 @@
+import { View } from "react-native";
+import { DEFAULT_SETUP } from "../../../../core/cricket/index.js";
+import { nameMatches } from "../../../../core/people/index.js";
+import { Chip, ChipRow, Field, IconButton, Label } from "../../../components/index.js";
+import { lineupText } from "../../people/index.js";
+
+const MOST_OFFERED = 12;
+
+/**
+ * A team's name, over the remembered teams that it could be or the players that it has.
+ * - team, text, error, onType: its letter, and its field
+ * - offered, onPick: remembered teams, and a call with one of them
+ * - onUnpick: takes that back, when one was picked
+ * - lineup: its players, when they are more than the plain number
+ */
+export default function TeamField({
+  team,
+  text,
+  error,
+  onType,
+  offered,
+  onPick,
+  onUnpick,
+  lineup,
+}) {
+  const typed = text === DEFAULT_SETUP.teams[team] ? "" : text;
+  const matching = offered.filter(
+    ({ name }) => nameMatches(name, typed) && !(lineup && name === text)
+  );
+  return (
+    <View className="gap-2">
+      <Field label={`Team ${team}`} value={text} error={error} onChangeText={onType} />
+      {matching.length > 0 && (
+        <ChipRow label={`Remembered teams for side ${team}`}>
+          {matching.slice(0, MOST_OFFERED).map((each) => (
+            <Chip key={each.key} label={each.name} onPress={() => onPick(each)} />
+          ))}
+        </ChipRow>
+      )}
+      {lineup && (
+        <View className="-my-0.5 flex-row items-center">
+          <Label variant="caption" tone="soft" className="flex-1">
+            {lineupText(lineup)}
+          </Label>
+          {onUnpick && (
+            <IconButton
+              icon="close-circle-outline"
+              tone="soft"
+              label={`Clear side ${team}`}
+              onPress={onUnpick}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}

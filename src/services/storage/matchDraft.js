@@ -1,0 +1,26 @@
+import { z } from "zod";
+import { LIMITS, TEAMS } from "../../../core/cricket/index.js";
+import { MODES } from "../../../core/cricket/setup.js";
+import { versionedJson } from "./versionedJson.js";
+
+const mode = z.enum(MODES);
+const byTeam = (value) => z.partialRecord(z.enum(TEAMS), value);
+const place = z.object({ name: z.string(), person: z.string().nullable() }).partial();
+const pickedTeam = z.object({ lineup: z.array(place).max(LIMITS.side.max), mode, overs: z.int() });
+
+const draft = z
+  .object({
+    teams: byTeam(z.string()),
+    picked: byTeam(pickedTeam.nullable()),
+    overs: z.string(),
+    players: z.string(),
+    mode,
+    rules: z.record(z.string(), z.union([z.string(), z.boolean()])),
+    series: z.string().nullable(),
+    knockout: z.string().nullable(),
+  })
+  .partial();
+
+/** What has been changed on New Match, as typed, so that neither Back nor a restart loses it. */
+export const createMatchDraft = (saver) =>
+  saver.keep({ key: "draft", ...versionedJson({ format: 1, schema: draft, initial: {} }) });

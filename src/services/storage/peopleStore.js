@@ -1,0 +1,62 @@
+import { createStore } from "zustand/vanilla";
+import { forgottenSchema, mergeForgotten, teamSheetOf } from "../../../core/people/remembered.js";
+import { newId } from "../identity.js";
+import { versionedJson } from "./versionedJson.js";
+
+// Matches are read newest first, so the first few hold nearly everyone who is wanted.
+const SHOWN_EVERY = 25;
+
+/**
+ * What core/people/remembered.js works from. `view` holds `forgotten` and the `teamSheets`, by match
+ * id. No match is read for them until `load` is first called.
+ */
+export function createPeopleStore({ saver, matches }) {
+  const view = createStore(() => ({ status: "loading", teamSheets: {}, forgotten: {} }));
+  const saved = saver.keep({
+    key: "forgotten",
+    ...versionedJson({ format: 1, schema: forgottenSchema, initial: {} }),
+  });
+  saved.view.subscribe(({ value }) => view.setState({ forgotten: value }));
+
+  const sheets = new Map();
+  const show = (state) => view.setState({ ...state, teamSheets: Object.fromEntries(sheets) });
+  let loading = null;
+
+  function note({ id, match }) {
+    if (match) sheets.set(id, teamSheetOf(match));
+    else sheets.delete(id);
+  }
+
+  matches.onSaved((news) => {
+    const before = JSON.stringify(sheets.get(news.id));
+    note(news);
+    if (JSON.stringify(sheets.get(news.id)) !== before) show();
+  });
+
+  async function readMatches() {
+    try {
+      await matches.readEach((read, index) => {
+        note(read);
+        if ((index + 1) % SHOWN_EVERY === 0) show();
+      });
+      show({ status: "ready" });
+    } catch {
+      loading = null;
+      show({ status: "failed" });
+    }
+  }
+
+  const addForgotten = (more) => saved.change((old) => mergeForgotten(old, more));
+
+  return {
+    view,
+    sync: saved.sync,
+    load: () => (loading ??= readMatches()),
+    newId,
+
+    /** Takes a remembered team or person, whose match may come from a phone with a fast clock. */
+    forget: ({ key, at }) => addForgotten({ [key]: Math.max(at, Date.now()) }),
+    forgotten: () => view.getState().forgotten,
+    addForgotten,
+  };
+}
