@@ -202,7 +202,7 @@ scenario(
       const { headers } = await fetch(name, { method: "HEAD" });
       assert.match(
         headers.get("cache-control"),
-        name.includes("watch") ? /^no-cache$/ : /immutable/,
+        name.includes("watch") ? /^no-store$/ : /immutable/,
         name
       );
     }

@@ -1,13 +1,18 @@
 import { hash } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
+import { promisify } from "node:util";
+import { gzip } from "node:zlib";
 import helmet from "@fastify/helmet";
 import fastifyStatic from "@fastify/static";
+import { readCode } from "../core/live/code.js";
+import { toHeaders } from "../core/live/headers.js";
+import { watchPage } from "./watchPage.js";
 
 const HASHED_NAME = /[.-][0-9a-f]{32}\b/;
 
 /** How the addresses in src/navigation/linking.js begin. */
-const APP_ROUTES = ["/new", "/join", "/settings", "/match", "/series", "/score", "/watch"];
+const APP_ROUTES = ["/new", "/join", "/settings", "/match", "/series", "/score"];
 
 function headersFor(page) {
   const inlineScripts = [...page.matchAll(/<script>(.*?)<\/script>/gs)].map(
@@ -40,7 +45,7 @@ function headersFor(page) {
 }
 
 /** The web build. The app's own addresses all get its one page. */
-export async function webApp(app, { root }) {
+export async function webApp(app, { root, registry }) {
   const readPage = () => readFile(join(root, "index.html"), "utf8");
   await app.register(helmet, headersFor(await readPage()));
   await app.register(fastifyStatic, { root, preCompressed: true, cacheControl: false });
@@ -51,7 +56,20 @@ export async function webApp(app, { root }) {
     const lasting = !isPage && reply.statusCode < 400 && HASHED_NAME.test(path);
     reply.header("cache-control", lasting ? "public, max-age=31536000, immutable" : "no-cache");
   });
-  for (const path of APP_ROUTES.flatMap((start) => [start, `${start}/*`])) {
+  for (const path of APP_ROUTES.flatMap((start) => [start, `${start}/*`]).concat("/watch")) {
     app.get(path, (_request, reply) => reply.sendFile("index.html"));
   }
+
+  app.get("/watch/*", async ({ address, params, headers }, reply) => {
+    const { value: code } = readCode(params["*"].split("/")[0]);
+    const found = code ? registry.read(address, code) : {};
+    const page = watchPage(await readPage(), found);
+    if (found.status === 429) reply.code(429).headers(toHeaders(found));
+    reply
+      .type("text/html; charset=utf-8")
+      .headers({ "cache-control": "no-store", "x-robots-tag": "noindex" });
+    if (!/\bgzip\b(?!;q=0(?!\.0*[1-9]))/.test(headers["accept-encoding"])) return page;
+    reply.header("content-encoding", "gzip");
+    return promisify(gzip)(page);
+  });
 }

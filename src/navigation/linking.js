@@ -14,7 +14,7 @@ export const linking = {
     screens: {
       Home: "",
       NewMatch: "new",
-      Join: "join",
+      Join: { path: "join", alias: ["watch"] },
       Settings: "settings",
       People: "settings/people",
       Match: "match/:id",

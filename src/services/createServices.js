@@ -1,6 +1,7 @@
 import { createLiveApi } from "../api/liveApi.js";
 import { SERVER_URL } from "../config/serverUrl.js";
 import { confirmClosing, onBackground, onWake } from "./hostEvents";
+import { createFollowedMatches } from "./live/followedMatches.js";
 import { createFollower } from "./live/follower.js";
 import { createHandOver } from "./live/handOver.js";
 import { createPublisher } from "./live/publisher.js";
@@ -27,9 +28,11 @@ export function createServices({
   const people = createPeopleStore({ saver, matches });
   const publisher = createPublisher({ api, matches, outbox });
   const seriesIndex = createSeriesIndex(storage);
+  const followed = createFollowedMatches({ api, storage });
 
   return {
     api,
+    followed,
     storage,
     saver,
     settings,
@@ -41,11 +44,12 @@ export function createServices({
     handOver: createHandOver({ api, storage, matches }),
 
     /** A follower whose `run` starts it and returns a function that stops it. */
-    follow(code) {
-      const { view, start, stop, reconnect } = createFollower({ api, code });
+    follow(code, served) {
+      const { view, start, stop, reconnect } = createFollower({ api, code, served });
       function run() {
         start();
-        const stops = [stop, onWake(reconnect)];
+        followed.note(code, view.getState());
+        const stops = [stop, onWake(reconnect), view.subscribe((now) => followed.note(code, now))];
         return () => stops.forEach((each) => each());
       }
       return { view, reconnect, run };
@@ -67,6 +71,7 @@ export function createServices({
         onBackground(publisher.flush),
         confirmClosing(saver.hasUnsavedChanges),
         storage.onOtherTabWrite(saver.otherTabWrote),
+        storage.onOtherTabWrite(followed.otherTabWrote),
         storage.onOtherTabWrite(matches.otherTabWrote),
       ];
       outboxFromRelease1({ storage, saver, outbox }).then(publisher.resume, publisher.resume);

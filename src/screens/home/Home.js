@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { isClosed, stateOf } from "../../../core/cricket/index.js";
 import { IconButton, Screen, SideBySide } from "../../components/index.js";
+import { FollowedList } from "../../features/following/index.js";
 import { DeleteSheet, MatchList } from "../../features/matches/index.js";
 import ActionTile from "./ActionTile.js";
 
@@ -25,6 +26,15 @@ export default function Home({ navigation }) {
       />
     </SideBySide>
   );
+  const header = (
+    <>
+      {tiles}
+      <FollowedList
+        nextHeading="Your matches"
+        onOpen={(code) => navigation.navigate("LiveView", { code })}
+      />
+    </>
+  );
   return (
     <Screen
       title="Live Cricket Scoring"
@@ -38,7 +48,7 @@ export default function Home({ navigation }) {
       }
       sheet={held && <DeleteSheet {...held} onClose={() => setHeld(null)} />}
     >
-      <MatchList header={tiles} onOpen={open} onHold={setHeld} />
+      <MatchList header={header} onOpen={open} onHold={setHeld} />
     </Screen>
   );
 }

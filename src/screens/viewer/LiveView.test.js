@@ -10,6 +10,28 @@ import { playScript } from "../../../tools/script.js";
 const TOKEN = "t".repeat(32);
 const sees = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 
+const snapshotAfter = (script, fields) => ({
+  ...snapshotOf(
+    asStored(
+      playScript({ overs: 1, players: 5, teams: { A: "Tigers", B: "Lions" } }, script.split(", "))
+        .match
+    )
+  ),
+  ...fields,
+});
+
+async function watching(script) {
+  const server = createStandIn();
+  let seq = 0;
+  const publish = (text, fields) =>
+    act(() => server.api.create(snapshotAfter(text, { seq: (seq += 1), ...fields }), TOKEN));
+  await publish(script);
+  await openApp(server.api);
+  await tap("Join by Code");
+  await join("ABC234");
+  return { server, publish };
+}
+
 async function join(code) {
   type("Match code", code);
   await tap("Join");
@@ -28,11 +50,66 @@ test("Join names each thing that can go wrong", async () => {
   sees(/Check your connection and try again/);
 });
 
+test("an old answer does not land on a corrected code, and a code can be waited for", async () => {
+  const server = createStandIn();
+  await openApp(server.api);
+  await tap("Join by Code");
+  server.faults.delayMs = 3000;
+  await join("ABC235");
+  type("Match code", "ABC234");
+  await pause(3000);
+  expect(screen.queryByText("No live match with this code.")).toBeNull();
+
+  server.faults.delayMs = 0;
+  await tap("Join", "Wait for this match");
+  await act(() => server.api.create(snapshotAfter("start A1 A2 B1, 6"), TOKEN));
+  await pause();
+  expect(score()).toBe("6/0 0.1");
+});
+
+test("Live View tells the last wicket, who is chasing and what they chase", async () => {
+  const first = "start A1 A2 B1, 4, 0 bowled, batter A3, end";
+  const { publish } = await watching(first);
+  sees("Last wicket: A1 for 4 (2), b B1, at 4/1 (0.2)");
+  sees("Lions need 5 to win from 1 over");
+  await publish(`${first}, start B1 B2 A1, 1`);
+  sees("1st innings: Tigers 4/1 (0.2)");
+});
+
+test("a score that cannot be read is never shown as live", async () => {
+  const { publish } = await watching("start A1 A2 B1, 4");
+  sees("Live");
+  await publish("start A1 A2 B1, 4, 6", { format: 99 });
+  sees(/cannot read the latest score. Update the app/);
+  expect([score(), screen.queryByText("Live")]).toEqual(["4/0 0.1", null]);
+});
+
+test("the next match is offered, and Home keeps both until they are removed or deleted", async () => {
+  const { server, publish } = await watching("start A1 A2 B1, 4");
+  await publish("start A1 A2 B1, 2", { code: "NEXT22", teams: { A: "Owls", B: "Bats" } });
+  await publish("start A1 A2 B1, 4, end, start B1 B2 A1, 6", { nextCode: "NEXT22" });
+  await tap("Watch the next match");
+  expect(score()).toBe("2/0 0.1");
+
+  screen.unmount();
+  await publish("start A1 A2 B1, 2, 6", { code: "NEXT22", teams: { A: "Owls", B: "Bats" } });
+  await openApp(server.api);
+  sees("Owls 8/0 (0.2)");
+  sees("Lions won by 4 wickets");
+  await tap("Remove Owls v Bats");
+
+  screen.unmount();
+  await server.api.remove("ABC234", TOKEN);
+  await openApp(server.api);
+  sees("No longer shared");
+  expect(screen.queryByText(/Owls|Lions/)).toBeNull();
+});
+
 test("Live View follows a match through a drop, its finish and its deletion", async () => {
   const server = createStandIn();
   const finished = snapshotOf(generatedMatch({ overs: 2 }));
   const { match } = playScript({ overs: 2, players: 5 }, ["start A1 A2 B1", "4"]);
-  await server.api.create(snapshotOf(asStored(match, { updatedAt: Date.now() - 180_000 })), TOKEN);
+  await server.api.create(snapshotOf(asStored(match)), TOKEN, { ageMs: 180_000 });
   await openApp(server.api);
   await tap("Join by Code");
   await join("abc-234");

@@ -1,4 +1,5 @@
 import { createStore } from "zustand/vanilla";
+import { envelopeFault } from "../../../core/live/envelope.js";
 import { supersedes } from "../../../core/live/snapshot.js";
 import { receivedSnapshot } from "../../../core/live/snapshotSchema.js";
 import { backoffMs } from "../../utils/backoff.js";
@@ -6,7 +7,12 @@ import { backoffMs } from "../../utils/backoff.js";
 const POLL_MS = 5000;
 const CONNECT_MS = 10_000;
 // The server sends a heartbeat every 15 seconds.
-const SILENCE_MS = 35_000;
+const SILENCE_MS = 19_000;
+// Every heartbeat tells the score's age. A small difference is the network's, and not worth a redraw.
+const AGE_SLACK_MS = 5000;
+
+const LINK_BY_REASON = { "unknown-code": "unknown", "rate-limited": "limited" };
+const LINK_BY_STATUS = { 404: "unknown", 429: "limited" };
 
 function messageIn(text) {
   try {
@@ -17,23 +23,47 @@ function messageIn(text) {
 }
 
 /**
- * Follows one code. `view` holds the `snapshot` last accepted, or null, and the `link`:
- * "connecting", "live", "down", or "unknown" while the server has no such code.
+ * Follows one code, from `served`, the `{ data, ageMs }` that came with the page, if there is one.
+ * `view` holds:
+ * - snapshot: the last that could be read, or null
+ * - changedAt: when its score changed, by this device's clock
+ * - unreadable: the server has a later one, which this release cannot read
+ * - deleted: the server has no record, and was told to delete it
+ * - link: "connecting", "live", "down", "unknown" (no such code) or "limited" (too many guesses)
  */
-export function createFollower({ api, code }) {
-  const view = createStore(() => ({ snapshot: null, link: "connecting" }));
+export function createFollower({ api, code, served }) {
+  const view = createStore(() => ({
+    snapshot: null,
+    changedAt: 0,
+    unreadable: false,
+    deleted: false,
+    link: "connecting",
+  }));
+  let latest = null;
   let socket = null;
   let failures = 0;
   let timer;
   let poller;
 
-  /** Returns whether the data is the match as shown, or newer. */
-  function accept(data) {
-    const snapshot = receivedSnapshot.safeParse(data).data;
-    if (snapshot?.code !== code) return false;
-    if (supersedes(snapshot, view.getState().snapshot)) view.setState({ snapshot });
-    const shown = view.getState().snapshot;
-    return snapshot.publisherId === shown.publisherId && snapshot.seq === shown.seq;
+  function learnAge(ageMs) {
+    const { changedAt: assumed, unreadable } = view.getState();
+    const changedAt = Date.now() - ageMs;
+    if (!unreadable && Math.abs(changedAt - assumed) > AGE_SLACK_MS) view.setState({ changedAt });
+  }
+
+  /** Returns whether the data is the latest seen of the match. */
+  function accept(data, ageMs) {
+    if (envelopeFault(data) || data.code !== code) return false;
+    if (supersedes(data, latest)) {
+      latest = data;
+      const snapshot = receivedSnapshot.safeParse(data).data;
+      const changedAt = Date.now() - (ageMs ?? 0);
+      view.setState({ unreadable: !snapshot, ...(snapshot && { snapshot, changedAt }) });
+    }
+    if (data.publisherId !== latest.publisherId || data.seq !== latest.seq) return false;
+    if (view.getState().deleted) view.setState({ deleted: false });
+    if (ageMs !== undefined) learnAge(ageMs);
+    return true;
   }
 
   function subscribe() {
@@ -42,15 +72,17 @@ export function createFollower({ api, code }) {
 
   function hangUp() {
     clearTimeout(timer);
-    if (!socket) return;
-    Object.assign(socket, { onopen: null, onmessage: null, onclose: null });
-    socket.close();
+    const old = socket;
+    if (!old) return;
     socket = null;
+    // Android ignores close() on a socket that is still connecting.
+    Object.assign(old, { onopen: () => old.close(), onmessage: null, onclose: null });
+    old.close();
   }
 
   function drop() {
     hangUp();
-    if (view.getState().link !== "unknown") view.setState({ link: "down" });
+    if (["connecting", "live"].includes(view.getState().link)) view.setState({ link: "down" });
     timer = setTimeout(connect, backoffMs(failures++));
   }
 
@@ -58,27 +90,29 @@ export function createFollower({ api, code }) {
     failures = 0;
     clearTimeout(timer);
     timer = setTimeout(drop, SILENCE_MS);
-    const { type, data, reason } = messageIn(text);
-    if (type === "snapshot" && accept(data)) view.setState({ link: "live" });
-    if (type === "error") view.setState({ link: reason === "unknown-code" ? "unknown" : "down" });
+    const { type, data, reason, deleted = false, ageMs } = messageIn(text);
+    const isLive = view.getState().link === "live";
+    if (type === "snapshot" && accept(data) && !isLive) view.setState({ link: "live" });
+    if (type === "heartbeat" && isLive && ageMs !== undefined) learnAge(ageMs);
+    if (type === "error") view.setState({ link: LINK_BY_REASON[reason] ?? "down", deleted });
   }
 
   function connect() {
     hangUp();
-    socket = Object.assign(api.openSocket(), {
-      onopen: subscribe,
-      onmessage: receive,
-      onclose: drop,
-    });
+    socket = Object.assign(api.openSocket(code), { onmessage: receive, onclose: drop });
     timer = setTimeout(drop, CONNECT_MS);
   }
 
   async function poll() {
     if (view.getState().link === "live") return;
     subscribe();
-    const reply = await api.read(code).catch(() => null);
-    if (reply?.status === 200) accept(reply.body);
-    if (reply?.status === 404 && !view.getState().snapshot) view.setState({ link: "unknown" });
+    const { status, body, ageMs } = await api.read(code).catch(() => ({}));
+    if (status === 200) return accept(body, ageMs);
+    const link = LINK_BY_STATUS[status];
+    // The socket may have brought the match while this reply was on its way.
+    if (link && view.getState().link !== "live") {
+      view.setState({ link, deleted: Boolean(body?.deleted) });
+    }
   }
 
   function reconnect() {
@@ -86,12 +120,15 @@ export function createFollower({ api, code }) {
     poll();
   }
 
+  if (served) accept(served.data, served.ageMs);
+
   return {
     view,
     reconnect,
     start() {
       poller = setInterval(poll, POLL_MS);
-      reconnect();
+      connect();
+      if (!latest) poll();
     },
     stop() {
       clearInterval(poller);

@@ -1,80 +1,103 @@
-import { ScrollView, View } from "react-native";
-import { isErased } from "../../../../core/live/snapshot.js";
-import { Announcement, Notice, Screen, Tag, Placeholder } from "../../../components/index.js";
+import { useState } from "react";
+import { ScrollView, View, useWindowDimensions } from "react-native";
+import { fixtureText, headlineOf } from "../../../../core/cricket/index.js";
 import {
-  FreeHitBanner,
-  ResultBand,
-  ScoreHeader,
-  ScorecardTabs,
-  fixtureText,
-  spokenScore,
-} from "../../scorecard/index.js";
+  Announcement,
+  Button,
+  Icon,
+  Label,
+  Screen,
+  Tappable,
+  useTextScale,
+} from "../../../components/index.js";
+import { LARGE_TEXT } from "../../../theme/text.js";
+import { ScorecardTabs, spokenScore } from "../../scorecard/index.js";
 import { useFollowedMatch } from "../hooks/useFollowedMatch.js";
-import { UNKNOWN_CODE } from "../messages.js";
-import LastChange from "./LastChange.js";
+import { useTabTitle } from "../browserPage";
+import InviteSheet from "./InviteSheet.js";
+import LiveHeader from "./LiveHeader.js";
+import LiveStatus from "./LiveStatus.js";
+import NoScore from "./NoScore.js";
 
-const BEFORE_A_SCORE = {
-  connecting: { icon: "radio-outline", title: "Connecting…" },
-  down: {
-    icon: "cloud-offline-outline",
-    title: "Reconnecting…",
-    hint: "The server cannot be reached. Check your connection.",
-  },
-  unknown: {
-    icon: "search-outline",
-    title: UNKNOWN_CODE,
-    hint: "Check the code. If the scorer is offline, the match shows here once they connect.",
-  },
-};
+// server/watchPage.css puts the score in the same place, and must change with this layout.
+const TWO_COLUMNS_FROM = 640;
 
-const STATE_TAGS = {
-  setup: { label: "At the toss", tint: "plain" },
-  live: { label: "Live", tint: "danger" },
-  break: { label: "Innings break", tint: "caution" },
-  completed: { label: "Match finished", tint: "good" },
-};
+/**
+ * The scorer's header and Scorecard, read-only. The header scrolls away with the tabs, or stands
+ * beside them where there is room.
+ * - code: the match to follow
+ * - onFollow(code): the viewer took up the match that is played next
+ */
+export default function FollowedMatch({ code, onFollow }) {
+  const following = useFollowedMatch(code);
+  const { snapshot: board, deleted, unreadable, reconnecting } = following;
+  const [inviting, setInviting] = useState(false);
+  const textScale = useTextScale();
+  const twoColumns = useWindowDimensions().width >= TWO_COLUMNS_FROM * textScale;
+  const isLargeText = textScale >= LARGE_TEXT;
+  const hasScore = Boolean(board) && board.state !== "abandoned" && !deleted;
+  useTabTitle(hasScore && !unreadable ? headlineOf(board) : null);
 
-// Large text must still leave room for the tabs.
-const HEADER_AREA = { maxHeight: "55%", flexGrow: 0, flexShrink: 0 };
-
-/** The scorer's header and Scorecard, read-only. Props: code. */
-export default function FollowedMatch({ code }) {
-  const { snapshot: board, link, reconnect } = useFollowedMatch(code);
-  if (!board || board.state === "abandoned") {
+  const next = board?.nextCode && (
+    <Button label="Watch the next match" onPress={() => onFollow(board.nextCode)} />
+  );
+  if (!hasScore) {
     return (
-      <Screen title="Live View" subtitle={code}>
-        {board ? (
-          <Placeholder
-            icon="close-circle-outline"
-            title="Match no longer available."
-            hint={`The scorer ${isErased(board) ? "deleted" : "abandoned"} it.`}
-          />
-        ) : (
-          <Placeholder {...BEFORE_A_SCORE[link]} onRetry={link !== "connecting" && reconnect} />
-        )}
+      <Screen title="Live View" subtitle={code} wide>
+        <NoScore following={following}>{next}</NoScore>
       </Screen>
     );
   }
-  const tag = (
-    <View className="items-end pr-3 pl-2">
-      <Tag {...STATE_TAGS[board.state]} />
-      <LastChange at={board.updatedAt} />
+
+  const invite = (
+    <Tappable
+      label={`Share code ${code}`}
+      onPress={() => setInviting(true)}
+      className="min-h-12 flex-row items-center gap-2 pr-3 pl-2"
+    >
+      {!isLargeText && (
+        <Label testID="code" variant="key" tone="primary">
+          {code}
+        </Label>
+      )}
+      <Icon name="share-social" size={20} tone="primary" />
+    </Tappable>
+  );
+  const status = (
+    <>
+      <LiveStatus following={following} />
+      {next}
+    </>
+  );
+  const pinsStatus = twoColumns || !isLargeText;
+  const header = (
+    <View>
+      {!pinsStatus && <View className="gap-2 pb-1">{status}</View>}
+      <LiveHeader board={board} />
     </View>
   );
   return (
-    <Screen title="Live View" subtitle={fixtureText(board.teams)} actions={tag}>
-      {["down", "unknown"].includes(link) && (
-        <Notice tint="caution" text="Reconnecting…" className="mx-4 mb-2" />
-      )}
-      {board.innings.length > 0 && (
-        <ScrollView tabIndex={0} style={HEADER_AREA} contentContainerClassName="gap-2 px-4 pb-1">
-          {board.result && <ResultBand board={board} />}
-          <ScoreHeader board={board} />
-          {board.freeHit && <FreeHitBanner />}
-        </ScrollView>
-      )}
-      <ScorecardTabs board={board} />
-      <Announcement text={spokenScore(board)} />
+    <Screen
+      title="Live View"
+      subtitle={isLargeText ? code : fixtureText(board.teams)}
+      actions={invite}
+      wide
+      sheet={inviting && <InviteSheet board={board} onClose={() => setInviting(false)} />}
+    >
+      <View className={`flex-1 ${twoColumns ? "flex-row" : ""}`}>
+        <View className={`gap-2 pl-4 ${twoColumns ? "w-[47%] max-w-[440px]" : "pr-4 pb-1"}`}>
+          {pinsStatus && status}
+          {twoColumns && (
+            <ScrollView tabIndex={0} contentContainerClassName="pt-1 pb-4">
+              {header}
+            </ScrollView>
+          )}
+        </View>
+        <View className="flex-1">
+          <ScorecardTabs board={board} header={twoColumns ? null : header} />
+        </View>
+      </View>
+      <Announcement text={reconnecting ? "Connection lost" : spokenScore(board)} />
     </Screen>
   );
 }

@@ -1,36 +1,39 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { readCode } from "../../../../core/live/code.js";
 import { Button, Field, ScrollBody, Label } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
-import { NO_SERVER, UNKNOWN_CODE } from "../messages.js";
+import { NO_SERVER, TOO_MANY_CODES, UNKNOWN_CODE } from "../messages.js";
 
 const UNREACHABLE = "Could not reach the server. Check your connection and try again.";
-const FAILURES = {
-  404: UNKNOWN_CODE,
-  429: "Too many wrong codes from this network. Try again in a few minutes.",
-};
+const FAILURES = { 404: UNKNOWN_CODE, 429: `${TOO_MANY_CODES} Try again in a few minutes.` };
 
-/** Props: onFound(code). */
-export default function JoinForm({ onFound }) {
+/**
+ * Takes a code and looks it up.
+ * - onFollow(code): the code was found, or the viewer chose to wait for it
+ */
+export default function JoinForm({ onFollow }) {
   const { api } = useServices();
   const [text, setText] = useState("");
-  const [error, setError] = useState();
-  const [looking, setLooking] = useState(false);
+  const [{ error, looking = false, unknownCode }, setLookup] = useState({});
+  const request = useRef(null);
 
   async function join() {
-    const code = readCode(text);
-    setError(code.error ?? (api ? undefined : NO_SERVER));
-    if (code.error || !api) return;
-    setLooking(true);
-    const reply = await api.read(code.value).catch(() => null);
-    setLooking(false);
-    if (reply?.status === 200) onFound(code.value);
-    else setError(FAILURES[reply?.status] ?? UNREACHABLE);
+    const { value: code, error } = readCode(text);
+    if (error || !api) return setLookup({ error: error ?? NO_SERVER });
+    request.current?.abort();
+    request.current = new AbortController();
+    const { signal } = request.current;
+    setLookup({ looking: true });
+    const { status } = await api.read(code, { signal }).catch(() => ({}));
+    if (signal.aborted) return;
+    if (status === 200) return onFollow(code);
+    setLookup({ error: FAILURES[status] ?? UNREACHABLE, unknownCode: status === 404 && code });
   }
 
   function type(typed) {
+    request.current?.abort();
     setText(typed);
-    setError(undefined);
+    setLookup({});
   }
 
   return (
@@ -47,9 +50,21 @@ export default function JoinForm({ onFound }) {
         onChangeText={type}
         onSubmitEditing={join}
       />
-      <Label tone="soft">
-        Type the six characters from the scorer, or paste their message or link.
-      </Label>
+      {unknownCode ? (
+        <>
+          <Label tone="soft">If the code is right, the scorer may be offline.</Label>
+          <Button
+            label="Wait for this match"
+            icon="time-outline"
+            variant="outline"
+            onPress={() => onFollow(unknownCode)}
+          />
+        </>
+      ) : (
+        <Label tone="soft">
+          Type the six characters from the scorer, or paste their message or link.
+        </Label>
+      )}
     </ScrollBody>
   );
 }

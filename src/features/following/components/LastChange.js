@@ -9,7 +9,10 @@ function agoText(elapsed) {
   return unit ? `${Math.floor(elapsed / UNITS[unit])} ${unit} ago` : "just now";
 }
 
-/** How old the score is, since a healthy socket hides a scorer who is offline. Props: at. */
+/**
+ * How old the score is, since a healthy socket hides a scorer who is offline.
+ * - at: when it changed, by this device's clock
+ */
 export default function LastChange({ at }) {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
@@ -17,8 +20,8 @@ export default function LastChange({ at }) {
     return () => clearInterval(tick);
   }, []);
   return (
-    <Label variant="caption" tone="soft" numberOfLines={1}>
-      {`Updated ${agoText(now - Date.parse(at))}`}
+    <Label variant="caption" tone="soft">
+      {`Updated ${agoText(now - at)}`}
     </Label>
   );
 }

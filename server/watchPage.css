@@ -1,0 +1,106 @@
+/* Puts the score where Live View will. The app's own fonts would hide it while they load. */
+#served-score {
+  position: fixed;
+  inset: 0;
+  z-index: 1;
+  background: var(--color-page);
+  color: var(--color-ink);
+  font: 700 1rem/1.375rem sans-serif;
+}
+#served-score * {
+  box-sizing: border-box;
+  margin: 0;
+}
+#served-score main {
+  max-width: 1100px;
+  margin: auto;
+  padding: env(safe-area-inset-top) env(safe-area-inset-right) 0 env(safe-area-inset-left);
+}
+#served-score header {
+  display: flex;
+  flex-direction: column;
+  justify-content: center;
+  min-height: 52px;
+  padding: 0 16px 0 52px;
+}
+#served-score section {
+  padding: 0 16px;
+}
+#served-score a {
+  display: grid;
+  place-items: center;
+  min-height: 48px;
+  margin-top: 8px;
+  padding: 8px 12px;
+  border-radius: 12px;
+  background: var(--color-primary);
+  color: var(--color-on-primary);
+  text-decoration: none;
+}
+#served-score .status {
+  width: fit-content;
+  padding: 4px 8px;
+  border-radius: 8px;
+  background: var(--color-line);
+  color: var(--color-soft);
+  font-size: 0.75rem;
+  line-height: 1rem;
+}
+#served-score .panel {
+  margin-top: 12px;
+  padding: 8px 12px;
+  border: 1px solid var(--color-line);
+  border-radius: 16px;
+  background: var(--color-card);
+}
+#served-score .pair {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  column-gap: 12px;
+}
+#served-score :is(.fixture, .side) {
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+#served-score .fixture {
+  color: var(--color-soft);
+  font: 0.75rem/1.125rem sans-serif;
+}
+#served-score .side {
+  flex: 1 0 5rem;
+  font-size: 0.875rem;
+  line-height: 1.25rem;
+}
+#served-score .title {
+  font: 700 1.25rem/1.625rem sans-serif;
+}
+#served-score .score {
+  font-size: 48px;
+  line-height: 52px;
+}
+#served-score .overs {
+  color: var(--color-soft);
+}
+#served-score .chase {
+  color: var(--color-chase);
+}
+#served-score .result {
+  display: grid;
+  align-items: center;
+  min-height: 3.25rem;
+  color: var(--color-primary);
+  overflow-wrap: anywhere;
+}
+#served-score .result ~ .pair {
+  margin-top: 4px;
+}
+@media (min-width: 40em) {
+  #served-score section {
+    width: 47%;
+    max-width: 440px;
+    padding-right: 0;
+  }
+}

@@ -1,0 +1,73 @@
+import { View } from "react-native";
+import { cardsOf, latestCard, scoreLine } from "../../../../core/cricket/index.js";
+import { sideText } from "../../../../core/live/totals.js";
+import { Label, Panel, Placeholder } from "../../../components/index.js";
+import { BestPerformers, FreeHitBanner, ScoreHeader } from "../../scorecard/index.js";
+import { comingText, earlierTotals, lastWicketText } from "../text.js";
+
+function FinalScore({ board }) {
+  return (
+    <Panel className="gap-1 px-3 py-2">
+      {/* Two lines high, so that the totals stay put when the served page's font gives way. */}
+      <View className="min-h-[3.25rem] justify-center">
+        <Label variant="title" tone="primary">
+          {board.result}
+        </Label>
+      </View>
+      {cardsOf(board).map((card) => (
+        <View key={card.number} className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Label variant="label" numberOfLines={1} className="grow basis-[5rem]">
+            {sideText(board, card)}
+          </Label>
+          <Label variant="title">{scoreLine(card)}</Label>
+        </View>
+      ))}
+    </Panel>
+  );
+}
+
+function ScoreSoFar({ board }) {
+  const coming = comingText(board);
+  const notes = [...earlierTotals(board), lastWicketText(board)].filter(Boolean);
+  return (
+    <View className="gap-2">
+      <ScoreHeader board={board} />
+      {board.freeHit && <FreeHitBanner />}
+      {coming && (
+        <Label variant="label" tone="chase">
+          {coming}
+        </Label>
+      )}
+      <View>
+        {notes.map((note) => (
+          <Label key={note} variant="caption" tone="soft">
+            {note}
+          </Label>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/**
+ * Where the match stands, for someone who has just looked in.
+ * - board: the match
+ */
+export default function LiveHeader({ board }) {
+  if (board.result) {
+    return (
+      <View className="gap-2">
+        <FinalScore board={board} />
+        <BestPerformers board={board} />
+      </View>
+    );
+  }
+  if (latestCard(board)) return <ScoreSoFar board={board} />;
+  return (
+    <Placeholder
+      icon="time-outline"
+      title="Play has not started"
+      hint="The score shows here from the first ball."
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import {
+  cardsOf,
+  countText,
+  dismissalText,
+  inningsName,
+  latestCard,
+  oversText,
+  scoreLine,
+} from "../../../core/cricket/index.js";
+
+export const earlierTotals = (board) =>
+  cardsOf(board)
+    .slice(0, -1)
+    .map((card) => `${inningsName(card.number)}: ${board.teams[card.team]} ${scoreLine(card)}`);
+
+/** Who bats after the break, or null outside one. */
+export function comingText({ coming, teams }) {
+  if (!coming) return null;
+  const { team, target, overs } = coming;
+  return target === null
+    ? `${teams[team]} bat first in the Super Over`
+    : `${teams[team]} need ${target} to win from ${countText(overs, "over")}`;
+}
+
+export function lastWicketText(board) {
+  const { fall, batting, ballsPerOver } = latestCard(board);
+  const wicket = fall.at(-1);
+  if (!wicket) return null;
+  const line = batting.find(({ id }) => id === wicket.id);
+  // In pairs cricket the batter plays on, so their figures are not those of the wicket.
+  const figures =
+    line?.out && `for ${line.runs} (${line.balls}), ${dismissalText(line, board.players)},`;
+  const when = `at ${wicket.runs}/${fall.length} (${oversText(wicket.legalBalls, ballsPerOver)})`;
+  return ["Last wicket:", board.players[wicket.id], figures, when].filter(Boolean).join(" ");
+}
