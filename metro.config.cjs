@@ -18,6 +18,8 @@ function subsetOf(file) {
 }
 
 const config = getDefaultConfig(__dirname);
+// Or a plain export would take the worker's address from what the last full build cached.
+config.cacheVersion += process.env.EXPO_PUBLIC_SERVICE_WORKER ?? "no-worker";
 config.resolver.assetExts.push("woff2");
 config.resolver.resolveRequest = (context, name, platform) => {
   if (platform !== "web") return context.resolveRequest(context, name, platform);
