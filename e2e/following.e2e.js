@@ -14,6 +14,10 @@ const CHASE = generatedMatch({
   overs: 20,
   until: ({ innings, current }) => innings.length === 2 && current.legalBalls === 111,
 });
+const LONG_NAMED = generatedMatch({
+  overs: 20,
+  teams: { A: "Shivaji Park Gymkhana Warriors", B: "Royal Challengers of Sector 17" },
+});
 const lastCardOf = (match) => latestCard(scoreboardOf(match));
 const CHASE_SCORE = scoreText(lastCardOf(CHASE));
 
@@ -42,6 +46,7 @@ function trackPlaces(text) {
 
 for (const [name, match, text] of [
   ["a chase", CHASE, CHASE_SCORE],
+  ["sides with long names", LONG_NAMED, scoreLine(lastCardOf(LONG_NAMED))],
   ["a finished match", FINISHED, scoreLine(lastCardOf(FINISHED))],
 ]) {
   scenario(
@@ -93,7 +98,7 @@ scenario(
     await api.create(snapshotOf(FINISHED), TOKEN);
     await page.waitForFunction(() => document.title.startsWith("Lane Lions won by"));
 
-    await tap(`Share code ${CODE}`, "Share link");
+    await tap("Share", "Share link");
     await sees(page, /^Copied/);
     assert.ok(
       (await page.evaluate(() => navigator.clipboard.readText())).endsWith(server.url + PATH)

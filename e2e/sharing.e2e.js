@@ -47,7 +47,8 @@ scenario("a viewer who joins in the last over sees the scorer's four tabs", asyn
   });
   await sees(scorer.page, "Sharing active");
   await scorer.tap("Scorecard");
-  const viewer = await open({ path: "/watch/LASTVR", viewport: { width: 400, height: 2400 } });
+  // Wide enough for the score to stand beside the tabs, and not in them.
+  const viewer = await open({ path: "/watch/LASTVR", viewport: { width: 800, height: 2400 } });
   for (const tab of ["Batting", "Bowling", "Summary", "Balls"]) {
     const texts = [scorer, viewer].map(async ({ page }) => {
       await openTab(page, tab);

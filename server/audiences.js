@@ -6,14 +6,23 @@ const HEARTBEAT = plainFrame(heartbeatMessage());
 const FRESH_MS = 2000;
 
 /** What a read returned, with room for its frames, each made when a viewer first needs it. */
-const newsOf = (reply) => ({
+const newsOf = (reply, last) => ({
+  id: Symbol("news"),
   text: messageFor(reply),
   changedAt: reply.json ? Date.now() - reply.ageMs : null,
-  plain: null,
-  deflated: null,
+  previous: last && { id: last.id, text: last.text },
+  frames: {},
 });
 
-/** Who follows which code. A viewer is `{ offer(frame), deflates, wantsAge, audience, behind }`. */
+/** A snapshot is mostly the one before it, so those who had that one get a far smaller frame. */
+function frameFor({ deflates, remembers, lastNewsId }, { text, previous, frames }) {
+  if (remembers && previous && lastNewsId === previous.id) {
+    return (frames.following ??= deflatedFrame(text, previous.text));
+  }
+  return deflates ? (frames.deflated ??= deflatedFrame(text)) : (frames.plain ??= plainFrame(text));
+}
+
+/** Who follows which code. A viewer brings `{ offer(frame, next), deflates, remembers, wantsAge }`. */
 export function createAudiences() {
   const audiences = new Map();
 
@@ -30,12 +39,10 @@ export function createAudiences() {
   /** A viewer that cannot take more now gets only the latest snapshot, when it can. */
   function deliver(viewer) {
     const { news } = viewer.audience;
-    const frame = viewer.deflates
-      ? (news.deflated ??= deflatedFrame(news.text))
-      : (news.plain ??= plainFrame(news.text));
     const ageMs = ageFor(viewer);
     const age = ageMs > FRESH_MS && plainFrame(heartbeatMessage(ageMs));
-    viewer.behind = !viewer.offer(frame, age);
+    viewer.behind = !viewer.offer(frameFor(viewer, news), age);
+    if (!viewer.behind) viewer.lastNewsId = news.id;
   }
 
   function leave(viewer) {
@@ -66,7 +73,7 @@ export function createAudiences() {
     publish(code, reply) {
       const audience = audiences.get(code);
       if (!audience) return;
-      audience.news = newsOf(reply);
+      audience.news = newsOf(reply, audience.news);
       audience.viewers.forEach(deliver);
     },
 

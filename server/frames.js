@@ -2,8 +2,8 @@
 import { constants, deflateRawSync } from "node:zlib";
 import { Sender } from "ws";
 
-/** With no context kept between messages, a deflated frame does not depend on who gets it. */
-export const DEFLATE_TERMS = { serverNoContextTakeover: true, clientNoContextTakeover: true };
+/** The client remembers what it was sent, while the server keeps no zlib stream for anyone. */
+export const DEFLATE_TERMS = { clientNoContextTakeover: true };
 
 const textFrame = (payload, rsv1) =>
   Buffer.concat(
@@ -12,11 +12,19 @@ const textFrame = (payload, rsv1) =>
 
 export const plainFrame = (text) => textFrame(Buffer.from(text), false);
 
-/** RFC 7692 leaves off the four bytes that end a flush. */
-export const deflatedFrame = (text) =>
-  textFrame(deflateRawSync(text, { finishFlush: constants.Z_SYNC_FLUSH }).subarray(0, -4), true);
+/**
+ * Given `previous`, the frame refers back to that text, and only a client whose last deflated
+ * message was that text can read it. RFC 7692 leaves off the four bytes that end a flush.
+ */
+export function deflatedFrame(text, previous) {
+  const dictionary = previous && Buffer.from(previous);
+  const payload = deflateRawSync(text, { dictionary, finishFlush: constants.Z_SYNC_FLUSH });
+  return textFrame(payload.subarray(0, -4), true);
+}
 
-/** A client that asks for a small window could not read the shared frame, so it gets plain ones. */
-export const takesDeflated = (socket, request) =>
-  socket.extensions !== "" &&
-  !/server_max_window_bits(?!=15)/.test(request.headers["sec-websocket-extensions"]);
+/** Which frames a client can read. One that asks for a small window gets only plain ones. */
+export function abilitiesOf(socket, request) {
+  const offer = request.headers["sec-websocket-extensions"];
+  const deflates = socket.extensions !== "" && !/server_max_window_bits(?!=15)/.test(offer);
+  return { deflates, remembers: deflates && !offer.includes("server_no_context_takeover") };
+}

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { CODE_PATTERN } from "../core/live/code.js";
 import { messageFor } from "../core/live/messages.js";
 import { createOpenLimit } from "./allowance.js";
-import { DEFLATE_TERMS, plainFrame, takesDeflated } from "./frames.js";
+import { DEFLATE_TERMS, abilitiesOf, plainFrame } from "./frames.js";
 
 const MAX_MESSAGE_BYTES = 1024;
 const MESSAGES_A_HEARTBEAT = 200;
@@ -111,7 +111,7 @@ export function serveLiveSocket(server, { registry, audiences, addressOf, log, .
     Object.assign(viewer, {
       connection: request.socket,
       address: addressOf(request),
-      deflates: takesDeflated(viewer, request),
+      ...abilitiesOf(viewer, request),
       wantsAge: code !== null,
     });
     handlers.forEach(([event, handler]) => viewer.on(event, handler));

@@ -60,17 +60,17 @@
   justify-content: space-between;
   column-gap: 12px;
 }
-#served-score :is(.fixture, .side) {
+#served-score .panel > .side {
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;
 }
-#served-score .fixture {
+#served-score .code {
   color: var(--color-soft);
   font: 0.75rem/1.125rem sans-serif;
 }
 #served-score .side {
-  flex: 1 0 5rem;
+  flex: 1 1 6rem;
   font-size: 0.875rem;
   line-height: 1.25rem;
 }
@@ -95,6 +95,7 @@
   overflow-wrap: anywhere;
 }
 #served-score .result ~ .pair {
+  min-height: 2.5rem;
   margin-top: 4px;
 }
 @media (min-width: 40em) {

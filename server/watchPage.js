@@ -74,7 +74,7 @@ function scoreMarkup(board) {
 }
 
 const coverMarkup = (board) => `<div id="served-score"><main>
-<header><h1 class="title">Live View</h1>${text("fixture", fixtureText(board.teams))}</header>
+<header><h1 class="title">Live View</h1>${text("code", `Code ${board.code}`)}</header>
 <section>${text("status", "Connecting…")}
 ${board.nextCode ? `<a href="${watchPath(board.nextCode)}">Watch the next match</a>` : ""}
 <div class="panel">${scoreMarkup(board).join("")}</div></section></main></div>`;

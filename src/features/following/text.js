@@ -2,16 +2,21 @@ import {
   cardsOf,
   countText,
   dismissalText,
+  fixtureText,
   inningsName,
   latestCard,
   oversText,
   scoreLine,
 } from "../../../core/cricket/index.js";
 
-export const earlierTotals = (board) =>
-  cardsOf(board)
-    .slice(0, -1)
-    .map((card) => `${inningsName(card.number)}: ${board.teams[card.team]} ${scoreLine(card)}`);
+/** The totals so far or, in the 1st innings, who is playing. */
+export function contextTexts(board) {
+  const earlier = cardsOf(board).slice(0, -1);
+  if (earlier.length === 0) return [fixtureText(board.teams)];
+  return earlier.map(
+    (card) => `${inningsName(card.number)}: ${board.teams[card.team]} ${scoreLine(card)}`
+  );
+}
 
 /** Who bats after the break, or null outside one. */
 export function comingText({ coming, teams }) {

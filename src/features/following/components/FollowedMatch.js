@@ -1,13 +1,11 @@
 import { useState } from "react";
 import { ScrollView, View, useWindowDimensions } from "react-native";
-import { fixtureText, headlineOf } from "../../../../core/cricket/index.js";
+import { headlineOf } from "../../../../core/cricket/index.js";
 import {
   Announcement,
   Button,
-  Icon,
-  Label,
+  IconButton,
   Screen,
-  Tappable,
   useTextScale,
 } from "../../../components/index.js";
 import { LARGE_TEXT } from "../../../theme/text.js";
@@ -34,42 +32,29 @@ export default function FollowedMatch({ code, onFollow }) {
   const [inviting, setInviting] = useState(false);
   const textScale = useTextScale();
   const twoColumns = useWindowDimensions().width >= TWO_COLUMNS_FROM * textScale;
-  const isLargeText = textScale >= LARGE_TEXT;
   const hasScore = Boolean(board) && board.state !== "abandoned" && !deleted;
   useTabTitle(hasScore && !unreadable ? headlineOf(board) : null);
 
+  const subtitle = `Code ${code}`;
   const next = board?.nextCode && (
     <Button label="Watch the next match" onPress={() => onFollow(board.nextCode)} />
   );
   if (!hasScore) {
     return (
-      <Screen title="Live View" subtitle={code} wide>
+      <Screen title="Live View" subtitle={subtitle} wide>
         <NoScore following={following}>{next}</NoScore>
       </Screen>
     );
   }
 
-  const invite = (
-    <Tappable
-      label={`Share code ${code}`}
-      onPress={() => setInviting(true)}
-      className="min-h-12 flex-row items-center gap-2 pr-3 pl-2"
-    >
-      {!isLargeText && (
-        <Label testID="code" variant="key" tone="primary">
-          {code}
-        </Label>
-      )}
-      <Icon name="share-social" size={20} tone="primary" />
-    </Tappable>
-  );
+  const invite = <IconButton icon="share-social" label="Share" onPress={() => setInviting(true)} />;
   const status = (
     <>
       <LiveStatus following={following} />
       {next}
     </>
   );
-  const pinsStatus = twoColumns || !isLargeText;
+  const pinsStatus = twoColumns || textScale < LARGE_TEXT;
   const header = (
     <View>
       {!pinsStatus && <View className="gap-2 pb-1">{status}</View>}
@@ -79,7 +64,7 @@ export default function FollowedMatch({ code, onFollow }) {
   return (
     <Screen
       title="Live View"
-      subtitle={isLargeText ? code : fixtureText(board.teams)}
+      subtitle={subtitle}
       actions={invite}
       wide
       sheet={inviting && <InviteSheet board={board} onClose={() => setInviting(false)} />}

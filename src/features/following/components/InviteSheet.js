@@ -1,7 +1,6 @@
 import { invitation } from "../../../../core/live/code.js";
 import { Label, SendButton, Sheet, SheetPage } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
-import { QrCode } from "../../sharing/index.js";
 
 /**
  * Lets a viewer pass the match on.
@@ -14,9 +13,8 @@ export default function InviteSheet({ board: { code, teams }, onClose }) {
   return (
     <Sheet onDismiss={onClose}>
       <SheetPage title={`Match code ${code}`} footer={send} onClose={onClose}>
-        <QrCode link={link} label="QR code of the match's link" />
-        <Label tone="soft" selectable className="text-center">
-          {link}
+        <Label tone="soft" selectable>
+          {`Friends tap Join by Code, or open this link in any browser:\n${link}`}
         </Label>
       </SheetPage>
     </Sheet>

@@ -3,20 +3,23 @@ import { cardsOf, latestCard, scoreLine } from "../../../../core/cricket/index.j
 import { sideText } from "../../../../core/live/totals.js";
 import { Label, Panel, Placeholder } from "../../../components/index.js";
 import { BestPerformers, FreeHitBanner, ScoreHeader } from "../../scorecard/index.js";
-import { comingText, earlierTotals, lastWicketText } from "../text.js";
+import { comingText, contextTexts, lastWicketText } from "../text.js";
 
 function FinalScore({ board }) {
   return (
     <Panel className="gap-1 px-3 py-2">
-      {/* Two lines high, so that the totals stay put when the served page's font gives way. */}
+      {/* Room for two lines each, so the totals stay put when the served page's font gives way. */}
       <View className="min-h-[3.25rem] justify-center">
         <Label variant="title" tone="primary">
           {board.result}
         </Label>
       </View>
       {cardsOf(board).map((card) => (
-        <View key={card.number} className="flex-row flex-wrap items-center justify-between gap-x-3">
-          <Label variant="label" numberOfLines={1} className="grow basis-[5rem]">
+        <View
+          key={card.number}
+          className="min-h-[2.5rem] flex-row flex-wrap content-center items-center justify-between gap-x-3"
+        >
+          <Label variant="label" className="shrink grow basis-[6rem]">
             {sideText(board, card)}
           </Label>
           <Label variant="title">{scoreLine(card)}</Label>
@@ -28,7 +31,7 @@ function FinalScore({ board }) {
 
 function ScoreSoFar({ board }) {
   const coming = comingText(board);
-  const notes = [...earlierTotals(board), lastWicketText(board)].filter(Boolean);
+  const notes = [...contextTexts(board), lastWicketText(board)].filter(Boolean);
   return (
     <View className="gap-2">
       <ScoreHeader board={board} />
