@@ -32,7 +32,7 @@ export default function Field({ label, error, autoFocus, ref, className = "", ..
         autoCapitalize="words"
         autoCorrect={false}
         selectTextOnFocus
-        className={`min-h-12 rounded-xl border bg-card px-3 py-2 font-body text-base text-ink ${error ? "border-danger" : "border-edge"}`}
+        className={`min-h-12 rounded-xl border bg-card px-3 font-body text-base text-ink ${props.multiline ? "py-3 web:field-sizing-content web:resize-none" : "py-2"} ${error ? "border-danger" : "border-edge"}`}
         {...props}
       />
       {error && (

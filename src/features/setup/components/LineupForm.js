@@ -2,6 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { LIMITS, TEAMS, countText, limitText, teamOf } from "../../../../core/cricket/index.js";
 import { Button, Chip, Label, Notice, Row, Screen, ScrollBody } from "../../../components/index.js";
+import { PersonChoices } from "../../people/index.js";
 import { useLineupEditor } from "../hooks/useLineupEditor.js";
 import PasteSheet from "./PasteSheet.js";
 import PlaceField from "./PlaceField.js";
@@ -18,11 +19,39 @@ export default function LineupForm({ match, saved, onContinue, children, ...scre
   const { lineups, teams, typing, done } = editor;
   const places = TEAMS.flatMap((team) => lineups[team]);
   const wrong = places.find(({ id }) => typing[id]?.error);
+  const active = places.find(({ id }) => id === editor.active);
   const placeText = (place) =>
     `Player ${lineups[teamOf(place.id)].indexOf(place) + 1} of ${teams[teamOf(place.id)]}`;
 
-  function placeField(place, index) {
+  function moveOnFrom(place) {
     const next = places[places.indexOf(place) + 1];
+    return next && (() => inputs.get(next.id).focus());
+  }
+
+  /** They go in the footer, since below the field they would be under the keyboard. */
+  function suggestionsFor(place) {
+    const { id } = place;
+    const { text = place.name, error, held } = typing[id] ?? {};
+    function choose(player) {
+      editor.choose(id, player);
+      moveOnFrom(place)?.();
+    }
+    return (
+      // A browser lets a growing footer cover the field.
+      <View onLayout={() => inputs.get(id)?.scrollIntoView?.({ block: "nearest" })}>
+        <PersonChoices
+          key={id}
+          text={text}
+          company={editor.companyOf(teamOf(id), id)}
+          meant={error ? null : place}
+          held={held}
+          onChoose={choose}
+        />
+      </View>
+    );
+  }
+
+  function placeField(place, index) {
     return (
       <PlaceField
         key={place.id}
@@ -30,13 +59,14 @@ export default function LineupForm({ match, saved, onContinue, children, ...scre
         editor={editor}
         place={place}
         index={index}
-        onNext={next && (() => inputs.get(next.id).focus())}
+        onNext={moveOnFrom(place)}
       />
     );
   }
 
   const footer = (
     <>
+      {active && suggestionsFor(active)}
       {wrong && <Notice text={`Correct the name of ${placeText(wrong)}.`} />}
       {done && !wrong && (
         <View className="flex-row items-center gap-2">

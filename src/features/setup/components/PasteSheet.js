@@ -25,7 +25,7 @@ export default function PasteSheet({ editor }) {
           value={pasting.text}
           error={pasting.text ? error : undefined}
           multiline
-          rows={5}
+          style={{ height: 144 }}
           textAlignVertical="top"
           autoFocus
           selectTextOnFocus={false}

@@ -2,7 +2,6 @@ import { View } from "react-native";
 import { LIMITS, otherTeam, teamOf } from "../../../../core/cricket/index.js";
 import { identityText } from "../../../../core/people/index.js";
 import { Field, IconButton, Label, useTextScale } from "../../../components/index.js";
-import { PersonChoices } from "../../people/index.js";
 
 const BUTTON_HEIGHT = 48;
 const LABEL_HEIGHT = 20;
@@ -16,9 +15,8 @@ const LABEL_HEIGHT = 20;
 export default function PlaceField({ editor, place, index, ref, onNext }) {
   const { id, name } = place;
   const team = teamOf(id);
-  const { text = name, error, held } = editor.typing[id] ?? {};
-  const company = editor.companyOf(team, id);
-  const note = !error && identityText(place, company);
+  const { text = name, error } = editor.typing[id] ?? {};
+  const note = !error && identityText(place, editor.companyOf(team, id));
   const mayLeave = editor.lineups[team].length > LIMITS.side.min;
   const hasRoomAcross = editor.lineups[otherTeam(team)].length < LIMITS.side.max;
   // The buttons share the label's line, so that the name has the whole width.
@@ -69,18 +67,6 @@ export default function PlaceField({ editor, place, index, ref, onNext }) {
         <Label variant="caption" tone="soft">
           {editor.active === id ? note : `${note}. Tap the name to change that.`}
         </Label>
-      )}
-      {editor.active === id && (
-        <PersonChoices
-          text={text}
-          company={company}
-          meant={error ? null : place}
-          held={held}
-          onChoose={(player) => {
-            editor.choose(id, player);
-            onNext?.();
-          }}
-        />
       )}
     </View>
   );
