@@ -9,6 +9,7 @@ import {
   TieOffer,
   useScoringFlow,
 } from "../../features/scoring/index.js";
+import { PlayAgainButton } from "../../features/setup/index.js";
 
 /** Props: match, saved, navigation. */
 export default function Scorecard({ match, saved, navigation }) {
@@ -41,6 +42,7 @@ export default function Scorecard({ match, saved, navigation }) {
           <ResultBand board={board}>
             <Button label="Reopen" variant="outline" onPress={reopen} />
           </ResultBand>
+          <PlayAgainButton match={match} />
           <TieOffer match={match} flow={flow} onSuperOver={toScoring} />
         </View>
       )}

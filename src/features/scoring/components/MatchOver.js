@@ -1,20 +1,22 @@
 import { View } from "react-native";
 import { Button, ScrollBody } from "../../../components/index.js";
 import { InningsBand, ResultBand } from "../../scorecard/index.js";
+import { PlayAgainButton } from "../../setup/index.js";
 import CorrectionNotice from "./CorrectionNotice.js";
 import TieOffer from "./TieOffer.js";
 
 /** A completed or abandoned match. Props: match, board, flow, notice, onScorecard, the score header as children. */
 export default function MatchOver({ match, board, flow, notice, onScorecard, children }) {
   const footer = (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Button
         label="Reopen"
         variant="outline"
-        className="flex-1"
+        className="grow"
         onPress={() => flow.choose({ type: "reopen" })}
       />
-      <Button label="Scorecard" className="flex-1" onPress={onScorecard} />
+      <Button label="Scorecard" variant="outline" className="grow" onPress={onScorecard} />
+      <PlayAgainButton match={match} className="w-full" />
     </View>
   );
   return (
