@@ -1,7 +1,6 @@
 import { heartbeatMessage, messageFor } from "../core/live/messages.js";
-import { deflatedFrame, plainFrame } from "./frames.js";
+import { PING, deflatedFrame, plainFrame } from "./frames.js";
 
-const HEARTBEAT = plainFrame(heartbeatMessage());
 // A viewer takes a new snapshot as fresh unless it is told otherwise.
 const FRESH_MS = 2000;
 
@@ -26,20 +25,28 @@ function frameFor({ deflates, remembers, lastNewsId }, { text, previous, frames 
 export function createAudiences() {
   const audiences = new Map();
 
-  function ageFor({ wantsAge, audience }) {
+  function ageFor({ wantsAge, audience }, now) {
     const changedAt = wantsAge && audience?.news.changedAt;
-    return changedAt ? Math.max(Date.now() - changedAt, 0) : null;
+    return changedAt ? Math.max(now - changedAt, 0) : undefined;
   }
 
-  function sendHeartbeat(viewer) {
-    const ageMs = ageFor(viewer);
-    viewer.offer(ageMs === null ? HEARTBEAT : plainFrame(heartbeatMessage(ageMs)));
+  /** A ping for the server's sake and a heartbeat for the viewer's, in one write. */
+  function sendHeartbeats(viewers) {
+    const now = Date.now();
+    const byAge = new Map();
+    for (const viewer of viewers) {
+      const ageMs = ageFor(viewer, now);
+      if (!byAge.has(ageMs))
+        byAge.set(ageMs, Buffer.concat([PING, plainFrame(heartbeatMessage(ageMs))]));
+      // One that is backed up must still get the chance to answer.
+      if (!viewer.offer(byAge.get(ageMs))) viewer.ping();
+    }
   }
 
   /** A viewer that cannot take more now gets only the latest snapshot, when it can. */
-  function deliver(viewer) {
+  function deliver(viewer, now = Date.now()) {
     const { news } = viewer.audience;
-    const ageMs = ageFor(viewer);
+    const ageMs = ageFor(viewer, now);
     const age = ageMs > FRESH_MS && plainFrame(heartbeatMessage(ageMs));
     viewer.behind = !viewer.offer(frameFor(viewer, news), age);
     if (!viewer.behind) viewer.lastNewsId = news.id;
@@ -56,7 +63,7 @@ export function createAudiences() {
 
   return {
     leave,
-    sendHeartbeat,
+    sendHeartbeats,
 
     /** `reply` is what a read of the code returned. An unknown code can be waited on. */
     join(viewer, code, reply) {
@@ -74,7 +81,8 @@ export function createAudiences() {
       const audience = audiences.get(code);
       if (!audience) return;
       audience.news = newsOf(reply, audience.news);
-      audience.viewers.forEach(deliver);
+      const now = Date.now();
+      for (const viewer of audience.viewers) deliver(viewer, now);
     },
 
     catchUp(viewer) {

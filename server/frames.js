@@ -5,6 +5,8 @@ import { Sender } from "ws";
 /** The client remembers what it was sent, while the server keeps no zlib stream for anyone. */
 export const DEFLATE_TERMS = { clientNoContextTakeover: true };
 
+export const PING = Buffer.from([0x89, 0]);
+
 const textFrame = (payload, rsv1) =>
   Buffer.concat(
     Sender.frame(payload, { fin: true, opcode: 1, mask: false, readOnly: false, rsv1 })

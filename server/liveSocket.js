@@ -126,14 +126,11 @@ export function serveLiveSocket(server, { registry, audiences, addressOf, log, .
 
   const heartbeat = setInterval(() => {
     for (const viewer of sockets.clients) {
-      if (viewer.answered) {
-        Object.assign(viewer, { answered: false, messages: 0 });
-        viewer.ping();
-        audiences.sendHeartbeat(viewer);
-      } else {
-        viewer.terminate();
-      }
+      if (!viewer.answered) viewer.terminate();
+      viewer.answered = false;
+      viewer.messages = 0;
     }
+    audiences.sendHeartbeats(sockets.clients);
   }, heartbeatMs);
 
   return () => {
