@@ -3,11 +3,13 @@ import { once } from "node:events";
 import { readFileSync } from "node:fs";
 import { snapshotOf } from "../core/live/snapshot.js";
 import { readMatch } from "../core/record/matchText.js";
+import { UNSHARED } from "../core/record/sharingFields.js";
 import { createLiveApi } from "../src/api/liveApi.js";
+import { generatedMatch } from "../testing/generatedMatch.js";
 import { scratchFolder, startServer } from "../testing/serverProcess.js";
-import { launchPhone, storedTexts } from "./support/browser.js";
+import { launchPhone, storageOf, storedTexts } from "./support/browser.js";
 import { button, scorerOn, sees, seesScore, shown } from "./support/scorer.js";
-import { scenario } from "./support/suite.js";
+import { longPress, scenario } from "./support/suite.js";
 
 scenario("a browser that is killed has lost no ball", async (_open, t) => {
   const server = await startServer();
@@ -101,12 +103,18 @@ scenario("two tabs on one match lose no ball", async (open) => {
 });
 
 scenario("full storage is shown, a reload asks first, and room saves the balls", async (open) => {
-  const { context, page, begin, enter } = await open({ path: "/health" });
+  const stored = storageOf([generatedMatch({ overs: 2, fields: UNSHARED })]);
+  const { context, page, begin, enter, tap } = await open({
+    path: "/health",
+    stored,
+    serviceWorkers: "block",
+  });
   const browser = await context.newCDPSession(page);
   const { origin } = new URL(page.url());
   await browser.send("Storage.overrideQuotaForOrigin", { origin, quotaSize: 200_000 });
   await page.goto("/");
   await begin();
+  // Chromium remembers how much room it last found, so that has to be used up.
   await page.evaluate(async () => {
     const opening = indexedDB.open("filler");
     opening.onupgradeneeded = () => opening.result.createObjectStore("bytes");
@@ -131,6 +139,12 @@ scenario("full storage is shown, a reload asks first, and room saves the balls",
   assert.equal(question.type(), "beforeunload");
   await question.dismiss();
 
+  await tap("Back");
+  await longPress(page.getByTestId("match-row").last());
+  await tap("Delete", "Delete");
+  await page.getByTestId("match-row").nth(1).waitFor({ state: "detached" });
+  await tap(page.getByTestId("match-row"));
+  await seesScore(page, "10/0");
   await browser.send("Storage.overrideQuotaForOrigin", { origin });
   await shown(page, /^Not saved/).waitFor({ state: "detached" });
   await page.reload();

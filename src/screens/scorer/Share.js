@@ -1,17 +1,18 @@
-import { useLayoutEffect, useState } from "react";
+import { useEffect, useLayoutEffect, useState } from "react";
 import { fixtureText } from "../../../core/cricket/index.js";
 import { Row, Screen } from "../../components/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { HandOverSheet, SharePanel, StopSharingSheet } from "../../features/sharing/index.js";
-import HandedOver from "./HandedOver.js";
 
 /** Opening it is what lets a match leave the device. Props: match, saved, navigation. */
 export default function Share({ match, saved, navigation }) {
-  const { id } = match;
+  const { id, moved } = match;
   const { api, publisher } = useServices();
   const [sheet, setSheet] = useState(null);
   useLayoutEffect(() => void publisher.share(id), [publisher, id]);
-  if (match.moved) return <HandedOver match={match} saved={saved} navigation={navigation} />;
+  useEffect(() => {
+    if (moved) navigation.popTo("Match", { id });
+  }, [moved, navigation, id]);
 
   function stop() {
     publisher.stopSharing(id);
@@ -26,7 +27,7 @@ export default function Share({ match, saved, navigation }) {
   return (
     <Screen title="Share" subtitle={fixtureText(match.setup.teams)} sheet={sheets[sheet]}>
       {publisher.isShared(match) && (
-        <SharePanel match={match} saved={saved}>
+        <SharePanel match={match} saved={saved} hidesQrCode={sheet === "handOver"}>
           {api && (
             <Row
               label="Hand over scoring"

@@ -19,6 +19,7 @@ export function createPublisher({ api, matches, outbox }) {
   const attended = new Set();
   /** The recent shared matches, with the next to be checked first. */
   let recent = [];
+  let recalled;
   let lossNoticed = false;
 
   const sync = createRecordSync({ api, matches, outbox, onLoss });
@@ -54,20 +55,24 @@ export function createPublisher({ api, matches, outbox }) {
     queue.add(due);
   }
 
-  /** Drains the queue that is on disk: on launch, and when the network may be back. */
-  async function resume() {
-    queue.retryNow();
-    const { deleted = [], unsent = [], shared = [] } = await outbox.list().catch(() => ({}));
+  async function recallRecent(sharedIds) {
     const found = [];
-    for (const id of shared.slice(0, RECENT_MATCHES)) {
+    for (const id of sharedIds.slice(0, RECENT_MATCHES)) {
       const { match } = await matches.read(id).catch(() => ({}));
       if (isShared(match) && Date.now() - match.updatedAt < RECENT_MS) found.push(match);
     }
     const ids = found.sort((a, b) => b.updatedAt - a.updatedAt).map(({ id }) => id);
-    recent = [...new Set([...recent.filter((id) => id === queue.inPlay()), ...ids])];
-    if (!queue.inPlay() && ids.length > 0) queue.sendFirst(ids.shift());
-    else ids.unshift(...recent);
-    queue.add([...deleted, ...ids, ...unsent]);
+    recent = [...new Set([...recent, ...ids])];
+  }
+
+  /** Drains the queue that is on disk: on launch, and when the network may be back. */
+  async function resume() {
+    queue.retryNow();
+    const { deleted = [], unsent = [], shared } = await outbox.list().catch(() => ({}));
+    if (shared) await (recalled ??= recallRecent(shared));
+    const latest = queue.inPlay() ? null : recent[0];
+    if (latest) queue.sendFirst(latest);
+    queue.add([...deleted, ...recent, ...unsent].filter((id) => id !== latest));
   }
 
   /** The outbox must know of a channel before its match lets go of it. */
@@ -81,6 +86,7 @@ export function createPublisher({ api, matches, outbox }) {
     view: queue.view,
     resume,
     flush: queue.retryNow,
+    check: (id) => queue.add([id]),
     isShared,
 
     /** Starts publishing an open match, unless it is shared already. Returns its code. */

@@ -1,14 +1,18 @@
+import { useEffect } from "react";
 import { fixtureText } from "../../../../core/cricket/index.js";
 import { Button, Label, Notice, SendButton, Sheet, SheetPage } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { usePublishing } from "../hooks/usePublishing.js";
 import QrCode from "./QrCode.js";
 
+// With the link on screen, two people are waiting to see the scoring move.
+const CHECK_MS = 2000;
+
 const ABOUT =
   "A private link lets one other phone carry on this match under the same code, now or later, even if this phone is off. You go on scoring until it is used.";
 
 const NOTICES = {
-  ready: { tint: "good", text: "Ready. Whoever has this link can take over." },
+  ready: { tint: "good", text: "Ready. Keep this link private." },
   sending: { tint: "caution", text: "Sending the match to the server…" },
   behind: { tint: "caution", text: "Not ready: the server lacks this device's latest changes." },
   refused: { text: "This server cannot hand the match over. Viewers still get the score." },
@@ -28,10 +32,15 @@ function noticeFor({ handOverKey, unsentBallSeqs }, { state, offeredKey, refused
 
 /** Makes, shows and withdraws a shared match's scorer's link. Props: match, onClose. */
 export default function HandOverSheet({ match, onClose }) {
-  const { api, handOver } = useServices();
+  const { api, handOver, publisher } = useServices();
   const { id, code, handOverKey: key } = match;
   const notice = noticeFor(match, usePublishing(id));
   const link = key && api.scorerLinkTo({ code, key });
+  useEffect(() => {
+    if (!key) return;
+    const checks = setInterval(() => publisher.check(id), CHECK_MS);
+    return () => clearInterval(checks);
+  }, [publisher, id, key]);
   return (
     <Sheet onDismiss={onClose}>
       {/* Keyed, so that a double tap on Make does not land on Withdraw. */}

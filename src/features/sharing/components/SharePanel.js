@@ -32,8 +32,11 @@ const REASONS = {
   connecting: "Connecting to the server…",
 };
 
-/** A shared match's code and link, and how publishing is going. Props: match, saved, children. */
-export default function SharePanel({ match, saved, children }) {
+/**
+ * A shared match's code and link, and how publishing is going. Props: match, saved, and hidesQrCode,
+ * for while another one is on screen, since cameras read through a sheet's scrim.
+ */
+export default function SharePanel({ match, saved, hidesQrCode = false, children }) {
   const { api, publisher } = useServices();
   const { id, code, shownCode } = match;
   const { state, cause, codeChanged } = usePublishing(id);
@@ -85,7 +88,9 @@ export default function SharePanel({ match, saved, children }) {
         )}
         {link && (
           <>
-            <QrCode link={link} label="QR code of the viewers' link" />
+            <View className={hidesQrCode ? "opacity-0" : ""}>
+              <QrCode link={link} label="QR code of the viewers' link" />
+            </View>
             <Label variant="caption" tone="soft" selectable className="max-w-full text-center">
               {`Friends scan this, tap Join by Code, or open\n${link}`}
             </Label>
