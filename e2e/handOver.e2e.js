@@ -197,3 +197,13 @@ scenario("of two people who take over at once, one scores", async (open) => {
   await rivals[endings.indexOf("Sharing active")].enter("6");
   await viewerSaw(11);
 });
+
+scenario("a phone that is showing the link's QR code sees the scoring move", async (open) => {
+  const { first, link } = await offered(open);
+  await first.tap("Share", "Hand over scoring");
+  await takeOver(await open({ path: link.path }), "5/0");
+  await sees(first.page, MOVED);
+  await first.page.waitForURL("/match/*");
+  await first.tap("Back");
+  await first.page.getByTestId("match-row").waitFor();
+});
