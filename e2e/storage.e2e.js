@@ -107,8 +107,9 @@ scenario("full storage is shown, a reload asks first, and room saves the balls",
   const { context, page, begin, enter, tap } = await open({
     path: "/health",
     stored,
-    serviceWorkers: "block",
   });
+  // The offline copy of the app would share the quota.
+  await context.addInitScript(() => delete Navigator.prototype.serviceWorker);
   const browser = await context.newCDPSession(page);
   const { origin } = new URL(page.url());
   await browser.send("Storage.overrideQuotaForOrigin", { origin, quotaSize: 200_000 });
