@@ -6,7 +6,7 @@ export default function Join({ navigation }) {
   const watch = (code) => navigation.isFocused() && navigation.replace("LiveView", { code });
   return (
     <Screen title="Join by Code">
-      <JoinForm onFollow={watch} />
+      <JoinForm onFollow={watch} onScorerLink={(link) => navigation.replace("TakeOver", link)} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { useRef, useState } from "react";
 import { readCode } from "../../../../core/live/code.js";
+import { readScorerLink } from "../../../../core/live/scorerLink.js";
 import { Button, Field, ScrollBody, Label } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { NO_SERVER, TOO_MANY_CODES, UNKNOWN_CODE } from "../messages.js";
@@ -10,14 +11,17 @@ const FAILURES = { 404: UNKNOWN_CODE, 429: `${TOO_MANY_CODES} Try again in a few
 /**
  * Takes a code and looks it up.
  * - onFollow(code): the code was found, or the viewer chose to wait for it
+ * - onScorerLink({ code, key }): a scorer's link was pasted
  */
-export default function JoinForm({ onFollow }) {
+export default function JoinForm({ onFollow, onScorerLink }) {
   const { api } = useServices();
   const [text, setText] = useState("");
   const [{ error, looking = false, unknownCode }, setLookup] = useState({});
   const request = useRef(null);
 
   async function join() {
+    const link = api && readScorerLink(text);
+    if (link) return onScorerLink(link);
     const { value: code, error } = readCode(text);
     if (error || !api) return setLookup({ error: error ?? NO_SERVER });
     request.current?.abort();
