@@ -4,6 +4,7 @@ import { RULES, TEAMS, isNamed, nameKey, otherTeam } from "../../../../core/cric
 import {
   Button,
   Field,
+  Notice,
   Screen,
   ScrollBody,
   Segments,
@@ -43,6 +44,8 @@ export default function MatchForm({
   const [showsRules, setShowsRules] = useState(false);
   const remembered = useRemembered(matchId);
   const { teams, overs, players, rules, series, isValid, choices } = readDraft(draft, base);
+  const hasMoreNames =
+    Boolean(draft.players) && TEAMS.some((team) => choices.lineups[team].length > players.value);
 
   const typeRules = (fields) => onChange({ rules: { ...draft.rules, ...fields } });
   const rulesProps = { form: rules, lastRules: remembered.lastRules, onType: typeRules };
@@ -93,6 +96,9 @@ export default function MatchForm({
           <Field label="Overs" {...numberProps("overs", overs)} />
           <Field label="Players per side" {...numberProps("players", players)} />
         </SideBySide>
+        {hasMoreNames && (
+          <Notice tint="caution" text="Named players stay until you drop them on Players." />
+        )}
         <Segments
           label="Mode"
           options={MODE_NAMES}
