@@ -1,4 +1,6 @@
 export { act, isAddition, refusalOf } from "./act.js";
+export * from "./charts.js";
+export { commentaryOf } from "./commentary.js";
 export { consequencesText, fallenText } from "./consequences.js";
 export { positionFor } from "./corrections.js";
 export {
@@ -23,6 +25,7 @@ export { LIMITS, limitText } from "./limits.js";
 export { BYE_NAMES, CALL_NAMES, boundaryOf, callRuns, outcomeOf } from "./outcome.js";
 export * from "./performers.js";
 export { awaited, isClosed, positionAt, positionOf, stateOf } from "./replay.js";
+export * from "./report.js";
 export { resultOf } from "./result.js";
 export {
   DEFAULT_RULES,

@@ -23,6 +23,7 @@
       --color-wicket-key: #b91c1c;
       --color-on-wicket-key: #ffffff;
       --color-chase: #b45309;
+      --color-second-side: #4f46e5;
       --color-caution: #92400e;
       --color-caution-tint: #fef3c7;
       --color-danger: #b91c1c;
@@ -45,6 +46,7 @@
       --color-wicket-key: #7f1d1d;
       --color-on-wicket-key: #fecaca;
       --color-chase: #fde047;
+      --color-second-side: #818cf8;
       --color-caution: #fde047;
       --color-caution-tint: #3a2e08;
       --color-danger: #fca5a5;

@@ -1,9 +1,13 @@
 export { default as BestPerformers } from "./components/BestPerformers.js";
+export { default as FiguresTable } from "./components/FiguresTable.js";
+export { default as FloatingTabs } from "./components/FloatingTabs.js";
 export { default as FreeHitBanner } from "./components/FreeHitBanner.js";
-export { default as InningsBand } from "./components/InningsBand.js";
+export { default as OverMarks } from "./components/OverMarks.js";
 export { default as ResultBand } from "./components/ResultBand.js";
+export { default as ResultPanel } from "./components/ResultPanel.js";
 export { default as ScorecardTabs } from "./components/ScorecardTabs.js";
 export { default as ScoreHeader } from "./components/ScoreHeader.js";
 export { default as ScorePanel } from "./components/ScorePanel.js";
+export { default as ShareResult } from "./components/ShareResult.js";
 export { fixtureText, needText, scoreLine } from "../../../core/cricket/index.js";
 export { bowlingText, spokenScore } from "./text.js";

@@ -1,8 +1,8 @@
 import { View } from "react-native";
-import { isClosed, awaited, scoreboardOf } from "../../../core/cricket/index.js";
+import { awaited, fixtureText, isClosed, scoreboardOf } from "../../../core/cricket/index.js";
 import { Announcement, Button, IconButton, Screen } from "../../components/index.js";
 import { SaveNotices } from "../../features/matches/index.js";
-import { ResultBand, ScorecardTabs, fixtureText } from "../../features/scorecard/index.js";
+import { ResultBand, ScorecardTabs, ShareResult } from "../../features/scorecard/index.js";
 import {
   CorrectionNotice,
   MenuButton,
@@ -17,13 +17,14 @@ export default function Scorecard({ match, saved, navigation }) {
   const { flow, sheet, notice } = useScoringFlow(saved, match);
   const board = scoreboardOf(match);
   const closed = isClosed(board.state);
+  const canScore = !match.moved;
 
   const toScoring = () => navigation.popTo("Match", { id });
   const reopen = () => flow.apply({ type: "reopen" }, toScoring);
 
   const actions = (
     <>
-      {awaited(match) === "finish" && (
+      {canScore && awaited(match) === "finish" && (
         <Button label="Finish" onPress={() => flow.choose({ type: "finish" })} />
       )}
       <IconButton
@@ -31,28 +32,30 @@ export default function Scorecard({ match, saved, navigation }) {
         label="Share"
         onPress={() => navigation.navigate("Share", { id })}
       />
-      {closed && <MenuButton flow={flow} />}
+      {canScore && closed && <MenuButton flow={flow} />}
     </>
   );
+  const header = closed && (
+    <View className="gap-2">
+      <ResultBand board={board} />
+      {canScore && <TieOffer match={match} flow={flow} onSuperOver={toScoring} />}
+      <ShareResult board={board} />
+      <View className="flex-row flex-wrap gap-2">
+        {canScore && <Button label="Reopen" variant="outline" className="grow" onPress={reopen} />}
+        <PlayAgainButton match={match} className="grow" />
+      </View>
+    </View>
+  );
+  const corrections = canScore && {
+    onMarkPress: flow.openMark,
+    onBowlerPress: flow.openBowlerOf,
+    onPlayerPress: flow.openPlayer,
+  };
   return (
     <Screen title="Scorecard" subtitle={fixtureText(board.teams)} actions={actions} sheet={sheet}>
       <SaveNotices saved={saved} />
-      {closed && (
-        <View className="gap-2 px-4 py-1">
-          <ResultBand board={board}>
-            <Button label="Reopen" variant="outline" onPress={reopen} />
-          </ResultBand>
-          <PlayAgainButton match={match} />
-          <TieOffer match={match} flow={flow} onSuperOver={toScoring} />
-        </View>
-      )}
       <CorrectionNotice text={notice} onUndo={flow.undoCorrection} className="mx-4 my-1" />
-      <ScorecardTabs
-        board={board}
-        onMarkPress={flow.openMark}
-        onBowlerPress={flow.openBowlerOf}
-        onPlayerPress={flow.openPlayer}
-      />
+      <ScorecardTabs board={board} header={header} {...corrections} />
       <Announcement text={notice} />
     </Screen>
   );

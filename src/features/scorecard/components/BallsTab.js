@@ -1,58 +1,58 @@
+import { useState } from "react";
 import { FlatList, View } from "react-native";
-import { Label, Placeholder, Tappable } from "../../../components/index.js";
-import { cardsOf, spellsOf } from "../../../../core/cricket/index.js";
+import { cardsOf } from "../../../../core/cricket/index.js";
+import { Segments } from "../../../components/index.js";
+import { BallLine, MarkRow, OverHeading } from "./FeedRows.js";
 import InningsBand from "./InningsBand.js";
-import OverMarks from "./OverMarks.js";
+import { NoPlay } from "./InningsPanels.js";
 
-/** The feed, latest over first. Props: board, onMarkPress(mark). */
+const VIEWS = { balls: "By ball", overs: "By over" };
+// Past this, an early ball is too long a scroll away at one line each.
+const FEW_OVERS = 10;
+
+function rowsOf(card, view) {
+  if (card.overByOver.length === 0) return [];
+  const rows = card.overByOver.flatMap((over) => {
+    const key = `${card.number}.${over.number}`;
+    const lines = view === "balls" ? over.marks : [];
+    return [...lines.map((mark, index) => ({ key: `${key}.${index}`, mark })), { key, over }];
+  });
+  return [...rows, { key: `${card.number}`, card }];
+}
+
+/** The feed, latest first. Props: those of ScorecardTabs. */
 export default function BallsTab({ board, header, onMarkPress, onBowlerPress }) {
-  const rows = cardsOf(board)
-    .flatMap((innings, index) => [
-      ...innings.overByOver.map((over) => ({ key: `${index}.${over.number}`, over })),
-      ...(innings.overByOver.length > 0 ? [{ key: `${index}`, innings }] : []),
-    ])
-    .reverse();
-  const renderRow = ({ item: { innings, over } }) =>
-    innings ? (
-      <InningsBand
-        title={board.teams[innings.team]}
-        innings={innings}
-        className="mt-2 rounded-xl"
-      />
-    ) : (
-      <View className="py-2">
-        <OverMarks over={over} onMarkPress={onMarkPress} />
-        {onBowlerPress &&
-          spellsOf(over).map((ball) => (
-            <Tappable
-              key={ball.number}
-              label={`Over ${over.number} bowler: ${board.players[ball.bowler]}`}
-              onPress={() => onBowlerPress(ball)}
-              className="min-h-11 justify-center"
-            >
-              <Label variant="label" tone="primary">
-                {board.players[ball.bowler]}
-              </Label>
-            </Tappable>
-          ))}
-      </View>
+  const [chosen, choose] = useState("balls");
+  const cards = cardsOf(board);
+  const isLong = cards.flatMap((card) => card.overByOver).length > FEW_OVERS;
+  const view = isLong ? chosen : "balls";
+
+  function renderRow({ item: { card, over, mark } }) {
+    if (card) return <InningsBand card={card} board={board} className="mt-2 rounded-xl" />;
+    if (mark) return <BallLine mark={mark} names={board.players} onPress={onMarkPress} />;
+    return (
+      <>
+        <OverHeading over={over} names={board.players} onBowlerPress={onBowlerPress} />
+        {view === "overs" && <MarkRow marks={over.marks} onPress={onMarkPress} />}
+      </>
     );
+  }
   return (
     <FlatList
-      data={rows}
+      data={cards.flatMap((card) => rowsOf(card, view)).reverse()}
       renderItem={renderRow}
-      ListHeaderComponent={header}
       tabIndex={0}
-      initialNumToRender={5}
-      maxToRenderPerBatch={4}
+      initialNumToRender={14}
       contentContainerClassName="grow px-4 pb-4"
-      ListEmptyComponent={
-        <Placeholder
-          icon="ellipse-outline"
-          title="No balls yet"
-          hint="Each ball shows here as it is scored."
-        />
+      ListHeaderComponent={
+        header || isLong ? (
+          <View className="gap-4 py-2">
+            {header}
+            {isLong && <Segments label="Show" options={VIEWS} value={view} onChange={choose} />}
+          </View>
+        ) : null
       }
+      ListEmptyComponent={<NoPlay board={board} />}
     />
   );
 }

@@ -1,20 +1,33 @@
-import { cardsOf } from "../../../../core/cricket/index.js";
-import { ScrollBody, Panel } from "../../../components/index.js";
+import { cardsOf, isClosed } from "../../../../core/cricket/index.js";
+import { Panel, Placeholder } from "../../../components/index.js";
 import InningsBand from "./InningsBand.js";
 
-/** A card for each innings. Props: board, titleOf(innings), bodyOf(innings), and children above. */
-export default function InningsPanels({ board, titleOf, bodyOf, children }) {
-  // While a chase is on, it comes first.
-  const shown = board.state === "live" ? cardsOf(board).reverse() : cardsOf(board);
-  return (
-    <ScrollBody>
-      {children}
-      {shown.map((innings) => (
-        <Panel key={innings.number} className="overflow-hidden">
-          <InningsBand title={titleOf?.(innings) ?? board.teams[innings.team]} innings={innings} />
-          {bodyOf(innings)}
-        </Panel>
-      ))}
-    </ScrollBody>
+/** In place of a card that has nothing on it. Props: board. */
+export function NoPlay({ board: { state } }) {
+  return isClosed(state) ? (
+    <Placeholder
+      icon="ellipse-outline"
+      title="No play"
+      hint="The match ended before a ball was bowled."
+    />
+  ) : (
+    <Placeholder
+      icon="ellipse-outline"
+      title="No balls yet"
+      hint="Each ball shows here as it is scored."
+    />
   );
+}
+
+/** A panel for each innings. Props: board, bodyOf(card), and InningsBand's `bowling`. */
+export default function InningsPanels({ board, bowling, bodyOf }) {
+  // While an innings is on, it comes first.
+  const cards = board.state === "live" ? cardsOf(board).reverse() : cardsOf(board);
+  if (cards.length === 0) return <NoPlay board={board} />;
+  return cards.map((card) => (
+    <Panel key={card.number} className="overflow-hidden">
+      <InningsBand card={card} board={board} bowling={bowling} />
+      {bodyOf(card)}
+    </Panel>
+  ));
 }

@@ -1,17 +1,23 @@
 import { View } from "react-native";
-import { Icon, Label } from "../../../components/index.js";
+import { headlineOf } from "../../../../core/cricket/index.js";
+import { Icon, Label, useTextScale } from "../../../components/index.js";
 import { TINTS } from "../../../theme/text.js";
 
-/** How a completed or abandoned match ended. Props: board, and a button as children. */
-export default function ResultBand({ board: { result }, children }) {
-  const { box, tone } = result ? TINTS.good : TINTS.plain;
+const LARGE_TEXT = 1.3;
+
+/** How a completed or abandoned match ended. Props: board, variant (its text's), className. */
+export default function ResultBand({ board, variant = "heading", className = "rounded-2xl" }) {
+  const { box, tone } = board.result ? TINTS.good : TINTS.plain;
+  // A long name then needs the whole width.
+  const isLarge = useTextScale() > LARGE_TEXT;
   return (
-    <View className={`min-h-12 flex-row items-center gap-3 rounded-2xl px-3 py-2 ${box}`}>
-      <Icon name={result ? "trophy" : "close-circle-outline"} size={24} tone={tone} />
-      <Label variant="heading" tone={tone} className="min-w-0 flex-1">
-        {result ?? "Match abandoned"}
+    <View className={`flex-row items-center gap-3 p-3 ${box} ${className}`}>
+      {!isLarge && (
+        <Icon name={board.result ? "trophy" : "close-circle-outline"} size={24} tone={tone} />
+      )}
+      <Label variant={isLarge ? "heading" : variant} tone={tone} className="min-w-0 flex-1">
+        {headlineOf(board)}
       </Label>
-      {children}
     </View>
   );
 }

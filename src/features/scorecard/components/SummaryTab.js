@@ -1,40 +1,44 @@
-import { oversText, runsPerOver, totalExtras } from "../../../../core/cricket/index.js";
-import { Label } from "../../../components/index.js";
-import { extrasText, orDash } from "../text.js";
+import { fallTexts, isSuperOver, runRateOf } from "../../../../core/cricket/index.js";
+import { ScrollBody } from "../../../components/index.js";
+import OverBars from "../charts/OverBars.js";
+import Worm from "../charts/Worm.js";
+import { orDash } from "../text.js";
 import Fact from "./Fact.js";
+import { ExtrasAndLosses, Partnerships } from "./InningsFigures.js";
 import InningsPanels from "./InningsPanels.js";
+import MatchTerms from "./MatchTerms.js";
 
-function fallText({ id, runs, legalBalls }, index, { players, rules }) {
-  const when = [players[id], oversText(legalBalls, rules.ballsPerOver)].filter(Boolean).join(", ");
-  return `${runs}/${index + 1} (${when})`;
-}
-
-/** Props: board. */
-export default function SummaryTab({ board, header }) {
-  const bodyOf = ({ runs, legalBalls, extras, fall }) => (
+function InningsSummary({ card, board }) {
+  return (
     <>
-      <Fact
-        name="Run rate"
-        value={orDash(runsPerOver(runs, legalBalls, board.rules.ballsPerOver))}
-      />
-      <Fact name="Extras" value={totalExtras(extras)} note={extrasText(extras)} />
-      {fall.length > 0 && (
-        <Fact
-          name="Fall of wickets"
-          note={fall.map((wicket, index) => fallText(wicket, index, board)).join("\n")}
-        />
+      <Fact name="Run rate" value={orDash(runRateOf(card))} />
+      <ExtrasAndLosses card={card} />
+      {card.fall.length > 0 && (
+        <Fact name="Fall of wickets" note={fallTexts(card, board).join("\n")} />
+      )}
+      {!isSuperOver(card) && card.overByOver.length > 0 && (
+        <>
+          <Fact name="Runs per over">
+            <OverBars card={card} board={board} />
+          </Fact>
+          <Partnerships card={card} board={board} />
+        </>
       )}
     </>
   );
-  const story = [
-    `${board.teams[board.tossWinner]} won the toss and chose to ${board.tossChoice}`,
-    board.target !== null && `Target ${board.target}`,
-    board.result,
-  ];
+}
+
+/** Props: those of ScorecardTabs. */
+export default function SummaryTab({ board, header }) {
   return (
-    <InningsPanels board={board} bodyOf={bodyOf}>
+    <ScrollBody>
       {header}
-      <Label tone="soft">{`${story.filter(Boolean).join(". ")}.`}</Label>
-    </InningsPanels>
+      <MatchTerms board={board} />
+      <Worm board={board} />
+      <InningsPanels
+        board={board}
+        bodyOf={(card) => <InningsSummary card={card} board={board} />}
+      />
+    </ScrollBody>
   );
 }

@@ -1,12 +1,14 @@
 import { View } from "react-native";
+import { latestCard } from "../../../../core/cricket/index.js";
 import { Button, ScrollBody } from "../../../components/index.js";
-import { InningsBand, ResultBand } from "../../scorecard/index.js";
+import { BestPerformers, OverMarks, ResultPanel, ShareResult } from "../../scorecard/index.js";
 import { PlayAgainButton } from "../../setup/index.js";
 import CorrectionNotice from "./CorrectionNotice.js";
 import TieOffer from "./TieOffer.js";
 
-/** A completed or abandoned match. Props: match, board, flow, notice, onScorecard, the score header as children. */
-export default function MatchOver({ match, board, flow, notice, onScorecard, children }) {
+/** A completed or abandoned match. Props: match, board, flow, notice, onScorecard. */
+export default function MatchOver({ match, board, flow, notice, onScorecard }) {
+  const lastOver = latestCard(board)?.overByOver.at(-1);
   const footer = (
     <View className="flex-row flex-wrap gap-2">
       <Button
@@ -21,17 +23,12 @@ export default function MatchOver({ match, board, flow, notice, onScorecard, chi
   );
   return (
     <ScrollBody footer={footer}>
-      <ResultBand board={board} />
+      <ResultPanel board={board} />
       <CorrectionNotice text={notice} onUndo={flow.undoCorrection} />
       <TieOffer match={match} flow={flow} />
-      {board.innings.length > 1 && (
-        <InningsBand
-          title={board.teams[board.innings[0].team]}
-          innings={board.innings[0]}
-          className="rounded-xl"
-        />
-      )}
-      {children}
+      <BestPerformers board={board} />
+      <ShareResult board={board} />
+      {lastOver && <OverMarks over={lastOver} onMarkPress={flow.openMark} />}
     </ScrollBody>
   );
 }

@@ -1,0 +1,93 @@
+// What a scorecard says beyond its tables, from a Scoreboard.
+import { cardsOf, oversText } from "./figures.js";
+import { performersOf } from "./performers.js";
+import { otherTeam } from "./sides.js";
+import { fixtureText, headlineOf, inningsName, scoreLine } from "./wording.js";
+
+export const isSuperOver = (card) => card.number > 2;
+
+/** A Super Over is never in pairs. */
+export const isInPairs = (card, board) => board.rules.pairOvers > 0 && !isSuperOver(card);
+
+const isOver = (card, board) => card.closed || board.state === "abandoned";
+
+/** `{ title, names }` of those with no line on the card. A Super Over lists nobody. */
+export function notBattedOf(card, board) {
+  const side = isSuperOver(card) ? [] : board.sides[card.team];
+  return {
+    title: isOver(card, board) ? "Did not bat" : "Yet to bat",
+    names: side
+      .filter((id) => !card.batting.some((line) => line.id === id))
+      .map((id) => board.players[id]),
+  };
+}
+
+const ordinal = (number) =>
+  number + ((Math.floor(number / 10) !== 1 && ["th", "st", "nd", "rd"][number % 10]) || "th");
+
+/** The card's partnerships, each with its `name`. With one batter at a time there are none. */
+export function partnershipsOf(card, board) {
+  if (board.rules.oneBatter && !isInPairs(card, board)) return [];
+  return card.partnerships.map((partnership, index) => ({
+    ...partnership,
+    name: partnership.batters.map((id) => board.players[id]).join(" & ") || ordinal(index + 1),
+  }));
+}
+
+const EXTRA_NAMES = new Map([
+  ["wides", "Wides"],
+  ["noBalls", "No-balls"],
+  ["byes", "Byes"],
+  ["legByes", "Leg-byes"],
+  ["penalty", "Penalty"],
+]);
+
+/** "Wides 3 · Byes 1". A kind from a later release goes by its own key. */
+export const extrasText = (extras) =>
+  Object.entries(extras)
+    .filter(([, runs]) => runs !== 0)
+    .map(([kind, runs]) => `${EXTRA_NAMES.get(kind) ?? kind}\u00a0${runs}`)
+    .join(" · ");
+
+/** "16/1 (Ravi, 0.4)" for each wicket. */
+export const fallTexts = ({ fall, ballsPerOver }, { players }) =>
+  fall.map(({ id, runs, legalBalls }, index) => {
+    const when = [players[id], oversText(legalBalls, ballsPerOver)].filter(Boolean);
+    return `${runs}/${index + 1} (${when.join(", ")})`;
+  });
+
+export const tossText = ({ teams, tossWinner, tossChoice }) =>
+  `${teams[tossWinner]} won the toss and chose to ${tossChoice}`;
+
+/**
+ * The totals of the match, then of each Super Over, as `{ title, sides }`. The match has no title.
+ * A side is `{ team, card }`, with no card if it never batted.
+ */
+export function totalsOf(board) {
+  const cards = cardsOf(board);
+  return cards
+    .filter(({ number }) => number % 2 === 1)
+    .map((card) => ({
+      title: isSuperOver(card) ? inningsName(card.number) : null,
+      sides: [
+        { team: card.team, card },
+        { team: otherTeam(card.team), card: cards[card.number] },
+      ],
+    }));
+}
+
+/** The result, the totals and the best performers, for a chat. */
+export function resultMessage(board) {
+  const { teams } = board;
+  const totals = totalsOf(board).flatMap(({ title, sides }) => {
+    const lines = sides.map(
+      ({ team, card }) => `${teams[team]} ${card ? scoreLine(card) : "did not bat"}`
+    );
+    return title ? `${title}: ${lines.join(", ")}` : lines;
+  });
+  const best = performersOf(board).map(({ team, batters, bowlers }) => {
+    const lines = [...batters, ...bowlers].map(({ name, figures }) => `${name} ${figures}`);
+    return `Best for ${teams[team]}: ${lines.join(", ")}`;
+  });
+  return [headlineOf(board), totals.join("\n") || fixtureText(teams), ...best].join("\n\n");
+}

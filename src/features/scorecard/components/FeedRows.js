@@ -1,0 +1,72 @@
+// The rows of the Balls tab. `names` is the board's players, and each handler is the scorer's.
+import { View } from "react-native";
+import { commentaryOf, countText, scoreText, spellsOf } from "../../../../core/cricket/index.js";
+import { Label, Tappable } from "../../../components/index.js";
+import BallMark from "./BallMark.js";
+
+/** An over's runs, its bowlers and the score after it. Props: over, names, onBowlerPress(ball). */
+export function OverHeading({ over, names, onBowlerPress }) {
+  const { number, runs, total, wickets } = over;
+  return (
+    <View
+      testID="over"
+      className="mt-2 mb-1 min-h-11 flex-row flex-wrap content-center items-center gap-x-3 rounded-xl border border-line bg-card px-3"
+    >
+      <Label role="heading" aria-level={3} variant="label" className="shrink">
+        {`Over ${number} · ${countText(runs, "run")}`}
+      </Label>
+      {spellsOf(over).map((ball, index) =>
+        onBowlerPress ? (
+          <Tappable
+            key={index}
+            label={`Over ${number} bowler: ${names[ball.bowler]}`}
+            hint="Corrects who bowled"
+            onPress={() => onBowlerPress(ball)}
+            className="min-h-11 min-w-11 shrink justify-center"
+          >
+            <Label tone="primary" className="underline">
+              {names[ball.bowler]}
+            </Label>
+          </Tappable>
+        ) : (
+          <Label key={index} tone="soft" className="shrink">
+            {names[ball.bowler]}
+          </Label>
+        )
+      )}
+      <Label variant="label" className="ml-auto">
+        {scoreText({ runs: total, wickets })}
+      </Label>
+    </View>
+  );
+}
+
+/** A ball or an event, in words. Props: mark, names, onPress(mark). */
+export function BallLine({ mark, names, onPress }) {
+  const words = <Label>{commentaryOf(mark, names)}</Label>;
+  const box = "min-h-11 flex-1 justify-center py-0.5 pl-2";
+  return (
+    <View className="flex-row items-center">
+      <BallMark mark={mark} onPress={onPress} />
+      {onPress ? (
+        // For the thumb alone: a keyboard or a screen reader has the mark.
+        <Tappable role="none" tabIndex={-1} onPress={() => onPress(mark)} className={box}>
+          {words}
+        </Tappable>
+      ) : (
+        <View className={box}>{words}</View>
+      )}
+    </View>
+  );
+}
+
+/** An over's marks, side by side. Props: marks, onPress(mark). */
+export function MarkRow({ marks, onPress }) {
+  return (
+    <View className="flex-row flex-wrap">
+      {marks.map((mark, index) => (
+        <BallMark key={index} mark={mark} onPress={onPress} />
+      ))}
+    </View>
+  );
+}

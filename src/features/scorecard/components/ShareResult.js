@@ -1,0 +1,32 @@
+import { View } from "react-native";
+import { fixtureText, resultMessage } from "../../../../core/cricket/index.js";
+import { isolateRtl } from "../../../../core/text/bidi.js";
+import { SendButton } from "../../../components/index.js";
+import { SendImageButton } from "../../files/index.js";
+import CardImage, { imageWidthOf } from "./CardImage.js";
+
+/** Sends a finished match as an image or as text. Neither needs the server. Props: board. */
+export default function ShareResult({ board }) {
+  return (
+    <View className="flex-row flex-wrap items-end gap-2">
+      <View className="shrink grow gap-2">
+        <SendImageButton
+          label="Share result"
+          variant="outline"
+          name={fixtureText(board.teams)}
+          width={imageWidthOf(board)}
+        >
+          <CardImage board={board} />
+        </SendImageButton>
+      </View>
+      <View className="shrink grow gap-2">
+        <SendButton
+          label="As text"
+          icon="chatbubble-outline"
+          variant="outline"
+          message={isolateRtl(resultMessage(board))}
+        />
+      </View>
+    </View>
+  );
+}
