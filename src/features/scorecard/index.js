@@ -1,4 +1,5 @@
 export { default as BestPerformers } from "./components/BestPerformers.js";
+export { default as Crease } from "./components/Crease.js";
 export { default as FiguresTable } from "./components/FiguresTable.js";
 export { default as FloatingTabs } from "./components/FloatingTabs.js";
 export { default as FreeHitBanner } from "./components/FreeHitBanner.js";

@@ -19,15 +19,6 @@ const STAGES = {
   abandoned: { title: "Result", Stage: MatchOver },
 };
 
-const FEW_BALLS = 4;
-
-/** Mistakes are noticed a few balls late, so the over before stays while there is room for it. */
-const oversInReach = ({ mode, state, innings }) =>
-  mode === "quick" ||
-  (state === "live" && innings.at(-1).overByOver.at(-1)?.marks.length <= FEW_BALLS)
-    ? 2
-    : 1;
-
 /** A match from its first ball to its result. Props: match, saved, navigation. */
 export default function Scoring({ match, saved, navigation }) {
   const { id } = match;
@@ -54,14 +45,7 @@ export default function Scoring({ match, saved, navigation }) {
       <Screen title={title} subtitle={<PublishingLabel id={id} />} actions={actions} sheet={sheet}>
         <SaveNotices saved={saved} />
         <Stage match={match} board={board} flow={flow} notice={notice} onScorecard={toScorecard}>
-          {board.innings.length > 0 && (
-            <ScoreHeader
-              board={board}
-              overCount={oversInReach(board)}
-              onPlayerPress={flow.openPlayer}
-              onMarkPress={flow.openMark}
-            />
-          )}
+          {board.innings.length > 0 && <ScoreHeader board={board} onMarkPress={flow.openMark} />}
         </Stage>
       </Screen>
       <Announcement text={lastDone && `${notice ?? `${lastDone}.`} ${spokenScore(board)}`} />

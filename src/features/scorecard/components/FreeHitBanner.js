@@ -1,9 +1,12 @@
 import { View } from "react-native";
 import { Icon, Label } from "../../../components/index.js";
 
-export default function FreeHitBanner() {
+/** Props: small, to fit in a line of text. */
+export default function FreeHitBanner({ small = false }) {
   return (
-    <View className="min-h-8 flex-row items-center justify-center gap-2 rounded-xl bg-noball">
+    <View
+      className={`flex-row items-center justify-center gap-1 rounded-xl bg-noball px-2 ${small ? "-my-px" : "min-h-8"}`}
+    >
       <Icon name="flash" size={18} tone="onFill" />
       <Label variant="heading" tone="onFill">
         FREE HIT

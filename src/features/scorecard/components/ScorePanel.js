@@ -12,18 +12,21 @@ import {
 import { Label, Panel } from "../../../components/index.js";
 import { orDash } from "../text.js";
 
-/** The latest innings' score and, in a chase, what is needed. Props: board. */
-export default function ScorePanel({ board }) {
+/** The latest innings' score and, in a chase, what is needed. Props: board, large, badge. */
+export default function ScorePanel({ board, large = false, badge }) {
   const innings = latestCard(board);
   const target = targetInForce(board);
   const need = needText(board);
   return (
-    <Panel className="px-3 py-2">
-      <Label variant="label" numberOfLines={1}>
-        {`${innings.number > 2 ? `${inningsName(innings.number)} · ` : ""}${board.teams[innings.team]}`}
-      </Label>
+    <Panel className={`justify-center px-3 py-2 ${large ? "grow" : ""}`}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Label testID="score" variant="score">
+        <Label variant={large ? "heading" : "label"} className="shrink">
+          {`${innings.number > 2 ? `${inningsName(innings.number)} · ` : ""}${board.teams[innings.team]}`}
+        </Label>
+        {badge}
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Label testID="score" variant={large ? "bigScore" : "score"}>
           {scoreText(innings)}
         </Label>
         <View className="grow items-end">

@@ -2,30 +2,41 @@ import { ScrollView, View } from "react-native";
 import {
   awaited,
   describeBriefly,
+  latestCard,
   positionOf,
   resultOf,
   resultText,
   undoTarget,
 } from "../../../../core/cricket/index.js";
 import { Button, Notice } from "../../../components/index.js";
-import { FreeHitBanner } from "../../scorecard/index.js";
+import { Crease, FreeHitBanner, ScorePanel } from "../../scorecard/index.js";
+import { useScoringLayout } from "../hooks/useScoringLayout.js";
 import CorrectionNotice from "./CorrectionNotice.js";
 import Pad from "./Pad.js";
+import RecentOvers from "./RecentOvers.js";
 
 const REMINDERS = { batter: "Choose the new batter", bowler: "Choose the next bowler" };
+const MESSAGES = { batter: 1, bowler: 1, finish: 2 };
 
-/** The score above the pad. Props: match, board, flow, notice, and the score header as children. */
-export default function InPlay({ match, board, flow, notice, children }) {
+/** The score above the pad. Props: match, board, flow, notice. */
+export default function InPlay({ match, board, flow, notice }) {
   const next = awaited(match);
   const undoable = undoTarget(match);
+  const messages = (notice ? 1 : 0) + (MESSAGES[next] ?? 0);
+  const { padHeight, large, overRows } = useScoringLayout(match.setup, messages);
   return (
     <>
-      <ScrollView testID="score-area" tabIndex={0} contentContainerClassName="px-4">
-        {children}
+      <ScrollView testID="score-area" tabIndex={0} contentContainerClassName="grow gap-1 px-4 pb-1">
+        <ScorePanel board={board} large={large} badge={board.freeHit && <FreeHitBanner small />} />
+        <Crease board={board} large={large} onPlayerPress={flow.openPlayer} />
       </ScrollView>
+      <RecentOvers
+        overs={latestCard(board).overByOver}
+        rows={overRows}
+        onMarkPress={flow.openMark}
+      />
       <View className="gap-1 px-4">
         <CorrectionNotice text={notice} />
-        {board.freeHit && <FreeHitBanner />}
         {REMINDERS[next] && <Button label={REMINDERS[next]} onPress={flow.prompt} />}
         {next === "finish" && (
           <>
@@ -40,6 +51,7 @@ export default function InPlay({ match, board, flow, notice, children }) {
       <Pad
         flow={flow}
         setup={match.setup}
+        height={padHeight}
         undoText={undoable && describeBriefly(undoable)}
         canBowl={next === "ball"}
         canSwap={Boolean(board.striker && board.nonStriker)}

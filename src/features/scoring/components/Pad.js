@@ -1,21 +1,21 @@
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import BallKeys from "./BallKeys.js";
 import CaptionedKey from "./CaptionedKey.js";
 import Key from "./Key.js";
 import KeyRow from "./KeyRow.js";
 
-const SHARE_OF_SCREEN = 0.37;
-const MOST_HEIGHT = 380;
-
-/** The fixed keys. Props: flow, setup, undoText (null for nothing to undo), and what is allowed. */
-export default function Pad({ flow, setup: { mode, rules }, undoText, canBowl, canSwap, inPlay }) {
-  const { height } = useWindowDimensions();
+/** The fixed keys. Props: flow, setup, height, undoText (null for nothing), and what is allowed. */
+export default function Pad({
+  flow,
+  setup: { mode, rules },
+  height,
+  undoText,
+  canBowl,
+  canSwap,
+  inPlay,
+}) {
   return (
-    <View
-      testID="pad"
-      className="gap-1.5 px-4 pt-1 pb-2"
-      style={{ minHeight: Math.min(height * SHARE_OF_SCREEN, MOST_HEIGHT) }}
-    >
+    <View testID="pad" className="gap-1.5 px-4 pt-1 pb-2" style={{ minHeight: height }}>
       <KeyRow className="grow">
         <CaptionedKey
           label="Undo"
