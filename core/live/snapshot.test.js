@@ -1,8 +1,11 @@
 import assert from "node:assert/strict";
+import { readFileSync } from "node:fs";
 import { test } from "node:test";
 import { play } from "../../testing/cases.js";
 import { generatedMatch } from "../../testing/generatedMatch.js";
 import { asStored } from "../../tools/asStored.js";
+import { describe, headlineOf } from "../cricket/index.js";
+import { readMatch } from "../record/matchText.js";
 import { erased, snapshotOf } from "./snapshot.js";
 import { receivedSnapshot } from "./snapshotSchema.js";
 
@@ -62,4 +65,45 @@ test("a viewer takes a deleted match and a later release's fields, but nothing m
   ]) {
     assert.ok(!takes({ ...snapshot, ...fields }));
   }
+});
+
+const fixture = (path) => readFileSync(new URL(path, import.meta.url), "utf8");
+const FIRST_RELEASE = JSON.parse(fixture("fixtures/snapshot-1.0.0.json"));
+const SAME_MATCH_TODAY = snapshotOf({
+  ...readMatch(fixture("../record/fixtures/format-1.json")).match,
+  code: "ABC234",
+});
+
+test("every field of release 1.0.0 keeps its value", () => {
+  const cutTo = (shape, value) => {
+    if (Array.isArray(shape)) return value.map((item, index) => cutTo(shape[index], item));
+    if (typeof shape !== "object" || shape === null) return value;
+    return Object.fromEntries(
+      Object.keys(shape).map((key) => [key, cutTo(shape[key], value[key])])
+    );
+  };
+  assert.deepEqual(cutTo(FIRST_RELEASE, SAME_MATCH_TODAY), FIRST_RELEASE);
+});
+
+test("a snapshot of release 1.0.0 still shows, with its overs' scores", () => {
+  const shown = (data) => {
+    const board = receivedSnapshot.parse(data);
+    const overs = board.innings.flatMap(({ overByOver }) => overByOver);
+    return [
+      headlineOf(board),
+      overs.map(({ runs, total, wickets, marks }) => [runs, total, wickets, marks.map(describe)]),
+    ];
+  };
+  assert.equal(shown(FIRST_RELEASE)[0], "Park Rangers 5/2, need 15 off 10");
+  assert.deepEqual(shown(FIRST_RELEASE), shown(SAME_MATCH_TODAY));
+});
+
+test("a later release's marks and rules reach the viewer as plain text", () => {
+  const [first] = snapshot.innings;
+  const innings = [{ ...first, feed: [["drinks"]], feedDetail: [[0, 0, 0, "", "more"]] }];
+  const board = receivedSnapshot.parse({ ...snapshot, innings, rules: { powerplay: 2 } });
+  assert.deepEqual(
+    [describe(board.innings[0].overByOver[0].marks[0]), board.unknownRules],
+    ["drinks", ["powerplay: 2"]]
+  );
 });

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { test } from "node:test";
 import { generatedMatch } from "../../testing/generatedMatch.js";
+import { playOn } from "../../tools/script.js";
 import { act, scoreboardOf } from "../cricket/index.js";
 import { writeMark } from "../cricket/notation.js";
 import { readMatch, writeMatch } from "./matchText.js";
@@ -75,4 +76,38 @@ test("a 20-over Detailed match with the longest names takes at most 10 KB", () =
   const players = Object.fromEntries(Object.keys(match.players).map((id) => [id, player]));
   assert.equal(scoreboardOf(match).innings[1].legalBalls, 120);
   assert.ok(Buffer.byteLength(writeMatch({ ...match, players })) <= 10_000);
+});
+
+test("a damaged Undo history is caught on reading, in either format", () => {
+  const first = JSON.parse(FORMAT_1);
+  const [edit, replace] = first.corrections;
+  const second = JSON.parse(writeMatch(readMatch(FORMAT_1).match));
+  const [[type, length], later] = second.corrections;
+  const strayBatter = [3, 4];
+  const damaged = [
+    { ...first, corrections: [{ ...edit, from: 0 }, replace] },
+    { ...first, corrections: [edit, { ...replace, length: 99 }] },
+    { ...first, corrections: [edit, { ...replace, overwritten: [[2, 1]] }] },
+    { ...second, corrections: [[type, 999, []], later] },
+    { ...second, corrections: [[type, length, [[length, 1, []]]], later] },
+    { ...second, corrections: [[type, length, [[0, 1, [strayBatter]]]], later] },
+    { ...second, corrections: [[type, length, [], { tossWinner: "B" }], later] },
+  ];
+  for (const stored of damaged)
+    assert.deepEqual(readMatch(JSON.stringify(stored)), { problem: "damaged" });
+});
+
+test("100 corrections, each moving the strike from the first overs on, add at most 20 KB", () => {
+  const match = generatedMatch({ overs: 20 });
+  const kinds = (n) => [
+    `edit ${(n % 9) + 1} ${(n % 2) + 1}`,
+    `swap-from ${(n % 7) + 1}`,
+    "replace A1 A3 innings 1",
+    "insert 2 1",
+    "remove 2",
+  ];
+  const script = Array.from({ length: 20 }, (_, n) => kinds(n)).flat();
+  const { match: corrected } = playOn(match, ["reopen", ...script]);
+  assert.equal(corrected.corrections.length, 100);
+  assert.ok(writeMatch(corrected).length - writeMatch(match).length <= 20_000);
 });

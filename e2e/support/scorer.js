@@ -1,32 +1,21 @@
-import { DISMISSALS } from "../../core/cricket/index.js";
+import { BYE_NAMES, CALL_NAMES, DISMISSALS, ENDS } from "../../core/cricket/index.js";
 import { readAction } from "../../tools/script.js";
 
-const WORDS = {
-  wide: "Wide",
-  noball: "No-ball",
-  bye: "Bye",
-  legbye: "Leg-bye",
-  bowled: "Bowled",
-  caught: "Caught",
-  lbw: "LBW",
-  stumped: "Stumped",
-  hitwicket: "Hit wicket",
-  "keepers-end": "Keeper's end",
-  "bowlers-end": "Bowler's end",
-};
 const ON_THE_PAD = [0, 1, 2, 3, 4, 6];
+const BEHIND_OTHER = ["obstructing", "hittwice"];
 
 /** The buttons that enter a ball, in order. */
-function tapsForBall({ call, byes, runs, allRun, dismissal, out, end }, nameOf) {
-  const extras = [call, byes].filter(Boolean).map((word) => WORDS[word]);
-  if (dismissal === "runout") {
-    const where = end ? [nameOf(out), WORDS[end]] : [];
-    return [...extras, ...(byes ? [] : ["Wicket"]), "Run out", String(runs), ...where];
+function tapsForBall({ call, byes, runs, allRun, declared, dismissal, out, end }, nameOf) {
+  const extras = [CALL_NAMES[call], BYE_NAMES[byes]].filter(Boolean);
+  if (dismissal) {
+    const { name, running } = DISMISSALS[dismissal];
+    const way = [!byes && "Wicket", BEHIND_OTHER.includes(dismissal) && "Other", name];
+    const details = running ? [String(runs), out && nameOf(out), ENDS[end]] : [];
+    return [...extras, ...way, ...details].filter(Boolean);
   }
-  if (dismissal) return [...extras, "Wicket", WORDS[dismissal]];
-  const last = allRun ? `All-run ${runs}` : `${extras.length > 0 ? "+" : ""}${runs}`;
-  if (extras.length > 0) return [...extras, last];
-  return ON_THE_PAD.includes(runs) && !allRun ? [last] : ["More", last];
+  const rare = (allRun && `All-run ${runs}`) || (declared && `${runs}D`);
+  if (extras.length > 0) return [...extras, rare || `+${runs}`];
+  return ON_THE_PAD.includes(runs) && !rare ? [String(runs)] : ["More", rare || String(runs)];
 }
 
 export const button = (page, name) => page.getByRole("button", { name, exact: true });
@@ -49,8 +38,6 @@ export function scorerOn(page, nameOf = (id) => `Player ${id.slice(1)}`) {
     async tap(...names) {
       for (const name of names) {
         await (typeof name === "string" ? button(page, name) : name).tap();
-        // The score is drawn first, and the rest of the screen just after.
-        await page.evaluate(() => window.scheduler.postTask(() => {}, { priority: "background" }));
         scorer.taps += 1;
       }
     },
@@ -83,8 +70,12 @@ export function scorerOn(page, nameOf = (id) => `Player ${id.slice(1)}`) {
 
   const ball = (number) => page.getByRole("button", { name: new RegExp(`^Ball ${number}:`) });
   function tapsFor(action) {
-    const { type, player, number, outcome } = action;
+    const { type, player, number, outcome, incoming } = action;
     const way = DISMISSALS[action.dismissal]?.name;
+    const corrected = () => [
+      ...tapsForBall(outcome, nameOf),
+      ...(incoming ? [nameOf(incoming)] : []),
+    ];
     const taps = {
       ball: () => tapsForBall(action, nameOf),
       batter: () => [nameOf(player)],
@@ -95,6 +86,10 @@ export function scorerOn(page, nameOf = (id) => `Player ${id.slice(1)}`) {
       alone: () => ["Bat alone"],
       reopen: () => ["Reopen"],
       finish: () => ["Finish"],
+      overEnd: () => ["More", "End over"],
+      oneMore: () => ["One more ball"],
+      noFreeHit: () => ["More", "Not a free hit"],
+      timedOut: () => ["Timed out", nameOf(player)],
       penalty: () => ["More", "Penalty runs", `+${action.runs}`],
       earlyRunOut: () => ["Wicket", "Run out", "Before the ball"],
       retire: () => [
@@ -104,8 +99,8 @@ export function scorerOn(page, nameOf = (id) => `Player ${id.slice(1)}`) {
       ],
       end: () => ["Menu", "End Innings", "End Innings"],
       abandon: () => ["Menu", "Abandon", "Abandon"],
-      edit: () => [ball(number), "Edit", ...tapsForBall(outcome, nameOf)],
-      insert: () => [ball(number), "Insert a missed ball before", ...tapsForBall(outcome, nameOf)],
+      edit: () => [ball(number), "Edit", ...corrected()],
+      insert: () => [ball(number), "Insert a missed ball before", ...corrected()],
       remove: () => [ball(number), "Remove"],
       swapFrom: () => [ball(number), "Swap batters from this ball"],
     };

@@ -5,10 +5,10 @@ import { Icon, Label } from "../../../components/index.js";
 export default function FreeHitBanner({ small = false }) {
   return (
     <View
-      className={`flex-row items-center justify-center gap-1 rounded-xl bg-noball px-2 ${small ? "-my-px" : "min-h-8"}`}
+      className={`flex-row items-center justify-center gap-1 rounded-xl bg-noball px-2 ${small ? "" : "min-h-8"}`}
     >
-      <Icon name="flash" size={18} tone="onFill" />
-      <Label variant="heading" tone="onFill">
+      <Icon name="flash" size={small ? 12 : 18} tone="onFill" />
+      <Label variant={small ? "key" : "heading"} tone="onFill">
         FREE HIT
       </Label>
     </View>

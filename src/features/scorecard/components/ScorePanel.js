@@ -12,31 +12,33 @@ import {
 import { Label, Panel } from "../../../components/index.js";
 import { orDash } from "../text.js";
 
-/** The latest innings' score and, in a chase, what is needed. Props: board, large, badge. */
-export default function ScorePanel({ board, large = false, badge }) {
+/**
+ * The latest innings' score and, in a chase, what is needed. Props: board, badge, large, and
+ * `cramped`, which keeps the small print from growing with the reader's text size.
+ */
+export default function ScorePanel({ board, large = false, cramped = false, badge }) {
   const innings = latestCard(board);
   const target = targetInForce(board);
   const need = needText(board);
+  const smallPrint = cramped ? "mark" : "small";
   return (
     <Panel className={`justify-center px-3 py-2 ${large ? "grow" : ""}`}>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Label variant={large ? "heading" : "label"} className="shrink">
-          {`${innings.number > 2 ? `${inningsName(innings.number)} · ` : ""}${board.teams[innings.team]}`}
-        </Label>
-        {badge}
-      </View>
+      <Label variant={large ? "heading" : cramped ? "key" : "label"}>
+        {`${innings.number > 2 ? `${inningsName(innings.number)} · ` : ""}${board.teams[innings.team]}`}
+      </Label>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Label testID="score" variant={large ? "bigScore" : "score"}>
           {scoreText(innings)}
         </Label>
         <View className="grow items-end">
-          <Label variant="small" tone="soft">
-            <Label testID="overs" variant="title">
+          {badge}
+          <Label variant={smallPrint} tone="soft">
+            <Label testID="overs" variant={cramped ? "bigKey" : "title"}>
               {oversText(innings.legalBalls, innings.ballsPerOver)}
             </Label>
             {` / ${innings.overs} ov`}
           </Label>
-          <Label variant="small" tone="soft">
+          <Label variant={smallPrint} tone="soft">
             {`Run rate ${orDash(runRateOf(innings))}`}
           </Label>
         </View>
@@ -47,7 +49,7 @@ export default function ScorePanel({ board, large = false, badge }) {
             {need ?? `Target ${target}`}
           </Label>
           {need && (
-            <Label variant="small" tone="soft">
+            <Label variant={smallPrint} tone="soft">
               {`Target ${target} · Req. ${chaseOf(board).requiredRate}`}
             </Label>
           )}

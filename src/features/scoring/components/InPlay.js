@@ -3,17 +3,16 @@ import {
   awaited,
   describeBriefly,
   latestCard,
-  positionOf,
-  resultOf,
-  resultText,
   undoTarget,
 } from "../../../../core/cricket/index.js";
-import { Button, Notice } from "../../../components/index.js";
+import { Button, ScrollBody } from "../../../components/index.js";
 import { Crease, FreeHitBanner, ScorePanel } from "../../scorecard/index.js";
 import { useScoringLayout } from "../hooks/useScoringLayout.js";
 import CorrectionNotice from "./CorrectionNotice.js";
+import FinishOffer from "./FinishOffer.js";
 import Pad from "./Pad.js";
 import RecentOvers from "./RecentOvers.js";
+import UndoRow from "./UndoRow.js";
 
 const REMINDERS = { batter: "Choose the new batter", bowler: "Choose the next bowler" };
 const MESSAGES = { batter: 1, bowler: 1, finish: 2 };
@@ -23,11 +22,29 @@ export default function InPlay({ match, board, flow, notice }) {
   const next = awaited(match);
   const undoable = undoTarget(match);
   const messages = (notice ? 1 : 0) + (MESSAGES[next] ?? 0);
-  const { padHeight, large, overRows } = useScoringLayout(match.setup, messages);
+  const { padHeight, large, cramped, overRows } = useScoringLayout(match.setup, messages);
+  // A reopened walkover has no score.
+  if (board.innings.length === 0) {
+    return (
+      <ScrollBody
+        footer={
+          <>
+            <UndoRow match={match} flow={flow} />
+            <FinishOffer match={match} flow={flow} />
+          </>
+        }
+      />
+    );
+  }
   return (
     <>
       <ScrollView testID="score-area" tabIndex={0} contentContainerClassName="grow gap-1 px-4 pb-1">
-        <ScorePanel board={board} large={large} badge={board.freeHit && <FreeHitBanner small />} />
+        <ScorePanel
+          board={board}
+          large={large}
+          cramped={cramped}
+          badge={board.freeHit && <FreeHitBanner small />}
+        />
         <Crease board={board} large={large} onPlayerPress={flow.openPlayer} />
       </ScrollView>
       <RecentOvers
@@ -38,15 +55,7 @@ export default function InPlay({ match, board, flow, notice }) {
       <View className="gap-1 px-4">
         <CorrectionNotice text={notice} />
         {REMINDERS[next] && <Button label={REMINDERS[next]} onPress={flow.prompt} />}
-        {next === "finish" && (
-          <>
-            <Notice
-              tint="caution"
-              text={`As it stands: ${resultText(resultOf(positionOf(match)), board.teams)}. Correct it, or finish.`}
-            />
-            <Button label="Finish" onPress={() => flow.choose({ type: "finish" })} />
-          </>
-        )}
+        {next === "finish" && <FinishOffer match={match} flow={flow} />}
       </View>
       <Pad
         flow={flow}

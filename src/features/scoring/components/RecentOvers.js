@@ -1,5 +1,5 @@
 import { useRef } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 import { OverMarks } from "../../scorecard/index.js";
 
 /** Overs side by side. Those that do not fit scroll, and the latest ball stays in sight. */
@@ -11,7 +11,6 @@ function Strip({ children }) {
       horizontal
       showsHorizontalScrollIndicator={false}
       onContentSizeChange={() => strip.current?.scrollToEnd({ animated: false })}
-      className="shrink-0 grow-0"
       contentContainerClassName="gap-4 px-4"
     >
       {children}
@@ -27,9 +26,13 @@ export default function RecentOvers({ overs, rows, onMarkPress }) {
   const shown = overs
     .slice(-Math.max(rows, 2))
     .map((over) => <OverMarks key={over.number} over={over} onMarkPress={onMarkPress} />);
-  return rows === 1 ? (
-    <Strip>{shown}</Strip>
-  ) : (
-    shown.map((over) => <Strip key={over.key}>{over}</Strip>)
+  return (
+    <View>
+      {rows === 1 ? (
+        <Strip>{shown}</Strip>
+      ) : (
+        shown.map((over) => <Strip key={over.key}>{over}</Strip>)
+      )}
+    </View>
   );
 }

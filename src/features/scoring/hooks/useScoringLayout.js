@@ -16,7 +16,7 @@ const PAD = { share: 0.37, least: 230, most: 380 };
 
 /**
  * Shares out the screen: the pad's height, the rows of overs, and whether the score and the names
- * can be `large`. `messages` is how many lines or buttons stand above the pad.
+ * are `large` or `cramped`. `messages` is how many lines or buttons stand above the pad.
  */
 export function useScoringLayout({ mode, rules }, messages) {
   const { height } = useWindowDimensions();
@@ -29,5 +29,10 @@ export function useScoringLayout({ mode, rules }, messages) {
   const spare = height - top - bottom - HEIGHTS.topBar - padHeight - text * scale;
   const large = spare >= 2 * HEIGHTS.over + HEIGHTS.largePrint * scale;
   const forOvers = spare - (large ? HEIGHTS.largePrint * scale : 0);
-  return { padHeight, large, overRows: Math.max(Math.floor(forOvers / HEIGHTS.over), 1) };
+  return {
+    padHeight,
+    large,
+    cramped: spare < 0 && scale > 1,
+    overRows: Math.max(Math.floor(forOvers / HEIGHTS.over), 1),
+  };
 }
