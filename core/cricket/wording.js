@@ -2,6 +2,7 @@
 import { DISMISSALS, SUBSTITUTE } from "./dismissals.js";
 import { chaseOf, countText, latestCard, oversText } from "./figures.js";
 import { BYE_NAMES, CALL_NAMES, boundaryOf } from "./outcome.js";
+import { otherTeam } from "./sides.js";
 
 function runsText(ball) {
   if (ball.byes) return countText(ball.runs, BYE_NAMES[ball.byes].toLowerCase());
@@ -114,6 +115,16 @@ export const scoreText = ({ runs, wickets }) => `${runs}/${wickets}`;
 
 export const scoreLine = (card) =>
   `${scoreText(card)} (${oversText(card.legalBalls, card.ballsPerOver)})`;
+
+/** Both teams in batting order, as `{ team, name, score }`. The score is null until it bats. */
+export function scoresOf({ innings, teams }) {
+  const first = innings[0]?.team ?? "A";
+  return [first, otherTeam(first)].map((team, index) => ({
+    team,
+    name: teams[team],
+    score: innings[index] ? scoreLine(innings[index]) : null,
+  }));
+}
 
 export const fixtureText = ({ A, B }) => `${A} v ${B}`;
 

@@ -3,10 +3,9 @@ import { isAllOut } from "../cricket/crease.js";
 import {
   headlineOf,
   isClosed,
-  otherTeam,
   positionOf,
-  scoreLine,
   scoreboardOf,
+  scoresOf,
   teamOf,
 } from "../cricket/index.js";
 
@@ -48,16 +47,6 @@ function performances({ players }, innings) {
         .map(({ fielder, dismissal }) => ({ id: fielder, dismissal }))
     ),
   };
-}
-
-/** Both teams in batting order, as `{ team, name, score }`. The score is null until it bats. */
-export function scoresOf({ innings, teams }) {
-  const first = innings[0]?.team ?? "A";
-  return [first, otherTeam(first)].map((team, index) => ({
-    team,
-    name: teams[team],
-    score: innings[index] ? scoreLine(innings[index]) : null,
-  }));
 }
 
 export function summaryOf(match) {

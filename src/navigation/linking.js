@@ -22,6 +22,10 @@ export const linking = {
       Scorecard: { path: "match/:id/scorecard", screens: tabs },
       Share: "match/:id/share",
       TakeOver: "score/:code",
+      Series: {
+        path: "series/:id",
+        screens: { Table: "table", Results: "results", Leaders: "leaders" },
+      },
       LiveView: { path: "watch/:code", screens: tabs },
     },
   },

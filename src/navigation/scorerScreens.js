@@ -6,6 +6,7 @@ import ScorecardScreen from "../screens/scorer/Scorecard.js";
 import ShareScreen from "../screens/scorer/Share.js";
 
 export { default as People } from "../screens/home/People.js";
+export { default as Series } from "../screens/organiser/Series.js";
 export { default as Settings } from "../screens/home/Settings.js";
 export { default as NewMatch } from "../screens/scorer/NewMatch.js";
 export { default as TakeOver } from "../screens/scorer/TakeOver.js";

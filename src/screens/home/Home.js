@@ -48,7 +48,12 @@ export default function Home({ navigation }) {
       }
       sheet={held && <DeleteSheet {...held} onClose={() => setHeld(null)} />}
     >
-      <MatchList header={header} onOpen={open} onHold={setHeld} />
+      <MatchList
+        header={header}
+        onOpen={open}
+        onHold={setHeld}
+        onOpenSeries={(id) => navigation.navigate("Series", { id })}
+      />
     </Screen>
   );
 }

@@ -1,14 +1,30 @@
 import { useState } from "react";
-import { Confirmation, raiseTapShield, Row, Sheet, SheetPage } from "../../../components/index.js";
+import { scoreboardOf, scoresOf } from "../../../../core/cricket/index.js";
+import {
+  Confirmation,
+  Label,
+  raiseTapShield,
+  Row,
+  Sheet,
+  SheetPage,
+} from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
-import { fixtureText } from "../../scorecard/index.js";
+import { dayAndTime } from "../../../utils/dates.js";
+
+/** Enough to tell a match from others between the same teams. */
+function description(match) {
+  if (!match) return "A match that cannot be read";
+  const scores = scoresOf(scoreboardOf(match)).map(({ name, score }) =>
+    score ? `${name} ${score}` : name
+  );
+  return [...scores, dayAndTime(match.createdAt)].join("\n");
+}
 
 /** Offers Delete, then asks. Props: id, match (null if it cannot be read), onClose. */
 export default function DeleteSheet({ id, match, onClose }) {
   const { matches } = useServices();
   const [asking, setAsking] = useState(false);
   const [error, setError] = useState(null);
-  const name = match ? fixtureText(match.setup.teams) : "Unreadable match";
   function remove() {
     raiseTapShield();
     matches.remove(id).then(onClose, () => setError("Could not delete the match. Try again."));
@@ -18,14 +34,15 @@ export default function DeleteSheet({ id, match, onClose }) {
       {asking ? (
         <Confirmation
           title="Delete this match?"
-          text={`${name} will be gone from this device and for its viewers. This cannot be undone.`}
+          text={`${description(match)}\n\nIt will be gone from this device and for its viewers. This cannot be undone.`}
           label="Delete"
           error={error}
           onClose={onClose}
           onConfirm={remove}
         />
       ) : (
-        <SheetPage title={name} onClose={onClose}>
+        <SheetPage title="This match" onClose={onClose}>
+          <Label className="pb-2">{description(match)}</Label>
           <Row label="Delete" icon="trash-outline" tone="danger" onPress={() => setAsking(true)} />
         </SheetPage>
       )}

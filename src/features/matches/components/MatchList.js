@@ -1,8 +1,14 @@
+import { useState } from "react";
 import { FlatList } from "react-native";
 import { useStore } from "zustand";
 import { Label, Loadable } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
+import { useSeriesList } from "../../../hooks/useSeriesList.js";
 import MatchRow from "./MatchRow.js";
+import { EarlierMatches, InSeries, SeriesHeading } from "./SeriesRows.js";
+
+// A weekend shows whole, and a season does not bury the matches below it.
+const SHOWN_AT_FIRST = 10;
 
 const NO_MATCHES = { icon: "tennisball-outline", title: "No matches yet — tap New Match." };
 const UNREADABLE = {
@@ -10,14 +16,59 @@ const UNREADABLE = {
   hint: "They are still on this device. Try again.",
 };
 
-/** This device's matches, newest first. Props: header, and those of MatchRow. */
-export default function MatchList({ header, ...rowProps }) {
-  const { matches } = useServices();
+/** A series stands where its newest match would. `unfolded` has the keys of those shown whole. */
+function rowsOf(ids, seriesList, unfolded) {
+  const seriesOf = new Map(seriesList.flatMap((series) => series.ids.map((id) => [id, series])));
+  return ids.flatMap((id) => {
+    const series = seriesOf.get(id);
+    if (!series) return { kind: "match", key: id };
+    if (id !== series.ids[0]) return [];
+    const shown = unfolded.includes(series.key) ? series.ids : series.ids.slice(0, SHOWN_AT_FIRST);
+    const hidden = series.ids.length - shown.length;
+    return [
+      { kind: "heading", key: `heading ${series.key}`, series },
+      ...shown.map((key) => ({ kind: "member", key })),
+      ...(hidden > 0 ? [{ kind: "more", key: `more ${series.key}`, series, hidden }] : []),
+    ];
+  });
+}
+
+/**
+ * This device's matches, newest first, with each series' together.
+ * Props: header, onOpenSeries(id of its first match), and those of MatchRow.
+ */
+export default function MatchList({ header, onOpenSeries, ...rowProps }) {
+  const { matches, seriesIndex } = useServices();
   const { status, ids } = useStore(matches.view);
+  const isGrouped = useStore(seriesIndex.view, (view) => view.status !== "loading");
+  const seriesList = useSeriesList();
+  const [unfolded, setUnfolded] = useState([]);
+
+  const draw = {
+    match: ({ key }) => <MatchRow id={key} {...rowProps} />,
+    member: ({ key }) => (
+      <InSeries>
+        <MatchRow id={key} {...rowProps} />
+      </InSeries>
+    ),
+    heading: ({ series }) => (
+      <SeriesHeading
+        name={series.name}
+        count={series.ids.length}
+        onPress={() => onOpenSeries(series.ids.at(-1))}
+      />
+    ),
+    more: ({ series, hidden }) => (
+      <InSeries>
+        <EarlierMatches count={hidden} onPress={() => setUnfolded([...unfolded, series.key])} />
+      </InSeries>
+    ),
+  };
+  const retry = () => Promise.all([matches.refresh(), seriesIndex.sync()]);
   const ending = (
     <Loadable
-      error={status === "failed" && { ...UNREADABLE, onRetry: matches.refresh }}
-      loading={status === "loading"}
+      error={status === "failed" && { ...UNREADABLE, onRetry: retry }}
+      loading={status === "loading" || !isGrouped}
       empty={ids.length === 0 && NO_MATCHES}
     >
       <Label variant="caption" tone="soft" className="text-center">
@@ -27,9 +78,8 @@ export default function MatchList({ header, ...rowProps }) {
   );
   return (
     <FlatList
-      data={ids}
-      keyExtractor={(id) => id}
-      renderItem={({ item }) => <MatchRow id={item} {...rowProps} />}
+      data={isGrouped ? rowsOf(ids, seriesList, unfolded) : []}
+      renderItem={({ item }) => draw[item.kind](item)}
       initialNumToRender={4}
       maxToRenderPerBatch={4}
       windowSize={5}

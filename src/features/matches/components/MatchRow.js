@@ -1,7 +1,8 @@
-import { memo, useState } from "react";
+import { memo, useEffect, useState } from "react";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { View } from "react-native";
 import { Label, PANEL, Tappable } from "../../../components/index.js";
+import { useServices } from "../../../context/ServicesContext.js";
 import { useSavedMatch } from "../../../hooks/useSavedMatch.js";
 import { PROBLEMS } from "../problems.js";
 import MatchSummary from "./MatchSummary.js";
@@ -11,6 +12,8 @@ const DELETE_ACTION = [{ name: "longpress", label: "Delete" }];
 /** A match in the list. Props: id, and onOpen and onHold, which get `{ id, match }`. */
 function MatchRow({ id, onOpen, onHold }) {
   const { status, match, unsaved } = useSavedMatch(id);
+  const { seriesIndex } = useServices();
+  useEffect(() => seriesIndex.note({ id, match }), [seriesIndex, id, match]);
   // In a browser, letting go of a long-press is also a click, on whatever is under the finger.
   const [held, setHeld] = useState(false);
   const hold = () => onHold({ id, match });

@@ -1,0 +1,38 @@
+import { View } from "react-native";
+import { Button, Icon, Label, Tappable, raiseTapShield } from "../../../components/index.js";
+import { matchesText } from "../text.js";
+
+/** Heads a series' matches. Props: name, count, onPress. */
+export function SeriesHeading({ name, count, onPress }) {
+  return (
+    <Tappable
+      testID="series-row"
+      onPress={onPress}
+      className="flex-row items-center gap-3 rounded-2xl bg-band px-4 py-2.5"
+    >
+      <Icon name="trophy-outline" tone="onFill" />
+      <View className="flex-1">
+        <Label variant="heading" tone="onFill">
+          {name}
+        </Label>
+        <Label variant="caption" tone="onFill">{`${matchesText(count)} · Table and leaders`}</Label>
+      </View>
+      <Icon name="chevron-forward" tone="onFill" />
+    </Tappable>
+  );
+}
+
+/** Ties its children to the heading above, by a line that runs on across the list's gap. */
+export const InSeries = ({ children }) => (
+  <View className="-mt-3 ml-2 border-l-2 border-primary pt-3 pl-2">{children}</View>
+);
+
+/** Props: count, of the matches not yet shown, and onPress. */
+export function EarlierMatches({ count, onPress }) {
+  function show() {
+    // A match takes this button's place.
+    raiseTapShield();
+    onPress();
+  }
+  return <Button label={`Show ${count} more`} variant="outline" onPress={show} />;
+}

@@ -1,0 +1,1 @@
+export const matchesText = (count) => `${count} ${count === 1 ? "match" : "matches"}`;

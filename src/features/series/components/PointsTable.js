@@ -1,0 +1,27 @@
+import { tableOf } from "../../../../core/series/table.js";
+import { Label, Panel } from "../../../components/index.js";
+import { FiguresTable } from "../../scorecard/index.js";
+import { orDash, sharedPointsText } from "../text.js";
+
+const COLUMNS = { P: "narrow", W: "narrow", L: "narrow", Pts: "narrow", NRR: "widest" };
+
+/** Props: summaries, of the series' matches. */
+export default function PointsTable({ summaries }) {
+  const lines = tableOf(summaries).map((row) => ({
+    id: row.team,
+    name: row.team,
+    note: sharedPointsText(row) || null,
+    figures: [row.played, row.won, row.lost, row.points, orDash(row.netRunRate)],
+  }));
+  return (
+    <>
+      <Panel>
+        <FiguresTable heading="Team" columns={COLUMNS} lines={lines} />
+      </Panel>
+      <Label variant="caption" tone="soft">
+        A win is 2 points, and a tie or an abandoned match 1. Teams level on points go by wins, then
+        net run rate (NRR).
+      </Label>
+    </>
+  );
+}
