@@ -3,10 +3,10 @@ import { Label, Panel } from "../../../components/index.js";
 import { FiguresTable } from "../../scorecard/index.js";
 import { orDash, sharedPointsText } from "../text.js";
 
-const COLUMNS = { P: "narrow", W: "narrow", L: "narrow", Pts: "narrow", NRR: "widest" };
+const COLUMNS = ["P", "W", "L", "Pts", "NRR"];
 
-/** Props: summaries, of the series' matches. */
-export default function PointsTable({ summaries }) {
+/** Props: summaries, of the series' matches, and in an image the `room` that it has, in px. */
+export default function PointsTable({ summaries, room }) {
   const lines = tableOf(summaries).map((row) => ({
     id: row.team,
     name: row.team,
@@ -16,7 +16,7 @@ export default function PointsTable({ summaries }) {
   return (
     <>
       <Panel>
-        <FiguresTable heading="Team" columns={COLUMNS} lines={lines} />
+        <FiguresTable heading="Team" columns={COLUMNS} lines={lines} lead="Pts" room={room} />
       </Panel>
       <Label variant="caption" tone="soft">
         A win is 2 points, and a tie or an abandoned match 1. Teams level on points go by wins, then

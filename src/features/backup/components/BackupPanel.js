@@ -1,0 +1,57 @@
+import { View } from "react-native";
+import { useStore } from "zustand";
+import { Button, Label, Notice, Progress, raiseTapShield } from "../../../components/index.js";
+import { useServices } from "../../../context/ServicesContext.js";
+import { SendFileButton } from "../../files/index.js";
+import { backupFile, pickFile } from "../files.js";
+import { noticeFor } from "../report.js";
+
+const STAGES = { packing: "Saving matches", checking: "Checking the file", merging: "Adding matches" };
+
+function Status({ backup }) {
+  const { progress, report } = useStore(backup.view);
+  if (progress) return <Progress label={STAGES[progress.stage]} {...progress} />;
+  if (report) return <Notice {...noticeFor(report)} onDismiss={backup.dismissReport} />;
+  return (
+    <Label variant="caption" tone="soft">
+      One file holds all your matches, series, teams and people. Opening a file adds what is new.
+    </Label>
+  );
+}
+
+/** Saves everything to a file, and opens such a file. */
+export default function BackupPanel() {
+  const { backup, matches } = useServices();
+  const busy = useStore(backup.view, ({ progress }) => progress !== null);
+  const isEmpty = useStore(matches.view, ({ status, ids }) => status === "ready" && !ids.length);
+
+  async function open() {
+    raiseTapShield();
+    const file = await pickFile();
+    if (file) await backup.open(file);
+  }
+
+  return (
+    <View className="gap-2">
+      <Label role="heading" aria-level={2} variant="label" tone="soft">
+        Backup
+      </Label>
+      <Status backup={backup} />
+      <SendFileButton
+        label="Save a backup"
+        icon="download-outline"
+        variant="outline"
+        disabled={busy || isEmpty}
+        failure="The backup could not be saved."
+        makeFile={async () => backupFile("Cricket backup", Date.now(), await backup.textOfAll())}
+      />
+      <Button
+        label="Open a backup or match"
+        icon="folder-open-outline"
+        variant="outline"
+        disabled={busy}
+        onPress={open}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+export { default as BackupPanel } from "./components/BackupPanel.js";
+export { default as SendMatchButton } from "./components/SendMatchButton.js";

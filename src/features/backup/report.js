@@ -1,0 +1,55 @@
+// What a backup did, in words.
+import { fixtureText } from "../../../core/cricket/index.js";
+import { MOST_BACKUP_BYTES } from "../../../core/record/backupText.js";
+import { matchesText } from "../matches/index.js";
+
+const LIMIT = `${MOST_BACKUP_BYTES / 1e6} MB`;
+const MOST_NAMED = 3;
+
+const refused = (cause) => `${cause} Nothing was changed.`;
+
+const PROBLEMS = {
+  empty: refused("This file is empty."),
+  foreign: refused("This file is not a backup or a match from this app."),
+  damaged: refused("This file is damaged or cut short. Get another copy of it."),
+  newer: refused("This file is from a newer version of the app. Update the app to open it."),
+  oversized: refused(`This file is over ${LIMIT}, which is too large to be a backup.`),
+  unopened: refused("This file could not be read. Save it to this device and try again."),
+  overfull: `These matches come to over ${LIMIT}, the most that a backup holds. Delete some.`,
+  storage: "This device's storage is full or failing. Free some space, then open the file again for the rest.",
+};
+
+function namesOf(matches) {
+  const names = matches.slice(0, MOST_NAMED).map(({ teams }) => fixtureText(teams));
+  return names.join(", ") + (matches.length > MOST_NAMED ? " and more" : "");
+}
+
+const VERDICTS = {
+  new: (count) => `Added ${count}.`,
+  newer: (count) => `Brought ${count} up to date.`,
+  rival: (count, names) => `Kept both copies of ${count} changed here and in the file: ${names}.`,
+  older: (count) => `Kept this device's later version of ${count}.`,
+  same: (count) => `Already here: ${count}.`,
+};
+
+function mergedLines(merged) {
+  return Object.entries(VERDICTS).flatMap(([verdict, say]) => {
+    const matches = merged.filter((match) => match.verdict === verdict);
+    return matches.length > 0 ? say(matchesText(matches.length), namesOf(matches)) : [];
+  });
+}
+
+/** A Notice's `text` and `tint` for the backup service's report. */
+export function noticeFor({ problem, merged = [], packed, unreadable }) {
+  const lines = [
+    packed !== undefined && `The backup holds ${matchesText(packed)}.`,
+    unreadable > 0 && `It leaves out ${matchesText(unreadable)} that this app cannot read.`,
+    ...mergedLines(merged),
+    PROBLEMS[problem],
+  ];
+  const needsALook = unreadable > 0 || merged.some(({ verdict }) => verdict === "rival");
+  return {
+    text: lines.filter(Boolean).join("\n") || "This file holds no matches.",
+    tint: problem ? "danger" : needsALook ? "caution" : "good",
+  };
+}

@@ -1,0 +1,15 @@
+import { Label, SheetPage } from "../../../components/index.js";
+import { SendMatchButton } from "../../backup/index.js";
+
+/** Here and not on Share, because opening Share publishes the match. */
+export default function FileStep({ page, match }) {
+  return (
+    <SheetPage {...page} title="Send as a file">
+      <Label className="pb-2">
+        The file holds every ball and needs no network. Whoever gets it opens it from Settings, and
+        has a copy of their own.
+      </Label>
+      <SendMatchButton match={match} />
+    </SheetPage>
+  );
+}
