@@ -7,6 +7,7 @@ const TESTS = ["**/*.test.js"];
 const LAYERS = ["navigation", "screens", "features", "hooks", "context", "services", "api"];
 const BASICS = ["components", "theme", "config", "utils"];
 const FEATURES = [
+  "backup",
   "files",
   "following",
   "matches",
@@ -14,6 +15,7 @@ const FEATURES = [
   "rules",
   "scorecard",
   "scoring",
+  "series",
   "setup",
   "sharing",
 ];
@@ -86,7 +88,7 @@ module.exports = [
         {
           patterns: [
             {
-              regex: "^(?!\\.|zod$|diff/|unicode-segmenter/)",
+              regex: "^(?!\\.|zod$|dequal$|diff/|unicode-segmenter/)",
               message: "The core is plain JavaScript.",
             },
           ],

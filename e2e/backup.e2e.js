@@ -30,37 +30,40 @@ scenario("a backup brings matches, series and teams to another device, once", as
   await sees(fresh.page, "गली टाइगर्स");
 });
 
-scenario("one match goes as a file with no network, and both sides' changes are kept", async (open) => {
-  const [sender, receiver] = [await open(), await open({ path: "/settings" })];
-  async function send() {
-    await sender.tap("Menu", "Send as a file");
-    const { buffer } = await savedFile(sender, "Send the file");
-    await picture(sender.page, "send");
-    await sender.tap("Close");
-    await openFile(receiver, buffer);
-  }
-  await sender.begin({ teams: ["Lions", "Tigers"] });
-  await sees(receiver.page, "Backup");
-  await Promise.all([sender, receiver].map(({ context }) => context.setOffline(true)));
-  await sender.enter("4");
-  await send();
-  await sees(receiver.page, "Added 1 match.");
-  await sender.enter("6");
-  await send();
-  await sees(receiver.page, "Brought 1 match up to date.");
+scenario(
+  "one match goes as a file with no network, and both sides' changes are kept",
+  async (open) => {
+    const [sender, receiver] = [await open(), await open({ path: "/settings" })];
+    async function send() {
+      await sender.tap("Menu", "Send as a file");
+      const { buffer } = await savedFile(sender, "Send the file");
+      await picture(sender.page, "send");
+      await sender.tap("Close");
+      await openFile(receiver, buffer);
+    }
+    await sender.begin({ teams: ["Lions", "Tigers"] });
+    await sees(receiver.page, "Backup");
+    await Promise.all([sender, receiver].map(({ context }) => context.setOffline(true)));
+    await sender.enter("4");
+    await send();
+    await sees(receiver.page, "Added 1 match.");
+    await sender.enter("6");
+    await send();
+    await sees(receiver.page, "Brought 1 match up to date.");
 
-  await receiver.tap("Back", receiver.page.getByTestId("match-row"));
-  await receiver.enter("1");
-  await seesScore(receiver.page, "11/0");
-  await receiver.tap("Back", "Settings");
-  await sender.enter("2");
-  await send();
-  await sees(receiver.page, /^Kept both copies of 1 match .+: Lions v Tigers\.$/);
-  await picture(receiver.page, "both");
-  await receiver.tap("Back");
-  await sees(receiver.page, "11/0 (0.3)");
-  await sees(receiver.page, "12/0 (0.3)");
-});
+    await receiver.tap("Back", receiver.page.getByTestId("match-row"));
+    await receiver.enter("1");
+    await seesScore(receiver.page, "11/0");
+    await receiver.tap("Back", "Settings");
+    await sender.enter("2");
+    await send();
+    await sees(receiver.page, /^Kept both copies of 1 match .+: Lions v Tigers\.$/);
+    await picture(receiver.page, "both");
+    await receiver.tap("Back");
+    await sees(receiver.page, "11/0 (0.3)");
+    await sees(receiver.page, "12/0 (0.3)");
+  }
+);
 
 scenario("a bad file is named as such and changes nothing", async (open) => {
   const good = await readFile("core/record/fixtures/backup-1.json", "utf8");

@@ -3,7 +3,12 @@ import { serialOf, teamOf } from "../core/cricket/index.js";
 import { generatedMatch } from "./generatedMatch.js";
 
 const HOUR_MS = 3_600_000;
-const TEAMS = ["Shivaji Park Residency Wing A", "Shivaji Park Residency Wing B", "Lions", "गली टाइगर्स"];
+const TEAMS = [
+  "Shivaji Park Residency Wing A",
+  "Shivaji Park Residency Wing B",
+  "Lions",
+  "गली टाइगर्स",
+];
 const NAMES = "Ravi Amit Asha Imran Meera Karthik Zoë Sunil Farah Dev Gurpreet".split(" ");
 
 /** Finished matches among four teams of named people, an hour apart and oldest first. */

@@ -8,6 +8,13 @@ export async function savedFile({ page, tap }, label = "Save a backup") {
 
 /** From Settings: picks a file with this content, under the kind of name that a chat app gives. */
 export async function openFile({ page, tap }, content) {
-  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), tap("Open a backup or match")]);
-  await chooser.setFiles({ name: "DOC-20261107-WA0003", mimeType: "application/octet-stream", buffer: Buffer.from(content) });
+  const [chooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    tap("Open a backup or match"),
+  ]);
+  await chooser.setFiles({
+    name: "DOC-20261107-WA0003",
+    mimeType: "application/octet-stream",
+    buffer: Buffer.from(content),
+  });
 }

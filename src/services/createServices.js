@@ -1,5 +1,6 @@
 import { createLiveApi } from "../api/liveApi.js";
 import { SERVER_URL } from "../config/serverUrl.js";
+import { createBackup } from "./backup/backup.js";
 import { confirmClosing, onBackground, onWake } from "./hostEvents";
 import { createFollowedMatches } from "./live/followedMatches.js";
 import { createFollower } from "./live/follower.js";
@@ -41,6 +42,7 @@ export function createServices({
     people,
     publisher,
     seriesIndex,
+    backup: createBackup({ saver, matches, people }),
     handOver: createHandOver({ api, storage, matches }),
 
     /** A follower whose `run` starts it and returns a function that stops it. */

@@ -1,4 +1,5 @@
 import { ScrollBody, Label, Notice, Row, Screen, Segments } from "../../components/index.js";
+import { BackupPanel } from "../../features/backup/index.js";
 import { DefaultsFields } from "../../features/setup/index.js";
 import { useSettings } from "../../hooks/useSettings.js";
 
@@ -28,6 +29,7 @@ export default function Settings({ navigation }) {
           detail="Remembered from your matches"
           onPress={() => navigation.navigate("People")}
         />
+        <BackupPanel />
       </ScrollBody>
     </Screen>
   );

@@ -1,7 +1,13 @@
 import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 import { compareCopies, contentOf, joinedLineage } from "../../../core/record/backupMerge.js";
-import { MOST_BACKUP_BYTES, packCopy, readBackup, unpackCopy, writeBackup } from "../../../core/record/backupText.js";
+import {
+  MOST_BACKUP_BYTES,
+  packCopy,
+  readBackup,
+  unpackCopy,
+  writeBackup,
+} from "../../../core/record/backupText.js";
 import { inSlices } from "../../utils/inSlices.js";
 import { newMatchId } from "../identity.js";
 import { createLineages } from "./lineages.js";

@@ -26,7 +26,9 @@ async function newDevice(disk = { texts: new Map(), writes: Infinity }) {
     write: (key, text) => update(key, () => text),
     remove: (key) => update(key, () => null),
     namesUnder: async (prefix) =>
-      [...texts.keys()].filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length)),
+      [...texts.keys()]
+        .filter((key) => key.startsWith(prefix))
+        .map((key) => key.slice(prefix.length)),
     onOtherTabWrite: () => () => {},
   };
   const services = createServices({ storage, api: null });
@@ -44,17 +46,24 @@ async function newDevice(disk = { texts: new Map(), writes: Infinity }) {
       }
       return finished(id);
     },
-    begin: (...actions) => device.play(matches.create({ overs: 5, playersPerSide: 5 }), "start", ...actions),
+    begin: (...actions) =>
+      device.play(matches.create({ overs: 5, playersPerSide: 5 }), "start", ...actions),
     save: () => finished(backup.textOfAll()),
     /** Resolves to each match's verdict, and then any problem. */
     async open(text, size = text.length) {
       await finished(backup.open({ size, text: async () => text }));
       const { merged = [], problem = [] } = backup.view.getState().report;
-      return merged.map(({ verdict }) => verdict).sort().concat(problem).join();
+      return merged
+        .map(({ verdict }) => verdict)
+        .sort()
+        .concat(problem)
+        .join();
     },
     async scores() {
       const scores = [];
-      await matches.readEach(({ match, problem }) => scores.push(problem ?? scoreLine(scoreboardOf(match).innings[0])));
+      await matches.readEach(({ match, problem }) =>
+        scores.push(problem ?? scoreLine(scoreboardOf(match).innings[0]))
+      );
       return scores.sort();
     },
   };
@@ -76,13 +85,19 @@ test("a file of format 1 opens whole, and twice adds nothing", async () => {
   const relaunched = await newDevice(device.disk);
   expect(await relaunched.scores()).toEqual(["11/1 (0.3)", "2/0 (0.1)"]);
   const { match } = await relaunched.matches.read(relaunched.matches.view.getState().ids[1]);
-  expect(match).toMatchObject({ series: "Diwali Cup", players: { A1: { name: "रवि", person: "ravi" } } });
+  expect(match).toMatchObject({
+    series: "Diwali Cup",
+    players: { A1: { name: "रवि", person: "ravi" } },
+  });
   expect(relaunched.people.forgotten()).toEqual({ "team:bears": 1798761600000 });
 });
 
 test.each([
   ["a byte-order mark", `\ufeff${FIXTURE}`],
-  ["tabs and Windows line ends", JSON.stringify(JSON.parse(FIXTURE), null, "\t").replaceAll("\n", "\r\n")],
+  [
+    "tabs and Windows line ends",
+    JSON.stringify(JSON.parse(FIXTURE), null, "\t").replaceAll("\n", "\r\n"),
+  ],
 ])("a file with %s opens the same", async (_name, text) => {
   const device = await newDevice();
   expect(await device.open(text)).toBe("new,new");

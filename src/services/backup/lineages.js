@@ -5,7 +5,10 @@ const schema = z.record(z.string(), z.object({ origin: z.string(), versions: z.a
 
 /** Each match's lineage (core/record/backupMerge.js), by its id. It is read only for a backup. */
 export function createLineages(saver) {
-  const saved = saver.keep({ key: "lineages", ...versionedJson({ format: 1, schema, initial: {} }) });
+  const saved = saver.keep({
+    key: "lineages",
+    ...versionedJson({ format: 1, schema, initial: {} }),
+  });
   let noted = {};
 
   async function change(lineagesFor) {

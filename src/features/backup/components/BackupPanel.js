@@ -6,7 +6,11 @@ import { SendFileButton } from "../../files/index.js";
 import { backupFile, pickFile } from "../files.js";
 import { noticeFor } from "../report.js";
 
-const STAGES = { packing: "Saving matches", checking: "Checking the file", merging: "Adding matches" };
+const STAGES = {
+  packing: "Saving matches",
+  checking: "Checking the file",
+  merging: "Adding matches",
+};
 
 function Status({ backup }) {
   const { progress, report } = useStore(backup.view);

@@ -11,7 +11,9 @@ export default function SendMatchButton({ match: { id, setup, createdAt } }) {
       label="Send the file"
       icon="document-outline"
       failure="The file could not be sent. Try again."
-      makeFile={async () => backupFile(fixtureText(setup.teams), createdAt, await backup.textOfMatch(id))}
+      makeFile={async () =>
+        backupFile(fixtureText(setup.teams), createdAt, await backup.textOfMatch(id))
+      }
     />
   );
 }

@@ -37,6 +37,7 @@ export default function MenuStep({ page, match, flow }) {
       {hasStarted && stepRow("toss", "Toss", "sync-outline")}
       {hasStarted && stepRow("rules", "Rules", "book-outline", presetOf(match.setup.rules))}
       {stepRow("series", "Series", "trophy-outline", match.series)}
+      {stepRow("file", "Send as a file", "document-outline")}
       {canRevise &&
         stepRow(
           "revise",

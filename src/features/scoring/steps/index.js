@@ -5,6 +5,7 @@ import BowlerStep from "./BowlerStep.js";
 import ConfirmStep from "./ConfirmStep.js";
 import EventStep from "./EventStep.js";
 import ExtraStep from "./ExtraStep.js";
+import FileStep from "./FileStep.js";
 import MenuStep from "./MenuStep.js";
 import MoreStep from "./MoreStep.js";
 import { AddPlayerStep, RenameStep } from "./NameSteps.js";
@@ -39,6 +40,7 @@ export const STEPS = {
   event: EventStep,
   extra: ExtraStep,
   fielder: FielderStep,
+  file: FileStep,
   incoming: IncomingStep,
   menu: MenuStep,
   more: MoreStep,

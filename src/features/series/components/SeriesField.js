@@ -1,9 +1,9 @@
 import { View } from "react-native";
 import { spellingKey, readSeries } from "../../../../core/series/names.js";
-import { Field, Label, Tappable } from "../../../components/index.js";
+import { Chip, ChipRow, Field } from "../../../components/index.js";
 import { useSeriesList } from "../../../hooks/useSeriesList.js";
 
-const MOST_OFFERED = 3;
+const MOST_OFFERED = 8;
 const KNOCKOUTS = ["Semi-final", "Final"];
 
 function FieldWithOffers({ names, value, onChangeText, ...field }) {
@@ -14,18 +14,11 @@ function FieldWithOffers({ names, value, onChangeText, ...field }) {
     <View className="gap-2">
       <Field value={value} onChangeText={onChangeText} {...field} />
       {offers.length > 0 && (
-        <View className="flex-row flex-wrap gap-2">
+        <ChipRow label="Suggestions">
           {offers.slice(0, MOST_OFFERED).map((name) => (
-            <Tappable
-              key={name}
-              label={name}
-              onPress={() => onChangeText(name)}
-              className="min-h-11 max-w-full justify-center rounded-full border border-edge px-3"
-            >
-              <Label variant="small">{name}</Label>
-            </Tappable>
+            <Chip key={name} label={name} onPress={() => onChangeText(name)} />
           ))}
-        </View>
+        </ChipRow>
       )}
     </View>
   );

@@ -31,7 +31,12 @@ export default function ShareSeriesSheet({ name, summaries, part, onClose }) {
           disabled={!body}
           message={`${heading}\n\n${body}`}
         />
-        <SendImageButton label="Share as an image" name={title} width={IMAGE_WIDTH} disabled={!body}>
+        <SendImageButton
+          label="Share as an image"
+          name={title}
+          width={IMAGE_WIDTH}
+          disabled={!body}
+        >
           <View className="gap-3 p-4">
             <Label variant="title">{name}</Label>
             {champion && <Champion team={champion} />}
