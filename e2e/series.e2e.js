@@ -25,7 +25,9 @@ scenario("a series gathers its matches, and follows a corrected ball", async (op
   await field(page, "Series").fill(" Diwali  Cup");
   await tap("Create", "Start");
   await enter("4", "end", "start", "6");
-  await tap("Play again", "Start");
+  await tap("Back");
+  await begin({ teams: ["Lions", "Tigers"] });
+  await tap("Menu", "Series", "Diwali Cup", "Save");
   await enter("abandon");
   await tap("Back");
 
