@@ -40,6 +40,8 @@ export function buildServer({
     forceCloseConnections: true,
     logger: { level: "warn", stream: logStream },
   });
+  // Only matchRoutes reads bodies, within its limits. Fastify would parse one even for a 404.
+  app.removeAllContentTypeParsers();
   const { log } = app;
   const isFull = () => records.bytes() >= limits.storageMb * MEGABYTE;
   const audiences = createAudiences();

@@ -4,10 +4,10 @@ import { test } from "node:test";
 import Database from "better-sqlite3";
 import { CODE, SNAPSHOT, TOKEN, onDisk, serveFor, until } from "../testing/liveServer.js";
 
-const post = (app, payload) =>
+const post = (app, payload, url = "/matches") =>
   app.inject({
     method: "POST",
-    url: "/matches",
+    url,
     headers: { "content-type": "application/json" },
     payload,
   });
@@ -74,4 +74,9 @@ test("another origin may read what travels in headers", async (t) => {
     headers: { origin: "http://localhost:8081" },
   });
   assert.match(headers["access-control-expose-headers"], /snapshot-stored.*retry-after/);
+});
+
+test("a body sent to no route is never parsed, since no limit would count it", async (t) => {
+  const { app } = await serveFor(t);
+  assert.equal((await post(app, "{", "/nowhere")).statusCode, 404);
 });
