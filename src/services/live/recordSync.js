@@ -61,7 +61,7 @@ export function createRecordSync({ api, matches, outbox, onLoss }) {
     if (!REFUSED.includes(reply.status)) return busy(reply);
     const { movedAtSeq } = reply.body;
     if (movedAtSeq === undefined) return updateOn(match, () => ({ publishRefused: true }));
-    // The record is the other phone's now, so this one must never withdraw it.
+    // The record is the other phone's now, so this one must never erase it.
     await outbox.forgetChannel(match.id, match);
     return updateOn(match, (now) => movedFields(now, movedAtSeq));
   }
@@ -105,7 +105,7 @@ export function createRecordSync({ api, matches, outbox, onLoss }) {
     return whole || outbox.isUnsent(match.id) ? publish(match) : check(match);
   }
 
-  async function withdrawOthers(id, saved) {
+  async function eraseOtherChannels(id, saved) {
     let counted = false;
     for (const channel of await outbox.channelsOf(id)) {
       const { code, publishToken } = channel;
@@ -138,7 +138,7 @@ export function createRecordSync({ api, matches, outbox, onLoss }) {
     if (!match && saved.view.getState().status !== "missing") return {};
     const outcome = {
       ...(await keepPublished(match, whole)),
-      ...(await withdrawOthers(id, saved)),
+      ...(await eraseOtherChannels(id, saved)),
     };
     const isDone = !outcome.state || outcome.state === "active";
     const isUnchanged = !saved.hasUnsavedChanges() && saved.stored() === match;

@@ -4,6 +4,7 @@ import { readMatch, writeMatch } from "../../../core/record/matchText.js";
 import { channelIn, isShared, UNSHARED } from "../../../core/record/sharingFields.js";
 import { newId, newMatchId } from "../identity.js";
 import { MATCH } from "./keys.js";
+import { noteRelease1Match } from "./outboxFromRelease1.js";
 import { createSavedMatch } from "./savedMatch.js";
 
 const newestFirst = (ids) => [...new Set(ids)].sort().reverse();
@@ -25,7 +26,10 @@ export function createMatchLibrary({ storage, saver, outbox }) {
       key: MATCH + id,
       saver,
       revised: outbox.revised,
-      beforeSave: (replaced, match) => [replaced, match].some(isShared) && outbox.markUnsent(id),
+      async beforeSave(replaced, match, replacedText) {
+        await noteRelease1Match(outbox, id, replacedText);
+        if ([replaced, match].some(isShared)) await outbox.markUnsent(id);
+      },
       afterSave: (replaced, match) => announce({ id, match, replaced }),
     });
     opened.set(id, saved);

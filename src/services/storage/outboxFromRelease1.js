@@ -7,10 +7,17 @@ const DONE = "outbox-format";
 const SHARED_CODE = /"sharedCode"\s*:\s*(null)?/;
 
 /**
- * Release 1 kept a channel only in its match, or in a note once that was deleted, and published
- * every match. This lists those channels in the outbox, and queues the withdrawal of each match
- * whose Share screen was never opened. If it is cut short, the next launch starts it again.
+ * Release 1 published every match, and kept its channel only in its text. This lists the channel in
+ * the outbox, to be erased if Share was never opened. Call it before that text is written over.
  */
+export async function noteRelease1Match(outbox, id, text) {
+  const [isFormat1, neverShown] = SHARED_CODE.exec(text) ?? [];
+  const channel = isFormat1 && channelIn(text);
+  if (channel) await outbox.noteChannel(id, channel);
+  if (channel && neverShown) await outbox.markUnsent(id);
+}
+
+/** Notes all of release 1's matches, deleted ones too. If cut short, the next launch starts again. */
 export async function outboxFromRelease1({ storage, saver, outbox }) {
   for (const id of await storage.namesUnder(DELETED)) {
     const channel = channelIn(await storage.read(DELETED + id));
@@ -19,11 +26,7 @@ export async function outboxFromRelease1({ storage, saver, outbox }) {
   }
   if (await storage.read(DONE)) return;
   for (const id of await storage.namesUnder(MATCH)) {
-    const text = await storage.read(MATCH + id);
-    const [isFormat1, neverShown] = SHARED_CODE.exec(text) ?? [];
-    const channel = isFormat1 && channelIn(text);
-    if (channel) await outbox.noteChannel(id, channel);
-    if (channel && neverShown) await outbox.markUnsent(id);
+    await noteRelease1Match(outbox, id, await storage.read(MATCH + id));
   }
   if (!saver.hasUnsavedChanges()) await storage.write(DONE, "2");
 }

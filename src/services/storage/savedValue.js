@@ -10,7 +10,8 @@ import { backoffMs } from "../../utils/backoff.js";
  *   "missing" keeps the text from being written over
  * - write(value): its text, or null for none
  * - initial: the value until the first read
- * - beforeSave(stored, value), afterSave(stored, value): around each write, with the value it replaces
+ * - beforeSave(stored, value, storedText), afterSave(stored, value): around each write, with the
+ *   value that it replaces
  * - onRedone({ kept, lost }): the notes of the changes that were made again on a newer value
  *
  * `view` holds `value`, `unsaved` while a save is failing, and `status`: "loading", "ready",
@@ -46,7 +47,7 @@ export function createSavedValue({ storage, key, read, write, initial = null, ..
   }
 
   async function save() {
-    await hooks.beforeSave?.(stored.value, view.getState().value);
+    await hooks.beforeSave?.(stored.value, view.getState().value, stored.text);
     let written;
     let changesWritten;
     await storage.update(key, (text) => {

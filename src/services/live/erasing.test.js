@@ -58,7 +58,7 @@ describe.each(ENDINGS)("%s erases the server's record", (_name, end) => {
   });
 });
 
-test("a new code withdraws the old one at once", async () => {
+test("a new code erases the old one at once", async () => {
   const { server, phone, id, match } = await scoring();
   phone.publisher.changeCode(id);
   await wait();
@@ -77,7 +77,7 @@ test("after Stop sharing the match goes on in private, and can be shared under a
   expect([server.records.size, published().innings[0].runs]).toEqual([2, 10]);
 });
 
-test("a match too damaged to show its code is withdrawn when deleted, and not before", async () => {
+test("a match too damaged to show its code is erased when deleted, and not before", async () => {
   const { server, id } = await scoring();
   kill();
   await AsyncStorage.setItem(`match:${id}`, '{"form');
@@ -89,7 +89,7 @@ test("a match too damaged to show its code is withdrawn when deleted, and not be
   expect([publicCodes(server), await outboxKeys()]).toEqual([[], []]);
 });
 
-test("a match deleted offline with storage full is withdrawn after a restart", async () => {
+test("a match deleted offline with storage full is erased after a restart", async () => {
   const { server, phone, id } = await scoring();
   server.faults.offline = true;
   breakStorage("setItem");
@@ -122,4 +122,21 @@ test("of what release 1 published, only a match whose code was shown stays publi
   await phone.matches.remove("3");
   await wait();
   expect([publicCodes(server), await outboxKeys()]).toEqual([["SHARED"], ["channels:1"]]);
+});
+
+test("a match that release 1 published unasked is erased though it is scored on at once", async () => {
+  const server = createStandIn();
+  const { id, code, publisherId, publishToken } = FORMAT_1;
+  await server.api.create({ matchId: id, code, seq: 1, publisherId }, publishToken);
+  await AsyncStorage.setItem(`match:${id}`, JSON.stringify(FORMAT_1));
+  // As when the app is closed before it has been through hundreds of matches.
+  breakStorage("getAllKeys");
+  const phone = await launch();
+  await phone.open(id);
+  phone.enter(id, "undo");
+  await wait();
+  kill();
+  healStorage();
+  await launch(server.api);
+  expect([publicCodes(server), await outboxKeys()]).toEqual([[], []]);
 });
