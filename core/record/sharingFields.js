@@ -14,7 +14,8 @@ export const sharingFields = {
   nextCode: textOrNull,
   handOverKey: textOrNull,
   unsentBallSeqs: z.array(count).nullable(),
-  moved: z.object({ unsentBalls: count }).nullable(),
+  lastActionSeq: count.default(0),
+  moved: z.object({ unsentBalls: count, unsentChanges: z.boolean().default(false) }).nullable(),
 };
 
 /** All of those but `publisherId`, for a match that stays on the device. */
@@ -27,6 +28,7 @@ export const UNSHARED = {
   nextCode: null,
   handOverKey: null,
   unsentBallSeqs: null,
+  lastActionSeq: 0,
   moved: null,
 };
 

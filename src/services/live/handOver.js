@@ -12,16 +12,19 @@ export const offeredText = (match) =>
   writeMatch({ ...match, ...UNSHARED, ...IN_NO_SERIES, nextCode: match.nextCode });
 
 /** The fields of a match whose scoring moved when the server held `movedAtSeq`. */
-export const movedFields = ({ code, unsentBallSeqs }, movedAtSeq) => ({
+export const movedFields = ({ code, unsentBallSeqs, lastActionSeq }, movedAtSeq) => ({
   ...UNSHARED,
   code,
-  moved: { unsentBalls: (unsentBallSeqs ?? []).filter((seq) => seq > movedAtSeq).length },
+  moved: {
+    unsentBalls: (unsentBallSeqs ?? []).filter((seq) => seq > movedAtSeq).length,
+    unsentChanges: lastActionSeq > movedAtSeq,
+  },
 });
 
 /**
  * Both ends of a hand-over. A link is `{ code, key }`, and `look` and `takeOver` resolve to one of:
  * - `{ id }`: this device now scores the match
- * - `{ match, unsentBalls }`: it can be taken over, and this device's old copy has so many more
+ * - `{ match }`: it can be taken over. Beside it is the `moved` of this device's old copy, if any
  * - `{ problem }`: "unknown", "used", "own", "limited", "unreachable", "storage", "newer", "damaged"
  */
 export function createHandOver({ api, storage, matches }) {
@@ -40,12 +43,12 @@ export function createHandOver({ api, storage, matches }) {
     return movedAtSeq === undefined ? null : { ...match, ...movedFields(match, movedAtSeq) };
   }
 
-  /** Only an old copy is ever replaced, and its unsent balls live on as a match of their own. */
+  /** Only an old copy is ever replaced, and one with unsent changes lives on as a match apart. */
   async function placeFor(match, code) {
     const copy = await oldCopyOf(match, code);
     const spareId = newMatchId(match.createdAt);
     if (!copy) return (await matches.read(match.id)).problem === "missing" ? {} : { id: spareId };
-    if (copy.moved.unsentBalls > 0) matches.put({ ...copy, ...IN_NO_SERIES, id: spareId });
+    if (copy.moved.unsentChanges) matches.put({ ...copy, ...IN_NO_SERIES, id: spareId });
     return { series: copy.series, knockout: copy.knockout };
   }
 
@@ -88,7 +91,7 @@ export function createHandOver({ api, storage, matches }) {
     const { match, problem } = offerIn(await api.readOffer(link.code, link.key));
     if (problem) return problem === "used" ? lookAtUsed(link) : { problem };
     if ((await matches.read(match.id)).match?.handOverKey === link.key) return { problem: "own" };
-    return { match, unsentBalls: (await oldCopyOf(match, link.code))?.moved.unsentBalls ?? 0 };
+    return { match, moved: (await oldCopyOf(match, link.code))?.moved };
   }
 
   const orUnreachable = (call) => (link) => call(link).catch(() => ({ problem: "unreachable" }));

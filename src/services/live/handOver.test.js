@@ -2,6 +2,7 @@ import { anotherPhone, launch, wait } from "../../../testing/app/phone.js";
 import { scoring } from "../../../testing/app/sharing.js";
 
 const CHECK_MS = 15_000;
+const ALL_SENT = { unsentBalls: 0, unsentChanges: false };
 
 async function linkFrom(phone, id) {
   phone.handOver.offer(id);
@@ -36,7 +37,7 @@ test("the second phone gets the whole log, the code and none of the first one's 
   expect(second.viewOf(id).match).toMatchObject({ entries, code, publisherId, handOverKey: null });
   second.enter(id, "edit 1 6, 2");
   await wait(CHECK_MS);
-  expect([runs(), first.viewOf(id).match.moved]).toEqual([9, { unsentBalls: 0 }]);
+  expect([runs(), first.viewOf(id).match.moved]).toEqual([9, ALL_SENT]);
   expect(first.enter(id, "4")[0].refusal.code).toBe("scoring-moved");
 });
 
@@ -68,7 +69,10 @@ test.each([
   await second.handOver.takeOver(link);
   signal.lost = false;
   await wait(CHECK_MS);
-  expect([first.viewOf(id).match.moved, runs()]).toEqual([{ unsentBalls: 1 }, 5]);
+  expect([first.viewOf(id).match.moved, runs()]).toEqual([
+    { unsentBalls: 1, unsentChanges: true },
+    5,
+  ]);
 });
 
 test.each([0, CHECK_MS])("deleting the first copy %i ms later erases nothing", async (ms) => {
@@ -88,7 +92,7 @@ test("a hand back to a phone that never heard of the move keeps its unsent balls
   second.enter(id, "2");
   const back = await linkFrom(second, id);
   signal.lost = false;
-  expect((await first.handOver.look(back)).unsentBalls).toBe(2);
+  expect((await first.handOver.look(back)).moved.unsentBalls).toBe(2);
   expect(await first.handOver.takeOver(back)).toEqual({ id });
   first.enter(id, "1");
   await wait(CHECK_MS);
@@ -96,9 +100,21 @@ test("a hand back to a phone that never heard of the move keeps its unsent balls
     .getState()
     .ids.map((each) => first.boardOf(each).innings[0].runs);
   expect([runs(), scores.sort((a, b) => a - b)]).toEqual([8, [8, 17]]);
-  expect([first, second].map((phone) => phone.viewOf(id).match.moved)).toEqual([
-    null,
-    { unsentBalls: 0 },
+  expect([first, second].map((phone) => phone.viewOf(id).match.moved)).toEqual([null, ALL_SENT]);
+});
+
+test.each(["edit 1 6", "undo", "end"])("an unsent %s outlasts a hand back", async (script) => {
+  const { first, second, signal, id, link } = await offered();
+  signal.lost = true;
+  first.enter(id, script);
+  const { entries } = first.viewOf(id).match;
+  await second.handOver.takeOver(link);
+  signal.lost = false;
+  await wait(CHECK_MS);
+  await first.handOver.takeOver(await linkFrom(second, id));
+  const copies = first.matches.view.getState().ids.filter((each) => each !== id);
+  expect(copies.map((each) => first.viewOf(each).match)).toMatchObject([
+    { entries, moved: { unsentBalls: 0, unsentChanges: true } },
   ]);
 });
 
@@ -130,9 +146,9 @@ test("a link outlives the server's loss of the record", async () => {
   expect(await second.handOver.takeOver(link)).toEqual({ id });
 });
 
-test("a server with no hand-over still gets the score, and the phone knows", async () => {
+test("a server with no room for the log still gets the score, and the phone knows", async () => {
   const { server, phone, id, enter, published } = await scoring();
-  server.api.offer = async () => ({ status: 404, body: {} });
+  server.api.offer = async () => ({ status: 507, body: {} });
   const { key } = await linkFrom(phone, id);
   await enter("4");
   expect(published().innings[0].runs).toBe(4);

@@ -7,8 +7,8 @@ import { createSendQueue } from "./sendQueue.js";
 const CHECK_MS = 15_000;
 const RECENT_MATCHES = 20;
 const RECENT_MS = 3 * 24 * 60 * 60 * 1000;
-// Unsent balls are still counted, in case another phone turns out to have taken over first.
-const { unsentBallSeqs, ...STOPPED } = UNSHARED;
+// Unsent changes are still counted, in case another phone turns out to have taken over first.
+const { unsentBallSeqs, lastActionSeq, ...STOPPED } = UNSHARED;
 
 /**
  * Keeps the server up with each shared match, and never holds up a tap. `view` maps a match's id to

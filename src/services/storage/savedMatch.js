@@ -45,8 +45,9 @@ export function createSavedMatch({ saver, revised, ...options }) {
         if (!match || (!isAddition(action) && match.entries.length !== seen)) return null;
         const at = Math.max(Math.round((now - match.createdAt) / 1000), 0);
         done = match.moved ? { refusal: MOVED } : act(match, { ...action, at });
-        if (done.match)
-          done = { ...done, match: revised(match, { ...done.match, updatedAt: now }) };
+        if (!done.match) return null;
+        const acted = { ...done.match, updatedAt: now, lastActionSeq: match.seq + 1 };
+        done = { ...done, match: revised(match, acted) };
         return done.match;
       }, action);
       return done;

@@ -34,6 +34,11 @@ const PROBLEMS = {
   damaged: { title: "This match cannot be read", hint: "Ask the scorer for a new link." },
 };
 
+function oldCopyText({ unsentBalls }) {
+  const unsent = unsentBalls > 0 ? countText(unsentBalls, "ball") : "a change";
+  return `Your copy has ${unsent} that the other phone never got. It will be kept as a separate match.`;
+}
+
 /** The match behind a scorer's link. Props: code, linkKey, onScoring(id) once it is this device's. */
 export default function TakeOverPanel({ code, linkKey: key, onScoring }) {
   const { handOver } = useServices();
@@ -52,7 +57,7 @@ export default function TakeOverPanel({ code, linkKey: key, onScoring }) {
     };
   }, [handOver, request, code, key]);
 
-  const { match, problem, unsentBalls } = answer.request === request ? answer : {};
+  const { match, problem, moved } = answer.request === request ? answer : {};
   const { canRetry, ...error } = PROBLEMS[problem] ?? {};
   const onRetry = canRetry && (() => setRequest({ ...request }));
   if (!match) return <Loadable loading error={problem && { ...error, onRetry }} />;
@@ -61,12 +66,7 @@ export default function TakeOverPanel({ code, linkKey: key, onScoring }) {
       footer={<Button label="Take over scoring" onPress={() => setRequest({ call: "takeOver" })} />}
     >
       <MatchGlance match={match} />
-      {unsentBalls > 0 && (
-        <Notice
-          tint="caution"
-          text={`Your copy has ${countText(unsentBalls, "ball")} that the other phone never got. It will be kept as a separate match.`}
-        />
-      )}
+      {moved?.unsentChanges && <Notice tint="caution" text={oldCopyText(moved)} />}
       <Label tone="soft">
         You get every ball so far, and the other phone stops scoring. Viewers keep the same code.
         You can also open this link again later.
