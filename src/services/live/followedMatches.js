@@ -5,9 +5,9 @@ import { isErased, supersedes } from "../../../core/live/snapshot.js";
 import { receivedSnapshot } from "../../../core/live/snapshotSchema.js";
 import { totalsText } from "../../../core/live/totals.js";
 import { createSavedValue } from "../storage/savedValue.js";
+import { versionedJson } from "../storage/versionedJson.js";
 
 const KEY = "followed";
-const FORMAT = 1;
 const MOST = 20;
 // A match that has stood still for longer is asked after only when it is opened.
 const IN_PLAY_MS = 24 * 60 * 60 * 1000;
@@ -28,16 +28,7 @@ const summaries = z.array(
   })
 );
 
-function read(text) {
-  try {
-    const { format, matches } = JSON.parse(text);
-    return format > FORMAT ? { problem: "newer" } : { value: summaries.parse(matches) };
-  } catch {
-    return { value: [] };
-  }
-}
-
-const write = (matches) => JSON.stringify({ format: FORMAT, matches });
+const stored = versionedJson({ format: 1, schema: summaries, initial: [] });
 
 function summaryOf(code, { snapshot: board, changedAt, deleted }) {
   if (deleted || isErased(board)) return { code, seen: null };
@@ -49,7 +40,7 @@ function summaryOf(code, { snapshot: board, changedAt, deleted }) {
 /** The matches that this device has followed. `view.value` lists them, the last one watched first. */
 export function createFollowedMatches({ api, storage }) {
   // Not through the saver: a viewer has nothing to lose, and must not be asked before leaving.
-  const saved = createSavedValue({ storage, key: KEY, initial: [], read, write });
+  const saved = createSavedValue({ storage, key: KEY, ...stored });
   const without = (code, list) => list.filter((each) => each.code !== code);
 
   async function update({ code, seen }) {

@@ -1,26 +1,19 @@
 import { z } from "zod";
 import { positionOf } from "../../../core/cricket/index.js";
 import { CHANNELS, MATCH, UNSENT } from "./keys.js";
+import { versionedJson } from "./versionedJson.js";
 
-const FORMAT = 1;
-
-const storedChannels = z.object({
-  channels: z.array(z.object({ code: z.string(), publishToken: z.string() })),
+const storedChannels = versionedJson({
+  format: 1,
+  schema: z.array(z.object({ code: z.string(), publishToken: z.string() })),
+  initial: [],
 });
-
-function readChannels(text) {
-  try {
-    return { value: storedChannels.parse(JSON.parse(text)).channels };
-  } catch {
-    return { value: [] };
-  }
-}
 
 const ballCount = (match) => positionOf(match).deliveries.length;
 
 /**
  * What the server has, and what it lacks. On disk, a mark for each match with an unsent change, and
- * each match's channels (a code and its token) until they are withdrawn. It holds no snapshots,
+ * each match's channels (a code and its token) until they are erased. It holds no snapshots,
  * since the latest one can always be made from the match.
  */
 export function createOutbox({ storage, saver }) {
@@ -31,12 +24,7 @@ export function createOutbox({ storage, saver }) {
   /** Apart from the match, so that they outlast its deletion or damage with no further write. */
   async function channelList(id) {
     if (!channelLists.has(id)) {
-      const write = (channels) =>
-        channels.length > 0 ? JSON.stringify({ format: FORMAT, channels }) : null;
-      channelLists.set(
-        id,
-        saver.keep({ key: CHANNELS + id, initial: [], read: readChannels, write })
-      );
+      channelLists.set(id, saver.keep({ key: CHANNELS + id, ...storedChannels }));
     }
     const list = channelLists.get(id);
     if (!list.stored()) await list.sync();

@@ -1,6 +1,6 @@
 /**
- * The `initial`, `read` and `write` of a saved value that is stored as `{ format, value }`. It is
- * for what the user can easily do again, so damaged text counts as none.
+ * The `initial`, `read` and `write` of a saved value that is stored as `{ format, value }`. Damaged
+ * text counts as none, so it is not for matches.
  */
 export function versionedJson({ format, schema, initial }) {
   function read(text) {
