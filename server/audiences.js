@@ -21,7 +21,7 @@ function frameFor({ deflates, remembers, lastNewsId }, { text, previous, frames 
   return deflates ? (frames.deflated ??= deflatedFrame(text)) : (frames.plain ??= plainFrame(text));
 }
 
-/** Who follows which code. A viewer brings `{ offer(frame, next), deflates, remembers, wantsAge }`. */
+/** Who follows which code. A viewer brings `{ tryWrite(frame, next), deflates, remembers, wantsAge }`. */
 export function createAudiences() {
   const audiences = new Map();
 
@@ -39,7 +39,7 @@ export function createAudiences() {
       if (!byAge.has(ageMs))
         byAge.set(ageMs, Buffer.concat([PING, plainFrame(heartbeatMessage(ageMs))]));
       // One that is backed up must still get the chance to answer.
-      if (!viewer.offer(byAge.get(ageMs))) viewer.ping();
+      if (!viewer.tryWrite(byAge.get(ageMs))) viewer.ping();
     }
   }
 
@@ -48,7 +48,7 @@ export function createAudiences() {
     const { news } = viewer.audience;
     const ageMs = ageFor(viewer, now);
     const age = ageMs > FRESH_MS && plainFrame(heartbeatMessage(ageMs));
-    viewer.behind = !viewer.offer(frameFor(viewer, news), age);
+    viewer.behind = !viewer.tryWrite(frameFor(viewer, news), age);
     if (!viewer.behind) viewer.lastNewsId = news.id;
   }
 

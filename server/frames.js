@@ -26,7 +26,7 @@ export function deflatedFrame(text, previous) {
 
 /** Which frames a client can read. One that asks for a small window gets only plain ones. */
 export function abilitiesOf(socket, request) {
-  const offer = request.headers["sec-websocket-extensions"];
-  const deflates = socket.extensions !== "" && !/server_max_window_bits(?!=15)/.test(offer);
-  return { deflates, remembers: deflates && !offer.includes("server_no_context_takeover") };
+  const asked = request.headers["sec-websocket-extensions"];
+  const deflates = socket.extensions !== "" && !/server_max_window_bits(?!=15)/.test(asked);
+  return { deflates, remembers: deflates && !asked.includes("server_no_context_takeover") };
 }

@@ -25,7 +25,7 @@ class Viewer extends WebSocket {
   messages = 0;
 
   /** Writes one or two ready-made frames, or returns false when the connection is backed up. */
-  offer(frame, next) {
+  tryWrite(frame, next) {
     if (this.readyState !== WebSocket.OPEN || this.connection.writableNeedDrain) return false;
     this.connection.write(frame);
     if (next) this.connection.write(next);
@@ -75,7 +75,7 @@ export function serveLiveSocket(server, { registry, audiences, addressOf, log, .
         audiences.join(viewer, code, reply);
       } else {
         audiences.leave(viewer);
-        viewer.offer(plainFrame(messageFor(reply)));
+        viewer.tryWrite(plainFrame(messageFor(reply)));
       }
       viewer.mustFollowWithin(patienceMs);
     } catch (error) {
@@ -89,7 +89,7 @@ export function serveLiveSocket(server, { registry, audiences, addressOf, log, .
     message(message) {
       if (!this.mayAsk()) return;
       const code = codeIn(message);
-      if (code === null) this.offer(MALFORMED);
+      if (code === null) this.tryWrite(MALFORMED);
       else subscribe(this, code);
     },
     ping(data) {

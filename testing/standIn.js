@@ -57,11 +57,8 @@ export function createStandIn() {
     return new Promise((resolve, reject) => {
       const abort = () => reject(new Error("Aborted"));
       if (options.signal?.aborted) return abort();
-      const timer = options.timeoutMs && setTimeout(abort, options.timeoutMs);
       options.signal?.addEventListener("abort", abort);
-      answer(name, args, options)
-        .then(resolve, reject)
-        .finally(() => clearTimeout(timer));
+      answer(name, args, options).then(resolve, reject);
     });
   }
 
@@ -70,19 +67,21 @@ export function createStandIn() {
       socket.code = code;
       tell(socket, registry.read(code));
     }
+    function end() {
+      socket.readyState = 3;
+      sockets.delete(socket);
+      socket.onclose?.();
+    }
     const socket = {
       readyState: 0,
       wantsAge: Boolean(codeInAddress),
       receive: (data) => socket.onmessage?.({ data }),
       send: (text) => subscribe(JSON.parse(text).code),
-      close() {
-        socket.readyState = 3;
-        sockets.delete(socket);
-        socket.onclose?.();
-      },
+      // Android ignores this while the socket connects (WebSocketModule.kt).
+      close: () => socket.readyState === 1 && end(),
     };
     Promise.resolve().then(() => {
-      if (faults.offline || faults.noSockets || socket.readyState === 3) return socket.close();
+      if (faults.offline || faults.noSockets) return end();
       socket.readyState = 1;
       sockets.add(socket);
       socket.onopen?.();
@@ -95,8 +94,8 @@ export function createStandIn() {
     api: {
       create: (snapshot, token, options) => call("create", [snapshot, token], options),
       update: (code, snapshot, token, options) => call("update", [code, snapshot, token], options),
-      remove: (code, token, options) => call("remove", [code, token], options),
-      check: (code, token, options) => call("check", [code, token], options),
+      remove: (code, token) => call("remove", [code, token]),
+      check: (code, token) => call("check", [code, token]),
       read: (code, options) => call("read", [code], options),
       offer: (code, body, token, options) => call("offer", [code, body, token], options),
       readOffer: (code, key) => call("readOffer", [code, key]),
@@ -108,6 +107,7 @@ export function createStandIn() {
     faults,
     calls,
     records,
+    sockets,
     push,
     snapshotAt: (code) => records.has(code) && JSON.parse(records.get(code).json),
     dropSockets: () => sockets.forEach((socket) => socket.close()),

@@ -9,16 +9,14 @@ const TIMEOUT_MS = 8000;
  * `ageMs` and `retryAfterMs` where the reply has them. It rejects when the server cannot be reached
  * in time or something else, such as a Wi-Fi login page, answers.
  *
- * Each call's last argument may hold:
- * - timeoutMs: how long to wait for the whole reply
- * - signal: gives the call up early
- * - ageMs: with a snapshot, how long ago its score changed
+ * A call with a snapshot takes `{ ageMs }`, how long ago its score changed. `read` takes
+ * `{ signal }`, which gives it up early.
  */
-export function createLiveApi(serverUrl, usualTimeoutMs = TIMEOUT_MS) {
-  async function call(method, path, { sent, token, ageMs, signal, timeoutMs } = {}) {
+export function createLiveApi(serverUrl) {
+  async function call(method, path, { sent, token, ageMs, signal } = {}) {
     const request = new AbortController();
     const abort = () => request.abort();
-    const timer = setTimeout(abort, timeoutMs ?? usualTimeoutMs);
+    const timer = setTimeout(abort, TIMEOUT_MS);
     signal?.addEventListener("abort", abort);
     if (signal?.aborted) abort();
     try {
@@ -45,8 +43,8 @@ export function createLiveApi(serverUrl, usualTimeoutMs = TIMEOUT_MS) {
     create: (snapshot, token, options) => call("POST", "", { ...options, sent: snapshot, token }),
     update: (code, snapshot, token, options) =>
       call("PUT", `/${code}`, { ...options, sent: snapshot, token }),
-    remove: (code, token, options) => call("DELETE", `/${code}`, { ...options, token }),
-    check: (code, token, options) => call("GET", `/${code}/seq`, { ...options, token }),
+    remove: (code, token) => call("DELETE", `/${code}`, { token }),
+    check: (code, token) => call("GET", `/${code}/seq`, { token }),
     read: (code, options) => call("GET", `/${code}`, options),
     offer: (code, sent, token, options) =>
       call("PUT", `/${code}/handover`, { ...options, sent, token }),

@@ -73,6 +73,18 @@ test("stopping leaves nothing running", async () => {
   expect([seen()[0], jest.getTimerCount()]).toEqual([5, 0]);
 });
 
+test("a socket that is given up while it connects does not stay open", async () => {
+  const { server, follower } = await following();
+  follower.reconnect();
+  follower.reconnect();
+  await wait();
+  expect(server.sockets.size).toBe(1);
+  follower.reconnect();
+  follower.stop();
+  await wait();
+  expect(server.sockets.size).toBe(0);
+});
+
 test("a snapshot that it cannot read is owned up to, until one that it can", async () => {
   const { server, follower, publish } = await following();
   await server.api.create(at(6, { format: 99 }), TOKEN);
