@@ -17,7 +17,15 @@ export const TEXT_STYLES = {
 
 /** How far a phone's large-text setting may enlarge text, and the styles that stop sooner. */
 export const MOST_TEXT_GROWTH = 2;
-export const TEXT_GROWTH = { bigScore: 1, score: 1.1, bar: 1.1, narrowBar: 1, bigKey: 1.2, key: 1.1, mark: 1.1 };
+export const TEXT_GROWTH = {
+  bigScore: 1,
+  score: 1.1,
+  bar: 1.1,
+  narrowBar: 1,
+  bigKey: 1.2,
+  key: 1.1,
+  mark: 1.1,
+};
 
 /** The text scale from which words no longer fit side by side on a small phone. */
 export const LARGE_TEXT = 1.25;
