@@ -3,7 +3,7 @@ import { Label, Panel } from "../../../components/index.js";
 import { FiguresTable } from "../../scorecard/index.js";
 import { orDash, sharedPointsText } from "../text.js";
 
-const COLUMNS = { P: "narrow", W: "narrow", L: "narrow", Pts: "narrow", NRR: "wide" };
+const COLUMNS = ["P", "W", "L", "Pts", "NRR"];
 
 /** Props: summaries, of the series' matches, and in an image the `room` that it has, in px. */
 export default function PointsTable({ summaries, room }) {
