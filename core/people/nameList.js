@@ -1,86 +1,117 @@
-// Reads a list of names as people send them in chats.
-import { readName, readNumber } from "../cricket/fields.js";
+// Reads a list of names as people send them in chats, or copy them from a spreadsheet.
+import { nameKey, readName } from "../cricket/fields.js";
+import { TEAMS, otherTeam } from "../cricket/sides.js";
+import { BETWEEN_NAMES, readLine } from "./nameLine.js";
 
 const LINE_END = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
-const BETWEEN_NAMES = /[,;|\t،؛、，；]/;
 // Chat apps wrap mentions and numbers in direction marks. Joiners belong to words, and stay.
 const UNSEEN = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
-const NUMBER =
-  /^(?:[([#]?\p{Nd}{1,2}(?:\ufe0f?\u20e3|\s*[.)\]:\-–—।۔．、）]+|(?=[\s,;]|\p{Lu}\p{Ll}|$))|[🔟\p{No}])/u;
-const NEXT_NUMBER = /\s(?=\p{Nd}{1,2}[.)]\s*\p{L})/u;
-const BULLET = /^(?:\*(?!.*\*)|\*\s|[-–—•·◦‣⁃>+\p{So}])/u;
-const FRAMED = /^[*_\p{So}].*[*_\p{So}\ufe0f]$/u;
-// "Playing XI:", "Tigers: Ravi, Amit" or "[6/1, 9:14] Asha: Ravi".
-const LEAD_IN = /^.*[:：](?!\p{Nd}{2})-?/u;
-const ROLE = /\s*[([](?:(?:c|vc|wk|capt|captain|keeper)[\s.&/,+]*)+[)\]]/gi;
-const ORNAMENT = /[\s"“”@\-–—•·◦‣⁃>+†:\p{So}\p{Sk}\ufe0f]/u;
-const LAST_PAIR = /(?:^|\s)(?:and|&)\s/i;
-const WORDY = /[\p{L}\p{N}]/u;
-
-const ONE = { min: 1, max: 1 };
+const NAME_COLUMN = /^[\s"]*(?:players?|(?:(?:player|full)[ _])?names?)[\s"]*$/i;
 const MOST_LIST_CHARACTERS = 4000;
 
 export const hasLineEnd = (text) => LINE_END.test(text);
 export const hasSeparator = (text) => hasLineEnd(text) || BETWEEN_NAMES.test(text);
 
-const withoutEmphasis = (text) => text.replace(/[*~`]|(?<![\p{L}\p{N}])_|_(?![\p{L}\p{N}])/gu, "");
+const hasLetter = (text) => /\p{L}/u.test(text);
+const hasNames = ({ names }) => names.length > 0;
 
-function bareName(text) {
-  const letters = [...text.replace(/\u200d(?=\p{So})/gu, "")];
-  while (ORNAMENT.test(letters[0] ?? "")) letters.shift();
-  while (ORNAMENT.test(letters.at(-1) ?? "")) letters.pop();
-  const name = letters.join("");
-  return NUMBER.test(name) ? bareName(name.replace(NUMBER, "")) : name;
+/** Of a table, only the column headed Name, or else the first with words. Other rows pass whole. */
+function nameColumnOf(all) {
+  const rows = all.filter((row) => !NAME_COLUMN.test(row));
+  const header = rows.find((row) =>
+    row.split(BETWEEN_NAMES).some((cell) => NAME_COLUMN.test(cell))
+  );
+  if (header) {
+    const [between] = BETWEEN_NAMES.exec(header);
+    const column = header.split(between).findIndex((cell) => NAME_COLUMN.test(cell));
+    return rows.slice(rows.indexOf(header) + 1).map((row) => row.split(between)[column] ?? "");
+  }
+  const filled = rows.filter(hasLetter);
+  const isTable = filled.length > 1 && filled.every((row) => row.trim().includes("\t"));
+  return isTable ? rows.map((row) => row.split("\t").find(hasLetter) ?? "") : rows;
 }
 
-/** A line's `names`, and how it is set off: by a `number`, by a bullet or by ornament all round. */
-function readLine(line) {
-  const plain = withoutEmphasis(line).replace(ROLE, "").trim();
-  const number = NUMBER.exec(plain)?.[0];
-  const isBulleted = BULLET.test(line);
-  const listed =
-    (number || isBulleted) && !/[:：]$/.test(plain) ? plain : plain.replace(LEAD_IN, "");
-  const parts = listed.split(BETWEEN_NAMES).flatMap((part) => part.split(NEXT_NUMBER));
-  if (parts.length > 1)
-    parts.push(
-      ...parts
-        .pop()
-        .replace(/(?<=\p{L}{3})\.$/u, "")
-        .split(LAST_PAIR)
-    );
-  const names = parts.map(bareName).filter((name) => WORDY.test(name));
-  return { names, number, isBulleted, isFramed: !number && FRAMED.test(line) };
+/** Splits lines into `{ title, lines }` at each heading, and where the numbers start again. */
+function sectionsOf(lines, isTeam) {
+  const named = lines.filter(hasNames);
+  const isMarked = (line) => line.isNumbered || (line.isBulleted && !line.isFramed);
+  function isHeading(line, at) {
+    const next = named[named.indexOf(line) + 1];
+    if (!hasNames(line) || !next || isMarked(line)) return false;
+    if (isTeam(line.names.join()) || next.isFirst) return true;
+    const standsOut = line.isFramed ? !next.isFramed && named.length > 2 : isMarked(next);
+    return standsOut && (at === 0 || !hasNames(lines[at - 1]));
+  }
+
+  const sections = [{ title: "", lines: [] }];
+  lines.forEach((line, at) => {
+    const open = sections.at(-1);
+    const startsAgain = line.isFirst && open.lines.some(({ isFirst }) => isFirst);
+    const isTitled = line.leadIn && (!hasNames(line) || isTeam(line.leadIn));
+    if (isHeading(line, at)) sections.push({ title: line.names.join(), lines: [] });
+    else if (isTitled || startsAgain) sections.push({ title: line.leadIn, lines: [line] });
+    else open.lines.push(line);
+  });
+  return sections;
 }
 
-const isFirst = ({ number }) => readNumber(/\p{Nd}+/u.exec(number)?.[0] ?? "", ONE).value;
+/** Leaves out the chat before a section's `marked` lines, and after a gap below them. */
+function withoutChat(lines, marked) {
+  const own = lines.filter((line) => marked.includes(line));
+  if (own.length === 0) return [];
+  const last = lines.indexOf(own.at(-1));
+  const gap = lines.findIndex((line, at) => at > last && !hasNames(line));
+  return lines.slice(lines.indexOf(own[0]), gap === -1 ? undefined : gap);
+}
 
-/** Leaves out a heading, and the chat before numbered or bulleted lines or after a gap below them. */
-function listedLines(all) {
-  const [top, ...rest] = all.filter(({ names }) => names.length > 0);
-  const hasHeading = top?.isFramed && rest.length > 1 && !rest.some(({ isFramed }) => isFramed);
-  const lines = all.filter((line) => !hasHeading || line !== top);
-
-  const numbered = lines.filter(({ number }) => number);
-  const marked = numbered.length > 1 ? numbered : lines.filter(({ isBulleted }) => isBulleted);
-  if (marked.length < 2) return lines;
+/** The lines that are numbered or else bulleted. */
+function markedAmong(lines) {
+  const numbered = lines.filter(({ isNumbered }) => isNumbered);
   // A date or a time above the list begins with a number too.
-  const from = lines.indexOf(marked.find(isFirst) ?? marked[0]);
-  const last = lines.indexOf(marked.at(-1));
-  const gap = lines.findIndex(({ names }, at) => at > last && names.length === 0);
-  return lines.slice(from, gap === -1 ? undefined : gap);
+  const first = numbered.findIndex(({ isFirst }, at) => isFirst && !numbered[at + 1]?.isFirst);
+  return numbered.length > 1
+    ? numbered.slice(Math.max(first, 0))
+    : lines.filter(({ isBulleted }) => isBulleted);
 }
 
-/** Returns the `names` in order and what was `leftOut` as not being one, or `{ error }`. */
-export function readNameList(text) {
+/** One message often holds both sides: under their names, or else as two lists of like length. */
+function sideLines(lines, { team, teams }) {
+  const isOf = (side, title) => nameKey(title) === nameKey(teams[side]);
+  const sections = sectionsOf(lines, (title) => TEAMS.some((side) => isOf(side, title)));
+  const marked = markedAmong(sections.flatMap((section) => section.lines));
+  const lists = sections
+    .map(({ title, lines: all }) => ({
+      title,
+      lines: (marked.length > 1 ? withoutChat(all, marked) : all).filter(hasNames),
+    }))
+    .filter((list) => list.lines.length > 0);
+  if (lists.length < 2) return lists[0]?.lines ?? [];
+
+  const own = lists.find(({ title }) => isOf(team, title));
+  const unclaimed = lists.filter(({ title }) => !isOf(otherTeam(team), title));
+  const sizes = unclaimed.map((list) => list.lines.flatMap(({ names }) => names).length);
+  const areSides = sizes.length === 2 && sizes[1] > 1 && Math.abs(sizes[0] - sizes[1]) <= 1;
+  const chosen = own ?? (areSides && unclaimed[TEAMS.indexOf(team)]);
+  if (chosen) return chosen.lines;
+  // Headings may divide one side, but a list numbered afresh, such as a waiting list, is another.
+  return unclaimed.flatMap((list, at) => (at > 0 && list.lines[0].isFirst ? [] : list.lines));
+}
+
+/**
+ * Reads a list for one `side`: `{ team, teams }`, its letter and both teams' names. Returns the
+ * `names` in order and what was `leftOut` as not being one of them, or `{ error }`.
+ */
+export function readNameList(text, side) {
   if (text.length > MOST_LIST_CHARACTERS)
     return { error: "That is too long for a list of players. Paste only the names." };
-  const lines = text
-    .replace(UNSEEN, "")
-    .split(LINE_END)
-    .map((line) => readLine(line.trim()));
-  const listed = listedLines(lines);
+  const rows = nameColumnOf(text.replace(UNSEEN, "").split(LINE_END));
+  const lines = rows.map((row) => readLine(row.trim()));
+  const listed = sideLines(lines, side);
   const names = listed.flatMap((line) => line.names);
-  const leftOut = lines.flatMap((line) => (listed.includes(line) ? [] : line.names));
+  const leftOut = lines.flatMap((line) => [
+    ...line.struckOut,
+    ...(listed.includes(line) ? [] : line.names),
+  ]);
   const tooLong = names.find((name) => readName(name).error);
   if (tooLong) return { error: `“${tooLong}” is too long for a name: ${readName(tooLong).error}` };
   if (names.length === 0) return { error: "There are no names in this list." };

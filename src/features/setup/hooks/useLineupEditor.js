@@ -22,6 +22,14 @@ import { raiseTapShield } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { useCompany } from "../../people/index.js";
 
+const MOST_NAMED = 3;
+
+function leftOutText(leftOut) {
+  if (leftOut.length === 0) return "";
+  const more = leftOut.length > MOST_NAMED ? ` and ${leftOut.length - MOST_NAMED} more` : "";
+  return ` Left out: ${leftOut.slice(0, MOST_NAMED).join(", ")}${more}.`;
+}
+
 const only = (typing, keeps) =>
   Object.fromEntries(Object.entries(typing).filter(([id, each]) => keeps(id, each)));
 
@@ -65,10 +73,13 @@ export function useLineupEditor(saved, match) {
 
   /** `{ names, aside, lineups }` or `{ error }`. The aside says what was not taken for a name. */
   function readList({ team, from, text }) {
-    const { names, leftOut, error } = readNameList(text);
+    const { names, leftOut, error } = readNameList(text, { team, teams });
     if (error) return { error };
-    const aside = leftOut.length > 0 ? ` Left out: ${leftOut.join(", ")}.` : "";
-    return { names, aside, ...withList(companyOf(team), names, from, people.newId) };
+    return {
+      names,
+      aside: leftOutText(leftOut),
+      ...withList(companyOf(team), names, from, people.newId),
+    };
   }
 
   function fill(list) {
@@ -80,12 +91,14 @@ export function useLineupEditor(saved, match) {
   }
 
   const fillFrom = (id, text) => fill({ team: teamOf(id), from: indexOf(id), text });
-  const isList = (text) => hasSeparator(text.trim()) && readNameList(text).names?.length !== 1;
+  const isList = (id, text) =>
+    hasSeparator(text.trim()) &&
+    readNameList(text, { team: teamOf(id), teams }).names?.length !== 1;
 
   function type(id, text) {
     // A list typed with commas is not whole until Enter. One that arrives at once was pasted.
     const isAtOnce = hasLineEnd(text) || !hasSeparator(typing[id]?.text ?? match.players[id].name);
-    if (isAtOnce && text.length > 1 && isList(text)) return fillFrom(id, text);
+    if (isAtOnce && text.length > 1 && isList(id, text)) return fillFrom(id, text);
     const held = typing[id]?.held ?? match.players[id];
     const { value, error } = readName(text);
     setTyping({ ...typing, [id]: { text, error, held } });
@@ -116,8 +129,8 @@ export function useLineupEditor(saved, match) {
     /** For Enter. Returns whether the text was a list, and has been taken as one. */
     submit(id) {
       const text = typing[id]?.text ?? "";
-      if (isList(text)) fillFrom(id, text);
-      return isList(text);
+      if (isList(id, text)) fillFrom(id, text);
+      return isList(id, text);
     },
     choose(id, player) {
       name(id, player);
