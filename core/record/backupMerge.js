@@ -29,7 +29,7 @@ function grewFrom(later, earlier) {
   if (later.versions.includes(updatedAt)) return true;
   // A hand-over copies a match with no file, so no version tells of it.
   if (later.match.updatedAt < updatedAt) return false;
-  if (moved?.unsentBalls === 0) return true;
+  if (moved && !moved.unsentChanges) return true;
   const metInFile = later.versions.some((version) => earlier.versions.includes(version));
   return !metInFile && onlyAddsTo(later.match, earlier.match);
 }

@@ -192,12 +192,23 @@ test("a match that was handed over comes home to its series", async () => {
   const [one, other] = [await newDevice(), await newDevice()];
   const id = await one.begin("4", { type: "series", series: "Cup" });
   await other.matches.add({ ...(await one.matches.read(id)).match, series: null });
-  one.matches.open(id).update(() => ({ moved: { unsentBalls: 0 } }));
+  one.matches.open(id).update(() => ({ moved: { unsentBalls: 0, unsentChanges: false } }));
   await other.play(id, "edit 1 2", "6");
   const file = await finished(other.backup.textOfMatch(id));
   expect([await one.open(file), await one.open(file)]).toEqual(["newer", "same"]);
   expect(await one.scores()).toEqual(["8/0 (0.2)"]);
   expect((await one.matches.read(id)).match.series).toBe("Cup");
+});
+
+test("a correction that never reached the other phone outlasts that phone's file", async () => {
+  const [one, other] = [await newDevice(), await newDevice()];
+  const id = await one.begin("4");
+  await other.matches.add((await one.matches.read(id)).match);
+  await one.play(id, "edit 1 2");
+  one.matches.open(id).update(() => ({ moved: { unsentBalls: 0, unsentChanges: true } }));
+  await other.play(id, "6");
+  expect(await one.open(await other.save())).toBe("rival");
+  expect(await one.scores()).toEqual(["10/0 (0.2)", "2/0 (0.1)"]);
 });
 
 test("a match that was taken over is later than the first phone's file of it", async () => {

@@ -13,9 +13,11 @@ function clashText({ lost }) {
   return `This match was also changed in another tab.${missing} Check the last few balls.`;
 }
 
-function movedText({ unsentBalls }) {
-  const unsent = `${countText(unsentBalls, "ball")} entered here never reached it.`;
-  const sent = unsentBalls > 0 ? unsent : "It got every ball entered here.";
+function movedText({ unsentBalls, unsentChanges }) {
+  const unsent = unsentBalls > 0 ? countText(unsentBalls, "ball") : unsentChanges && "A change";
+  const sent = unsent
+    ? `${unsent} entered here never reached it.`
+    : "It got every ball entered here.";
   return `Scoring has moved to another phone. ${sent} This copy stays as it was.`;
 }
 
