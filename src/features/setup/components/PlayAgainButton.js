@@ -3,6 +3,8 @@ import { freshLineupsOf } from "../../../../core/people/index.js";
 import { Button, raiseTapShield } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 
+const MATCH_LISTS = ["Home", "Series"];
+
 /** Opens the Toss of a new match like this one. Props: match, and those of Button. */
 export default function PlayAgainButton({ match, ...props }) {
   const { matches } = useServices();
@@ -13,9 +15,11 @@ export default function PlayAgainButton({ match, ...props }) {
     const lineups = freshLineupsOf(match);
     const id = matches.create({ teams, mode, overs, rules, lineups, series: match.series });
     matches.open(id).update(() => ({ lineupSet: true, follows: { id: match.id, shares: true } }));
+    // On the Scorecard, the nearest navigator is that of its tabs.
+    const stack = navigation.getParent() ?? navigation;
     // Back leads to wherever the old match was opened from.
-    const below = navigation.getState().routes.filter(({ params }) => params?.id !== match.id);
-    navigation.reset({ routes: [...below, { name: "Match", params: { id } }] });
+    const below = stack.getState().routes.filter(({ name }) => MATCH_LISTS.includes(name));
+    stack.reset({ routes: [...below, { name: "Match", params: { id } }] });
   }
   return <Button label="Play again" onPress={playAgain} {...props} />;
 }

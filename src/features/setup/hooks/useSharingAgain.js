@@ -1,4 +1,5 @@
 import { useStore } from "zustand";
+import { isShared } from "../../../../core/record/sharingFields.js";
 import { useServices } from "../../../context/ServicesContext.js";
 
 /**
@@ -8,7 +9,7 @@ import { useServices } from "../../../context/ServicesContext.js";
 export function useSharingAgain(saved, { id, follows }) {
   const { matches, publisher } = useServices();
   const previous = matches.open(follows?.id ?? id);
-  const wasShared = useStore(previous.view, ({ match }) => publisher.isShared(match));
+  const wasShared = useStore(previous.view, ({ match }) => isShared(match));
   if (!follows || !wasShared) return null;
   return {
     isOn: follows.shares,
