@@ -1,7 +1,4 @@
-import { readName } from "../cricket/fields.js";
-
-/** Names that differ only in letter case or spaces have one key. */
-export const spellingKey = (name) => name.replace(/\s/g, "").toUpperCase().toLowerCase();
+import { nameKey, readName } from "../cricket/fields.js";
 
 const readOptional = (text) => (text?.trim() ? readName(text) : { value: null });
 
@@ -24,7 +21,7 @@ export function readSeries(typed) {
 export function groupBySeries(ids, names) {
   const groups = new Map();
   for (const id of ids.filter((each) => names.get(each))) {
-    const key = spellingKey(names.get(id));
+    const key = nameKey(names.get(id));
     if (!groups.has(key)) groups.set(key, { key, ids: [] });
     groups.get(key).name = names.get(id);
     groups.get(key).ids.push(id);
@@ -35,6 +32,6 @@ export function groupBySeries(ids, names) {
 /** Returns a function from any spelling of a team in these matches to its first. */
 export function firstSpellings(summaries) {
   const names = summaries.flatMap(({ teams }) => [teams.A, teams.B]).reverse();
-  const spellings = new Map(names.map((name) => [spellingKey(name), name]));
-  return (name) => spellings.get(spellingKey(name));
+  const spellings = new Map(names.map((name) => [nameKey(name), name]));
+  return (name) => spellings.get(nameKey(name));
 }

@@ -1,6 +1,6 @@
 // These take a series' summaries (summary.js), oldest first.
-import { TEAMS, isClosed, otherTeam } from "../cricket/index.js";
-import { firstSpellings, spellingKey } from "./names.js";
+import { TEAMS, isClosed, nameKey, otherTeam } from "../cricket/index.js";
+import { firstSpellings } from "./names.js";
 import { PARTS_PER_OVER } from "./summary.js";
 
 const POINTS = { won: 2, lost: 0, tied: 1, noResult: 1 };
@@ -72,6 +72,6 @@ export function tableOf(summaries) {
 
 /** The winner of the latest match labelled Final, or null. */
 export function championOf(summaries) {
-  const final = summaries.findLast(({ knockout }) => knockout && spellingKey(knockout) === "final");
+  const final = summaries.findLast(({ knockout }) => knockout && nameKey(knockout) === "final");
   return final?.winner ? firstSpellings(summaries)(final.teams[final.winner]) : null;
 }

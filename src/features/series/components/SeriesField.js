@@ -1,5 +1,6 @@
 import { View } from "react-native";
-import { spellingKey, readSeries } from "../../../../core/series/names.js";
+import { nameKey } from "../../../../core/cricket/index.js";
+import { readSeries } from "../../../../core/series/names.js";
 import { Chip, ChipRow, Field } from "../../../components/index.js";
 import { useSeriesList } from "../../../hooks/useSeriesList.js";
 
@@ -7,9 +8,9 @@ const MOST_OFFERED = 8;
 const KNOCKOUTS = ["Semi-final", "Final"];
 
 function FieldWithOffers({ names, value, onChangeText, ...field }) {
-  const typed = spellingKey(value);
-  const isChosen = names.some((name) => spellingKey(name) === typed);
-  const offers = isChosen ? [] : names.filter((name) => spellingKey(name).includes(typed));
+  const typed = nameKey(value);
+  const isChosen = names.some((name) => nameKey(name) === typed);
+  const offers = isChosen ? [] : names.filter((name) => nameKey(name).includes(typed));
   return (
     <View className="gap-2">
       <Field value={value} onChangeText={onChangeText} {...field} />

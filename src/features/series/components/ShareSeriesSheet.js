@@ -7,7 +7,8 @@ import { championText } from "../text.js";
 import Champion from "./Champion.js";
 
 const IMAGE_WIDTH = 440;
-const IMAGE_MARGINS = 32;
+// The image's padding, and the card's border and padding.
+const IMAGE_MARGINS = 58;
 
 /** Sends one part of a series. Props: name, summaries, part (a key of PARTS), onClose. */
 export default function ShareSeriesSheet({ name, summaries, part, onClose }) {

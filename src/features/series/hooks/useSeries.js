@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useReducer, useState } from "react";
 import { useStore } from "zustand";
-import { spellingKey } from "../../../../core/series/names.js";
+import { nameKey } from "../../../../core/cricket/index.js";
 import { summaryOf } from "../../../../core/series/summary.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { useSeriesList } from "../../../hooks/useSeriesList.js";
@@ -40,7 +40,7 @@ export function useSeries(id) {
   // Held on to, since that match can leave the series while this screen waits underneath.
   const [name, setName] = useState(null);
   if (!name && index.names.get(id)) setName(index.names.get(id));
-  const series = useSeriesList().find(({ key }) => name && key === spellingKey(name));
+  const series = useSeriesList().find(({ key }) => name && key === nameKey(name));
 
   const [shown, show] = useState({});
   const [revision, readAgain] = useReducer((count) => count + 1, 0);
