@@ -1,19 +1,43 @@
+// react-native-view-shot uses the same renderer here, but passes on none of the options below.
+
+const SHARPNESS = 2;
+// Half of the largest canvas that Safari on a phone will draw.
+const MOST_PIXELS = 8e6;
 const DIRECTION_CHANGES = /([\u200e\u2068\u2069]+|[\u0660-\u0669\u06f0-\u06f9]+)/;
 
+// The renderer finds a font's baseline with an image, which Tailwind would make a block.
+document.head.insertAdjacentHTML(
+  "beforeend",
+  "<style>body > div > img { display: inline }</style>"
+);
+
+/** No first visit should wait for the renderer, but it must be here before the network goes. */
+export const prepareImages = () => void import("html2canvas").catch(() => {});
+
 /**
- * The renderer draws a word that changes direction letter by letter, which unjoins Arabic. The
- * fences round such a name count as part of the word, and so do digits, unless their nodes differ.
+ * The renderer paints a shadow over its card. It also draws a word that changes direction letter by
+ * letter, which unjoins Arabic: digits, and the fences round a name, need text nodes of their own.
  */
-function separateDirections(element) {
-  for (const leaf of element.querySelectorAll("*")) {
-    const parts = leaf.childElementCount === 0 ? leaf.textContent.split(DIRECTION_CHANGES) : [];
-    if (parts.length > 1) leaf.replaceChildren(...parts);
+function simplify(_document, copy) {
+  for (const node of copy.querySelectorAll("*")) {
+    node.style.boxShadow = "none";
+    const parts = node.childElementCount === 0 ? node.textContent.split(DIRECTION_CHANGES) : [];
+    if (parts.length > 1) node.replaceChildren(...parts);
   }
 }
 
 export async function imageOf(element) {
-  // It brings a whole renderer, which no first visit should wait for.
-  const { captureRef } = await import("react-native-view-shot");
-  separateDirections(element);
-  return captureRef(element, { result: "base64" });
+  const { default: html2canvas } = await import("html2canvas");
+  const isNeeded = (node) =>
+    node.contains(element) || element.contains(node) || document.head.contains(node);
+  const canvas = await html2canvas(element, {
+    scale: Math.min(
+      SHARPNESS,
+      Math.sqrt(MOST_PIXELS / (element.offsetWidth * element.offsetHeight))
+    ),
+    ignoreElements: (node) => !isNeeded(node),
+    onclone: simplify,
+    logging: false,
+  });
+  return canvas.toDataURL().split(",")[1];
 }

@@ -4,9 +4,10 @@ import { sendFile } from "../sendFile";
 
 // A name may hold a team's, and these would make a path of it or be refused.
 const NOT_IN_A_NAME = /[\s/\\:*?"<>|#%[\]{}^`]+/g;
-const MOST_NAME_LETTERS = 50;
+// A file system allows 255 bytes. The end is kept for its date and extension.
+const TOO_LONG = /^(.{36}).+(.{24})$/u;
 
-const safeName = (name) => [...name.replace(NOT_IN_A_NAME, "-")].slice(-MOST_NAME_LETTERS).join("");
+const safeName = (name) => name.replace(NOT_IN_A_NAME, "-").replace(TOO_LONG, "$1-$2");
 
 /**
  * Shares a file, or in a browser that cannot, downloads it. Props: those of Button, and

@@ -1,7 +1,7 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { useTextScale } from "../../../components/index.js";
-import { imageOf } from "../imageOf";
+import { imageOf, prepareImages } from "../imageOf";
 import SendFileButton from "./SendFileButton.js";
 
 /**
@@ -13,6 +13,7 @@ export default function SendImageButton({ name, width = 440, children, ...button
   const picture = useRef(null);
   const [drawing, setDrawing] = useState(null);
   const fullWidth = width * useTextScale();
+  useEffect(prepareImages, []);
 
   async function makeFile() {
     await new Promise((onLayout) => setDrawing({ onLayout }));
