@@ -1,3 +1,5 @@
+import { isolateRtl } from "../text/bidi.js";
+
 /** A–Z and 2–9 without O and I: 32 symbols, so a random byte picks one evenly. */
 const ALPHABET = "ABCDEFGHJKLMNPQRSTUVWXYZ23456789";
 
@@ -9,8 +11,13 @@ export const codeFromBytes = (bytes) =>
 
 export const watchPath = (code) => `/watch/${code}`;
 
-export const invitation = ({ teams, code, link }) =>
-  [`Follow ${teams.A} v ${teams.B} live.`, `Match code: ${code}`, link].filter(Boolean).join("\n");
+/** The message that passes a match on. `result` is its resultMessage, once it is over. */
+export function invitation({ teams, code, link, result }) {
+  const lead = result
+    ? `${result}\n\nSee the full scorecard.`
+    : `Follow ${teams.A} v ${teams.B} live.`;
+  return [isolateRtl(lead), `Match code: ${code}`, link].filter(Boolean).join("\n");
+}
 
 // Team names come first in an invitation and could hold anything, so the last mention wins.
 const MENTION = /(?:\/WATCH\/|CODE:[\s*_~`"“]*)([A-Z0-9]{3}-?[A-Z0-9]{3})(?![A-Z0-9])/g;

@@ -1,15 +1,25 @@
 import { useEffect, useLayoutEffect, useState } from "react";
-import { fixtureText } from "../../../core/cricket/index.js";
-import { Row, Screen } from "../../components/index.js";
+import { fixtureText, isClosed, scoreboardOf } from "../../../core/cricket/index.js";
+import { isShared } from "../../../core/record/sharingFields.js";
+import { Button, Label, Row, Screen, ScrollBody, raiseTapShield } from "../../components/index.js";
 import { useServices } from "../../context/ServicesContext.js";
+import { ResultBand, ShareResult } from "../../features/scorecard/index.js";
 import { HandOverSheet, SharePanel, StopSharingSheet } from "../../features/sharing/index.js";
 
-/** Opening it is what lets a match leave the device. Props: match, saved, navigation. */
+/**
+ * Opening it is what lets a match in play leave the device. One that is over may be here only to
+ * have its result posted, so it waits to be asked. Props: match, saved, navigation.
+ */
 export default function Share({ match, saved, navigation }) {
   const { id, moved } = match;
   const { api, publisher } = useServices();
   const [sheet, setSheet] = useState(null);
-  useLayoutEffect(() => void publisher.share(id), [publisher, id]);
+  const board = scoreboardOf(match);
+  const closed = isClosed(board.state);
+  const [sharesAtOnce] = useState(!closed);
+  useLayoutEffect(() => {
+    if (sharesAtOnce) publisher.share(id);
+  }, [publisher, id, sharesAtOnce]);
   useEffect(() => {
     if (moved) navigation.popTo("Match", { id });
   }, [moved, navigation, id]);
@@ -24,10 +34,23 @@ export default function Share({ match, saved, navigation }) {
     stop: <StopSharingSheet onConfirm={stop} onClose={close} />,
   };
 
+  function makeLink() {
+    // Share code comes up under the finger.
+    raiseTapShield();
+    publisher.share(id);
+  }
+  const result = closed && (
+    <>
+      <ResultBand board={board} />
+      <ShareResult board={board} />
+    </>
+  );
+  const offersLink = Boolean(api && board.result);
+
   return (
     <Screen title="Share" subtitle={fixtureText(match.setup.teams)} sheet={sheets[sheet]}>
-      {publisher.isShared(match) && (
-        <SharePanel match={match} saved={saved} hidesQrCode={sheet === "handOver"}>
+      {isShared(match) ? (
+        <SharePanel match={match} saved={saved} header={result} hidesQrCode={sheet === "handOver"}>
           {api && (
             <Row
               label="Hand over scoring"
@@ -43,6 +66,20 @@ export default function Share({ match, saved, navigation }) {
             onPress={() => setSheet("stop")}
           />
         </SharePanel>
+      ) : (
+        <ScrollBody
+          footer={
+            offersLink && <Button label="Make a link" icon="link-outline" onPress={makeLink} />
+          }
+        >
+          {result}
+          {offersLink && (
+            <Label tone="soft">
+              This match is only on this device. A link publishes it, so that friends can read every
+              ball.
+            </Label>
+          )}
+        </ScrollBody>
       )}
     </Screen>
   );

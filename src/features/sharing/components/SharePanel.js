@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import { View } from "react-native";
+import { resultMessage, scoreboardOf } from "../../../../core/cricket/index.js";
 import { invitation } from "../../../../core/live/code.js";
 import {
   Button,
@@ -33,14 +34,17 @@ const REASONS = {
 };
 
 /**
- * A shared match's code and link, and how publishing is going. Props: match, saved, and hidesQrCode,
- * for while another one is on screen, since cameras read through a sheet's scrim.
+ * A shared match's code and link, and how publishing is going. Props: match, saved, and
+ * - hidesQrCode: for while another one is on screen, since cameras read through a sheet's scrim
+ * - header, children: shown above the code, and below it
  */
-export default function SharePanel({ match, saved, hidesQrCode = false, children }) {
+export default function SharePanel({ match, saved, hidesQrCode = false, header, children }) {
   const { api, publisher } = useServices();
   const { id, code, shownCode } = match;
   const { state, cause, codeChanged } = usePublishing(id);
   const link = api?.linkTo(code);
+  const board = scoreboardOf(match);
+  const result = board.result && resultMessage(board);
 
   const noteShown = () => saved.update((now) => now.shownCode !== code && { shownCode: code });
   useEffect(() => {
@@ -56,13 +60,14 @@ export default function SharePanel({ match, saved, hidesQrCode = false, children
   ) : (
     <SendButton
       label="Share code"
-      message={invitation({ teams: match.setup.teams, code, link })}
+      message={invitation({ teams: board.teams, code, link, result })}
       disabled={!api}
       onPress={noteShown}
     />
   );
   return (
-    <ScrollBody footer={footer}>
+    // Viewers of an abandoned match are shown no card, so its code is not worth sending.
+    <ScrollBody footer={board.state !== "abandoned" && footer}>
       {codeChanged && (
         <Notice
           tint="caution"
@@ -70,6 +75,7 @@ export default function SharePanel({ match, saved, hidesQrCode = false, children
           onDismiss={noteShown}
         />
       )}
+      {header}
       <Panel className="items-center gap-2 px-2 py-3">
         <Label variant="label" tone="soft">
           Match code
