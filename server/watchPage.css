@@ -1,15 +1,20 @@
 /* Puts the score where Live View will. The app's own fonts would hide it while they load. */
 #served-score {
+  /* Nothing, or from a text size of 1.25× more than any length here. */
+  --if-large: max(0px, (1rem - 19.9px) * 10000);
   position: fixed;
   inset: 0;
   z-index: 1;
   background: var(--color-page);
   color: var(--color-ink);
   font: 700 1rem/1.375rem sans-serif;
+  overflow-y: auto;
 }
 #served-score * {
   box-sizing: border-box;
   margin: 0;
+  /* About as wide as Montserrat, so that lines wrap alike. */
+  letter-spacing: 0.045em;
 }
 #served-score main {
   max-width: 1100px;
@@ -21,9 +26,11 @@
   flex-direction: column;
   justify-content: center;
   min-height: 52px;
-  padding: 0 16px 0 52px;
+  padding: calc(4px + min(9px, var(--if-large))) 16px calc(4px + min(9px, var(--if-large))) 52px;
 }
 #served-score section {
+  display: flex;
+  flex-direction: column;
   padding: 0 16px;
 }
 #served-score a {
@@ -39,6 +46,7 @@
 }
 #served-score .status {
   width: fit-content;
+  margin-block: min(1rem - 4px, var(--if-large));
   padding: 4px 8px;
   border-radius: 8px;
   background: var(--color-line);
@@ -59,11 +67,6 @@
   align-items: center;
   justify-content: space-between;
   column-gap: 12px;
-}
-#served-score .panel > .side {
-  overflow: hidden;
-  text-overflow: ellipsis;
-  white-space: nowrap;
 }
 #served-score .code {
   color: var(--color-soft);
@@ -98,7 +101,7 @@
   min-height: 2.5rem;
   margin-top: 4px;
 }
-@media (min-width: 40em) {
+@media (min-width: 35em) {
   #served-score section {
     width: 47%;
     max-width: 440px;

@@ -1,5 +1,9 @@
 // Stored matches that between them need every part of the card.
 import assert from "node:assert/strict";
+import { scoreboardOf } from "../core/cricket/index.js";
+import { snapshotOf } from "../core/live/snapshot.js";
+import { receivedSnapshot } from "../core/live/snapshotSchema.js";
+import { UNSHARED } from "../core/record/sharingFields.js";
 import { asStored } from "../tools/asStored.js";
 import { playScript } from "../tools/script.js";
 
@@ -60,3 +64,11 @@ export const withPenalties = () =>
   );
 
 export const walkover = () => playedMatch("award B");
+
+export const neverShared = (match) => ({ ...match, ...UNSHARED });
+
+/** The match's Scoreboard as its scorer has it, and as a viewer receives it. */
+export const bothBoards = (match) => [
+  scoreboardOf(match),
+  receivedSnapshot.parse(JSON.parse(JSON.stringify(snapshotOf(match)))),
+];

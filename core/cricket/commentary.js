@@ -10,12 +10,12 @@ function whatHappened(ball, names) {
   return call || runs > 0 ? `${scored}, ${wicket}` : wicket;
 }
 
-/** "2.4 Amit to Ravi, four", or where nobody is named, "2.4 Four". */
+/** "2.4 Amit to Ravi, four", or where nobody is named, "2.4 · Four". */
 export function commentaryOf(mark, names) {
   const { type, bowler, striker, out } = mark;
   if (type === "unknown") return mark.text;
   if (type !== "ball")
     return out ? `${names[out]} ${describe(mark).toLowerCase()}` : describe(mark);
-  if (!striker) return `${ballNumber(mark)} ${describe(mark)}`;
+  if (!striker) return `${ballNumber(mark)} · ${describe(mark)}`;
   return `${ballNumber(mark)} ${names[bowler]} to ${names[striker]}, ${whatHappened(mark, names)}`;
 }

@@ -28,9 +28,11 @@ const ordinal = (number) =>
 /** The card's partnerships, each with its `name`. With one batter at a time there are none. */
 export function partnershipsOf(card, board) {
   if (board.rules.oneBatter && !isInPairs(card, board)) return [];
+  const namesOf = ({ batters }) =>
+    card.batting.filter(({ id }) => batters.includes(id)).map(({ id }) => board.players[id]);
   return card.partnerships.map((partnership, index) => ({
     ...partnership,
-    name: partnership.batters.map((id) => board.players[id]).join(" & ") || ordinal(index + 1),
+    name: namesOf(partnership).join(" & ") || ordinal(index + 1),
   }));
 }
 

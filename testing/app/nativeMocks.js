@@ -15,7 +15,7 @@ jest.mock("expo-linking", () => ({ createURL: () => "livecricket://" }));
 jest.mock("uniwind", () => ({
   Uniwind: { setTheme: jest.fn() },
   useUniwind: () => ({ theme: "light" }),
-  useCSSVariable: () => "white",
+  useCSSVariable: (names) => (Array.isArray(names) ? names.map(() => "white") : "white"),
 }));
 jest.mock("expo-file-system", () => require("./sentFiles.js"));
 jest.mock("expo-sharing", () => require("./sentFiles.js"));

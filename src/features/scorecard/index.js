@@ -1,3 +1,4 @@
+export { default as Worm } from "./charts/Worm.js";
 export { default as BestPerformers } from "./components/BestPerformers.js";
 export { default as Crease } from "./components/Crease.js";
 export { default as FiguresTable } from "./components/FiguresTable.js";
@@ -10,5 +11,4 @@ export { default as ScorecardTabs } from "./components/ScorecardTabs.js";
 export { default as ScoreHeader } from "./components/ScoreHeader.js";
 export { default as ScorePanel } from "./components/ScorePanel.js";
 export { default as ShareResult } from "./components/ShareResult.js";
-export { fixtureText, needText, scoreLine } from "../../../core/cricket/index.js";
 export { bowlingText, spokenScore } from "./text.js";

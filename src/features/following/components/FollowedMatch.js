@@ -18,7 +18,8 @@ import LiveStatus from "./LiveStatus.js";
 import NoScore from "./NoScore.js";
 
 // server/watchPage.css puts the score in the same place, and must change with this layout.
-const TWO_COLUMNS_FROM = 640;
+const TWO_COLUMNS_FROM = 560;
+const WIDEST_TABS = 660;
 
 /**
  * The scorer's header and Scorecard, read-only. The header scrolls away with the tabs, or stands
@@ -31,7 +32,8 @@ export default function FollowedMatch({ code, onFollow }) {
   const { snapshot: board, deleted, unreadable, reconnecting } = following;
   const [inviting, setInviting] = useState(false);
   const textScale = useTextScale();
-  const twoColumns = useWindowDimensions().width >= TWO_COLUMNS_FROM * textScale;
+  const { width } = useWindowDimensions();
+  const twoColumns = width >= TWO_COLUMNS_FROM * textScale;
   const hasScore = Boolean(board) && board.state !== "abandoned" && !deleted;
   useTabTitle(hasScore && !unreadable ? headlineOf(board) : null);
 
@@ -79,7 +81,11 @@ export default function FollowedMatch({ code, onFollow }) {
           )}
         </View>
         <View className="flex-1">
-          <ScorecardTabs board={board} header={twoColumns ? null : header} />
+          <ScorecardTabs
+            board={board}
+            header={twoColumns ? null : header}
+            width={twoColumns ? Math.min(width / 2, WIDEST_TABS) : width}
+          />
         </View>
       </View>
       <Announcement text={reconnecting ? "Connection lost" : spokenScore(board)} />

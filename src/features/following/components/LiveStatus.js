@@ -1,5 +1,6 @@
 import { View } from "react-native";
-import { Notice, Tag } from "../../../components/index.js";
+import { Notice, Tag, useTextScale } from "../../../components/index.js";
+import { LARGE_TEXT } from "../../../theme/text.js";
 import { UNREADABLE, UPDATE } from "../messages.js";
 import LastChange from "./LastChange.js";
 
@@ -18,9 +19,11 @@ const STATE_TAGS = {
 export default function LiveStatus({ following }) {
   const { snapshot, changedAt, unreadable, reconnecting } = following;
   const stateHolds = !unreadable && !(reconnecting && snapshot.state === "live");
+  // Large text may need two lines, so it always has them.
+  const lines = useTextScale() >= LARGE_TEXT ? "min-h-[3rem] content-center" : "";
   return (
     <>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+      <View className={`flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 ${lines}`}>
         {stateHolds && <Tag {...STATE_TAGS[snapshot.state]} />}
         {reconnecting && (
           <View className="grow">

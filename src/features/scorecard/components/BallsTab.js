@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useImperativeHandle, useRef, useState } from "react";
 import { FlatList, View } from "react-native";
 import { cardsOf } from "../../../../core/cricket/index.js";
 import { Segments } from "../../../components/index.js";
@@ -20,8 +20,10 @@ function rowsOf(card, view) {
   return [...rows, { key: `${card.number}`, card }];
 }
 
-/** The feed, latest first. Props: those of ScorecardTabs. */
-export default function BallsTab({ board, header, onMarkPress, onBowlerPress }) {
+/** The feed, latest first. Props: those that ScorecardTabs gives each tab. */
+export default function BallsTab({ board, header, scrollRef, onMarkPress, onBowlerPress }) {
+  const list = useRef(null);
+  useImperativeHandle(scrollRef, () => list.current.getScrollResponder(), []);
   const [chosen, choose] = useState("balls");
   const cards = cardsOf(board);
   const isLong = cards.flatMap((card) => card.overByOver).length > FEW_OVERS;
@@ -39,6 +41,7 @@ export default function BallsTab({ board, header, onMarkPress, onBowlerPress }) 
   }
   return (
     <FlatList
+      ref={list}
       data={cards.flatMap((card) => rowsOf(card, view)).reverse()}
       renderItem={renderRow}
       tabIndex={0}

@@ -1,16 +1,17 @@
-import { ScrollBody } from "../../../components/index.js";
 import { Batting } from "./InningsFigures.js";
 import InningsPanels from "./InningsPanels.js";
+import TabBody from "./TabBody.js";
 
-/** Props: those of ScorecardTabs. */
-export default function BattingTab({ board, header, onPlayerPress }) {
+/** Props: those that ScorecardTabs gives each tab. */
+export default function BattingTab({ board, header, scrollRef, room, onPlayerPress }) {
   return (
-    <ScrollBody>
-      {header}
+    <TabBody header={header} scrollRef={scrollRef}>
       <InningsPanels
         board={board}
-        bodyOf={(card) => <Batting card={card} board={board} onPlayerPress={onPlayerPress} />}
+        bodyOf={(card) => (
+          <Batting card={card} board={board} room={room} onPlayerPress={onPlayerPress} />
+        )}
       />
-    </ScrollBody>
+    </TabBody>
   );
 }

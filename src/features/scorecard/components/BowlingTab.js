@@ -1,17 +1,18 @@
-import { ScrollBody } from "../../../components/index.js";
 import { Bowling } from "./InningsFigures.js";
 import InningsPanels from "./InningsPanels.js";
+import TabBody from "./TabBody.js";
 
-/** Props: those of ScorecardTabs. */
-export default function BowlingTab({ board, header, onPlayerPress }) {
+/** Props: those that ScorecardTabs gives each tab. */
+export default function BowlingTab({ board, header, scrollRef, room, onPlayerPress }) {
   return (
-    <ScrollBody>
-      {header}
+    <TabBody header={header} scrollRef={scrollRef}>
       <InningsPanels
         bowling
         board={board}
-        bodyOf={(card) => <Bowling card={card} board={board} onPlayerPress={onPlayerPress} />}
+        bodyOf={(card) => (
+          <Bowling card={card} board={board} room={room} onPlayerPress={onPlayerPress} />
+        )}
       />
-    </ScrollBody>
+    </TabBody>
   );
 }

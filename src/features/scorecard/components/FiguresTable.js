@@ -6,16 +6,31 @@ const GLYPH_WIDTHS = { ".": 4, 1: 6, M: 12, W: 14 };
 const DIGIT_WIDTH = 9.8;
 const WIDEST_LETTER = 12;
 const COLUMN_GAP = 10;
+// What a narrow column grows to, while names keep NAME_WIDTH.
+const EVEN_COLUMN = 34;
+const NAME_WIDTH = 116;
 // The screen's gutters, and the card's border and padding.
 const MARGINS = 58;
 
+/** A table's `room` in a screen, or a column of one, that is this wide. */
+export const roomIn = (width) => width - MARGINS;
+
+const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
+
 const widthOf = (figure) =>
-  [...String(figure)].reduce((sum, glyph) => sum + (GLYPH_WIDTHS[glyph] ?? DIGIT_WIDTH), 0);
+  sum([...String(figure)].map((glyph) => GLYPH_WIDTHS[glyph] ?? DIGIT_WIDTH));
+
+/** Widens the narrow columns towards `even`, by `spare` in all at most. */
+function evenedOut(widths, even, spare) {
+  const wants = widths.map((width) => Math.max(even - width, 0));
+  const share = spare > 0 ? Math.min(spare / sum(wants), 1) : 0;
+  return widths.map((width, index) => width + Math.floor(wants[index] * share));
+}
 
 const longestWord = (name) => Math.max(...name.split(" ").map((word) => word.length));
 
 /**
- * Names with their figures. Columns are as wide as their text. A name that has no room beside them
+ * Names with their figures. A figure never wraps. A name that has no room beside the columns
  * takes a line of its own, and where the columns alone do not fit, each figure carries its heading.
  * - heading, columns (their headings), and `lead`, the column that stands out
  * - lines: `{ id, name, note, figures }`, with `press`, props for Tappable, if it can be tapped
@@ -24,11 +39,15 @@ const longestWord = (name) => Math.max(...name.split(" ").map((word) => word.len
 export default function FiguresTable({ heading, columns, lead = columns[0], lines, room }) {
   const scale = useTextScale();
   const screen = useWindowDimensions();
-  const widths = columns.map((column, index) => {
+  const least = columns.map((column, index) => {
     const texts = [column, ...lines.map(({ figures }) => figures[index])];
-    return Math.ceil(Math.max(...texts.map(widthOf)) * scale) + COLUMN_GAP;
+    return Math.ceil((Math.max(...texts.map(widthOf)) + COLUMN_GAP) * scale);
   });
-  const nameRoom = widths.reduce((left, width) => left - width, room ?? screen.width - MARGINS);
+  const whole = room ?? roomIn(screen.width);
+  const wordWidth = (name = "") => longestWord(name) * WIDEST_LETTER * scale;
+  const forNames = Math.max(NAME_WIDTH * scale, ...lines.map(({ name }) => wordWidth(name)));
+  const widths = evenedOut(least, EVEN_COLUMN * scale, whole - sum(least) - forNames);
+  const nameRoom = whole - sum(widths);
   const fits = nameRoom >= 0;
 
   const cells = (figures) => (
@@ -76,7 +95,7 @@ export default function FiguresTable({ heading, columns, lead = columns[0], line
           <Label
             role="cell"
             variant="label"
-            className={longestWord(name) * WIDEST_LETTER * scale <= nameRoom ? "flex-1" : "shrink"}
+            className={wordWidth(name) <= nameRoom ? "flex-1" : "shrink"}
           >
             {name}
           </Label>

@@ -3,6 +3,10 @@ import { Icon, Label, Tappable } from "../../../components/index.js";
 
 /** The tab bar. Props: those that a bottom-tabs navigator gives its `tabBar`. */
 export default function FloatingTabs({ state, descriptors, navigation }) {
+  function open(key, name) {
+    navigation.emit({ type: "tabPress", target: key });
+    navigation.navigate(name);
+  }
   return (
     <View className="px-4 pt-1 pb-3">
       <View
@@ -18,7 +22,7 @@ export default function FloatingTabs({ state, descriptors, navigation }) {
               role="tab"
               label={name}
               aria-selected={active}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => open(key, name)}
               className={`min-h-12 flex-1 items-center justify-center rounded-[20px] py-1 ${active ? "bg-tint" : ""}`}
             >
               <Icon name={descriptors[key].options.icon} size={20} tone={tone} />

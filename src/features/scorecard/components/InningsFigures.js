@@ -29,9 +29,10 @@ const playerLine = (id, { card, board, onPlayerPress }) => ({
 
 /** What the total holds beside the batters' runs. */
 export function ExtrasAndLosses({ card: { extras, deducted, wickets } }) {
+  const kinds = extrasText(extras);
   return (
     <>
-      <Fact name="Extras" value={totalExtras(extras)} note={extrasText(extras)} />
+      {kinds !== "" && <Fact name="Extras" value={totalExtras(extras)} note={kinds} />}
       {deducted > 0 && (
         <Fact name="Runs lost" value={-deducted} note={`For ${countText(wickets, "wicket")}`} />
       )}

@@ -16,7 +16,11 @@ export default function MatchTerms({ board }) {
       {houseRules.length > 0 && (
         <View>
           <Label variant="label">House rules</Label>
-          <Label tone="soft">{sentences(houseRules)}</Label>
+          {houseRules.map((rule) => (
+            <Label key={rule} tone="soft">
+              {rule}
+            </Label>
+          ))}
         </View>
       )}
     </View>

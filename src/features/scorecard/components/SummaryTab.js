@@ -1,5 +1,4 @@
 import { fallTexts, isSuperOver, runRateOf } from "../../../../core/cricket/index.js";
-import { ScrollBody } from "../../../components/index.js";
 import OverBars from "../charts/OverBars.js";
 import Worm from "../charts/Worm.js";
 import { orDash } from "../text.js";
@@ -7,8 +6,9 @@ import Fact from "./Fact.js";
 import { ExtrasAndLosses, Partnerships } from "./InningsFigures.js";
 import InningsPanels from "./InningsPanels.js";
 import MatchTerms from "./MatchTerms.js";
+import TabBody from "./TabBody.js";
 
-function InningsSummary({ card, board }) {
+function InningsSummary({ card, board, room }) {
   return (
     <>
       <Fact name="Run rate" value={orDash(runRateOf(card))} />
@@ -21,24 +21,23 @@ function InningsSummary({ card, board }) {
           <Fact name="Runs per over">
             <OverBars card={card} board={board} />
           </Fact>
-          <Partnerships card={card} board={board} />
+          <Partnerships card={card} board={board} room={room} />
         </>
       )}
     </>
   );
 }
 
-/** Props: those of ScorecardTabs. */
-export default function SummaryTab({ board, header }) {
+/** Props: those that ScorecardTabs gives each tab. */
+export default function SummaryTab({ board, header, scrollRef, room }) {
   return (
-    <ScrollBody>
-      {header}
+    <TabBody header={header} scrollRef={scrollRef}>
       <MatchTerms board={board} />
       <Worm board={board} />
       <InningsPanels
         board={board}
-        bodyOf={(card) => <InningsSummary card={card} board={board} />}
+        bodyOf={(card) => <InningsSummary card={card} board={board} room={room} />}
       />
-    </ScrollBody>
+    </TabBody>
   );
 }

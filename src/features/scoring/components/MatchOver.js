@@ -1,7 +1,14 @@
 import { View } from "react-native";
 import { latestCard } from "../../../../core/cricket/index.js";
-import { Button, ScrollBody } from "../../../components/index.js";
-import { BestPerformers, OverMarks, ResultPanel, ShareResult } from "../../scorecard/index.js";
+import { Button, ScrollBody, useTextScale } from "../../../components/index.js";
+import { LARGE_TEXT } from "../../../theme/text.js";
+import {
+  BestPerformers,
+  OverMarks,
+  ResultPanel,
+  ShareResult,
+  Worm,
+} from "../../scorecard/index.js";
 import { PlayAgainButton } from "../../setup/index.js";
 import CorrectionNotice from "./CorrectionNotice.js";
 import TieOffer from "./TieOffer.js";
@@ -9,7 +16,9 @@ import TieOffer from "./TieOffer.js";
 /** A completed or abandoned match. Props: match, board, flow, notice, onScorecard. */
 export default function MatchOver({ match, board, flow, notice, onScorecard }) {
   const lastOver = latestCard(board)?.overByOver.at(-1);
-  const footer = (
+  // Three large buttons would pin half of a small screen.
+  const isLarge = useTextScale() >= LARGE_TEXT;
+  const lesserActions = (
     <View className="flex-row flex-wrap gap-2">
       <Button
         label="Reopen"
@@ -18,8 +27,13 @@ export default function MatchOver({ match, board, flow, notice, onScorecard }) {
         onPress={() => flow.choose({ type: "reopen" })}
       />
       <Button label="Scorecard" variant="outline" className="grow" onPress={onScorecard} />
-      <PlayAgainButton match={match} className="w-full" />
     </View>
+  );
+  const footer = (
+    <>
+      {!isLarge && lesserActions}
+      <PlayAgainButton match={match} />
+    </>
   );
   return (
     <ScrollBody footer={footer}>
@@ -28,7 +42,9 @@ export default function MatchOver({ match, board, flow, notice, onScorecard }) {
       <TieOffer match={match} flow={flow} />
       <BestPerformers board={board} />
       <ShareResult board={board} />
+      {isLarge && lesserActions}
       {lastOver && <OverMarks over={lastOver} onMarkPress={flow.openMark} />}
+      <Worm board={board} />
     </ScrollBody>
   );
 }
