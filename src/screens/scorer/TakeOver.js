@@ -1,5 +1,5 @@
 import { readScorerLink, scorerPath } from "../../../core/live/scorerLink.js";
-import { Loadable, Screen } from "../../components/index.js";
+import { Loadable, Screen, ScrollBody } from "../../components/index.js";
 import { TakeOverPanel, useFragment } from "../../features/sharing/index.js";
 
 const INCOMPLETE = {
@@ -15,16 +15,18 @@ export default function TakeOver({ route, navigation }) {
     readScorerLink(`/score/${code}${fragment}`) ?? readScorerLink(scorerPath({ code, key }));
   return (
     <Screen title="Take Over">
-      <Loadable error={!link && INCOMPLETE}>
-        {link && (
-          <TakeOverPanel
-            key={link.key}
-            code={link.code}
-            linkKey={link.key}
-            onScoring={(id) => navigation.replace("Match", { id })}
-          />
-        )}
-      </Loadable>
+      {link ? (
+        <TakeOverPanel
+          key={link.key}
+          code={link.code}
+          linkKey={link.key}
+          onScoring={(id) => navigation.replace("Match", { id })}
+        />
+      ) : (
+        <ScrollBody>
+          <Loadable error={INCOMPLETE} />
+        </ScrollBody>
+      )}
     </Screen>
   );
 }

@@ -14,7 +14,10 @@ const ABOUT =
 const NOTICES = {
   ready: { tint: "good", text: "Ready. Keep this link private." },
   sending: { tint: "caution", text: "Sending the match to the server…" },
-  behind: { tint: "caution", text: "Not ready: the server lacks this device's latest changes." },
+  behind: {
+    tint: "caution",
+    text: "Waiting for the server. Until then the link may miss balls, or not work.",
+  },
   refused: { text: "This server cannot hand the match over. Viewers still get the score." },
   withdrawing: {
     tint: "caution",
@@ -44,7 +47,12 @@ export default function HandOverSheet({ match, onClose }) {
   return (
     <Sheet onDismiss={onClose}>
       {/* Keyed, so that a double tap on Make does not land on Withdraw. */}
-      <SheetPage key={key} title={key ? "Scorer's link" : "Hand over scoring"} onClose={onClose}>
+      <SheetPage
+        key={key}
+        title={key ? "Scorer's link" : "Hand over scoring"}
+        footer={!key && <Button label="Make a scorer's link" onPress={() => handOver.offer(id)} />}
+        onClose={onClose}
+      >
         {notice && <Notice {...notice} />}
         {key ? (
           <>
@@ -56,10 +64,7 @@ export default function HandOverSheet({ match, onClose }) {
             <Button label="Withdraw link" variant="outline" onPress={() => handOver.withdraw(id)} />
           </>
         ) : (
-          <>
-            <Label className="pb-2">{ABOUT}</Label>
-            <Button label="Make a scorer's link" onPress={() => handOver.offer(id)} />
-          </>
+          <Label>{ABOUT}</Label>
         )}
       </SheetPage>
     </Sheet>

@@ -7,12 +7,12 @@ export default function MatchGlance({ match }) {
   const board = scoreboardOf(match);
   return (
     <>
-      <Label variant="heading">{fixtureText(board.teams)}</Label>
       {board.innings.length > 0 ? (
         <ScoreHeader board={board} />
       ) : (
         <Label tone="soft">The match has not started.</Label>
       )}
+      <Label variant="label">{fixtureText(board.teams)}</Label>
     </>
   );
 }

@@ -60,16 +60,21 @@ export default function TakeOverPanel({ code, linkKey: key, onScoring }) {
   const { match, problem, moved } = answer.request === request ? answer : {};
   const { canRetry, ...error } = PROBLEMS[problem] ?? {};
   const onRetry = canRetry && (() => setRequest({ ...request }));
-  if (!match) return <Loadable loading error={problem && { ...error, onRetry }} />;
+  if (!match)
+    return (
+      <ScrollBody>
+        <Loadable loading error={problem && { ...error, onRetry }} />
+      </ScrollBody>
+    );
   return (
     <ScrollBody
       footer={<Button label="Take over scoring" onPress={() => setRequest({ call: "takeOver" })} />}
     >
-      <MatchGlance match={match} />
       {moved?.unsentChanges && <Notice tint="caution" text={oldCopyText(moved)} />}
+      <MatchGlance match={match} />
       <Label tone="soft">
-        You get every ball so far, and the other phone stops scoring. Viewers keep the same code.
-        You can also open this link again later.
+        You get every ball so far, and the other phone stops scoring. Viewers keep the same code. If
+        it is not your turn yet, open this link again when it is.
       </Label>
     </ScrollBody>
   );
