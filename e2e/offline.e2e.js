@@ -35,7 +35,7 @@ async function upgradableServer(t) {
     return closing;
   });
 
-  const renamed = (text) => text.replace(/-[0-9a-f]{32}\.js/g, `-${"2".repeat(32)}.js`);
+  const renamed = (text) => text.replace(/-([0-9a-f]{16})([0-9a-f]{16})\.js/g, "-$2$1.js");
   async function rewrite(file, ending = "") {
     const text = await readFile(join(webRoot, file), "utf8");
     await rm(join(webRoot, file));

@@ -52,8 +52,9 @@ scenario("a viewer who joins in the last over sees the scorer's four tabs", asyn
   for (const tab of ["Batting", "Bowling", "Summary", "Balls"]) {
     const texts = [scorer, viewer].map(async ({ page }) => {
       await openTab(page, tab);
+      // The feed is drawn in batches, and ends on each innings' first ball.
       await page.waitForFunction(
-        (name) => name !== "Balls" || document.body.innerText.match(/Over 1 ·/g)?.length === 2,
+        (name) => name !== "Balls" || document.body.innerText.match(/^0\.1 /gm)?.length === 2,
         tab
       );
       return page.getByRole("tabpanel").innerText();
