@@ -87,7 +87,6 @@ export function createPublisher({ api, matches, outbox }) {
     resume,
     flush: queue.retryNow,
     check: (id) => queue.add([id]),
-    isShared,
 
     /** Starts publishing an open match, unless it is shared already. Returns its code. */
     share(id) {
