@@ -1,9 +1,8 @@
-const DAY_AND_TIME = new Intl.DateTimeFormat(undefined, {
-  day: "numeric",
-  month: "short",
-  year: "numeric",
-  hour: "numeric",
-  minute: "2-digit",
-});
+const PARTS = { day: "numeric", month: "short", hour: "numeric", minute: "2-digit" };
+const THIS_YEAR = new Intl.DateTimeFormat(undefined, PARTS);
+const OTHER_YEARS = new Intl.DateTimeFormat(undefined, { ...PARTS, year: "numeric" });
 
-export const dayAndTime = (time) => DAY_AND_TIME.format(time);
+export function dayAndTime(time) {
+  const isThisYear = new Date(time).getFullYear() === new Date().getFullYear();
+  return (isThisYear ? THIS_YEAR : OTHER_YEARS).format(time);
+}

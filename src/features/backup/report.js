@@ -1,6 +1,7 @@
 // What a backup did, in words.
 import { fixtureText } from "../../../core/cricket/index.js";
 import { MOST_BACKUP_BYTES } from "../../../core/record/backupText.js";
+import { firstFew } from "../../utils/firstFew.js";
 import { matchesText } from "../matches/index.js";
 
 const LIMIT = `${MOST_BACKUP_BYTES / 1e6} MB`;
@@ -20,11 +21,6 @@ const PROBLEMS = {
     "This device's storage is full or failing. Free some space, then open the file again for the rest.",
 };
 
-function namesOf(matches) {
-  const names = matches.slice(0, MOST_NAMED).map(({ teams }) => fixtureText(teams));
-  return names.join(", ") + (matches.length > MOST_NAMED ? " and more" : "");
-}
-
 const VERDICTS = {
   new: (count) => `Added ${count}.`,
   newer: (count) => `Brought ${count} up to date.`,
@@ -35,8 +31,10 @@ const VERDICTS = {
 
 function mergedLines(merged) {
   return Object.entries(VERDICTS).flatMap(([verdict, say]) => {
-    const matches = merged.filter((match) => match.verdict === verdict);
-    return matches.length > 0 ? say(matchesText(matches.length), namesOf(matches)) : [];
+    const names = merged
+      .filter((match) => match.verdict === verdict)
+      .map(({ teams }) => fixtureText(teams));
+    return names.length > 0 ? say(matchesText(names.length), firstFew(names, MOST_NAMED)) : [];
   });
 }
 

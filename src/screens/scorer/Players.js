@@ -8,7 +8,6 @@ export default function Players({ match, saved, navigation }) {
   return (
     <LineupForm
       title="Players"
-      subtitle="You can also name them as they play"
       actions={<IconButton icon="options-outline" label="Match setup" onPress={toSetup} />}
       match={match}
       saved={saved}

@@ -1,23 +1,32 @@
 import { View } from "react-native";
-import { Button, Icon, Label, Tappable, raiseTapShield } from "../../../components/index.js";
+import {
+  Button,
+  Icon,
+  Label,
+  Tappable,
+  raiseTapShield,
+  useTextScale,
+} from "../../../components/index.js";
+import { LARGE_TEXT } from "../../../theme/text.js";
 import { matchesText } from "../text.js";
 
 /** Heads a series' matches. Props: name, count, onPress. */
 export function SeriesHeading({ name, count, onPress }) {
+  const hasIcons = useTextScale() < LARGE_TEXT;
   return (
     <Tappable
       testID="series-row"
       onPress={onPress}
       className="flex-row items-center gap-3 rounded-2xl bg-band px-4 py-2.5"
     >
-      <Icon name="trophy-outline" tone="onFill" />
+      {hasIcons && <Icon name="trophy-outline" tone="onFill" />}
       <View className="flex-1">
         <Label variant="heading" tone="onFill">
           {name}
         </Label>
         <Label variant="caption" tone="onFill">{`${matchesText(count)} · Table and leaders`}</Label>
       </View>
-      <Icon name="chevron-forward" tone="onFill" />
+      {hasIcons && <Icon name="chevron-forward" tone="onFill" />}
     </Tappable>
   );
 }

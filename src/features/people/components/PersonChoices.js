@@ -1,5 +1,5 @@
 import { isNamed, nameKey } from "../../../../core/cricket/index.js";
-import { suggestionsFor } from "../../../../core/people/index.js";
+import { isCalled, suggestionsFor } from "../../../../core/people/index.js";
 import { Chip, ChipRow } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { lastPlayedText } from "../text.js";
@@ -20,38 +20,44 @@ export default function PersonChoices({ text, company, meant, held, onChoose }) 
     one?.person &&
     [...lineups.A, ...lineups.B, ...known].some(({ person }) => person === one.person);
 
-  const chips = suggestionsFor(isNamed({ name: text }) ? text : "", company)
+  function detailOf({ side, ...one }) {
+    if (side) return `Also in ${teams[side]}`;
+    return known.filter(isCalled(one.name)).length > 1 ? lastPlayedText(one) : undefined;
+  }
+  const offered = suggestionsFor(isNamed({ name: text }) ? text : "", company)
     .filter(({ name, person }) => person !== meant?.person || nameKey(name) !== nameKey(text))
-    .slice(0, MOST_OFFERED)
-    .map(({ name, person, side, ...last }) => (
-      <Chip
-        key={person}
-        label={name}
-        detail={side ? `Also in ${teams[side]}` : lastPlayedText(last)}
-        onPress={() => onChoose({ name, person })}
-      />
-    ));
-  if (
-    meant?.person &&
-    isElsewhere(held) &&
-    held.person !== meant.person &&
-    held.name !== meant.name
-  )
-    chips.push(
-      <Chip
-        key="renamed"
-        label={`Same person as ${held.name}`}
-        onPress={() => onChoose({ name: meant.name, person: held.person })}
-      />
-    );
-  if (isElsewhere(meant))
-    chips.push(
-      <Chip
-        key="new"
-        label="Someone new"
-        detail={`Also called ${meant.name}`}
-        onPress={() => onChoose({ name: meant.name, person: people.newId() })}
-      />
-    );
-  return chips.length > 0 && <ChipRow label="Suggestions">{chips}</ChipRow>;
+    .slice(0, MOST_OFFERED);
+  const mayBeRenamed =
+    meant?.person && isElsewhere(held) && held.person !== meant.person && held.name !== meant.name;
+  const choices = [
+    ...offered.map((one) => ({ ...one, key: one.person, label: one.name, detail: detailOf(one) })),
+    mayBeRenamed && {
+      ...meant,
+      person: held.person,
+      key: "renamed",
+      label: `Same person as ${held.name}`,
+    },
+    isElsewhere(meant) && {
+      name: meant.name,
+      key: "new",
+      label: "Someone new",
+      detail: `Also called ${meant.name}`,
+    },
+  ].filter(Boolean);
+
+  return (
+    choices.length > 0 && (
+      <ChipRow label="Suggestions">
+        {choices.map(({ key, label, detail, name, person }) => (
+          <Chip
+            key={key}
+            label={label}
+            detail={detail}
+            className="max-w-68"
+            onPress={() => onChoose({ name, person: person ?? people.newId() })}
+          />
+        ))}
+      </ChipRow>
+    )
+  );
 }

@@ -1,35 +1,47 @@
 import { View } from "react-native";
-import { Label, Panel } from "../../../components/index.js";
+import { Label, Panel, useTextScale } from "../../../components/index.js";
+import { LARGE_TEXT } from "../../../theme/text.js";
 import { leaderLists } from "../text.js";
 
+const Rank = ({ rank }) => (
+  <View
+    className={`size-7 items-center justify-center rounded-full ${rank === 1 ? "bg-primary" : "bg-tint"}`}
+  >
+    <Label variant="mark" tone={rank === 1 ? "onPrimary" : "primary"}>
+      {rank}
+    </Label>
+  </View>
+);
+
+/** Under large text the rank and the figure go above, so that the name has the whole width. */
 function LeaderRow({ rank, leader: { name, team, figure, detail } }) {
+  const isLarge = useTextScale() >= LARGE_TEXT;
+  const total = (
+    <Label variant="heading" tone="primary" className="ml-auto">
+      {figure}
+    </Label>
+  );
   return (
-    <View role="listitem" className="flex-row items-center gap-2 border-t border-line px-3 py-2">
+    <View
+      role="listitem"
+      className="flex-row flex-wrap items-center gap-x-2 border-t border-line px-3 py-2"
+    >
+      <Rank rank={rank} />
+      {isLarge && total}
       <View
-        className={`size-7 items-center justify-center rounded-full ${rank === 1 ? "bg-primary" : "bg-tint"}`}
+        className={`flex-row flex-wrap items-baseline gap-x-2 ${isLarge ? "w-full" : "flex-1"}`}
       >
-        <Label variant="mark" tone={rank === 1 ? "onPrimary" : "primary"}>
-          {rank}
+        <Label variant="label" className="max-w-full">
+          {name}
         </Label>
-      </View>
-      <View className="flex-1">
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
-            <Label variant="label" className="max-w-full">
-              {name}
-            </Label>
-            <Label variant="caption" tone="soft" className="max-w-full">
-              {team}
-            </Label>
-          </View>
-          <Label variant="heading" tone="primary" className="shrink-0">
-            {figure}
-          </Label>
-        </View>
-        <Label variant="caption" tone="soft">
+        <Label variant="caption" tone="soft" className="max-w-full">
+          {team}
+        </Label>
+        <Label variant="caption" tone="soft" className="w-full">
           {detail}
         </Label>
       </View>
+      {!isLarge && total}
     </View>
   );
 }

@@ -17,7 +17,7 @@ function FieldWithOffers({ names, value, onChangeText, ...field }) {
       {offers.length > 0 && (
         <ChipRow label="Suggestions">
           {offers.slice(0, MOST_OFFERED).map((name) => (
-            <Chip key={name} label={name} onPress={() => onChangeText(name)} />
+            <Chip key={name} label={name} className="max-w-68" onPress={() => onChangeText(name)} />
           ))}
         </ChipRow>
       )}

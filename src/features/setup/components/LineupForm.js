@@ -1,7 +1,17 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { View } from "react-native";
 import { LIMITS, TEAMS, countText, limitText, teamOf } from "../../../../core/cricket/index.js";
-import { Button, Chip, Label, Notice, Row, Screen, ScrollBody } from "../../../components/index.js";
+import {
+  Button,
+  Chip,
+  Label,
+  Notice,
+  Row,
+  Screen,
+  ScrollBody,
+  useTextScale,
+} from "../../../components/index.js";
+import { LARGE_TEXT } from "../../../theme/text.js";
 import { PersonChoices } from "../../people/index.js";
 import { useLineupEditor } from "../hooks/useLineupEditor.js";
 import PasteSheet from "./PasteSheet.js";
@@ -23,6 +33,11 @@ export default function LineupForm({ match, saved, onContinue, children, ...scre
   const placeText = (place) =>
     `Player ${lineups[teamOf(place.id)].indexOf(place) + 1} of ${teams[teamOf(place.id)]}`;
 
+  // A browser lets a growing footer, or a new line above, push the field out of sight.
+  useEffect(() => {
+    inputs.get(editor.active)?.parentElement?.scrollIntoView?.({ block: "nearest" });
+  }, [inputs, editor.active, typing, match]);
+
   function moveOnFrom(place) {
     const next = places[places.indexOf(place) + 1];
     return next && (() => inputs.get(next.id).focus());
@@ -37,17 +52,14 @@ export default function LineupForm({ match, saved, onContinue, children, ...scre
       moveOnFrom(place)?.();
     }
     return (
-      // A browser lets a growing footer cover the field.
-      <View onLayout={() => inputs.get(id)?.scrollIntoView?.({ block: "nearest" })}>
-        <PersonChoices
-          key={id}
-          text={text}
-          company={editor.companyOf(teamOf(id), id)}
-          meant={error ? null : place}
-          held={held}
-          onChoose={choose}
-        />
-      </View>
+      <PersonChoices
+        key={id}
+        text={text}
+        company={editor.companyOf(teamOf(id), id)}
+        meant={error ? null : place}
+        held={held}
+        onChoose={choose}
+      />
     );
   }
 
@@ -64,13 +76,17 @@ export default function LineupForm({ match, saved, onContinue, children, ...scre
     );
   }
 
+  // Under large text, suggestions and a notice together would hide the field.
+  const isLarge = useTextScale() >= LARGE_TEXT;
+  const suggests = active && !(isLarge && wrong && wrong !== active);
+  const notifies = !(isLarge && suggests);
   const footer = (
     <>
-      {active && suggestionsFor(active)}
-      {wrong && <Notice text={`Correct the name of ${placeText(wrong)}.`} />}
-      {done && !wrong && (
-        <View className="flex-row items-center gap-2">
-          <Notice tint="good" text={done.text} className="flex-1" />
+      {suggests && suggestionsFor(active)}
+      {notifies && wrong && <Notice text={`Correct the name of ${placeText(wrong)}.`} />}
+      {notifies && done && !wrong && (
+        <View className={isLarge ? "gap-2" : "flex-row items-center gap-2"}>
+          <Notice tint="good" text={done.text} className={isLarge ? "" : "flex-1"} />
           <Button label="Undo" variant="outline" onPress={editor.undo} />
         </View>
       )}
@@ -81,6 +97,9 @@ export default function LineupForm({ match, saved, onContinue, children, ...scre
     <Screen {...screen} sheet={editor.pasting && <PasteSheet editor={editor} />}>
       {children}
       <ScrollBody footer={footer}>
+        <Label variant="caption" tone="soft" className="-my-2">
+          You can also name them as they play.
+        </Label>
         {TEAMS.map((team) => (
           <View key={team} role="group" aria-label={teams[team]} className="pb-2">
             <View className="flex-row flex-wrap items-center justify-between gap-2">

@@ -12,7 +12,9 @@ export default function SetupRow({ match, onPress }) {
     countText(overs, "over"),
     `${A.length} v ${B.length}`,
     rulesName(rules),
-  ];
+    match.series,
+    match.knockout,
+  ].filter(Boolean);
   return (
     <Row label="Match setup" icon="options-outline" detail={parts.join(" · ")} onPress={onPress} />
   );

@@ -33,7 +33,12 @@ export default function TeamField({
       {matching.length > 0 && (
         <ChipRow label={`Remembered teams for side ${team}`}>
           {matching.slice(0, MOST_OFFERED).map((each) => (
-            <Chip key={each.key} label={each.name} onPress={() => onPick(each)} />
+            <Chip
+              key={each.key}
+              label={each.name}
+              className="max-w-68"
+              onPress={() => onPick(each)}
+            />
           ))}
         </ChipRow>
       )}

@@ -1,12 +1,5 @@
 import { useState } from "react";
-import {
-  countText,
-  isNamed,
-  lineupsOf,
-  otherTeam,
-  readName,
-  teamOf,
-} from "../../../../core/cricket/index.js";
+import { countText, isNamed, lineupsOf, readName, teamOf } from "../../../../core/cricket/index.js";
 import {
   hasLineEnd,
   hasSeparator,
@@ -20,15 +13,10 @@ import {
 } from "../../../../core/people/index.js";
 import { raiseTapShield } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
+import { firstFew } from "../../../utils/firstFew.js";
 import { useCompany } from "../../people/index.js";
 
 const MOST_NAMED = 3;
-
-function leftOutText(leftOut) {
-  if (leftOut.length === 0) return "";
-  const more = leftOut.length > MOST_NAMED ? ` and ${leftOut.length - MOST_NAMED} more` : "";
-  return ` Left out: ${leftOut.slice(0, MOST_NAMED).join(", ")}${more}.`;
-}
 
 const only = (typing, keeps) =>
   Object.fromEntries(Object.entries(typing).filter(([id, each]) => keeps(id, each)));
@@ -75,18 +63,15 @@ export function useLineupEditor(saved, match) {
   function readList({ team, from, text }) {
     const { names, leftOut, error } = readNameList(text, { team, teams });
     if (error) return { error };
-    return {
-      names,
-      aside: leftOutText(leftOut),
-      ...withList(companyOf(team), names, from, people.newId),
-    };
+    const aside = leftOut.length > 0 ? ` Left out: ${firstFew(leftOut, MOST_NAMED)}.` : "";
+    return { names, aside, ...withList(companyOf(team), names, from, people.newId) };
   }
 
   function fill(list) {
     const { names, aside, lineups: filled, error } = readList(list);
     setPasting(error ? list : null);
     if (error) return;
-    arrange(filled, `${countText(names.length, "name")} put into ${teams[list.team]}.${aside}`);
+    arrange(filled, `${countText(names.length, "name")} pasted.${aside}`);
     setTyping((all) => only(all, (id) => teamOf(id) !== list.team));
   }
 
@@ -139,12 +124,7 @@ export function useLineupEditor(saved, match) {
     },
     add: (team) => arrange(withAdded(lineups, team)),
     moveUp: ({ id }) => move(withMovedUp, id),
-    moveAcross: (place) =>
-      move(
-        withMovedAcross,
-        place.id,
-        `${place.name} moved to ${teams[otherTeam(teamOf(place.id))]}.`
-      ),
+    moveAcross: (place) => move(withMovedAcross, place.id, `${place.name} changed sides.`),
     drop: (place) => move(withDropped, place.id, isNamed(place) && `${place.name} dropped.`),
     undo: () => arrange(done.before),
   };
