@@ -66,6 +66,8 @@ for (const colorScheme of ["light", "dark"]) {
     await look("free-hit");
     await walk("Wicket", "Retired");
     await tap("Back");
+    await walk("Other");
+    await tap("Back");
     await walk("Run out", "1", "Player 1", "Keeper's end", "Close");
     await tap("Choose the new batter", "Player 3");
     await walk("No-ball", "+6", "More", "Penalty runs");
@@ -83,7 +85,10 @@ for (const colorScheme of ["light", "dark"]) {
     await tap("Close");
     await walk("Menu", "Revise overs and target");
     await tap("Back");
-    await walk("Rename a player");
+    for (const row of ["Players", "Team names", "Toss", "Rules", "Series", "Award the match"]) {
+      await walk(row);
+      await tap("Back");
+    }
     await tap("Close");
     await walk("Share");
     const path = `/watch/${await page.getByTestId("code").innerText()}`;

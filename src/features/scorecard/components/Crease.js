@@ -2,11 +2,11 @@ import { memo } from "react";
 import { View } from "react-native";
 import { latestCard } from "../../../../core/cricket/index.js";
 import { Label, Tappable, useTextScale } from "../../../components/index.js";
+import { LARGE_TEXT } from "../../../theme/text.js";
 import { bowlingText } from "../text.js";
 
 // A longer name is a size smaller and wraps, so that two Mohammeds can be told apart.
 const SHORT_NAME = 12;
-const LARGE_TEXT = 1.2;
 const SIZES = {
   usual: { short: "label", long: "small", figures: "label" },
   large: { short: "title", long: "heading", figures: "title" },
@@ -77,7 +77,7 @@ const PlayerCell = memo(function PlayerCell({
 
 /** The batters and the bowler, while there are any. Props: board, large, onPlayerPress(id). */
 export default function Crease({ board, large = false, onPlayerPress }) {
-  const sideBySide = useTextScale() <= LARGE_TEXT;
+  const sideBySide = useTextScale() < LARGE_TEXT;
   const { batting, bowling, closed, ballsPerOver } = latestCard(board);
   if (board.mode === "quick" || closed) return null;
 

@@ -1,6 +1,5 @@
-import { View } from "react-native";
 import { refusalOf } from "../../../../core/cricket/index.js";
-import { Button } from "../../../components/index.js";
+import { Button, SideBySide } from "../../../components/index.js";
 
 const SUPER_OVER = { type: "superOver" };
 
@@ -8,19 +7,14 @@ const SUPER_OVER = { type: "superOver" };
 export default function TieOffer({ match, flow, onSuperOver }) {
   if (refusalOf(match, SUPER_OVER)) return null;
   return (
-    <View className="flex-row gap-2">
+    <SideBySide>
       <Button
         label="Tie-break"
         hint="Names the winner"
         variant="outline"
-        className="flex-1"
         onPress={() => flow.open({ name: "award" })}
       />
-      <Button
-        label="Super Over"
-        className="flex-1"
-        onPress={() => flow.apply(SUPER_OVER, onSuperOver)}
-      />
-    </View>
+      <Button label="Super Over" onPress={() => flow.apply(SUPER_OVER, onSuperOver)} />
+    </SideBySide>
   );
 }

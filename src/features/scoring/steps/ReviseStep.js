@@ -1,4 +1,3 @@
-import { View } from "react-native";
 import {
   LIMITS,
   latestCard,
@@ -6,7 +5,7 @@ import {
   refusalOf,
   scoreboardOf,
 } from "../../../../core/cricket/index.js";
-import { Button, Field, SheetPage } from "../../../components/index.js";
+import { Button, Field, SheetPage, SideBySide } from "../../../components/index.js";
 
 /** New overs and, from the break on, a new target, as one entry. */
 export default function ReviseStep({ page, match, flow, typed, onType }) {
@@ -31,16 +30,15 @@ export default function ReviseStep({ page, match, flow, typed, onType }) {
 
   const field = (name) => ({
     inputMode: "numeric",
-    className: "flex-1",
     value: texts[name],
     onChangeText: (text) => onType({ [name]: text }),
   });
   return (
     <SheetPage {...page} title="Revise" subtitle={isChase ? "For the chase" : "For both innings"}>
-      <View className="flex-row gap-3">
+      <SideBySide className="gap-3">
         <Field {...field("overs")} label="Overs" error={oversError} />
         {isChase && <Field {...field("target")} label="Target" error={target.error} />}
-      </View>
+      </SideBySide>
       <Button label="Apply" disabled={Boolean(oversError ?? target.error)} onPress={apply} />
     </SheetPage>
   );

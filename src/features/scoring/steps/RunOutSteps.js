@@ -63,6 +63,7 @@ export function WhoIsOutStep({ page, names, flow, moment, enter, outcome }) {
           key={part}
           label={names[out]}
           detail={part}
+          instant
           className="min-h-14"
           onPress={() => choose(out)}
         />
@@ -78,6 +79,7 @@ export function WhichEndStep({ page, enter, outcome }) {
         <Row
           key={end}
           label={name}
+          instant
           className="min-h-14"
           onPress={() => enter({ ...outcome, end })}
         />
