@@ -4,7 +4,7 @@ import { join as joinPath } from "node:path";
 import axe from "axe-core";
 import { asStored } from "../tools/asStored.js";
 import { playScript } from "../tools/script.js";
-import { storageOf } from "./support/browser.js";
+import { storageOf, storedTexts } from "./support/browser.js";
 import { button, sees, shown } from "./support/scorer.js";
 import { join, longPress, openTab, scenario } from "./support/suite.js";
 
@@ -137,7 +137,7 @@ function withNames(match, names) {
 
 /** A chase with the longest names, a 14-ball over and a free hit. */
 function crowdedMatch() {
-  const name = (letter) => `${letter}${"m".repeat(14)} ${"W".repeat(14)}`;
+  const name = (letter) => `Mohammed Azharuddin Siddiqui ${letter}`;
   const script =
     "start A1 A2 B1, penalty 99, 6, end, start B1 B2 A1, wd, 4, nb+2lb, wd+4, 6, 1b, wd, nb+6, 2, wd, wd+1, 0, wd, nb";
   const { match } = playScript(
@@ -233,9 +233,12 @@ scenario(
 );
 
 scenario("a dark start is dark before the app's script has run", async (open) => {
-  const chosen = [{ name: "settings", value: '{"format":1,"theme":"dark"}' }];
-  for (const options of [{ colorScheme: "dark" }, { colorScheme: "light", stored: chosen }]) {
-    const { page } = await open(options);
+  for (const colorScheme of ["dark", "light"]) {
+    const { page, tap } = await open({ colorScheme });
+    if (colorScheme === "light") {
+      await tap("Settings", page.getByRole("radio", { name: "Dark" }));
+      await storedTexts(page);
+    }
     await page.route("**/*.js", (route) => route.abort());
     await page.reload();
     const ground = await page.evaluate(

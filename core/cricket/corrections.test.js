@@ -37,7 +37,7 @@ testCases([
     { "first.batting.A2.out": "bowled", "first.batting.A1.out": "retired hurt" }],
   ["a hurt batter picked by mistake keeps the earlier runs", `${START}, 4, 6, retire A1 hurt, batter A3, 0 lbw, batter A1, 2, replace A1 A4`,
     { "first.batting.A1.runs": 10, "first.batting.A1.out": "retired hurt", "first.batting.A4.runs": 2 }],
-  ["a batter recorded too late changes places", `${START}, 0 lbw, batter A3, 4, 0 lbw, batter A4, 6, replace A3 A4`,
+  ["a batter entered too late changes places", `${START}, 0 lbw, batter A3, 4, 0 lbw, batter A4, 6, replace A3 A4`,
     { "first.batting.A4.runs": 4, "first.batting.A3.runs": 6, striker: "A3" }],
   ["a batter is replaced in an earlier innings", `${START}, 4, end, start B1 B2 A1, 0, replace A1 A3 innings 1`, { "first.batting.A3.runs": 4, bowler: "A1" }],
   ["a late arrival can take over earlier balls", `${START}, 4, players A 6, players B 6, replace A1 A6, bowler-of 1 B6`,

@@ -8,7 +8,7 @@ export const leaverOf = (innings, mark) =>
   mark?.out && !innings.crease.includes(mark.out) ? mark.out : null;
 
 /**
- * The log as a list of items, each an `entry` with what it meant when it was recorded:
+ * The log as a list of items, each an `entry` with what it meant when it was entered:
  * - innings: its number, and `mark` and `over` for a ball or event
  * - alone: a batter was alone before it
  * - leaver: the batter who left by it

@@ -18,6 +18,7 @@ export {
 export { lineupsOf, openersOf } from "./details.js";
 export * from "./dismissals.js";
 export { comingInnings } from "./effects.js";
+export { fieldersFor } from "./fielders.js";
 export { nameKey, readName, readNumber, readTeamNames } from "./fields.js";
 export * from "./figures.js";
 export { dismissalRefusal, endMatters, runChoices } from "./legality.js";

@@ -142,7 +142,7 @@ function creditBatter(line, mark) {
   if (boundary === 6) line.sixes += 1;
 }
 
-/** The count waits one ball short of a whole over, until the over's end is recorded. */
+/** The count waits one ball short of a whole over, until the over's end is entered. */
 function countBall(innings, mark, worth) {
   const { over, bowler } = innings;
   const { ballsPerOver } = innings.rules;

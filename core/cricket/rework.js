@@ -43,8 +43,8 @@ const nameNow = (walk, id) => walk.names.get(id) ?? id;
 
 /** From here on, each of the two stands wherever the log would have named the other. */
 function exchange(walk, one, other) {
-  const recordedAs = (id) => [...walk.names].find(([, now]) => now === id)?.[0] ?? id;
-  const [first, second] = [recordedAs(one), recordedAs(other)];
+  const enteredAs = (id) => [...walk.names].find(([, now]) => now === id)?.[0] ?? id;
+  const [first, second] = [enteredAs(one), enteredAs(other)];
   walk.names.set(first, other).set(second, one);
 }
 
@@ -196,7 +196,7 @@ export function rework(setup, draft, names = []) {
     lastBalls,
     lastBall: draft.findLastIndex(isBall),
     latecomers: new Set(added.map(({ entry }) => entry.player)),
-    // Who each recorded name now stands for, and the recorded leavers who now stay in.
+    // Who each entered name now stands for, and the entered leavers who now stay in.
     names: new Map(names),
     stayed: new Set(),
     // Why an end is empty, should a later ball need it filled.

@@ -9,13 +9,15 @@ import SideBySide from "./SideBySide.js";
  * - label, onConfirm: the button that goes ahead
  */
 export default function Confirmation({ text, label, onConfirm, ...page }) {
+  const footer = (
+    <SideBySide>
+      <Button label="Cancel" variant="outline" className="grow" onPress={page.onClose} />
+      <Button label={label} variant="danger" className="grow" onPress={onConfirm} />
+    </SideBySide>
+  );
   return (
-    <SheetPage {...page}>
-      <Label className="pb-2">{text}</Label>
-      <SideBySide>
-        <Button label="Cancel" variant="outline" className="grow" onPress={page.onClose} />
-        <Button label={label} variant="danger" className="grow" onPress={onConfirm} />
-      </SideBySide>
+    <SheetPage {...page} footer={footer}>
+      <Label>{text}</Label>
     </SheetPage>
   );
 }

@@ -1,12 +1,15 @@
 import { useId } from "react";
 import { View } from "react-native";
+import { LARGE_TEXT, hasLongWord } from "../theme/text.js";
 import Icon from "./Icon.js";
 import Label from "./Label.js";
 import Tappable from "./Tappable.js";
+import { useTextScale } from "./useTextScale";
 
 /**
  * A bordered choice, as in a sheet. Other props go to Tappable.
- * - label, icon, tone: its name, the Ionicon before it, and their colour
+ * - label, icon, tone: its name, the Ionicon before it, and their colour. Large text takes the
+ *   icon's room
  * - detail: a line below. It lies over the button, so that the button's text is just its name.
  * - value: what is chosen now, shown on the right
  * - refusal: disables it, and shows the refusal's message as its detail
@@ -23,6 +26,9 @@ export default function Row({
 }) {
   const noteId = useId();
   const note = refusal?.message ?? detail;
+  const large = useTextScale() >= LARGE_TEXT;
+  const usualVariant = refusal ? "body" : "label";
+  const hasIcon = Boolean(icon) && !large;
   return (
     <View
       className={`rounded-xl border border-key-line ${refusal ? "border-dashed" : "bg-run-key"} ${className}`}
@@ -36,26 +42,33 @@ export default function Row({
         {...props}
         className={`min-h-12 grow flex-row items-center gap-3 px-3 pt-1 ${note ? "pb-[1.375rem]" : "pb-1"}`}
       >
-        {icon && (
+        {hasIcon && (
           <View className={note ? "-mb-[1.125rem]" : ""}>
             <Icon name={icon} tone={refusal ? "faint" : tone} />
           </View>
         )}
         <View className="shrink grow flex-row flex-wrap items-center justify-between gap-x-3">
           <Label
-            variant={refusal ? "body" : "label"}
+            variant={large && hasLongWord(label) ? "small" : usualVariant}
             tone={refusal ? "soft" : tone}
             className="max-w-full"
           >
             {label}
           </Label>
-          {value && <Label className="max-w-full">{value}</Label>}
+          {value && (
+            <Label
+              variant={large && hasLongWord(value) ? "caption" : "body"}
+              className="max-w-full"
+            >
+              {value}
+            </Label>
+          )}
         </View>
         {value && <Icon name="chevron-down" size={18} tone="soft" />}
       </Tappable>
       {note && (
         <View
-          className={`pointer-events-none -mt-[1.375rem] pr-3 pb-1 ${icon ? "pl-[46px]" : "pl-3"}`}
+          className={`pointer-events-none -mt-[1.375rem] pr-3 pb-1 ${hasIcon ? "pl-[46px]" : "pl-3"}`}
         >
           <Label id={noteId} variant="caption" tone="soft">
             {note}

@@ -1,5 +1,6 @@
+import { useRef } from "react";
 import { ScrollView, View } from "react-native";
-import { LARGE_TEXT } from "../theme/text.js";
+import { LARGE_TEXT, hasLongWord } from "../theme/text.js";
 import IconButton from "./IconButton.js";
 import Label from "./Label.js";
 import Notice from "./Notice.js";
@@ -11,13 +12,26 @@ import { useTextScale } from "./useTextScale";
  * - title, subtitle: the question, and a line under it
  * - error: why the last answer was refused
  * - footer: stays in sight below the children
+ * - opensAtEnd: for children whose commonest answer comes last, in case they do not all fit
  * - onBack: shows the back arrow
  * - onClose: for the close button
  */
-export default function SheetPage({ title, subtitle, error, footer, onBack, onClose, children }) {
+export default function SheetPage({
+  title,
+  subtitle,
+  error,
+  footer,
+  opensAtEnd = false,
+  onBack,
+  onClose,
+  children,
+}) {
+  const body = useRef(null);
+  const toEnd = () => body.current?.scrollToEnd({ animated: false });
   useShieldOnChange(title);
   // Under large text the fixed header would leave no room for the choices.
   const large = useTextScale() >= LARGE_TEXT;
+  const largeTitle = hasLongWord(title) ? "small" : "heading";
   const caption = subtitle && (
     <Label variant="caption" tone="soft">
       {subtitle}
@@ -28,7 +42,7 @@ export default function SheetPage({ title, subtitle, error, footer, onBack, onCl
       <View className={`flex-row items-center pr-1 pb-2 ${onBack ? "pl-1" : "pl-4"}`}>
         {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} />}
         <View className="flex-1">
-          <Label id="sheet-title" role="heading" variant={large ? "heading" : "title"}>
+          <Label id="sheet-title" role="heading" variant={large ? largeTitle : "title"}>
             {title}
           </Label>
           {!large && caption}
@@ -37,6 +51,8 @@ export default function SheetPage({ title, subtitle, error, footer, onBack, onCl
       </View>
       {error && <Notice text={error} className="mx-4 mb-2" />}
       <ScrollView
+        ref={body}
+        onContentSizeChange={opensAtEnd ? toEnd : undefined}
         style={{ flexGrow: 0 }}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-2 px-4 pb-4"

@@ -30,6 +30,9 @@ export const TEXT_GROWTH = {
 /** The text scale from which words no longer fit side by side on a small phone. */
 export const LARGE_TEXT = 1.25;
 
+/** Whether large text must be a size smaller, for each word to fit a line of a small phone. */
+export const hasLongWord = (text) => /\S{13}/.test(text);
+
 export const TEXT_TONES = {
   ink: "text-ink",
   soft: "text-soft",

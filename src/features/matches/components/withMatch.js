@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { Screen, Placeholder } from "../../../components/index.js";
+import { Loadable, Screen } from "../../../components/index.js";
 import { useSavedMatch } from "../../../hooks/useSavedMatch.js";
 import { PROBLEMS } from "../problems.js";
 
@@ -9,15 +9,10 @@ export function withMatch(page) {
   return function MatchRoute({ route, navigation }) {
     const { status, match, saved } = useSavedMatch(route.params.id);
     if (match) return <Page key={match.id} match={match} saved={saved} navigation={navigation} />;
+    const problem = PROBLEMS[status];
     return (
       <Screen title="Match">
-        {PROBLEMS[status] && (
-          <Placeholder
-            icon="alert-circle-outline"
-            {...PROBLEMS[status]}
-            onRetry={status === "failed" && saved.sync}
-          />
-        )}
+        <Loadable error={problem && { ...problem, onRetry: status === "failed" && saved.sync }} />
       </Screen>
     );
   };

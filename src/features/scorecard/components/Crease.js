@@ -98,7 +98,12 @@ export default function Crease({ board, large = false, onPlayerPress }) {
       <View className={`grow gap-1 ${sideBySide ? "flex-row" : ""}`}>
         <PlayerCell part="Striker" shared={sideBySide} {...batter(board.striker)} />
         {!board.rules.oneBatter && (
-          <PlayerCell part="Non-striker" shared={sideBySide} {...batter(board.nonStriker)} />
+          <PlayerCell
+            part="Non-striker"
+            shared={sideBySide}
+            {...batter(board.nonStriker)}
+            name={board.players[board.nonStriker] ?? "Nobody"}
+          />
         )}
       </View>
       <PlayerCell

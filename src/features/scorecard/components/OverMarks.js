@@ -4,11 +4,11 @@ import { countText } from "../../../../core/cricket/index.js";
 import { Label } from "../../../components/index.js";
 import BallMark from "./BallMark.js";
 
-/** One over's balls. Props: over, and onMarkPress(mark) where they can be corrected. */
-function OverMarks({ over: { number, runs, marks }, onMarkPress }) {
+/** One over's balls. Props: over, `cramped` (see ScorePanel), and onMarkPress(mark) where they can be corrected. */
+function OverMarks({ over: { number, runs, marks }, cramped = false, onMarkPress }) {
   return (
     <View>
-      <Label variant="small" tone="soft">
+      <Label variant={cramped ? "mark" : "small"} tone="soft">
         {`Over ${number} · ${countText(runs, "run")}`}
       </Label>
       <View className="-mx-0.5 flex-row flex-wrap">

@@ -27,7 +27,7 @@ export default function ScorePanel({ board, large = false, cramped = false, badg
         {`${innings.number > 2 ? `${inningsName(innings.number)} · ` : ""}${board.teams[innings.team]}`}
       </Label>
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <Label testID="score" variant={large ? "bigScore" : "score"}>
+        <Label testID="score" variant={large ? "bigScore" : "score"} className="self-start">
           {scoreText(innings)}
         </Label>
         <View className="grow items-end">

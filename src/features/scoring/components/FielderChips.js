@@ -1,21 +1,8 @@
 import { ScrollView, View } from "react-native";
-import {
-  DISMISSALS,
-  SUBSTITUTE,
-  otherTeam,
-  positionOf,
-  teamOf,
-  undoTarget,
-} from "../../../../core/cricket/index.js";
+import { DISMISSALS, fieldersFor, positionOf, undoTarget } from "../../../../core/cricket/index.js";
 import { Label, Tappable } from "../../../components/index.js";
 
 const MOST_IN_ONE_ROW = 4;
-
-/** Who could have fielded the ball, or null if it names no fielder. */
-export function fieldersFor(match, ball) {
-  if (!ball?.striker || !DISMISSALS[ball.dismissal]?.fielded) return null;
-  return [...positionOf(match).sides[otherTeam(teamOf(ball.striker))], SUBSTITUTE];
-}
 
 export const fielderLabel = (match, id) => match.players[id]?.name ?? "Substitute";
 

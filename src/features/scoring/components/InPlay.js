@@ -9,9 +9,9 @@ import { Button, ScrollBody } from "../../../components/index.js";
 import { Crease, FreeHitBanner, ScorePanel } from "../../scorecard/index.js";
 import { useScoringLayout } from "../hooks/useScoringLayout.js";
 import CorrectionNotice from "./CorrectionNotice.js";
-import FinishOffer from "./FinishOffer.js";
 import Pad from "./Pad.js";
 import RecentOvers from "./RecentOvers.js";
+import StandingResult from "./StandingResult.js";
 import UndoRow from "./UndoRow.js";
 
 const REMINDERS = { batter: "Choose the new batter", bowler: "Choose the next bowler" };
@@ -23,6 +23,8 @@ export default function InPlay({ match, board, flow, notice }) {
   const undoable = undoTarget(match);
   const messages = (notice ? 1 : 0) + (MESSAGES[next] ?? 0);
   const { padHeight, large, cramped, overRows } = useScoringLayout(match.setup, messages);
+  const standing = <StandingResult match={match} />;
+  const finish = <Button label="Finish" onPress={() => flow.choose({ type: "finish" })} />;
   // A reopened walkover has no score.
   if (board.innings.length === 0) {
     return (
@@ -30,15 +32,18 @@ export default function InPlay({ match, board, flow, notice }) {
         footer={
           <>
             <UndoRow match={match} flow={flow} />
-            <FinishOffer match={match} flow={flow} />
+            {finish}
           </>
         }
-      />
+      >
+        {standing}
+      </ScrollBody>
     );
   }
   return (
     <>
       <ScrollView testID="score-area" tabIndex={0} contentContainerClassName="grow gap-1 px-4 pb-1">
+        {next === "finish" && standing}
         <ScorePanel
           board={board}
           large={large}
@@ -50,12 +55,13 @@ export default function InPlay({ match, board, flow, notice }) {
       <RecentOvers
         overs={latestCard(board).overByOver}
         rows={overRows}
+        cramped={cramped}
         onMarkPress={flow.openMark}
       />
       <View className="gap-1 px-4">
-        <CorrectionNotice text={notice} />
+        <CorrectionNotice text={notice} cramped={cramped} />
         {REMINDERS[next] && <Button label={REMINDERS[next]} onPress={flow.prompt} />}
-        {next === "finish" && <FinishOffer match={match} flow={flow} />}
+        {next === "finish" && finish}
       </View>
       <Pad
         flow={flow}

@@ -20,12 +20,14 @@ function Strip({ children }) {
 
 /**
  * The latest overs, since mistakes are noticed a few balls late. Props: overs (the innings' all),
- * rows (with room for only one, this over and the last share it), onMarkPress(mark).
+ * rows (with room for only one, this over and the last share it), cramped, onMarkPress(mark).
  */
-export default function RecentOvers({ overs, rows, onMarkPress }) {
+export default function RecentOvers({ overs, rows, cramped, onMarkPress }) {
   const shown = overs
     .slice(-Math.max(rows, 2))
-    .map((over) => <OverMarks key={over.number} over={over} onMarkPress={onMarkPress} />);
+    .map((over) => (
+      <OverMarks key={over.number} over={over} cramped={cramped} onMarkPress={onMarkPress} />
+    ));
   return (
     <View>
       {rows === 1 ? (

@@ -4,6 +4,7 @@ import {
   ENDS,
   ballNumber,
   describe,
+  fieldersFor,
   inningsName,
   positionOf,
   runChoices,
@@ -12,7 +13,7 @@ import { Label, Notice, Row, SheetPage } from "../../../components/index.js";
 import ActionRow from "../components/ActionRow.js";
 import BallKeys, { ballKeysFor } from "../components/BallKeys.js";
 import CorrectionPage from "../components/CorrectionPage.js";
-import { fielderLabel, fieldersFor } from "../components/FielderChips.js";
+import { fielderLabel } from "../components/FielderChips.js";
 import Key from "../components/Key.js";
 import KeyRow from "../components/KeyRow.js";
 import PlayerChoices from "../components/PlayerChoices.js";
@@ -29,6 +30,7 @@ export function BallStep({ page, match, names, flow, number }) {
     <CorrectionPage
       {...page}
       {...shared}
+      opensAtEnd
       title={`${ballNumber(ball)} · ${describe(ball)}`}
       subtitle={
         bowler
@@ -118,7 +120,7 @@ export function OutcomeStep({ page, match, flow, moment, enter, correction }) {
   const refusal = Object.values(refusals).find(Boolean);
   const isDisabled = (label) => Boolean(refusals[label]);
   return (
-    <SheetPage {...page} {...heading}>
+    <SheetPage {...page} {...heading} opensAtEnd>
       {refusal && <Notice tint="caution" text={`Some keys are off. ${refusal.message}`} />}
       <KeyRow>
         <Key
@@ -144,7 +146,7 @@ export function OutcomeStep({ page, match, flow, moment, enter, correction }) {
   );
 }
 
-const CAME_IN_LATER = { message: "Recorded as coming in later" };
+const CAME_IN_LATER = { message: "Entered as coming in later" };
 
 /** Who came in after a wicket that was missed. `action` is the correction that needs to know. */
 export function IncomingStep({ page, match, flow, moment, action }) {
@@ -159,7 +161,7 @@ export function IncomingStep({ page, match, flow, moment, action }) {
     <SheetPage {...page} title="Who came in?" subtitle="They take over the later balls">
       {ids.map(refusalOf).includes(CAME_IN_LATER) && (
         <Label variant="caption" tone="soft">
-          If the right one is recorded as coming in later, pick whoever really came in then.
+          If the right one is entered as coming in later, pick whoever really came in then.
           Afterwards tap either name, and Wrong player, to exchange the two.
         </Label>
       )}

@@ -32,7 +32,7 @@ export default function ExtraStep({ page, match, flow, enter, outcome }) {
   const title = [CALL_NAMES[call], BYE_NAMES[byes]].filter(Boolean).join(" + ");
   const offTheBat = call === "noball" && !byes;
   return (
-    <SheetPage {...page} title={title} subtitle={subtitle}>
+    <SheetPage {...page} title={title} subtitle={subtitle} opensAtEnd>
       {offTheBat && <RareRunKeys onChoose={(runs) => enter({ ...outcome, ...runs })} />}
       <KeyRow className="justify-end">
         {offTheBat &&

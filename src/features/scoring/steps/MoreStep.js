@@ -52,7 +52,7 @@ export default function MoreStep({ page, match, flow, moment, enter }) {
   const subtitle =
     moment.refusal?.message ?? "Runs off the bat. D is declared: the batters keep their ends";
   return (
-    <SheetPage {...page} title="More" subtitle={subtitle}>
+    <SheetPage {...page} title="More" subtitle={subtitle} opensAtEnd>
       {moment.isNow && <OtherEntries match={match} flow={flow} innings={moment.innings} />}
       {!moment.refusal && (
         <>

@@ -27,7 +27,7 @@ export default function PenaltyStep({ page, match, flow, moment, mark, typed, on
   );
   const { value, error } = readNumber(amount ?? "", LIMITS.penalty);
   return (
-    <SheetPage {...page} title="Penalty runs" subtitle="With no ball bowled">
+    <SheetPage {...page} title="Penalty runs" subtitle="With no ball bowled" opensAtEnd>
       <Segments
         label="Whose total"
         options={{ [batting]: teams[batting], [otherTeam(batting)]: teams[otherTeam(batting)] }}

@@ -24,6 +24,7 @@ export function RunOutStep({ page, match, flow, moment, enter, outcome, dismissa
       {...page}
       title={DISMISSALS[dismissal].name}
       subtitle="Runs completed before the wicket fell"
+      opensAtEnd
     >
       {isRunOut && moment.isNow && !outcome.call && !outcome.byes && (
         <ActionRow

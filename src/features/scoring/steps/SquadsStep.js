@@ -38,7 +38,7 @@ export default function SquadsStep({ page, match, names, flow }) {
   return (
     <SheetPage {...page} title="Players">
       {TEAMS.map((team) => (
-        <View key={team} role="group" aria-label={teams[team]} className="gap-2">
+        <View key={team} role="group" aria-label={teams[team]} className="gap-2 pb-2">
           <Label variant="heading">{`${teams[team]} · ${countText(sides[team].length, "player")}`}</Label>
           <AddPlayerRow match={match} flow={flow} team={team} />
           {mode === "quick" ? dropRow(sides[team].at(-1)) : sides[team].map(playerRow)}
