@@ -1,5 +1,6 @@
 /** Sizes in rem follow the reader's text size. Those in px belong to shapes that cannot grow. */
 export const TEXT_STYLES = {
+  hugeScore: "font-heading text-[84px] leading-[92px]",
   bigScore: "font-heading text-[64px] leading-[70px]",
   score: "font-heading text-[48px] leading-[52px]",
   title: "font-heading text-xl leading-[1.625rem]",
@@ -18,6 +19,7 @@ export const TEXT_STYLES = {
 /** How far a phone's large-text setting may enlarge text, and the styles that stop sooner. */
 export const MOST_TEXT_GROWTH = 2;
 export const TEXT_GROWTH = {
+  hugeScore: 1,
   bigScore: 1,
   score: 1.1,
   bar: 1.1,

@@ -12,7 +12,7 @@ const SIZES = {
   large: { short: "title", long: "heading", figures: "title" },
 };
 
-/** A player, on a row that may be `shared`. Figures with a `legend` stand right of the name. */
+/** A player, on a row that may be `shared`. A `legend` names the figures. */
 const PlayerCell = memo(function PlayerCell({
   part,
   id,
@@ -26,7 +26,10 @@ const PlayerCell = memo(function PlayerCell({
   const onStrike = part === "Striker";
   const box = `min-h-11 grow justify-center rounded-xl border px-2 py-px ${shared ? "shrink basis-0" : ""} ${onStrike ? "border-primary bg-tint" : "border-line bg-card"}`;
   const nameLabel = (
-    <Label variant={name.length > SHORT_NAME ? size.long : size.short} className="shrink">
+    <Label
+      variant={name.length > SHORT_NAME ? size.long : size.short}
+      className={shared ? "" : "shrink grow"}
+    >
       {name}
     </Label>
   );
@@ -36,27 +39,30 @@ const PlayerCell = memo(function PlayerCell({
       {part}
     </Label>
   );
-  const line = "flex-row flex-wrap items-baseline justify-between gap-x-1";
-  const content = legend ? (
-    <>
-      <View className={line}>
-        {nameLabel}
-        {figuresLabel}
-      </View>
-      <View className={line}>
-        {partLabel}
-        <Label variant="small" tone="soft">
-          {legend}
-        </Label>
-      </View>
-    </>
-  ) : (
+  const line = `flex-row flex-wrap items-baseline justify-between ${shared ? "gap-x-1" : "gap-x-3"}`;
+  const content = shared ? (
     <>
       {nameLabel}
       <View className={line}>
         {figuresLabel}
         {partLabel}
       </View>
+    </>
+  ) : (
+    <>
+      <View className={line}>
+        {nameLabel}
+        {!legend && partLabel}
+        {figuresLabel}
+      </View>
+      {legend && (
+        <View className={line}>
+          {partLabel}
+          <Label variant="small" tone="soft">
+            {legend}
+          </Label>
+        </View>
+      )}
     </>
   );
   return id && onPress ? (

@@ -22,7 +22,8 @@ export default function InPlay({ match, board, flow, notice }) {
   const next = awaited(match);
   const undoable = undoTarget(match);
   const messages = (notice ? 1 : 0) + (MESSAGES[next] ?? 0);
-  const { padHeight, large, cramped, overRows } = useScoringLayout(match.setup, messages);
+  const { padHeight, size, overRows } = useScoringLayout(match.setup, messages);
+  const cramped = size === "cramped";
   const standing = <StandingResult match={match} />;
   const finish = <Button label="Finish" onPress={() => flow.choose({ type: "finish" })} />;
   // A reopened walkover has no score.
@@ -44,13 +45,8 @@ export default function InPlay({ match, board, flow, notice }) {
     <>
       <ScrollView testID="score-area" tabIndex={0} contentContainerClassName="grow gap-1 px-4 pb-1">
         {next === "finish" && standing}
-        <ScorePanel
-          board={board}
-          large={large}
-          cramped={cramped}
-          badge={board.freeHit && <FreeHitBanner small />}
-        />
-        <Crease board={board} large={large} onPlayerPress={flow.openPlayer} />
+        <ScorePanel board={board} size={size} badge={board.freeHit && <FreeHitBanner small />} />
+        <Crease board={board} large={size === "large"} onPlayerPress={flow.openPlayer} />
       </ScrollView>
       <RecentOvers
         overs={latestCard(board).overByOver}

@@ -10,13 +10,15 @@ const HEIGHTS = {
   over: 60,
   keyRow: 54,
   message: 52,
-  largePrint: 80,
+  // What each roomier size adds.
+  large: 80,
+  huge: 140,
 };
 const PAD = { share: 0.37, least: 230, most: 380 };
 
 /**
- * Shares out the screen: the pad's height, the rows of overs, and whether the score and the names
- * are `large` or `cramped`. `messages` is how many lines or buttons stand above the pad.
+ * Shares out the screen: the pad's height, the rows of overs, and the `size` of the score and the
+ * names (see ScorePanel). `messages` is how many lines or buttons stand above the pad.
  */
 export function useScoringLayout({ mode, rules }, messages) {
   const { height } = useWindowDimensions();
@@ -27,12 +29,13 @@ export function useScoringLayout({ mode, rules }, messages) {
   const text =
     HEIGHTS.score + (mode === "detailed" ? HEIGHTS.crease : 0) + messages * HEIGHTS.message;
   const spare = height - top - bottom - HEIGHTS.topBar - padHeight - text * scale;
-  const large = spare >= 2 * HEIGHTS.over + HEIGHTS.largePrint * scale;
-  const forOvers = spare - (large ? HEIGHTS.largePrint * scale : 0);
+  const roomy = mode === "quick" ? "huge" : "large";
+  const isRoomy = spare >= 2 * HEIGHTS.over + HEIGHTS[roomy] * scale;
+  const forOvers = spare - (isRoomy ? HEIGHTS[roomy] * scale : 0);
+  const tight = spare < 2 * HEIGHTS.over && scale > 1 ? "cramped" : "usual";
   return {
     padHeight,
-    large,
-    cramped: spare < 0 && scale > 1,
+    size: isRoomy ? roomy : tight,
     overRows: Math.max(Math.floor(forOvers / HEIGHTS.over), 1),
   };
 }
