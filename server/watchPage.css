@@ -26,7 +26,7 @@
   flex-direction: column;
   justify-content: center;
   min-height: 52px;
-  padding: calc(4px + min(9px, var(--if-large))) 16px calc(4px + min(9px, var(--if-large))) 52px;
+  padding: calc(4px + min(9px, var(--if-large))) 52px;
 }
 #served-score section {
   display: flex;
@@ -80,7 +80,16 @@
 #served-score .title {
   font: 700 1.25rem/1.625rem sans-serif;
 }
+#served-score h1 {
+  font: 700 20px/26px sans-serif;
+}
+#served-score .total {
+  min-width: 7.5rem;
+  margin-left: auto;
+  text-align: right;
+}
 #served-score .score {
+  align-self: start;
   font-size: 48px;
   line-height: 52px;
 }
@@ -95,6 +104,8 @@
   align-items: center;
   min-height: 3.25rem;
   color: var(--color-primary);
+  font-size: max(1rem, 1.25rem - var(--if-large));
+  line-height: max(1.375rem, 1.625rem - var(--if-large));
   overflow-wrap: anywhere;
 }
 #served-score .result ~ .pair {

@@ -59,7 +59,7 @@ function scoreMarkup(board) {
   const card = latestCard(board);
   if (board.result) {
     const totals = cardsOf(board).map((each) =>
-      row(text("side", sideText(board, each)), text("title", scoreLine(each)))
+      row(text("side", sideText(board, each)), text("title total", scoreLine(each)))
     );
     return [text("title result", board.result), ...totals];
   }
@@ -74,7 +74,7 @@ function scoreMarkup(board) {
 }
 
 const coverMarkup = (board) => `<div id="served-score"><main>
-<header><h1 class="title">Live View</h1>${text("code", `Code ${board.code}`)}</header>
+<header><h1>Live View</h1>${text("code", `Code ${board.code}`)}</header>
 <section>${text("status", "Connecting…")}
 ${board.nextCode ? `<a href="${watchPath(board.nextCode)}">Watch the next match</a>` : ""}
 <div class="panel">${scoreMarkup(board).join("")}</div></section></main></div>`;

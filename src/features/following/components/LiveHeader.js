@@ -1,16 +1,18 @@
 import { View } from "react-native";
 import { cardsOf, latestCard, scoreLine } from "../../../../core/cricket/index.js";
 import { sideText } from "../../../../core/live/totals.js";
-import { Label, Panel, Placeholder } from "../../../components/index.js";
+import { Label, Panel, Placeholder, useTextScale } from "../../../components/index.js";
+import { LARGE_TEXT } from "../../../theme/text.js";
 import { BestPerformers, FreeHitBanner, ScoreHeader } from "../../scorecard/index.js";
 import { comingText, contextTexts, lastWicketText } from "../text.js";
 
 function FinalScore({ board }) {
+  const isLarge = useTextScale() >= LARGE_TEXT;
   return (
     <Panel className="gap-1 px-3 py-2">
       {/* Room for two lines each, so the totals stay put when the served page's font gives way. */}
       <View className="min-h-[3.25rem] justify-center">
-        <Label variant="title" tone="primary">
+        <Label variant={isLarge ? "heading" : "title"} tone="primary">
           {board.result}
         </Label>
       </View>
@@ -22,7 +24,9 @@ function FinalScore({ board }) {
           <Label variant="label" className="shrink grow basis-[6rem]">
             {sideText(board, card)}
           </Label>
-          <Label variant="title">{scoreLine(card)}</Label>
+          <Label variant="title" className="ml-auto min-w-[7.5rem] shrink text-right">
+            {scoreLine(card)}
+          </Label>
         </View>
       ))}
     </Panel>
