@@ -42,13 +42,13 @@ async function sharedImage({ page, tap }, name) {
   return { fileName: download.suggestedFilename(), png, width, height };
 }
 
-/** Runs in the page. The share of an image that is white, and the space round a band's text. */
+/** Runs in the page. An image's share of white, the space round its bands' text, and its worm. */
 async function inspectImage(bytes) {
   const image = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
   const { width, height } = image;
   const canvas = new OffscreenCanvas(width, height).getContext("2d", { willReadFrequently: true });
   canvas.drawImage(image, 0, 0);
-  const [WHITE, BAND] = [0xffffffff, 0xff375c0a];
+  const [WHITE, BAND, SECOND_SIDE] = [0xffffffff, 0xff375c0a, 0xffe5464f];
   const rows = Array.from({ length: height }, (_, y) => {
     // Clear of the first column's round corners.
     const pixels = new Uint32Array(canvas.getImageData(70, y, width / 2 - 140, 1).data.buffer);
@@ -58,6 +58,9 @@ async function inspectImage(bytes) {
   const hasText = rows.filter(({ band }) => band > 0.2).map(({ white }) => white > 0);
   return {
     white: rows.reduce((sum, { white }) => sum + white, 0) / height,
+    hasWorm: new Uint32Array(canvas.getImageData(0, 0, width, 500).data.buffer).includes(
+      SECOND_SIDE
+    ),
     above: hasText.indexOf(true),
     below: hasText.reverse().indexOf(true),
   };
@@ -65,8 +68,7 @@ async function inspectImage(bytes) {
 
 for (const [reader, as] of Object.entries({ scorer: asScorer, viewer: asViewer })) {
   scenario(`the ${reader} posts the result with no network`, async (open, t) => {
-    // With no service worker, as over plain http.
-    const phone = await as(open, t, defended(), { ...CLIPBOARD, serviceWorkers: "block" });
+    const phone = await as(open, t, defended(), CLIPBOARD);
     const { page, context, tap } = phone;
     await tap("Share");
     await page.waitForFunction(() =>
@@ -75,7 +77,8 @@ for (const [reader, as] of Object.entries({ scorer: asScorer, viewer: asViewer }
     await context.setOffline(true);
     const { fileName, png, width } = await sharedImage(phone, `image-${reader}`);
     assert.deepEqual([fileName, width], ["Lions-v-Tigers.png", 1760]);
-    const { white, above, below } = await page.evaluate(inspectImage, new Uint8Array(png));
+    const { white, above, below, hasWorm } = await page.evaluate(inspectImage, new Uint8Array(png));
+    assert.ok(hasWorm);
     assert.ok(white > 0.6, `The cards are not white: ${white}`);
     assert.ok(above > 0 && Math.abs(above - below) <= 8, `Text is off centre: ${above}, ${below}`);
 

@@ -14,7 +14,7 @@
   box-sizing: border-box;
   margin: 0;
   /* About as wide as Montserrat, so that lines wrap alike. */
-  letter-spacing: 0.045em;
+  letter-spacing: 0.04em;
 }
 #served-score main {
   max-width: 1100px;
@@ -74,6 +74,7 @@
 }
 #served-score .side {
   flex: 1 1 6rem;
+  letter-spacing: 0.025em;
   font-size: 0.875rem;
   line-height: 1.25rem;
 }

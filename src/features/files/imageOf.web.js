@@ -18,12 +18,23 @@ export const prepareImages = () => void import("html2canvas").catch(() => {});
  * The renderer paints a shadow over its card. It also draws a word that changes direction letter by
  * letter, which unjoins Arabic: digits, and the fences round a name, need text nodes of their own.
  */
-function simplify(_document, copy) {
+function simplify(copy) {
   for (const node of copy.querySelectorAll("*")) {
     node.style.boxShadow = "none";
     const parts = node.childElementCount === 0 ? node.textContent.split(DIRECTION_CHANGES) : [];
     if (parts.length > 1) node.replaceChildren(...parts);
   }
+}
+
+/** The renderer's own copy of a chart would take hundreds of styles for each of its shapes. */
+function copyShapes(element, copy) {
+  const charts = copy.querySelectorAll("svg");
+  element.querySelectorAll("svg").forEach(({ children }, index) => {
+    for (const shape of children) {
+      const { fill, stroke } = getComputedStyle(shape);
+      Object.assign(charts[index].appendChild(shape.cloneNode(true)).style, { fill, stroke });
+    }
+  });
 }
 
 export async function imageOf(element) {
@@ -35,8 +46,11 @@ export async function imageOf(element) {
       SHARPNESS,
       Math.sqrt(MOST_PIXELS / (element.offsetWidth * element.offsetHeight))
     ),
-    ignoreElements: (node) => !isNeeded(node),
-    onclone: simplify,
+    ignoreElements: (node) => !isNeeded(node) || Boolean(node.ownerSVGElement),
+    onclone(_document, copy) {
+      simplify(copy);
+      copyShapes(element, copy);
+    },
     logging: false,
   });
   return canvas.toDataURL().split(",")[1];

@@ -51,15 +51,15 @@ export default function FollowedMatch({ code, onFollow }) {
 
   const invite = <IconButton icon="share-social" label="Share" onPress={() => setInviting(true)} />;
   const status = (
-    <>
+    <View className="gap-2 pb-1">
       <LiveStatus following={following} />
       {next}
-    </>
+    </View>
   );
   const pinsStatus = twoColumns || textScale < LARGE_TEXT;
   const header = (
     <View>
-      {!pinsStatus && <View className="gap-2 pb-1">{status}</View>}
+      {!pinsStatus && status}
       <LiveHeader board={board} />
     </View>
   );
@@ -72,7 +72,7 @@ export default function FollowedMatch({ code, onFollow }) {
       sheet={inviting && <InviteSheet board={board} onClose={() => setInviting(false)} />}
     >
       <View className={`flex-1 ${twoColumns ? "flex-row" : ""}`}>
-        <View className={`gap-2 pl-4 ${twoColumns ? "w-[47%] max-w-[440px]" : "pr-4 pb-1"}`}>
+        <View className={`gap-1 pl-4 ${twoColumns ? "w-[47%] max-w-[440px]" : "pr-4"}`}>
           {pinsStatus && status}
           {twoColumns && (
             <ScrollView tabIndex={0} contentContainerClassName="pt-1 pb-4">

@@ -46,6 +46,8 @@ export default function BallsTab({ board, header, scrollRef, onMarkPress, onBowl
       renderItem={renderRow}
       tabIndex={0}
       initialNumToRender={14}
+      // Or it would draw ten screens ahead as soon as it opens.
+      windowSize={5}
       contentContainerClassName="grow px-4 pb-4"
       ListHeaderComponent={
         header || isLong ? (
