@@ -31,7 +31,13 @@ export default function SendFileButton({ makeFile, failure, ...button }) {
   return (
     <>
       {failed && <Notice text={failure} />}
-      <Button {...button} disabled={busy || button.disabled} aria-busy={busy} onPress={send} />
+      <Button
+        {...button}
+        icon={busy ? "hourglass-outline" : button.icon}
+        disabled={busy || button.disabled}
+        aria-busy={busy}
+        onPress={send}
+      />
     </>
   );
 }
