@@ -76,6 +76,7 @@ export async function longPress(locator, ms = 700) {
 export const marksOn = (scope) =>
   scope
     .getByRole("img")
+    .and(scope.locator(":not(svg, [data-testid=chart])"))
     .or(scope.getByRole("button", { name: /^Ball \d+:/ }))
     .evaluateAll((marks) => marks.map((mark) => mark.innerText.replace("\n", "")));
 

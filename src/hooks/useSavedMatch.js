@@ -1,8 +1,14 @@
-import { useStore } from "zustand";
+import { useSyncExternalStore } from "react";
 import { useServices } from "../context/ServicesContext.js";
 
-/** A match's `view` (see savedMatch.js), with `saved`, through which it is changed. */
-export function useSavedMatch(id) {
+const ignoreChanges = () => () => {};
+
+/**
+ * A match's `view` (see savedMatch.js), with `saved`, through which it is changed. While `hidden`,
+ * a change draws nothing.
+ */
+export function useSavedMatch(id, { hidden = false } = {}) {
   const saved = useServices().matches.open(id);
-  return { ...useStore(saved.view), saved };
+  const { subscribe, getState } = saved.view;
+  return { ...useSyncExternalStore(hidden ? ignoreChanges : subscribe, getState), saved };
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { memo, useEffect, useState } from "react";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { View } from "react-native";
@@ -11,7 +12,8 @@ const DELETE_ACTION = [{ name: "longpress", label: "Delete" }];
 
 /** A match in the list. Props: id, and onOpen and onHold, which get `{ id, match }`. */
 function MatchRow({ id, onOpen, onHold }) {
-  const { status, match, unsaved } = useSavedMatch(id);
+  // Home stays mounted under Scoring, where every ball would draw this row again.
+  const { status, match, unsaved } = useSavedMatch(id, { hidden: !useIsFocused() });
   const { seriesIndex } = useServices();
   useEffect(() => seriesIndex.note({ id, match }), [seriesIndex, id, match]);
   // In a browser, letting go of a long-press is also a click, on whatever is under the finger.

@@ -1,3 +1,4 @@
+import { dequal } from "dequal";
 import { memo } from "react";
 import { View } from "react-native";
 import { DISMISSALS, boundaryOf, describe } from "../../../../core/cricket/index.js";
@@ -67,4 +68,5 @@ function BallMark({ mark, onPress }) {
   );
 }
 
-export default memo(BallMark);
+// By value, because the replay after an Undo makes every mark anew.
+export default memo(BallMark, dequal);

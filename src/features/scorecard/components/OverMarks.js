@@ -1,3 +1,4 @@
+import { dequal } from "dequal";
 import { memo } from "react";
 import { View } from "react-native";
 import { countText } from "../../../../core/cricket/index.js";
@@ -20,4 +21,4 @@ function OverMarks({ over: { number, runs, marks }, cramped = false, onMarkPress
   );
 }
 
-export default memo(OverMarks);
+export default memo(OverMarks, dequal);
