@@ -4,7 +4,7 @@ import { generatedSeries } from "../testing/generatedSeries.js";
 import { openFile, savedFile } from "./support/backup.js";
 import { storageOf, storedTexts } from "./support/browser.js";
 import { cutWords } from "./support/cutWords.js";
-import { sees, seesScore } from "./support/scorer.js";
+import { button, sees, seesScore } from "./support/scorer.js";
 import { scenario } from "./support/suite.js";
 
 const picture = (page, name) => page.screenshot({ path: `e2e/screenshots/backup-${name}.png` });
@@ -12,6 +12,7 @@ const picture = (page, name) => page.screenshot({ path: `e2e/screenshots/backup-
 scenario("a backup brings matches, series and teams to another device, once", async (open) => {
   const stored = storageOf(generatedSeries({ count: 3, overs: 2 }));
   const old = await open({ path: "/settings", stored });
+  await old.tap("Teams and people", "Forget Lions", "Forget", "Back");
   const { name, buffer } = await savedFile(old);
   assert.match(name, /^Cricket-backup-\d{4}-\d\d-\d\d-\d{4}\.json$/);
   await sees(old.page, "The backup holds 3 matches.");
@@ -27,7 +28,9 @@ scenario("a backup brings matches, series and teams to another device, once", as
   await fresh.tap("Back");
   await sees(fresh.page, /^3 matches/);
   await fresh.tap("New Match");
-  await sees(fresh.page, "गली टाइगर्स");
+  await fresh.tap(button(fresh.page, "गली टाइगर्स").first());
+  await sees(fresh.page, /^11 players: Dev, Gurpreet/);
+  assert.equal(await button(fresh.page, "Lions").count(), 0);
 });
 
 scenario(

@@ -6,7 +6,7 @@ import { asStored } from "../tools/asStored.js";
 import { playOn } from "../tools/script.js";
 import { storageOf, storedTexts } from "./support/browser.js";
 import { button, sees, seesScore, shown } from "./support/scorer.js";
-import { scenario } from "./support/suite.js";
+import { publishedCode, scenario } from "./support/suite.js";
 
 const NAMES = {
   A: ["Ravi", "Amit", "Sunil", "Imran", "Joseph", "Karan", "Neha", "Omkar"],
@@ -167,7 +167,7 @@ scenario("a spelling fix keeps the person, and a newcomer or a namesake is new",
 });
 
 scenario("openers outlast a restart, Back, Players and a change of mode", async (open) => {
-  const { page, tap } = await open(atTheResult);
+  const { page, tap, enter } = await open(atTheResult);
   await tap("Play again", "Striker: Ravi", "Neha", "Opening bowler: Dev", "Tariq");
   await restart(page);
   await tap("Players", "Move Amit up", "Continue", "Back", shown(page, "Setup"));
@@ -180,6 +180,12 @@ scenario("openers outlast a restart, Back, Players and a change of mode", async 
   await tap("Start");
   await page.getByTestId("Striker").getByText("Neha").waitFor();
   await page.getByTestId("Bowler").getByText("Tariq").waitFor();
+
+  await enter("4", "end");
+  await tap("Striker: Dev", "Pooja");
+  await restart(page);
+  await enter("start");
+  await page.getByTestId("Striker").getByText("Pooja").waitFor();
 });
 
 scenario("New Match outlasts Back and a restart, and Quick sides can be uneven", async (open) => {
@@ -206,7 +212,19 @@ scenario("refused input leaves the last good value whole", async (open) => {
   await sees(page, "Correct the name of Player 1 of Tigers.");
   assert.deepEqual((await matchesOn(page))[0].players, LAST_WEEK.players);
 
-  await tap("Back", "Settings");
+  const tamil = "திருவல்லிக்கேணி கிரிக்கெட் கிளப்";
+  await tap("Match setup");
+  await field(page, "Team B").fill(tamil);
+  for (const text of ["T", ""]) await field(page, "Team A").fill(text);
+  await field(page, "Series (optional)").fill("Monsoon Cup");
+  await field(page, "Knockout round (optional)").fill("x".repeat(31));
+  const [{ setup, series, knockout }] = await matchesOn(page);
+  assert.deepEqual(
+    [setup.teams, series, knockout],
+    [{ A: "Tigers", B: tamil }, "Monsoon Cup", null]
+  );
+
+  await tap("Back", "Back", "Settings");
   for (const text of ["6", "60"]) await field(page, "Default overs").fill(text);
   await restart(page);
   assert.equal(await field(page, "Default overs").inputValue(), "10");
@@ -229,6 +247,15 @@ scenario(
     await seesScore(page, "5/0");
   }
 );
+
+scenario("a viewer reads the rules, and the runs that a wicket cost", async (open) => {
+  const scorer = await open(atTheResult);
+  await scorer.tap("Play again", "Start");
+  const { page } = await open({ path: `/watch/${await publishedCode(scorer)}/summary` });
+  await scorer.enter("0 bowled");
+  await seesScore(page, "-5/1");
+  for (const rule of ["2 overs a bowler", "A wicket costs 5", "No LBW"]) await sees(page, rule);
+});
 
 scenario("a forgotten team and person stay forgotten", async (open) => {
   const { page, tap } = await open({ stored });

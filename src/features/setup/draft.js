@@ -62,6 +62,11 @@ export function readDraft(draft, base) {
   });
   const { series, knockout } = { ...base, ...draft };
   const named = readSeries({ series, knockout });
+  const goodNames = byTeam((team) => names[team].value ?? base.teams[team]);
+  const goodSeries = readSeries({
+    series: named.errors?.series ? base.series : series,
+    knockout: named.errors?.knockout ? base.knockout : knockout,
+  });
   return {
     teams: byTeam((team) => ({ text: texts[team], error: names[team].error })),
     overs,
@@ -70,12 +75,12 @@ export function readDraft(draft, base) {
     series: { series, knockout },
     isValid: hasNames && !overs.error && !players.error && !rules.problem && !named.errors,
     choices: {
-      teams: hasNames ? byTeam((team) => names[team].value) : base.teams,
+      teams: readTeamNames(goodNames.A, goodNames.B).B.error ? base.teams : goodNames,
       mode,
       overs: overs.value,
       rules: rules.rules,
       lineups,
-      ...(named.value ?? { series: base.series, knockout: base.knockout }),
+      ...goodSeries.value,
     },
   };
 }
