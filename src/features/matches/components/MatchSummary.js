@@ -10,6 +10,7 @@ const STATE_TAGS = {
   break: { label: "Innings break", tint: "caution" },
   completed: { label: "Completed", tint: "good" },
   abandoned: { label: "Abandoned", tint: "plain" },
+  moved: { label: "Handed over", tint: "plain" },
 };
 
 /** A match's teams, score and state. Props: match, unsaved. */
@@ -23,7 +24,7 @@ export default function MatchSummary({ match, unsaved }) {
           {`${dayAndTime(match.createdAt)} · ${match.knockout ?? countText(match.setup.overs, "over")}`}
         </Label>
         {unsaved && <Tag label="Not saved" tint="danger" />}
-        <Tag {...STATE_TAGS[board.state]} />
+        <Tag {...STATE_TAGS[match.moved ? "moved" : board.state]} />
       </View>
       <TeamScores scores={scoresOf(board)} />
       {outcome && (
