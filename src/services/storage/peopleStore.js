@@ -4,7 +4,7 @@ import { newId } from "../identity.js";
 import { versionedJson } from "./versionedJson.js";
 
 // Matches are read newest first, so the first few hold nearly everyone who is wanted.
-const SHOWN_EVERY = 25;
+const SHOWN_AFTER = [10, 25, 50, 100];
 
 /**
  * What core/people/remembered.js works from. `view` holds `forgotten` and the `teamSheets`, by match
@@ -28,16 +28,18 @@ export function createPeopleStore({ saver, matches }) {
   }
 
   matches.onSaved((news) => {
+    if (!loading) return;
     const before = JSON.stringify(sheets.get(news.id));
     note(news);
     if (JSON.stringify(sheets.get(news.id)) !== before) show();
   });
 
   async function readMatches() {
+    sheets.clear();
     try {
       await matches.readEach((read, index) => {
         note(read);
-        if ((index + 1) % SHOWN_EVERY === 0) show();
+        if (SHOWN_AFTER.includes(index + 1)) show();
       });
       show({ status: "ready" });
     } catch {

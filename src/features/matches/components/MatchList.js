@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 import { Label, Loadable } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { useSeriesList } from "../../../hooks/useSeriesList.js";
+import { useShownStore } from "../../../hooks/useShownStore.js";
 import MatchRow from "./MatchRow.js";
 import { EarlierMatches, InSeries, SeriesHeading } from "./SeriesRows.js";
 
@@ -39,7 +40,8 @@ function rowsOf(ids, seriesList, unfolded) {
  */
 export default function MatchList({ header, onOpenSeries, ...rowProps }) {
   const { matches, seriesIndex } = useServices();
-  const { status, ids } = useStore(matches.view);
+  // Home stays mounted under Settings, where a backup can add hundreds of matches.
+  const { status, ids } = useShownStore(matches.view);
   const isGrouped = useStore(seriesIndex.view, (view) => view.status !== "loading");
   const seriesList = useSeriesList();
   const [unfolded, setUnfolded] = useState([]);
