@@ -41,7 +41,7 @@ export function isRespelling(old, name) {
 }
 
 /** The remembered person whom a name most likely means, or null. */
-export function knownAs(name, company) {
+function knownAs(name, company) {
   const { known, lineups, team } = company;
   const namesakes = known.filter(isCalled(name)).filter((one) => !holds(lineups[team], one.person));
   const absent = namesakes.filter(({ person }) => !holds(lineups[otherTeam(team)], person));

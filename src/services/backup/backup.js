@@ -125,7 +125,7 @@ export function createBackup({ saver, matches, people }) {
     if (problem) return { problem };
 
     const merged = [];
-    people.addForgotten(backup.forgotten);
+    await people.adoptForgotten(backup.forgotten);
     return mergeAll(backup.copies, (one) => merged.push(one)).then(
       () => ({ merged }),
       () => ({ merged, problem: "storage" })

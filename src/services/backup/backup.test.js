@@ -179,6 +179,15 @@ test("changes on both sides are both kept, once, however the files go round", as
   }
 });
 
+test("a team that another device has forgotten is not taken from this one", async () => {
+  const [mine, theirs] = [await newDevice(), await newDevice()];
+  await mine.begin({ type: "teams", teams: { A: "Lions", B: "Tigers" } });
+  await theirs.begin({ type: "teams", teams: { A: "Lions", B: "Bears" } });
+  for (const key of ["team:lions", "team:bears"]) theirs.people.forget({ key, at: 0 });
+  expect(await mine.open(await theirs.save())).toBe("new");
+  expect(Object.keys(mine.people.forgotten())).toEqual(["team:bears"]);
+});
+
 test("a deleted match comes back from an old file, and is brought up to date by a later one", async () => {
   const { one, id, first } = await twoWithOneMatch();
   await one.play(id, "6");

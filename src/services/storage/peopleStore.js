@@ -1,5 +1,10 @@
 import { createStore } from "zustand/vanilla";
-import { forgottenSchema, mergeForgotten, teamSheetOf } from "../../../core/people/remembered.js";
+import {
+  forgottenSchema,
+  mergeForgotten,
+  rememberedFrom,
+  teamSheetOf,
+} from "../../../core/people/remembered.js";
 import { newId } from "../identity.js";
 import { versionedJson } from "./versionedJson.js";
 
@@ -48,17 +53,28 @@ export function createPeopleStore({ saver, matches }) {
     }
   }
 
+  const load = () => (loading ??= readMatches());
+  const forgotten = () => view.getState().forgotten;
   const addForgotten = (more) => saved.change((old) => mergeForgotten(old, more));
 
   return {
     view,
     sync: saved.sync,
-    load: () => (loading ??= readMatches()),
+    load,
     newId,
 
     /** Takes a remembered team or person, whose match may come from a phone with a fast clock. */
     forget: ({ key, at }) => addForgotten({ [key]: Math.max(at, Date.now()) }),
-    forgotten: () => view.getState().forgotten,
-    addForgotten,
+    forgotten,
+
+    /** Takes on what another device has forgotten, less whatever this one still remembers. */
+    async adoptForgotten(theirs) {
+      const news = Object.entries(theirs).filter(([key, at]) => !(forgotten()[key] >= at));
+      if (news.length === 0) return;
+      await load();
+      const { teams, people } = rememberedFrom(sheets.values(), forgotten());
+      const own = new Set([...teams, ...people].map(({ key }) => key));
+      addForgotten(Object.fromEntries(news.filter(([key]) => !own.has(key))));
+    },
   };
 }
