@@ -16,7 +16,8 @@ function weekend() {
   for (const { players } of matches) {
     Object.values(players).forEach((player) => (player.name += " Venkataraman"));
   }
-  const setup = { ...matches[6].setup, rules: { ...PRESETS.Standard, bowlerOvers: 2 } };
+  const teams = { A: "Visakhapatnam Warriors", B: WINGS[0] };
+  const setup = { ...matches[6].setup, teams, rules: { ...PRESETS.Standard, bowlerOvers: 2 } };
   return matches.with(6, { ...matches[6], setup, knockout: "Final" });
 }
 

@@ -11,4 +11,4 @@ export { default as ScorecardTabs } from "./components/ScorecardTabs.js";
 export { default as ScoreHeader } from "./components/ScoreHeader.js";
 export { default as ScorePanel } from "./components/ScorePanel.js";
 export { default as ShareResult } from "./components/ShareResult.js";
-export { bowlingText, spokenScore } from "./text.js";
+export { bowlingText, orDash, spokenScore } from "./text.js";

@@ -2,10 +2,10 @@
 import { countText, fixtureText } from "../../../core/cricket/index.js";
 import { leadersOf } from "../../../core/series/leaders.js";
 import { tableOf } from "../../../core/series/table.js";
+import { orDash } from "../scorecard/index.js";
 
 const MOST_LEADERS = 10;
 
-export const orDash = (figure) => figure ?? "–";
 export const championText = (team) => `${team} won the Final`;
 
 const joined = (parts, between) => parts.filter(Boolean).join(between);

@@ -1,7 +1,7 @@
 import { tableOf } from "../../../../core/series/table.js";
 import { Label, Panel } from "../../../components/index.js";
-import { FiguresTable } from "../../scorecard/index.js";
-import { orDash, sharedPointsText } from "../text.js";
+import { FiguresTable, orDash } from "../../scorecard/index.js";
+import { sharedPointsText } from "../text.js";
 
 const COLUMNS = ["P", "W", "L", "Pts", "NRR"];
 
