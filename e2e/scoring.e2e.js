@@ -19,7 +19,7 @@ scenario(
     const screenText = async () => {
       await page.getByTestId("score").waitFor();
       return (
-        (await page.innerText("#root [role=main] >> visible=true")).replace(/Sharing \w+/, "") +
+        (await page.innerText("#root [role=main] >> visible=true")).replace(/Corrected\..*\n/, "") +
         (await page.getByRole("dialog").allInnerTexts())
       );
     };
@@ -136,7 +136,8 @@ scenario(
 );
 
 scenario("twenty fast taps record twenty balls in order", async (open) => {
-  const { page, begin, tap } = await open();
+  // Tall enough for the Balls tab to draw them all.
+  const { page, begin, tap } = await open({ viewport: { width: 360, height: 1400 } });
   await begin();
   await button(page, "1").tap({ trial: true });
   const runs = [..."11122033446611023400"];
@@ -145,6 +146,7 @@ scenario("twenty fast taps record twenty balls in order", async (open) => {
   await seesScore(page, "44/0", "3.2");
   await tap("Scorecard");
   await openTab(page, "Balls");
+  await button(page, "Ball 1: 1").waitFor();
   const balls = await page
     .getByRole("button", { name: /^Ball \d/ })
     .evaluateAll((all) => all.map((ball) => [parseInt(ball.ariaLabel.slice(5)), ball.innerText]));

@@ -2,8 +2,9 @@ import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { test } from "node:test";
 import { generatedMatch } from "../../testing/generatedMatch.js";
-import { playOn } from "../../tools/script.js";
+import { playOn, playScript } from "../../tools/script.js";
 import { act, scoreboardOf } from "../cricket/index.js";
+import { ENTRY_TYPES } from "../cricket/entries.js";
 import { writeMark } from "../cricket/notation.js";
 import { readMatch, writeMatch } from "./matchText.js";
 
@@ -51,6 +52,21 @@ test("its corrections can still be undone", () => {
   const undo = (match) => act(match, { type: "undo" }).match;
   const board = scoreboardOf(undo(undo(undo(readMatch(FORMAT_1).match))));
   assert.deepEqual([board.innings[1].runs, board.nonStriker, board.target], [4, "B4", 27]);
+});
+
+test("a match of format 2 opens with every kind of entry, and its Undo history", () => {
+  const text = readFileSync(new URL("fixtures/format-2.json", import.meta.url), "utf8");
+  const script = `start A1 A2 B1, 4r, wd+1, nb+2lb, no-free-hit, 1d, 0 caught B3, timed-out A3,
+    batter A4, bowler B4, swap, 1b runout A4 bowlers-end sub, batter A5, end-over, bowler B2,
+    players A 7, players B 5, early-runout, batter A6, retire A6 notout, batter A7, 0 hitout, alone,
+    penalty -2, edit 1 6, set noBallRuns 2, end, overs 1 target 5, start B1 B2 A1, 4, end,
+    super-over, start B1 B2 A1, 1, end, start A1 A2 B1, 1, end, award B`.split(/,\s+/);
+  const played = playScript({ overs: 3, players: 6, lastBatterAlone: true }, script).match;
+  const { match } = readMatch(text);
+  assert.deepEqual(new Set(match.entries.map(({ type }) => type)), new Set(ENTRY_TYPES));
+  assert.deepEqual([match.entries, match.corrections], [played.entries, played.corrections]);
+  assert.deepEqual(scoreboardOf(match), scoreboardOf(played));
+  assert.equal(scoreboardOf(match).result, "Match tied (B won the tie-break)");
 });
 
 test("what cannot be read says whether it is newer or damaged", () => {

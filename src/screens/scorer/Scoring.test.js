@@ -77,6 +77,24 @@ test("a ball is edited from the Balls tab, with Undo at hand", async () => {
   expect(score()).toBe("6/0 0.3");
 });
 
+test("a fielder rides on the prompt, and a late arrival bats from it", async () => {
+  await begin({ detailed: true });
+  await tap("Wicket", "Caught", "Fielder: Player 3", "Add a player");
+  type("Name", "Zoya");
+  await tap("Add");
+  expect(player("Striker")).toHaveTextContent(/Zoya/);
+  await tap("Scorecard");
+  expect(screen.getByText("c Player 3 b Player 1")).toBeOnTheScreen();
+});
+
+test("a tie goes to a Super Over, and Home then shows its winner", async () => {
+  const endInnings = ["Menu", "End Innings", "End Innings"];
+  await begin();
+  await tap("4", ...endInnings, "Start 2nd innings", "4", ...endInnings);
+  await tap("Super Over", "Start Super Over", "1", ...endInnings, "Start the reply", "2", "Back");
+  expect(screen.getByTestId("match-row")).toHaveTextContent(/Team A won the Super Over/);
+});
+
 test("a revision that decides the match shows the result first", async () => {
   await begin();
   await tap(

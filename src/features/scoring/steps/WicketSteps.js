@@ -63,7 +63,7 @@ export function WicketStep({ page, match, names, flow, moment, enter, outcome = 
         <Key
           label="Other"
           kind="tool"
-          disabled={Boolean(outcome.call)}
+          disabled={Boolean(outcome.call || freeHit)}
           onPress={() => flow.push({ name: "rareWicket", outcome })}
         />
       </KeyRow>
