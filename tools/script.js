@@ -106,7 +106,7 @@ function resize(match, { team, size }) {
 }
 
 /** Does one entry. A script's "A4" is a name, which is also its id unless A4 was once dropped. */
-export function playEntry(match, text) {
+function playEntry(match, text) {
   const idOf = (name) =>
     Object.keys(match.players).findLast((id) => match.players[id].name === name) ?? name;
   const action = readAction(String(text).replace(/\b[AB]\d+\b/g, idOf));

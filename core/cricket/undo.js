@@ -4,7 +4,7 @@ import { diffArrays } from "diff/lib/diff/array.js";
 import { changedSetup } from "./setup.js";
 
 /** An answer to a prompt is not undone by itself: it goes with the entry before it. */
-export function isAnswer({ type, why, byHand }) {
+function isAnswer({ type, why, byHand }) {
   if (type === "bowler") return why !== "change";
   return type === "overEnd" ? !byHand : ["start", "batter", "alone"].includes(type);
 }
