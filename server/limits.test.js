@@ -31,6 +31,9 @@ const postFrom = async (app, address, code) => {
   return (await app.inject({ method: "POST", url: "/matches", headers, payload })).statusCode;
 };
 
+const headOfPost = (bytes) =>
+  `POST /matches HTTP/1.1\r\nHost: x\r\nContent-Type: application/json\r\nContent-Length: ${bytes}\r\n\r\n`;
+
 const connectTo = (app) =>
   connect(app.server.address().port, "127.0.0.1")
     .on("error", () => {})
@@ -157,6 +160,20 @@ test("an ordinary write overtakes large ones", async (t) => {
   assert.ok(order.indexOf(CODE) < 15, `${order}`);
 });
 
+test("an address has only so many large bodies on the way, and ordinary ones pass", async (t) => {
+  const { api, app } = await serveFor(t, { patienceMs: 60_000 });
+  const replies = [];
+  app.server.on("request", (_request, reply) => replies.push(reply));
+  const senders = Array.from({ length: 20 }, () => connectTo(app));
+  senders.forEach((sender) => sender.write(headOfPost(200_000)));
+  await until(() => replies.length === 20);
+  assert.equal(await statusOf(api.create(SNAPSHOT, TOKEN)), 201);
+  assert.match((await api.update(CODE, large({ seq: 2 }), TOKEN)).body.error, /large requests/);
+  senders[0].destroy();
+  await until(() => replies.slice(0, 20).some(({ closed }) => closed));
+  assert.equal(await statusOf(api.update(CODE, large({ seq: 2 }), TOKEN)), 200);
+});
+
 test("an address that has stored its share adds no more, while its matches play on", async (t) => {
   const { api, app } = await serveFor(t, { uploadMb: 1, trustProxy: ["loopback"] });
   await api.create(SNAPSHOT, TOKEN);
@@ -209,9 +226,7 @@ test("silent connections, slow bodies and sockets that follow nothing are droppe
     [CODE, "ZZZZZZ", "?"].map((code) => watch(api, code))
   );
   const [silent, slow, idle] = [connectTo(app), connectTo(app), api.openSocket()];
-  slow.write(
-    "POST /matches HTTP/1.1\r\nHost: x\r\nContent-Type: application/json\r\nContent-Length: 9000\r\n\r\n"
-  );
+  slow.write(headOfPost(9000));
   const drip = setInterval(() => slow.write(" "), 100);
   t.after(() => clearInterval(drip));
   await until(() => silent.closed && slow.closed);

@@ -2,6 +2,7 @@
 import { render, renderHook, screen } from "@testing-library/react-native";
 import { createRef } from "react";
 import { AccessibilityInfo, Dimensions, Platform, StyleSheet } from "react-native";
+import { expo } from "../../app.json";
 import { begin, button, openApp, tap, type } from "../../testing/app/screens.js";
 import { Field, Label, Notice, useTextScale } from "../components/index.js";
 
@@ -96,4 +97,11 @@ test.each([
     .mockReturnValue({ width: 360, height: 640, scale: 2, fontScale });
   expect(renderHook(useTextScale).result.current).toBe(scale);
   size.mockRestore();
+});
+
+test("an iPhone backs the matches up, and can ask for the local network", () => {
+  expect(expo.ios.infoPlist).toMatchObject({
+    RCTAsyncStorageExcludeFromBackup: false,
+    NSLocalNetworkUsageDescription: expect.any(String),
+  });
 });

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { snapshotOf } from "../../../core/live/snapshot.js";
 import { setAppState } from "../../../testing/app/appState.js";
 import { disk } from "../../../testing/app/asyncStorage.js";
