@@ -37,7 +37,7 @@ function openPartnership(innings) {
   return innings.partnership;
 }
 
-function addRuns(innings, runs) {
+function addToTotal(innings, runs) {
   innings.runs += runs;
   innings.over.runs += runs;
   if (innings.partnership !== null) innings.partnership.runs += runs;
@@ -59,7 +59,7 @@ export function sendIn(innings, id) {
 function loseWicket(innings, id) {
   innings.wickets += 1;
   innings.deducted += innings.rules.wicketRuns;
-  addRuns(innings, 0 - innings.rules.wicketRuns);
+  addToTotal(innings, 0 - innings.rules.wicketRuns);
   if (innings.partnership !== null) innings.partnership.wickets += 1;
   const { ballsPerOver } = innings.rules;
   const { number, legalBalls } = innings.over;
@@ -184,7 +184,7 @@ export function bowl(innings, ball, number, index) {
   innings.onStrike = strikerSlot(innings);
   const mark = ballMark(innings, ball, number, index);
   const worth = callRuns(innings.rules, ball);
-  addRuns(innings, worth + ball.runs);
+  addToTotal(innings, worth + ball.runs);
   creditExtras(innings, ball, worth);
   countBall(innings, mark, worth);
   if (!isWide(ball)) innings.freeHit = innings.rules.freeHit && isNoBall(ball);
@@ -209,7 +209,7 @@ export function playEvent(innings, mark) {
   if (mark.dismissal !== null) {
     dismiss(innings, mark);
   } else if (!mark.toFielding) {
-    addRuns(innings, mark.runs);
+    addToTotal(innings, mark.runs);
     innings.extras.penalty += mark.runs;
   }
   addMark(innings, mark);
