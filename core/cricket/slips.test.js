@@ -93,8 +93,9 @@ const SLIPS = {
         innings: inningsOf(before).number,
       },
     },
-  "the wrong bowler": ({ action, before }, number) =>
-    action.type === "bowler" && {
+  "the wrong bowler": ({ action, before }, number, next) =>
+    action.type === "bowler" &&
+    next?.type === "ball" && {
       entered: answersTo(before)
         .filter((other) => other.player !== action.player && !refusalOf(before, other))
         .slice(-1),
