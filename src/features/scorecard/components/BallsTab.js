@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef, useState } from "react";
 import { FlatList, View } from "react-native";
 import { cardsOf } from "../../../../core/cricket/index.js";
-import { Segments } from "../../../components/index.js";
+import { Segments, useTextScale } from "../../../components/index.js";
 import { BallLine, MarkRow, OverHeading } from "./FeedRows.js";
 import InningsBand from "./InningsBand.js";
 import { NoPlay } from "./InningsPanels.js";
@@ -9,6 +9,9 @@ import { NoPlay } from "./InningsPanels.js";
 const VIEWS = { balls: "By ball", overs: "By over" };
 // Past this, an early ball is too long a scroll away at one line each.
 const FEW_OVERS = 10;
+// FlatList's 21 is slow to open. It must still cover the header, which grows with the text: after a
+// new ball, the list in a browser misjudges where its rows are by that much.
+const SCREENS_DRAWN = 7;
 
 function rowsOf(card, view) {
   if (card.overByOver.length === 0) return [];
@@ -25,6 +28,7 @@ export default function BallsTab({ board, header, scrollRef, onMarkPress, onBowl
   const list = useRef(null);
   useImperativeHandle(scrollRef, () => list.current.getScrollResponder(), []);
   const [chosen, choose] = useState("balls");
+  const textScale = useTextScale();
   const cards = cardsOf(board);
   const isLong = cards.flatMap((card) => card.overByOver).length > FEW_OVERS;
   const view = isLong ? chosen : "balls";
@@ -46,8 +50,7 @@ export default function BallsTab({ board, header, scrollRef, onMarkPress, onBowl
       renderItem={renderRow}
       tabIndex={0}
       initialNumToRender={14}
-      // Or it would draw ten screens ahead as soon as it opens.
-      windowSize={5}
+      windowSize={Math.round(SCREENS_DRAWN * textScale)}
       contentContainerClassName="grow px-4 pb-4"
       ListHeaderComponent={
         header || isLong ? (
