@@ -13,9 +13,8 @@ const Rank = ({ rank }) => (
   </View>
 );
 
-/** Under large text the rank and the figure go above, so that the name has the whole width. */
-function LeaderRow({ rank, leader: { name, team, figure, detail } }) {
-  const isLarge = useTextScale() >= LARGE_TEXT;
+/** When it `isStacked` the rank and the figure go above, so that the name has the whole width. */
+function LeaderRow({ rank, isStacked, leader: { name, team, figure, detail } }) {
   const total = (
     <Label variant="heading" tone="primary" className="ml-auto">
       {figure}
@@ -27,9 +26,9 @@ function LeaderRow({ rank, leader: { name, team, figure, detail } }) {
       className="flex-row flex-wrap items-center gap-x-2 border-t border-line px-3 py-2"
     >
       <Rank rank={rank} />
-      {isLarge && total}
+      {isStacked && total}
       <View
-        className={`flex-row flex-wrap items-baseline gap-x-2 ${isLarge ? "w-full" : "flex-1"}`}
+        className={`flex-row flex-wrap items-baseline gap-x-2 ${isStacked ? "w-full" : "flex-1"}`}
       >
         <Label variant="label" className="max-w-full">
           {name}
@@ -41,13 +40,15 @@ function LeaderRow({ rank, leader: { name, team, figure, detail } }) {
           {detail}
         </Label>
       </View>
-      {!isLarge && total}
+      {!isStacked && total}
     </View>
   );
 }
 
-/** Props: summaries, of the series' matches. */
-export default function Leaders({ summaries }) {
+/** Props: summaries, of the series' matches, and `room`, which only an image gives. */
+export default function Leaders({ summaries, room }) {
+  // An image widens with the text, and a screen cannot.
+  const isStacked = useTextScale() >= LARGE_TEXT && !room;
   return leaderLists(summaries).map(({ title, leaders }) => (
     <Panel key={title} className="overflow-hidden">
       <View className="bg-band px-3 py-2.5">
@@ -57,7 +58,7 @@ export default function Leaders({ summaries }) {
       </View>
       <View role="list" aria-label={title}>
         {leaders.map((leader, index) => (
-          <LeaderRow key={leader.person} rank={index + 1} leader={leader} />
+          <LeaderRow key={leader.person} rank={index + 1} leader={leader} isStacked={isStacked} />
         ))}
       </View>
     </Panel>
