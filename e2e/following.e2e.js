@@ -139,36 +139,41 @@ scenario(
   }
 );
 
-scenario(
-  "a new ball leaves no gap in a feed that is scrolled, under large text",
-  async (open, t) => {
-    const after = (balls) =>
-      generatedMatch({ overs: 20, until: ({ current }) => current?.legalBalls === balls });
-    const { server, api } = await serverWith(t, after(80));
-    const { page } = await open({ server, path: PATH, viewport: { width: 320, height: 568 } });
-    await page.addStyleTag({ content: "html { font-size: 32px }" });
-    await openTab(page, "Balls");
-    await page.mouse.move(160, 300);
-    async function scroll(...distances) {
-      for (const distance of distances) {
-        await page.mouse.wheel(0, distance);
-        // The list adds and drops its rows in batches.
-        await page.waitForTimeout(500);
-      }
+scenario("a new ball leaves no gap in a scrolled feed, under large text", async (open, t) => {
+  const after = (balls) =>
+    generatedMatch({ overs: 20, until: ({ current }) => current?.legalBalls === balls });
+  const { server, api } = await serverWith(t, after(80));
+  const { page } = await open({ server, path: PATH, viewport: { width: 320, height: 568 } });
+  await page.addStyleTag({ content: "html { font-size: 32px }" });
+  await openTab(page, "Balls");
+  await page.mouse.move(160, 300);
+  async function scroll(...distances) {
+    for (const distance of distances) {
+      await page.mouse.wheel(0, distance);
+      // The list adds and drops its rows in batches.
+      await page.waitForTimeout(500);
     }
-    await scroll(400, 400, 400, 400, 400, 400);
-    await api.create(snapshotOf(after(81)), TOKEN);
-    await page.waitForFunction(() => document.title.endsWith("(13.3)"));
-    await scroll(-30, -30);
-    await page.waitForFunction(() => {
-      const panel = document.querySelector("[role=tabpanel]");
-      const { top } = panel.getBoundingClientRect();
-      return [...panel.querySelectorAll("[role=img], [data-testid=over]")].some(
-        (row) => Math.abs(row.getBoundingClientRect().top - top) < 100
-      );
-    });
   }
-);
+  const linesInSight = () =>
+    page.getByText(/^\d+\.\d Player/).evaluateAll((lines) =>
+      lines
+        .filter((line) => {
+          const { top, bottom } = line.getBoundingClientRect();
+          return bottom > 0 && top < innerHeight;
+        })
+        .map((line) => line.textContent)
+    );
+  await scroll(400, 400, 400, 400, 400, 400);
+  for (const balls of [81, 82, 83]) {
+    const before = await linesInSight();
+    assert.ok(before.length >= 4, before.join());
+    await api.create(snapshotOf(after(balls)), TOKEN);
+    await page.waitForFunction((overs) => document.title.endsWith(overs), `(13.${balls % 6})`);
+    await scroll(-60, 60);
+    // The new line may push the others down, but the top one must still be drawn.
+    assert.ok((await linesInSight()).includes(before[0]), before[0]);
+  }
+});
 
 scenario("/watch alone opens Join, and a link says when it is rate-limited", async (open, t) => {
   const { server, api } = await serverWith(t, CHASE, { GUESS_LIMIT: "1" });
