@@ -1,6 +1,6 @@
 import { useId } from "react";
 import { View } from "react-native";
-import { LARGE_TEXT, hasLongWord } from "../theme/text.js";
+import { LARGE_TEXT } from "../theme/text.js";
 import Icon from "./Icon.js";
 import Label from "./Label.js";
 import Tappable from "./Tappable.js";
@@ -27,7 +27,6 @@ export default function Row({
   const noteId = useId();
   const note = refusal?.message ?? detail;
   const large = useTextScale() >= LARGE_TEXT;
-  const usualVariant = refusal ? "body" : "label";
   const hasIcon = Boolean(icon) && !large;
   return (
     <View
@@ -49,20 +48,13 @@ export default function Row({
         )}
         <View className="shrink grow flex-row flex-wrap items-center justify-between gap-x-3">
           <Label
-            variant={large && hasLongWord(label) ? "small" : usualVariant}
+            variant={refusal ? "body" : "label"}
             tone={refusal ? "soft" : tone}
             className="max-w-full"
           >
             {label}
           </Label>
-          {value && (
-            <Label
-              variant={large && hasLongWord(value) ? "caption" : "body"}
-              className="max-w-full"
-            >
-              {value}
-            </Label>
-          )}
+          {value && <Label className="max-w-full">{value}</Label>}
         </View>
         {value && <Icon name="chevron-down" size={18} tone="soft" />}
       </Tappable>

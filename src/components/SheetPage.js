@@ -1,6 +1,6 @@
 import { useRef } from "react";
 import { ScrollView, View } from "react-native";
-import { LARGE_TEXT, hasLongWord } from "../theme/text.js";
+import { LARGE_TEXT } from "../theme/text.js";
 import IconButton from "./IconButton.js";
 import Label from "./Label.js";
 import Notice from "./Notice.js";
@@ -31,7 +31,6 @@ export default function SheetPage({
   useShieldOnChange(title);
   // Under large text the fixed header would leave no room for the choices.
   const large = useTextScale() >= LARGE_TEXT;
-  const largeTitle = hasLongWord(title) ? "small" : "heading";
   const caption = subtitle && (
     <Label variant="caption" tone="soft">
       {subtitle}
@@ -42,7 +41,7 @@ export default function SheetPage({
       <View className={`flex-row items-center pr-1 pb-2 ${onBack ? "pl-1" : "pl-4"}`}>
         {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} />}
         <View className="flex-1">
-          <Label id="sheet-title" role="heading" variant={large ? largeTitle : "title"}>
+          <Label id="sheet-title" role="heading" variant={large ? "heading" : "title"}>
             {title}
           </Label>
           {!large && caption}

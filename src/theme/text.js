@@ -32,8 +32,17 @@ export const TEXT_GROWTH = {
 /** The text scale from which words no longer fit side by side on a small phone. */
 export const LARGE_TEXT = 1.25;
 
-/** Whether large text must be a size smaller, for each word to fit a line of a small phone. */
-export const hasLongWord = (text) => /\S{13}/.test(text);
+/** Text with a long word grows less, so that the word still fits a line of a small phone. */
+export const LONG_WORD = /[^\s-]{13}/;
+export const LONG_WORD_GROWTH = 1.5;
+
+/** The same limit for browsers, which ignore maxFontSizeMultiplier. */
+export const LONG_WORD_SIZES = Object.fromEntries(
+  Object.entries({ xs: 12, sm: 14, base: 16, xl: 20 }).map(([name, px]) => [
+    `--text-${name}`,
+    `min(${px / 16}rem, ${px * LONG_WORD_GROWTH}px)`,
+  ])
+);
 
 export const TEXT_TONES = {
   ink: "text-ink",

@@ -11,8 +11,8 @@ const SILENCE_MS = 19_000;
 // Every heartbeat tells the score's age. A small difference is the network's, and not worth a redraw.
 const AGE_SLACK_MS = 5000;
 
-const LINK_BY_REASON = { "unknown-code": "unknown", "rate-limited": "limited" };
-const LINK_BY_STATUS = { 404: "unknown", 429: "limited" };
+const CONNECTION_BY_REASON = { "unknown-code": "unknown", "rate-limited": "limited" };
+const CONNECTION_BY_STATUS = { 404: "unknown", 429: "limited" };
 
 function messageIn(text) {
   try {
@@ -29,7 +29,7 @@ function messageIn(text) {
  * - changedAt: when its score changed, by this device's clock
  * - unreadable: the server has a later one, which this release cannot read
  * - deleted: the server has no record, and was told to delete it
- * - link: "connecting", "live", "down", "unknown" (no such code) or "limited" (too many guesses)
+ * - connection: "connecting", "live", "down", "unknown" (no such code) or "limited" (too many guesses)
  */
 export function createFollower({ api, code, served }) {
   const view = createStore(() => ({
@@ -37,7 +37,7 @@ export function createFollower({ api, code, served }) {
     changedAt: 0,
     unreadable: false,
     deleted: false,
-    link: "connecting",
+    connection: "connecting",
   }));
   let latest = null;
   let socket = null;
@@ -82,7 +82,8 @@ export function createFollower({ api, code, served }) {
 
   function drop() {
     hangUp();
-    if (["connecting", "live"].includes(view.getState().link)) view.setState({ link: "down" });
+    if (["connecting", "live"].includes(view.getState().connection))
+      view.setState({ connection: "down" });
     timer = setTimeout(connect, backoffMs(failures++));
   }
 
@@ -91,10 +92,11 @@ export function createFollower({ api, code, served }) {
     clearTimeout(timer);
     timer = setTimeout(drop, SILENCE_MS);
     const { type, data, reason, deleted = false, ageMs } = messageIn(text);
-    const isLive = view.getState().link === "live";
-    if (type === "snapshot" && accept(data) && !isLive) view.setState({ link: "live" });
+    const isLive = view.getState().connection === "live";
+    if (type === "snapshot" && accept(data) && !isLive) view.setState({ connection: "live" });
     if (type === "heartbeat" && isLive && ageMs !== undefined) learnAge(ageMs);
-    if (type === "error") view.setState({ link: LINK_BY_REASON[reason] ?? "down", deleted });
+    if (type === "error")
+      view.setState({ connection: CONNECTION_BY_REASON[reason] ?? "down", deleted });
   }
 
   function connect() {
@@ -104,14 +106,14 @@ export function createFollower({ api, code, served }) {
   }
 
   async function poll() {
-    if (view.getState().link === "live") return;
+    if (view.getState().connection === "live") return;
     subscribe();
     const { status, body, ageMs } = await api.read(code).catch(() => ({}));
     if (status === 200) return accept(body, ageMs);
-    const link = LINK_BY_STATUS[status];
+    const connection = CONNECTION_BY_STATUS[status];
     // The socket may have brought the match while this reply was on its way.
-    if (link && view.getState().link !== "live") {
-      view.setState({ link, deleted: Boolean(body?.deleted) });
+    if (connection && view.getState().connection !== "live") {
+      view.setState({ connection, deleted: Boolean(body?.deleted) });
     }
   }
 

@@ -16,7 +16,7 @@ async function following() {
   const follower = createFollower({ api: server.api, code });
   follower.start();
   await wait();
-  const seen = () => [follower.view.getState().snapshot.seq, follower.view.getState().link];
+  const seen = () => [follower.view.getState().snapshot.seq, follower.view.getState().connection];
   return { server, follower, publish, seen };
 }
 

@@ -2,7 +2,7 @@ import { isErased } from "../../../../core/live/snapshot.js";
 import { Placeholder } from "../../../components/index.js";
 import { TOO_MANY_CODES, UNKNOWN_CODE, UNREADABLE, UPDATE } from "../messages.js";
 
-const BY_LINK = {
+const BY_CONNECTION = {
   connecting: { icon: "radio-outline", title: "Connecting…" },
   down: {
     icon: "cloud-offline-outline",
@@ -27,12 +27,17 @@ const BY_LINK = {
  * - children: shown below the reason
  */
 export default function NoScore({ following, children }) {
-  const { snapshot, unreadable, deleted, link, reconnect } = following;
+  const { snapshot, unreadable, deleted, connection, reconnect } = following;
   if (unreadable && !deleted) {
     return <Placeholder icon="alert-circle-outline" title={UNREADABLE} hint={UPDATE} />;
   }
   if (!snapshot && !deleted) {
-    return <Placeholder {...BY_LINK[link]} onRetry={link !== "connecting" && reconnect} />;
+    return (
+      <Placeholder
+        {...BY_CONNECTION[connection]}
+        onRetry={connection !== "connecting" && reconnect}
+      />
+    );
   }
   const isGone = deleted || isErased(snapshot);
   return (

@@ -9,6 +9,6 @@ export function useFollowedMatch(code) {
   const follower = useMemo(() => follow(code, servedScore()), [follow, code]);
   useEffect(() => follower.run(), [follower]);
   const view = useStore(follower.view);
-  const reconnecting = !["connecting", "live"].includes(view.link);
+  const reconnecting = !["connecting", "live"].includes(view.connection);
   return { ...view, reconnecting, reconnect: follower.reconnect };
 }

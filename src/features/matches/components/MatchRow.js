@@ -1,10 +1,9 @@
-import { useIsFocused } from "@react-navigation/native";
 import { memo, useEffect, useState } from "react";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { View } from "react-native";
 import { Label, PANEL, Tappable } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
-import { useSavedMatch } from "../../../hooks/useSavedMatch.js";
+import { useShownStore } from "../../../hooks/useShownStore.js";
 import { PROBLEMS } from "../problems.js";
 import MatchSummary from "./MatchSummary.js";
 
@@ -12,9 +11,8 @@ const DELETE_ACTION = [{ name: "longpress", label: "Delete" }];
 
 /** A match in the list. Props: id, and onOpen and onHold, which get `{ id, match }`. */
 function MatchRow({ id, onOpen, onHold }) {
-  // Home stays mounted under Scoring, where every ball would draw this row again.
-  const { status, match, unsaved } = useSavedMatch(id, { hidden: !useIsFocused() });
-  const { seriesIndex } = useServices();
+  const { matches, seriesIndex } = useServices();
+  const { status, match, unsaved } = useShownStore(matches.open(id).view);
   useEffect(() => seriesIndex.note({ id, match }), [seriesIndex, id, match]);
   // In a browser, letting go of a long-press is also a click, on whatever is under the finger.
   const [held, setHeld] = useState(false);

@@ -7,13 +7,11 @@ import {
   raiseTapShield,
   useTextScale,
 } from "../../../components/index.js";
-import { useNameVariant } from "../../../hooks/useNameVariant.js";
 import { LARGE_TEXT } from "../../../theme/text.js";
 import { matchesText } from "../text.js";
 
 /** Heads a series' matches. Props: name, count, onPress. */
 export function SeriesHeading({ name, count, onPress }) {
-  const variantFor = useNameVariant();
   const hasIcons = useTextScale() < LARGE_TEXT;
   return (
     <Tappable
@@ -23,7 +21,7 @@ export function SeriesHeading({ name, count, onPress }) {
     >
       {hasIcons && <Icon name="trophy-outline" tone="onFill" />}
       <View className="flex-1">
-        <Label variant={variantFor(name)} tone="onFill">
+        <Label variant="heading" tone="onFill">
           {name}
         </Label>
         <Label variant="caption" tone="onFill">{`${matchesText(count)} · Table and leaders`}</Label>

@@ -9,7 +9,6 @@ import {
   Sheet,
 } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
-import { useNameVariant } from "../../../hooks/useNameVariant.js";
 import { useRemembered } from "../hooks/useRemembered.js";
 import { lastPlayedText, lineupText } from "../text.js";
 
@@ -27,7 +26,6 @@ export default function RememberedList({ onForget }) {
   const { people: store } = useServices();
   const status = useStore(store.view, (state) => state.status);
   const { teams, people } = useRemembered();
-  const variantFor = useNameVariant();
   const sections = [
     { title: "Teams", data: byName(teams) },
     { title: "People", data: byName(people) },
@@ -49,7 +47,7 @@ export default function RememberedList({ onForget }) {
         renderItem={({ item }) => (
           <Panel className="mx-4 mb-2 flex-row items-center py-1 pl-3">
             <View className="flex-1">
-              <Label variant={variantFor(item.name, "label")}>{item.name}</Label>
+              <Label variant="label">{item.name}</Label>
               <Label variant="caption" tone="soft">
                 {detailOf(item)}
               </Label>

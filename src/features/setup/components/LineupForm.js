@@ -11,7 +11,6 @@ import {
   ScrollBody,
   useTextScale,
 } from "../../../components/index.js";
-import { useNameVariant } from "../../../hooks/useNameVariant.js";
 import { LARGE_TEXT } from "../../../theme/text.js";
 import { PersonChoices } from "../../people/index.js";
 import { useLineupEditor } from "../hooks/useLineupEditor.js";
@@ -26,7 +25,6 @@ const FULL = { message: limitText(LIMITS.side) };
  */
 export default function LineupForm({ match, saved, onContinue, children, ...screen }) {
   const editor = useLineupEditor(saved, match);
-  const variantFor = useNameVariant();
   const [inputs] = useState(() => new Map());
   const { lineups, teams, typing, done } = editor;
   const places = TEAMS.flatMap((team) => lineups[team]);
@@ -106,7 +104,7 @@ export default function LineupForm({ match, saved, onContinue, children, ...scre
           <View key={team} role="group" aria-label={teams[team]} className="pb-2">
             <View className="flex-row flex-wrap items-center justify-between gap-2">
               <View className="max-w-full">
-                <Label role="heading" aria-level={2} variant={variantFor(teams[team])}>
+                <Label role="heading" aria-level={2} variant="heading">
                   {teams[team]}
                 </Label>
                 <Label variant="caption" tone="soft">
