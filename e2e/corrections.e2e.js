@@ -53,6 +53,8 @@ const SLIPS = {
   "a missed wicket": ["2, 0, 4, 1, 0, 0", "2, 0 bowled, batter A3, 4, 1, 0, 0", entering("edit 2 0 bowled in A3")],
   "the wrong batter run out": ["0 runout A1 keepers-end, batter A3, 1, 4, 0, 0, 0", "0 runout A2 keepers-end, batter A3, 1, 4, 0, 0, 0", entering("edit 1 0 runout A2 keepers-end")],
   "the wrong fielder": ["0 caught B2, batter A3, 1, 4, 0, 0, 0", "0 caught B1, batter A3, 1, 4, 0, 0, 0", tapping("Ball 1: W", "Fielder", "B1")],
+  "a run out's wrong runs, its fielder named": ["1 runout A1 keepers-end B3, batter A3, 4, 0, 0, 0, 1", "2 runout A1 keepers-end B3, batter A3, 4, 0, 0, 0, 1", entering("edit 1 2 runout A1 keepers-end")],
+  "a missed wicket that brought back a retired batter": ["retire A1 hurt, batter A3, 2, 4, 0, 0, 0, 1", "retire A1 hurt, batter A3, 0 bowled, batter A1, 4, 0, 0, 0, 1", entering("edit 1 0 bowled in A1")],
   "the wrong batter picked": ["0 bowled, batter A3, 1, 4, 0, 0, 0", "0 bowled, batter A4, 1, 4, 0, 0, 0",
     ({ page, tap }) => tap(page.getByTestId("line-1-A3"), "Wrong player", "A4")],
   "an over's wrong bowler": ["4, 0, 0, 0, 0, 1", "bowler B4, 4, 0, 0, 0, 0, 1", tapping("Over 1 bowler: B1", "B4")],
@@ -245,6 +247,18 @@ scenario("a walkover is awarded from the toss, and can be taken back", async (op
   await seesScore(page, "0/0");
 });
 
+scenario("in pairs, a retirement taken for a run out asks who came in", async (open) => {
+  const { page, tap } = await resume(open, `${START}, early-runout, 1, 4`, { pairOvers: 2 });
+  const retirement = button(page.getByRole("group", { name: "A2" }), "Retired hurt");
+  await tap(
+    page.getByRole("button", { name: /^Run out/ }),
+    "It was a retirement",
+    retirement,
+    "A3"
+  );
+  assert.match(await page.getByTestId("Striker").innerText(), /A3\s+4 \(1\)/);
+});
+
 scenario("house rules shape the pad and the prompts", async (open) => {
   const rules = {
     wideRuns: 2,
@@ -264,7 +278,9 @@ scenario("house rules shape the pad and the prompts", async (open) => {
   await tap("Wicket");
   await button(page, "Bowled").waitFor();
   assert.equal(await button(page, "LBW").count(), 0);
-  await tap("Close", "4", "6", "Bat on", "4");
+  await tap("Close", "4", "6", "Bat on");
+  await page.reload();
+  await tap("4");
   await sees(page, /No overs left/);
   await sees(page, "1 over left");
   await tap("B1", "Bowl anyway", "6", "6", "Retire not out", "A3");

@@ -35,7 +35,7 @@ function movedText(replayed, part, noun, names) {
 function wicketsText(replayed, names) {
   const changed = changedIn(replayed, "out");
   if (changed.length !== 1)
-    return changed.length > 0 && `${changed.length} dismissals changed batter`;
+    return changed.length > 0 && `The batter changed in ${changed.length} dismissals`;
   const [[was, now]] = changed;
   return `${names[now.out]} ${now.type === "retire" ? "retired" : "was out"}, not ${names[was.out]}`;
 }

@@ -67,6 +67,18 @@ testCases([
   ["the wrong batter timed out", `${START}, 0 lbw, timed-out A3, batter A4, 4, edit-event 1 timed-out A4`, { "first.batting.A3.runs": 4 }],
   ["a toss that put the wrong side in", `${START}, 4, penalty 2, 0 caught B3, batter A5, toss B bat`,
     { "first.team": "B", "first.runs": 6, "first.batting.B1.fielder": "A3", striker: "B3", bowler: "A1" }, { players: [5, 4] }],
+  ["revised overs hold for the chase when the innings now ends before them", "start, 6, 0 bowled, 0, overs 1, end, start, 1, edit 3 0 bowled",
+    { "first.wickets": 2, ballsLeft: 5 }, { ...QUICK, overs: 5, players: 3 }],
+  ["a late arrival comes in after a missed last wicket", `${START}, 0 bowled, batter A3, 4, 6, players A 4, 2, edit 2 0 bowled in A4`,
+    { "first.wickets": 2, "first.batting.A4.runs": 8 }, { players: 3 }],
+  ["and so in Quick mode", "start, 4, 2, players A 3, 1, edit 1 0 bowled", { "first.runs": 3, "first.overs": "0.3" }, { ...QUICK, players: 2 }],
+  ["the one more ball is still owed if it was a wide", `${START}, ${DOTS}, one-more, 0, edit 7 wd`, { next: "ball", "first.overs": "0.5" }],
+  ["the next pair stays as picked", `${START}, 4, retire A1 hurt, batter A3, 2, 2, batter A3, batter A4, bowler B2, 6, remove-event 1`,
+    { "first.batting.A1.runs": 8, "first.batting.A3.runs": 6 }, { pairOvers: 1, ballsPerOver: 3 }],
+  ["a chase stays ended once its Super Over has fallen away", "start, 4, 0, 0, start, 0, 0, 4, super-over, start, 1, remove 6, reopen, edit 1 6",
+    { next: "finish", "chase.overs": "1.0" }, { ...QUICK, overs: 1, ballsPerOver: 3 }],
+  ["a chase now won off a no-ball does not finish its over", "start, 4, end, start, 0, 0, 0, 0, 0, 4, 0, edit 7 nb+4",
+    { state: "completed", "chase.overs": "0.5" }, QUICK],
   ["a change of bowler that never happened", `${START}, 0, bowler B2, 0, replace B2 B1, 0, 0, 0, 0`, { "first.bowling.B1.maidens": 1 }],
 ]);
 

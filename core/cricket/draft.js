@@ -11,6 +11,7 @@ export const leaverOf = (innings, mark) =>
  * The log as a list of items, each an `entry` with what it meant when it was entered:
  * - innings: its number, and `mark` and `over` for a ball or event
  * - alone: a batter was alone before it
+ * - closed: the innings had ended after it
  * - leaver: the batter who left by it
  * - replaces: for a new batter, the one whose place they took
  *
@@ -36,6 +37,7 @@ export function draftOf({ setup, entries }) {
       mark,
       over: current?.over,
       alone,
+      closed: current?.closed,
       leaver,
       replaces,
     };

@@ -61,16 +61,19 @@ export const fallTexts = ({ fall, ballsPerOver }, { players }) =>
 export const tossText = ({ teams, tossWinner, tossChoice }) =>
   `${teams[tossWinner]} won the toss and chose to ${tossChoice}`;
 
+const revisionText = ({ target, innings: [first] }) =>
+  target === null || target === first.runs + 1 ? null : `Target revised to ${target}`;
+
 /**
- * The totals of the match, then of each Super Over, as `{ title, sides }`. The match has no title.
- * A side is `{ team, card }`, with no card if it never batted.
+ * The totals of the match, then of each Super Over, as `{ title, sides }`. The match has a title
+ * only if its target was revised. A side is `{ team, card }`, with no card if it never batted.
  */
 export function totalsOf(board) {
   const cards = cardsOf(board);
   return cards
     .filter(({ number }) => number % 2 === 1)
     .map((card) => ({
-      title: isSuperOver(card) ? inningsName(card.number) : null,
+      title: isSuperOver(card) ? inningsName(card.number) : revisionText(board),
       sides: [
         { team: card.team, card },
         { team: otherTeam(card.team), card: cards[card.number] },

@@ -99,3 +99,9 @@ for (const [name, [match, ...paragraphs]] of Object.entries(MESSAGES)) {
   test(`the result's message for ${name}`, () =>
     bothRead(match, resultMessage, paragraphs.join("\n\n")));
 }
+
+test("a result on a revised target says so", () => {
+  const match = playedMatch("start, 6, 6, end, target 4, start, 4", { mode: "quick" });
+  const totals = (board) => resultMessage(board).split("\n\n")[1];
+  bothRead(match, totals, "Target revised to 4: Lions 12/0 (0.2), Tigers 4/0 (0.1)");
+});

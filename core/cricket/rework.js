@@ -1,43 +1,29 @@
 // Plays a corrected draft as the right taps would have gone: what the scorer named stays, and what
 // the app worked out is worked out again.
-import { availableBatters, needsBatter, needsBowler, soleBowler } from "./crease.js";
+import {
+  availableBatters,
+  battersIn,
+  isAllOut,
+  isPairs,
+  needsBatter,
+  needsBowler,
+  soleBowler,
+} from "./crease.js";
 import { leaverOf } from "./draft.js";
 import { advance } from "./effects.js";
 import { EVENT_TYPES, OVER_END, PLACE_FIELDS, entryFor } from "./entries.js";
+import { inTheWay } from "./inTheWay.js";
 import { misfit, objection } from "./legality.js";
 import { refusal } from "./refusals.js";
 import { openingPosition } from "./replay.js";
-import { endedLevel } from "./result.js";
-import { ballNumber, describe, inningsName } from "./wording.js";
-
-const CLASHES = {
-  "innings-reopened": "the innings before it would not have ended",
-  "awaits-batter": "a new batter would be needed before it",
-  "awaits-bowler": "a bowler would be needed before it",
-  "batter-unavailable": "that batter would be out or batting already",
-  "not-batting": "that batter would not be at the crease",
-  "no-batter-needed": "no batter would be due",
-  "no-partner": "there would be no non-striker",
-  "overs-bowled": "more overs would have been bowled than it allows",
-  "has-played": "that player would have taken part",
-  "wickets-lost": "the side would have lost too many wickets",
-};
+import { endedLevel, isDecided } from "./result.js";
+import { teamOf } from "./sides.js";
 
 const isPlay = ({ type }) => type === "ball" || EVENT_TYPES.includes(type);
 const isBall = ({ entry, action }) => (action ?? entry)?.type === "ball";
 
 /** The others hold no runs or wickets, so one that has lost its place can go. */
 const mustStay = (entry) => isPlay(entry) || ["revise", "end", "dropPlayer"].includes(entry.type);
-
-function inTheWay({ entry, mark, innings }, code) {
-  const where = inningsName(Math.max(innings, 1));
-  const what =
-    entry.type === "ball"
-      ? `Ball ${ballNumber(mark)} of the ${where} (${describe(entry)})`
-      : `“${describe(entry)}” in the ${where}`;
-  const why = CLASHES[code] ?? "it would no longer be possible";
-  return refusal("in-the-way", `${what} is in the way: ${why}.`);
-}
 
 const nameNow = (walk, id) => walk.names.get(id) ?? id;
 
@@ -69,6 +55,16 @@ function admitLatecomers(walk, entry) {
   }
 }
 
+/** So had one who joined an innings that went on, if the side would now be all out without them. */
+function admitIfAllOut(walk, item) {
+  const innings = walk.position.current;
+  if (item.closed || !isAllOut(innings)) return;
+  const waiting = [...walk.latecomers.keys()].filter(
+    (id) => teamOf(id) === innings.team && walk.latecomers.get(id) === innings.number
+  );
+  admitLatecomers(walk, { player: waiting[0] });
+}
+
 /** What happened stands: an innings with a later ball had ended, and a lone batter was alone. */
 function keepWhatHappened(walk, item, entry, ballsFollow) {
   const innings = walk.position.current;
@@ -80,6 +76,7 @@ function keepWhatHappened(walk, item, entry, ballsFollow) {
 
 function workedOutAgain({ position }, entry) {
   if (entry.type === "award" && endedLevel(position)) return { ...entry, tieBreak: true };
+  if (entry.type === "revise" && position.current.closed) return { ...entry, chase: true };
   if (entry.why !== "sole" || !needsBowler(position.current)) return entry;
   return { ...entry, player: soleBowler(position.current) ?? entry.player };
 }
@@ -113,10 +110,13 @@ function followLeaver(walk, item, leaver) {
 function playItem(walk, item, entry, index) {
   const mark = play(walk, entry);
   if (!mark) return;
+  admitIfAllOut(walk, item);
   const leaver = leaverOf(walk.position.current, mark);
   if (!item.action) walk.replayed.push([item.mark, mark]);
   if (entry.type === "ball") {
     walk.vacancy = null;
+    walk.shortOverEnd = null;
+    walk.owesBall = Boolean(item.action && item.mark?.legal) && !mark.legal;
     endOverIfDue(walk, item, mark, walk.lastBalls.get(item.innings) === index);
   }
   return followLeaver(walk, item, leaver);
@@ -146,23 +146,32 @@ function keepNamedBatter(walk, { type, player }) {
     exchange(walk, player, standIn);
 }
 
+/** An over that ended by itself stays ended if it is still full, or if play went on after it. */
+function takeOverEnd(walk, item, index) {
+  const { position } = walk;
+  const { over, rules, closed, number } = position.current;
+  if (number !== item.innings || !over?.deliveries) return;
+  if (over.legalBalls < rules.ballsPerOver || walk.owesBall) {
+    const isWon = isDecided(position) && !endedLevel(position);
+    const losesBalls =
+      walk.fallen.at(-1)?.innings === number || (closed && index < walk.lastBalls.get(number));
+    if (index > walk.lastBall || isWon || losesBalls) return;
+    if (!closed) walk.shortOverEnd = walk.entries.length;
+  }
+  play(walk, item.entry);
+}
+
 function takeEntry(walk, item, index) {
+  if (item.entry.type === "overEnd" && !item.entry.byHand) return takeOverEnd(walk, item, index);
   const { position } = walk;
   keepNamedBatter(walk, item.entry);
   const entry = workedOutAgain(walk, renamed(walk, item.entry));
-  const ballsFollow = index < walk.lastBall;
   if (walk.stayed.delete(item.replaces))
     return exchange(walk, entry.player, nameNow(walk, item.replaces));
   admitLatecomers(walk, entry);
-  keepWhatHappened(walk, item, entry, ballsFollow);
+  keepWhatHappened(walk, item, entry, index < walk.lastBall);
 
   const innings = position.current;
-  if (entry.type === "overEnd" && !entry.byHand) {
-    const keptItsBalls = walk.fallen.at(-1)?.innings !== item.innings;
-    const isWhole =
-      (ballsFollow && keptItsBalls) || innings.over?.legalBalls >= innings.rules.ballsPerOver;
-    if (!isWhole) return;
-  }
   const belongsToTheMatch = ["start", "penalty", "revise", "dropPlayer", "award"].includes(
     entry.type
   );
@@ -178,6 +187,9 @@ function takeEntry(walk, item, index) {
     walk.vacancy ??= inTheWay(item, code);
   }
 }
+
+const awaitsPair = ({ current }) =>
+  current && isPairs(current) && !current.over && battersIn(current).length === 0;
 
 /**
  * Returns `{ refusal }`, or the new log's `entries`, the marks that have `fallen` away, and for
@@ -195,16 +207,23 @@ export function rework(setup, draft, names = []) {
     replayed: [],
     lastBalls,
     lastBall: draft.findLastIndex(isBall),
-    latecomers: new Set(added.map(({ entry }) => entry.player)),
+    // Each player who is yet to be added, with the innings of that entry.
+    latecomers: new Map(added.map(({ entry, innings }) => [entry.player, innings])),
     // Who each entered name now stands for, and the entered leavers who now stay in.
     names: new Map(names),
     stayed: new Set(),
     // Why an end is empty, should a later ball need it filled.
     vacancy: null,
+    // The last ball played is the corrected one, and is now to be bowled again.
+    owesBall: false,
+    // Where a short over was left ended because balls follow, until one of them is played.
+    shortOverEnd: null,
   };
+  const replacesBatter = draft.some((item) => item.exchange);
   for (const [index, item] of draft.entries()) {
-    if (item.entry?.type === "start")
-      Object.assign(walk, { names: new Map(names), stayed: new Set() });
+    const picksAfresh =
+      item.entry?.type === "start" || (!replacesBatter && awaitsPair(walk.position));
+    if (picksAfresh) Object.assign(walk, { names: new Map(names), stayed: new Set() });
     if (item.exchange) exchange(walk, ...item.exchange);
     if (!item.entry && !item.action) {
       followLeaver(walk, item, null);
@@ -213,6 +232,8 @@ export function rework(setup, draft, names = []) {
     const refused = (item.action ? takeAction : takeEntry)(walk, item, index);
     if (refused) return { refusal: refused };
   }
-  const { entries, fallen, replayed } = walk;
+  const { entries, fallen, replayed, shortOverEnd } = walk;
+  // They all fell away. Unless it is ended by hand, the next correction would reopen it.
+  if (shortOverEnd) entries[shortOverEnd] = { ...OVER_END, byHand: true };
   return { entries, fallen, replayed };
 }

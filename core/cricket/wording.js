@@ -108,7 +108,16 @@ export function needText(board) {
   const chase = chaseOf(board);
   if (!chase?.requiredRate) return null;
   const { needed, lead, ballsLeft } = chase;
-  return lead > 0 ? `Lead by ${lead}, ${ballsLeft} to go` : `Need ${needed} off ${ballsLeft}`;
+  return lead > 0
+    ? `${lead} ahead, ${countText(ballsLeft, "ball")} left`
+    : `Need ${needed} off ${ballsLeft}`;
+}
+
+/** What the side that bats next must do. Where wickets cost runs, a target can be below 1. */
+export function taskText({ teams, coming: { team, target, overs } }) {
+  if (target === null) return `${teams[team]} bat first in the Super Over`;
+  const task = target > 0 ? countText(target, "run") : `a total of at least ${target}`;
+  return `${teams[team]} need ${task} from ${countText(overs, "over")}`;
 }
 
 export const scoreText = ({ runs, wickets }) => `${runs}/${wickets}`;

@@ -1,6 +1,5 @@
 import {
   cardsOf,
-  countText,
   dismissalText,
   fixtureText,
   inningsName,
@@ -16,15 +15,6 @@ export function contextTexts(board) {
   return earlier.map(
     (card) => `${inningsName(card.number)}: ${board.teams[card.team]} ${scoreLine(card)}`
   );
-}
-
-/** Who bats after the break, or null outside one. */
-export function comingText({ coming, teams }) {
-  if (!coming) return null;
-  const { team, target, overs } = coming;
-  return target === null
-    ? `${teams[team]} bat first in the Super Over`
-    : `${teams[team]} need ${target} to win from ${countText(overs, "over")}`;
 }
 
 export function lastWicketText(board) {

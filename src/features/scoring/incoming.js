@@ -1,10 +1,10 @@
-import { positionOf, refusalOf, yetToBat } from "../../../core/cricket/index.js";
+import { availableBatters, positionOf, refusalOf } from "../../../core/cricket/index.js";
 
 /** Who could be named as coming in after a missed wicket, each with a `refusal` if they cannot. */
 export function incomingChoices(match, moment, action) {
   const { innings } = moment;
   const batters = positionOf(match).sides[innings.team];
-  return yetToBat({ ...innings, batters }).map((id) => ({
+  return availableBatters({ ...innings, batters }).map((id) => ({
     id,
     refusal: refusalOf(match, { ...action, incoming: id }),
   }));

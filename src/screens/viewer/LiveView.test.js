@@ -71,7 +71,7 @@ test("Live View tells the last wicket, who is chasing and what they chase", asyn
   const first = "start A1 A2 B1, 4, 0 bowled, batter A3, end";
   const { publish } = await watching(first);
   sees("Last wicket: A1 for 4 (2), b B1, at 4/1 (0.2)");
-  sees("Lions need 5 to win from 1 over");
+  sees("Lions need 5 runs from 1 over");
   await publish(`${first}, start B1 B2 A1, 1`);
   sees("1st innings: Tigers 4/1 (0.2)");
 });

@@ -1,10 +1,10 @@
 import { View } from "react-native";
-import { cardsOf, latestCard, scoreLine } from "../../../../core/cricket/index.js";
+import { cardsOf, latestCard, scoreLine, taskText } from "../../../../core/cricket/index.js";
 import { sideText } from "../../../../core/live/totals.js";
 import { Label, Panel, Placeholder, useTextScale } from "../../../components/index.js";
 import { LARGE_TEXT } from "../../../theme/text.js";
 import { BestPerformers, FreeHitBanner, ScoreHeader } from "../../scorecard/index.js";
-import { comingText, contextTexts, lastWicketText } from "../text.js";
+import { contextTexts, lastWicketText } from "../text.js";
 
 function FinalScore({ board }) {
   const isLarge = useTextScale() >= LARGE_TEXT;
@@ -34,7 +34,7 @@ function FinalScore({ board }) {
 }
 
 function ScoreSoFar({ board }) {
-  const coming = comingText(board);
+  const coming = board.coming && taskText(board);
   const notes = [...contextTexts(board), lastWicketText(board)].filter(Boolean);
   return (
     <View className="gap-2">

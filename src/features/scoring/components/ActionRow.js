@@ -6,7 +6,9 @@ import { Row } from "../../../components/index.js";
  * out instead), and those of Row.
  */
 export default function ActionRow({ match, flow, action, rare = false, ...props }) {
-  const refusal = refusalOf(match, action);
+  const found = refusalOf(match, action);
+  // That one only leads to the next question.
+  const refusal = found?.code === "needs-incoming" ? null : found;
   if (rare && refusal) return null;
   return <Row refusal={refusal} onPress={() => flow.choose(action)} {...props} />;
 }

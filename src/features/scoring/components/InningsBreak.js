@@ -1,21 +1,10 @@
-import {
-  act,
-  countText,
-  inningsName,
-  latestCard,
-  stateOf,
-} from "../../../../core/cricket/index.js";
+import { act, inningsName, latestCard, stateOf, taskText } from "../../../../core/cricket/index.js";
 import { Label } from "../../../components/index.js";
 import AddPlayerRow from "./AddPlayerRow.js";
 import CorrectionNotice from "./CorrectionNotice.js";
 import FielderChips from "./FielderChips.js";
 import InningsStart from "./InningsStart.js";
 import UndoRow from "./UndoRow.js";
-
-const taskText = ({ target, overs }) =>
-  target === null
-    ? "bat first in the Super Over"
-    : `need ${countText(target, "run")} from ${countText(overs, "over")}`;
 
 /** Between two innings. Props: match, board, flow, notice, and the score header as children. */
 export default function InningsBreak({ match, board, flow, notice, children }) {
@@ -48,11 +37,9 @@ export default function InningsBreak({ match, board, flow, notice, children }) {
           detail={`${teams[team]} bat on`}
         />
       )}
-      <Label
-        role="heading"
-        aria-level={2}
-        variant="label"
-      >{`${teams[coming.team]} ${taskText(coming)}`}</Label>
+      <Label role="heading" aria-level={2} variant="label">
+        {taskText(board)}
+      </Label>
     </InningsStart>
   );
 }

@@ -22,6 +22,8 @@ const PROMPTS = Object.fromEntries(
 
 function wordsFor(action, before, after) {
   if (action.type === "undo") return `Undid ${describe(undoTarget(before))}`;
+  // The extra that it came with may have left nobody to retire.
+  if (action.type === "retire") return describe(undoTarget(after));
   return describe(action.type === "ball" ? positionOf(after).deliveries.at(-1) : action) ?? "";
 }
 
@@ -111,10 +113,15 @@ function createFlow({ saved, setOpened, setLastDone, setPutOff }) {
   };
 }
 
+/** The entry of the ball that has just taken a batter to the score for retiring, or null. */
+function retiringBall(match) {
+  const position = positionOf(match);
+  return dueToRetire(position) && match.entries[position.deliveries.at(-1).index];
+}
+
 /** The prompt that is due and has not been put off, with what putting it off lasts for. */
 function promptFor(match, putOff) {
-  const position = positionOf(match);
-  const lastBall = dueToRetire(position) && match.entries[position.deliveries.at(-1).index];
+  const lastBall = retiringBall(match);
   const name = awaited(match);
   if (name && lastBall && putOff.retireOffer !== lastBall)
     return { name: "retireOffer", lastsFor: lastBall };
@@ -132,7 +139,8 @@ function promptFor(match, putOff) {
 export function useScoringFlow(saved, match, { prompts = false } = {}) {
   const focused = useIsFocused();
   const [opened, setOpened] = useState(CLOSED);
-  const [putOff, setPutOff] = useState({});
+  // Retiring is offered once, as the ball is entered.
+  const [putOff, setPutOff] = useState(() => ({ retireOffer: retiringBall(match) }));
   const [lastDone, setLastDone] = useState({ words: "" });
   const flow = useMemo(() => createFlow({ saved, setOpened, setLastDone, setPutOff }), [saved]);
 

@@ -1,5 +1,6 @@
 // Correcting a player: what is wrong, and who it really was.
 import {
+  act,
   ballNumber,
   bowlingWarning,
   positionOf,
@@ -81,15 +82,16 @@ function Replacements({ match, flow, id, actionFor, detailOf }) {
 
 export function WrongBatterStep({ page, match, names, flow, id, innings }) {
   const { batting } = positionOf(match).innings[innings - 1];
+  const actionFor = (by) => ({ type: "replace", player: id, by, innings });
+  function detailOf(other) {
+    const after = batting.has(other) && act(match, actionFor(other)).match;
+    if (!after) return null;
+    const bothBat = positionOf(after).innings[innings - 1]?.batting.has(id);
+    return `Has batted: ${bothBat ? "the two change places" : "the figures are added up"}`;
+  }
   return (
     <SheetPage {...page} title="Who is it really?" subtitle={`In place of ${names[id]}`}>
-      <Replacements
-        match={match}
-        flow={flow}
-        id={id}
-        actionFor={(by) => ({ type: "replace", player: id, by, innings })}
-        detailOf={(other) => batting.has(other) && "Has batted: the two change places"}
-      />
+      <Replacements match={match} flow={flow} id={id} actionFor={actionFor} detailOf={detailOf} />
     </SheetPage>
   );
 }
