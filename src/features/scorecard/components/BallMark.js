@@ -1,4 +1,3 @@
-import { dequal } from "dequal";
 import { memo } from "react";
 import { View } from "react-native";
 import { DISMISSALS, boundaryOf, describe } from "../../../../core/cricket/index.js";
@@ -36,10 +35,8 @@ const FACES = {
   unknown: ({ text }) => ({ look: 0, lines: [text] }),
 };
 
-/** One mark of the feed. Props: mark, and onPress(mark) where it can be corrected. */
-function BallMark({ mark, onPress }) {
-  const { look, lines } = FACES[mark.type](mark);
-  const [top, bottom] = lines;
+// It takes only plain values, because the replay after an Undo or a correction makes every mark anew.
+const Circle = memo(function Circle({ type, number, look, top, bottom, description, onPress }) {
   const { box, tone } = LOOKS[look];
   const circle = `m-0.5 h-10 min-w-10 items-center justify-center rounded-full px-[5px] ${box}`;
   const text = (
@@ -49,24 +46,33 @@ function BallMark({ mark, onPress }) {
   );
   return onPress ? (
     <Tappable
-      label={
-        mark.type === "ball"
-          ? `Ball ${mark.number}: ${bottom ? `${top} ${bottom}` : top}`
-          : describe(mark)
-      }
-      hint={`${describe(mark)}. Opens corrections.`}
+      label={type === "ball" ? `Ball ${number}: ${bottom ? `${top} ${bottom}` : top}` : description}
+      hint={`${description}. Opens corrections.`}
       hitSlop={2}
-      onPress={() => onPress(mark)}
+      onPress={() => onPress({ type, number })}
       className={circle}
     >
       {text}
     </Tappable>
   ) : (
-    <View role="img" accessible aria-label={describe(mark)} className={circle}>
+    <View role="img" accessible aria-label={description} className={circle}>
       {text}
     </View>
   );
-}
+});
 
-// By value, because the replay after an Undo makes every mark anew.
-export default memo(BallMark, dequal);
+/** One mark of the feed. Props: mark, and onPress({ type, number }) where it can be corrected. */
+export default function BallMark({ mark, onPress }) {
+  const { look, lines } = FACES[mark.type](mark);
+  return (
+    <Circle
+      type={mark.type}
+      number={mark.number}
+      look={look}
+      top={lines[0]}
+      bottom={lines[1]}
+      description={describe(mark)}
+      onPress={onPress}
+    />
+  );
+}

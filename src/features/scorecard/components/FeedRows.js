@@ -1,11 +1,8 @@
 // The rows of the Balls tab. `names` is the board's players, and each handler is the scorer's.
 import { View } from "react-native";
 import { commentaryOf, countText, scoreText, spellsOf } from "../../../../core/cricket/index.js";
-import { Label, Tappable, useTextScale } from "../../../components/index.js";
+import { Label, Tappable } from "../../../components/index.js";
 import BallMark from "./BallMark.js";
-
-// From here a long name fits beside its mark only a size smaller.
-const LARGEST_TEXT = 1.75;
 
 /** An over's runs, its bowlers and the score after it. Props: over, names, onBowlerPress(ball). */
 export function OverHeading({ over, names, onBowlerPress }) {
@@ -46,8 +43,7 @@ export function OverHeading({ over, names, onBowlerPress }) {
 
 /** A ball or an event, in words. Props: mark, names, onPress(mark). */
 export function BallLine({ mark, names, onPress }) {
-  const variant = useTextScale() > LARGEST_TEXT ? "caption" : "body";
-  const words = <Label variant={variant}>{commentaryOf(mark, names)}</Label>;
+  const words = <Label>{commentaryOf(mark, names)}</Label>;
   const box = "min-h-11 flex-1 justify-center py-0.5 pl-2";
   return (
     <View className="flex-row items-center">
