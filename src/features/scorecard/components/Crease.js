@@ -24,39 +24,26 @@ const PlayerCell = memo(function PlayerCell({
   onPress,
 }) {
   const onStrike = part === "Striker";
-  const box = `min-h-11 grow justify-center rounded-xl border px-2 py-px ${shared ? "shrink basis-0" : ""} ${onStrike ? "border-primary bg-tint" : "border-line bg-card"}`;
-  const nameLabel = (
-    <Label
-      variant={name.length > SHORT_NAME ? size.long : size.short}
-      className={shared ? "" : "shrink grow"}
-    >
-      {name}
-    </Label>
-  );
-  const figuresLabel = <Label variant={size.figures}>{figures}</Label>;
+  const look = onStrike ? "border-primary bg-tint" : "border-line bg-card";
+  const box = `min-h-11 grow flex-row flex-wrap content-center items-center justify-between rounded-xl border px-2 py-px ${shared ? "shrink basis-0 gap-x-1" : "gap-x-3"} ${look}`;
   const partLabel = (
     <Label variant="small" tone={onStrike ? "primary" : "soft"}>
       {part}
     </Label>
   );
-  const line = `flex-row flex-wrap items-baseline justify-between ${shared ? "gap-x-1" : "gap-x-3"}`;
-  const content = shared ? (
+  const content = (
     <>
-      {nameLabel}
-      <View className={line}>
-        {figuresLabel}
-        {partLabel}
-      </View>
-    </>
-  ) : (
-    <>
-      <View className={line}>
-        {nameLabel}
-        {!legend && partLabel}
-        {figuresLabel}
-      </View>
+      <Label
+        variant={name.length > SHORT_NAME ? size.long : size.short}
+        className={shared ? "w-full" : "shrink grow"}
+      >
+        {name}
+      </Label>
+      {!shared && !legend && partLabel}
+      <Label variant={size.figures}>{figures}</Label>
+      {shared && partLabel}
       {legend && (
-        <View className={line}>
+        <View className="w-full flex-row flex-wrap justify-between gap-x-3">
           {partLabel}
           <Label variant="small" tone="soft">
             {legend}

@@ -4,7 +4,27 @@ import { commentaryOf, countText, scoreText, spellsOf } from "../../../../core/c
 import { Label, Tappable } from "../../../components/index.js";
 import BallMark from "./BallMark.js";
 
-/** An over's runs, its bowlers and the score after it. Props: over, names, onBowlerPress(ball). */
+/** The bowler of an `over`, from the ball with this `number` on. */
+function Bowler({ name, over, number, onPress }) {
+  return onPress ? (
+    <Tappable
+      label={`Over ${over} bowler: ${name}`}
+      hint="Corrects who bowled"
+      onPress={() => onPress({ number })}
+      className="min-h-11 min-w-11 shrink justify-center"
+    >
+      <Label tone="primary" className="underline">
+        {name}
+      </Label>
+    </Tappable>
+  ) : (
+    <Label tone="soft" className="shrink">
+      {name}
+    </Label>
+  );
+}
+
+/** An over's runs, its bowlers and the score after it. Props: over, names, onBowlerPress({ number }). */
 export function OverHeading({ over, names, onBowlerPress }) {
   const { number, runs, total, wickets } = over;
   return (
@@ -15,25 +35,15 @@ export function OverHeading({ over, names, onBowlerPress }) {
       <Label role="heading" aria-level={3} variant="label" className="shrink">
         {`Over ${number} · ${countText(runs, "run")}`}
       </Label>
-      {spellsOf(over).map((ball, index) =>
-        onBowlerPress ? (
-          <Tappable
-            key={index}
-            label={`Over ${number} bowler: ${names[ball.bowler]}`}
-            hint="Corrects who bowled"
-            onPress={() => onBowlerPress(ball)}
-            className="min-h-11 min-w-11 shrink justify-center"
-          >
-            <Label tone="primary" className="underline">
-              {names[ball.bowler]}
-            </Label>
-          </Tappable>
-        ) : (
-          <Label key={index} tone="soft" className="shrink">
-            {names[ball.bowler]}
-          </Label>
-        )
-      )}
+      {spellsOf(over).map((ball, index) => (
+        <Bowler
+          key={index}
+          name={names[ball.bowler]}
+          over={number}
+          number={ball.number}
+          onPress={onBowlerPress}
+        />
+      ))}
       <Label variant="label" className="ml-auto">
         {scoreText({ runs: total, wickets })}
       </Label>
