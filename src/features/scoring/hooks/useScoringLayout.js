@@ -11,7 +11,7 @@ const HEIGHTS = {
   keyRow: 54,
   message: 52,
   // What each roomier size adds.
-  large: 80,
+  large: 68,
   huge: 140,
 };
 const PAD = { share: 0.37, least: 230, most: 380 };
