@@ -10,7 +10,7 @@ import { rework } from "./rework.js";
 import { FIXED_RULES, areRules, differingRules } from "./rules.js";
 import { TOSS_CHOICES, changedSetup, firstToBat } from "./setup.js";
 import { TEAMS, otherTeam, teamOf } from "./sides.js";
-import { correctionNote } from "./undo.js";
+import { correctionNote, mirroredIfSidesChange } from "./undo.js";
 
 /** Wraps a correction of the `number`th mark in one of the position's lists. */
 const atMark = (list, missing) => (correction) => (draft, action, match) => {
@@ -219,7 +219,8 @@ export function correct(match, action) {
   if (plan.resumes && (current.closed || award || current.number !== plan.resumes))
     return refuse("innings-ended");
   const overwritten = plan.setup && overwrittenBy(plan.setup, match.setup);
-  const note = correctionNote(action.type, match.entries, entries, overwritten);
+  const before = mirroredIfSidesChange(match.entries, match.setup, setup);
+  const note = correctionNote(action.type, before, entries, overwritten);
   return {
     ...reworked,
     match: { ...match, setup, entries, corrections: [...match.corrections, note] },

@@ -1,7 +1,9 @@
 // The log holds entries as corrected. Each correction leaves a note of what it overwrote, so a
 // replay never pays for corrections and Undo can still take them back, newest first.
 import { diffArrays } from "diff/lib/diff/array.js";
-import { changedSetup } from "./setup.js";
+import { PLACE_FIELDS } from "./entries.js";
+import { changedSetup, firstToBat } from "./setup.js";
+import { PLACE_ID, otherTeam, serialOf, teamOf } from "./sides.js";
 
 /** An answer to a prompt is not undone by itself: it goes with the entry before it. */
 function isAnswer({ type, why, byHand }) {
@@ -27,6 +29,22 @@ function changesBetween(before, after) {
   return changes;
 }
 
+function mirrored(entry) {
+  const opposite = (id) => otherTeam(teamOf(id)) + serialOf(id);
+  const fields = PLACE_FIELDS.filter((field) => PLACE_ID.test(entry[field]));
+  return {
+    ...entry,
+    ...Object.fromEntries(fields.map((field) => [field, opposite(entry[field])])),
+  };
+}
+
+/**
+ * A toss that changes who bats first changes every pick. Its note stays small by comparing with the
+ * old log in mirror image, A3 for B3 and so on. Mirroring again gives the old log back.
+ */
+export const mirroredIfSidesChange = (entries, setup, otherSetup) =>
+  firstToBat(setup) === firstToBat(otherSetup) ? entries : entries.map(mirrored);
+
 /** `setup` holds the fields and rules of the setup that the correction overwrote, or null. */
 export const correctionNote = (type, before, after, setup = null) => ({
   type,
@@ -41,10 +59,11 @@ export function beforeCorrection(match) {
   const entries = match.entries.slice(0, length);
   for (const { at, count, overwritten } of [...changes].reverse())
     entries.splice(at, count, ...overwritten);
+  const earlierSetup = setup ? changedSetup(match.setup, setup) : match.setup;
   return {
     ...match,
-    setup: setup ? changedSetup(match.setup, setup) : match.setup,
-    entries,
+    setup: earlierSetup,
+    entries: mirroredIfSidesChange(entries, earlierSetup, match.setup),
     corrections: match.corrections.slice(0, -1),
   };
 }

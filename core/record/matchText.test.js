@@ -127,3 +127,13 @@ test("100 corrections, each moving the strike from the first overs on, add at mo
   assert.equal(corrected.corrections.length, 100);
   assert.ok(writeMatch(corrected).length - writeMatch(match).length <= 20_000);
 });
+
+test("so do 100 changes of who batted first, and Undo takes each back", () => {
+  const { match } = playOn(generatedMatch({ overs: 20 }), ["reopen"]);
+  const script = Array(50).fill(["toss A bowl", "toss A bat"]).flat();
+  const text = writeMatch(playOn(match, script).match);
+  assert.ok(text.length - writeMatch(match).length <= 20_000);
+  const undone = playOn(readMatch(text).match, Array(99).fill("undo")).match;
+  assert.deepEqual(undone, playOn(match, ["toss A bowl"]).match);
+  assert.deepEqual(playOn(undone, ["undo"]).match, match);
+});
