@@ -107,7 +107,7 @@ test("a damaged Undo history is caught on reading, in either format", () => {
     { ...second, corrections: [[type, 999, []], later] },
     { ...second, corrections: [[type, length, [[length, 1, []]]], later] },
     { ...second, corrections: [[type, length, [[0, 1, [strayBatter]]]], later] },
-    { ...second, corrections: [[type, length, [], { tossWinner: "B" }], later] },
+    { ...second, corrections: [[type, length, [], { rules: { oneBatter: true } }], later] },
   ];
   for (const stored of damaged)
     assert.deepEqual(readMatch(JSON.stringify(stored)), { problem: "damaged" });
