@@ -66,8 +66,6 @@ for (const colorScheme of ["light", "dark"]) {
     await look("free-hit");
     await walk("Wicket", "Retired");
     await tap("Back");
-    await walk("Other");
-    await tap("Back");
     await walk("Run out", "1", "Player 1", "Keeper's end", "Close");
     await tap("Choose the new batter", "Player 3");
     await walk("No-ball", "+6", "More", "Penalty runs");
@@ -81,6 +79,8 @@ for (const colorScheme of ["light", "dark"]) {
     await walk("End Innings", "End Innings");
     await enter("start", "4", "0 caught", "batter B3", "wd");
     await look("chase");
+    await walk("Wicket", "Other");
+    await tap("Close");
     await walk("Ball 10: 4", "Edit");
     await tap("Close");
     await walk("Menu", "Revise overs and target");

@@ -5,7 +5,8 @@ import { launchBrowser, newPhone } from "./browser.js";
 import { scorerOn } from "./scorer.js";
 
 // The browser's own reports of a request that failed, which tests of being offline cause on purpose.
-const NETWORK_NOISE = /^(Failed to load resource|WebSocket connection to)/;
+const NETWORK_NOISE =
+  /^(Failed to load resource|WebSocket connection to|An unknown error occurred when fetching the script)/;
 
 let browser;
 let sharedServer;
