@@ -87,7 +87,9 @@ scenario("a long series unfolds on Home, and an unknown one says so", async (ope
   const { page, tap } = await open({ stored: storageOf(generatedSeries({ count: 11, overs: 2 })) });
   const scrollTo = async (target) => {
     await page.mouse.move(180, 400);
-    while (!(await target.isVisible())) await page.mouse.wheel(0, 300);
+    // A row that is only drawn ahead can be dropped again as the list measures itself.
+    const isOnScreen = ([node]) => node?.getBoundingClientRect().bottom <= innerHeight;
+    while (!(await target.evaluateAll(isOnScreen))) await page.mouse.wheel(0, 300);
   };
   await sees(page, /^11 matches/);
   await scrollTo(shown(page, "Show 1 more"));
