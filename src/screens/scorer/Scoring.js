@@ -1,7 +1,7 @@
 import { isClosed, scoreboardOf } from "../../../core/cricket/index.js";
 import { Announcement, IconButton, Screen } from "../../components/index.js";
 import { SaveNotices } from "../../features/matches/index.js";
-import { ScoreHeader, spokenScore } from "../../features/scorecard/index.js";
+import { spokenScore } from "../../features/scorecard/index.js";
 import {
   InPlay,
   InningsBreak,
@@ -44,9 +44,7 @@ export default function Scoring({ match, saved, navigation }) {
     <>
       <Screen title={title} subtitle={<PublishingLabel id={id} />} actions={actions} sheet={sheet}>
         <SaveNotices saved={saved} />
-        <Stage match={match} board={board} flow={flow} notice={notice} onScorecard={toScorecard}>
-          {board.innings.length > 0 && <ScoreHeader board={board} onMarkPress={flow.openMark} />}
-        </Stage>
+        <Stage match={match} board={board} flow={flow} notice={notice} onScorecard={toScorecard} />
       </Screen>
       <Announcement text={lastDone && `${notice ?? `${lastDone}.`} ${spokenScore(board)}`} />
       {!closed && <KeepAwake />}

@@ -2,6 +2,7 @@ import { View } from "react-native";
 import {
   chaseOf,
   inningsName,
+  isSuperOver,
   latestCard,
   needText,
   oversText,
@@ -45,7 +46,7 @@ export default function ScorePanel({ board, size = "usual", badge }) {
   return (
     <Panel className="grow justify-center px-3 py-2">
       <Label variant={text.team} className={at.team}>
-        {`${innings.number > 2 ? `${inningsName(innings.number)} · ` : ""}${board.teams[innings.team]}`}
+        {`${isSuperOver(innings) ? `${inningsName(innings.number)} · ` : ""}${board.teams[innings.team]}`}
       </Label>
       <View className={at.line}>
         <Label testID="score" variant={text.score} className={at.score}>

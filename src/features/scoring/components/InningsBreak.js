@@ -1,13 +1,14 @@
 import { act, inningsName, latestCard, stateOf, taskText } from "../../../../core/cricket/index.js";
 import { Label } from "../../../components/index.js";
+import { ScoreHeader } from "../../scorecard/index.js";
 import AddPlayerRow from "./AddPlayerRow.js";
 import CorrectionNotice from "./CorrectionNotice.js";
 import FielderChips from "./FielderChips.js";
 import InningsStart from "./InningsStart.js";
 import UndoRow from "./UndoRow.js";
 
-/** Between two innings. Props: match, board, flow, notice, and the score header as children. */
-export default function InningsBreak({ match, board, flow, notice, children }) {
+/** Between two innings. Props: match, board, flow, notice. */
+export default function InningsBreak({ match, board, flow, notice }) {
   const { coming, teams } = board;
   const { team } = latestCard(board);
   const withLatecomer = act(match, { type: "addPlayer", team }).match;
@@ -26,7 +27,7 @@ export default function InningsBreak({ match, board, flow, notice, children }) {
       label={`Start ${isReply ? "the reply" : inningsName(coming.number)}`}
       footer={footer}
     >
-      {children}
+      <ScoreHeader board={board} onMarkPress={flow.openMark} />
       <FielderChips match={match} flow={flow} />
       {wouldBatOn && (
         <AddPlayerRow
