@@ -7,7 +7,7 @@ import { UNSHARED } from "../core/record/sharingFields.js";
 import { createLiveApi } from "../src/api/liveApi.js";
 import { generatedMatch } from "../testing/generatedMatch.js";
 import { scratchFolder, startServer } from "../testing/serverProcess.js";
-import { launchPhone, storageOf, storedTexts } from "./support/browser.js";
+import { launchPhone, storageOf, storeTexts, storedTexts } from "./support/browser.js";
 import { button, scorerOn, sees, seesScore, shown } from "./support/scorer.js";
 import { longPress, scenario } from "./support/suite.js";
 
@@ -102,33 +102,38 @@ scenario("two tabs on one match lose no ball", async (open) => {
   }
 });
 
+/** Runs in a page: writes until not a byte fits, and returns how many did. */
+async function useUpRoom() {
+  const opening = indexedDB.open("filler");
+  opening.onupgradeneeded = () => opening.result.createObjectStore("bytes");
+  await new Promise((resolve) => (opening.onsuccess = resolve));
+  let written = 0;
+  for (let size = 2 ** 16; size >= 1;) {
+    const store = opening.result.transaction("bytes", "readwrite").objectStore("bytes");
+    store.put(crypto.getRandomValues(new Uint8Array(size)), written);
+    const { type } = await new Promise((resolve) =>
+      Object.assign(store.transaction, { oncomplete: resolve, onabort: resolve })
+    );
+    if (type === "abort") size /= 2;
+    else written += size;
+  }
+  return written;
+}
+
 scenario("full storage is shown, a reload asks first, and room saves the balls", async (open) => {
-  const stored = storageOf([generatedMatch({ overs: 2, fields: UNSHARED })]);
-  const { context, page, begin, enter, tap } = await open({
-    path: "/health",
-    stored,
-  });
+  const { context, page, begin, enter, tap } = await open({ path: "/health" });
   // The offline copy of the app would share the quota.
   await context.addInitScript(() => delete Navigator.prototype.serviceWorker);
   const browser = await context.newCDPSession(page);
   const { origin } = new URL(page.url());
-  await browser.send("Storage.overrideQuotaForOrigin", { origin, quotaSize: 200_000 });
+  // Chromium remembers the room that it found at the first write. So the quota has to be small
+  // before that write, and the room has to be used up.
+  const quotaSize = 200_000;
+  await browser.send("Storage.overrideQuotaForOrigin", { origin, quotaSize });
+  await storeTexts(page, storageOf([generatedMatch({ overs: 2, fields: UNSHARED })]));
   await page.goto("/");
   await begin();
-  // Chromium remembers how much room it last found, so that has to be used up.
-  await page.evaluate(async () => {
-    const opening = indexedDB.open("filler");
-    opening.onupgradeneeded = () => opening.result.createObjectStore("bytes");
-    await new Promise((resolve) => (opening.onsuccess = resolve));
-    for (let size = 2 ** 16, key = 0; size >= 1; key++) {
-      const store = opening.result.transaction("bytes", "readwrite").objectStore("bytes");
-      store.put(crypto.getRandomValues(new Uint8Array(size)), key);
-      const { type } = await new Promise((resolve) =>
-        Object.assign(store.transaction, { oncomplete: resolve, onabort: resolve })
-      );
-      if (type === "abort") size /= 2;
-    }
-  });
+  assert.ok((await page.evaluate(useUpRoom)) < quotaSize);
   await browser.send("Storage.overrideQuotaForOrigin", { origin, quotaSize: 1 });
   await enter("4", "6");
   await sees(page, /^Not saved/);

@@ -40,10 +40,12 @@ function exchangeTexts(items) {
 /** Every stored text by its key, once the writes that the page has begun are on disk. */
 export const storedTexts = (page) => page.evaluate(exchangeTexts, []);
 
+export const storeTexts = (page, items) => page.evaluate(exchangeTexts, items);
+
 async function fillStorage(context, stored) {
   const page = await context.newPage();
   await page.goto("/health");
-  await page.evaluate(exchangeTexts, stored);
+  await storeTexts(page, stored);
   await page.close();
 }
 
