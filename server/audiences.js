@@ -21,7 +21,12 @@ function frameFor({ deflates, remembers, lastNewsId }, { text, previous, frames 
   return deflates ? (frames.deflated ??= deflatedFrame(text)) : (frames.plain ??= plainFrame(text));
 }
 
-/** Who follows which code. A viewer brings `{ tryWrite(frame, next), deflates, remembers, wantsAge }`. */
+function heartbeatFrames(ageMs) {
+  const alone = plainFrame(heartbeatMessage(ageMs));
+  return { alone, withPing: Buffer.concat([PING, alone]) };
+}
+
+/** Who follows which code. A viewer is a `Viewer` of liveSocket.js. */
 export function createAudiences() {
   const audiences = new Map();
 
@@ -30,16 +35,17 @@ export function createAudiences() {
     return changedAt ? Math.max(now - changedAt, 0) : undefined;
   }
 
-  /** A ping for the server's sake and a heartbeat for the viewer's, in one write. */
+  /** A heartbeat for the viewer's sake and, when due, a ping for the server's, in one write. */
   function sendHeartbeats(viewers) {
     const now = Date.now();
     const byAge = new Map();
     for (const viewer of viewers) {
       const ageMs = ageFor(viewer, now);
-      if (!byAge.has(ageMs))
-        byAge.set(ageMs, Buffer.concat([PING, plainFrame(heartbeatMessage(ageMs))]));
+      if (!byAge.has(ageMs)) byAge.set(ageMs, heartbeatFrames(ageMs));
+      const { alone, withPing } = byAge.get(ageMs);
+      if (!viewer.pingIsDue) viewer.tryWrite(alone);
       // One that is backed up must still get the chance to answer.
-      if (!viewer.tryWrite(byAge.get(ageMs))) viewer.ping();
+      else if (!viewer.tryWrite(withPing)) viewer.ping();
     }
   }
 

@@ -7,6 +7,8 @@ import { DEFLATE_TERMS, abilitiesOf, plainFrame } from "./frames.js";
 
 const MAX_MESSAGE_BYTES = 1024;
 const MESSAGES_A_HEARTBEAT = 200;
+// Reading a pong costs the server more than sending a ball, and a dead socket costs it little.
+const HEARTBEATS_A_PING = 3;
 
 const subscription = z.object({ type: z.literal("subscribe"), code: z.string() });
 
@@ -21,8 +23,12 @@ function codeIn(message) {
 }
 
 class Viewer extends WebSocket {
-  answered = true;
+  heartbeatsSincePong = 0;
   messages = 0;
+
+  get pingIsDue() {
+    return this.heartbeatsSincePong >= HEARTBEATS_A_PING;
+  }
 
   /** Writes one or two ready-made frames, or returns false when the connection is backed up. */
   tryWrite(frame, next) {
@@ -96,7 +102,7 @@ export function serveLiveSocket(server, { registry, audiences, addressOf, log, .
       if (this.mayAsk() && !this.connection.writableNeedDrain) this.pong(data);
     },
     pong() {
-      this.answered = this.mayAsk();
+      if (this.mayAsk()) this.heartbeatsSincePong = 0;
     },
     close() {
       this.clearDeadline();
@@ -126,8 +132,9 @@ export function serveLiveSocket(server, { registry, audiences, addressOf, log, .
 
   const heartbeat = setInterval(() => {
     for (const viewer of sockets.clients) {
-      if (!viewer.answered) viewer.terminate();
-      viewer.answered = false;
+      // Its ping went out with the last heartbeat.
+      if (viewer.pingIsDue) viewer.terminate();
+      viewer.heartbeatsSincePong += 1;
       viewer.messages = 0;
     }
     audiences.sendHeartbeats(sockets.clients);

@@ -46,6 +46,17 @@ test("heartbeats reach a live socket, and a dead one is dropped", async (t) => {
   dead.socket.terminate();
 });
 
+test("a socket is pinged with every third heartbeat, and stays open while it answers", async (t) => {
+  const { api } = await liveMatch(t, { heartbeatMs: 300 });
+  const { socket } = await watch(api, CODE);
+  const heard = [];
+  socket.on("ping", () => heard.push("ping"));
+  socket.on("message", (message) => heard.push(JSON.parse(message).type));
+  await until(() => heard.filter((type) => type === "ping").length >= 2);
+  const round = ["ping", "heartbeat", "heartbeat", "heartbeat", "ping"];
+  assert.deepEqual(heard.slice(heard.indexOf("ping")).slice(0, round.length), round);
+});
+
 test("ten stalled viewers get no backlog of 1,000 updates, and end on the last", async (t) => {
   const { api, app } = await liveMatch(t, { heartbeatMs: 3_600_000, writeLimit: 100_000 });
   const connections = [];
