@@ -68,7 +68,7 @@
   justify-content: space-between;
   column-gap: 12px;
 }
-#served-score .code {
+#served-score .caption {
   color: var(--color-soft);
   font: 0.75rem/1.125rem sans-serif;
 }
@@ -111,6 +111,9 @@
 }
 #served-score .result ~ .pair {
   min-height: 2.5rem;
+  margin-top: 4px;
+}
+#served-score .result ~ .caption {
   margin-top: 4px;
 }
 @media (min-width: 35em) {

@@ -8,6 +8,7 @@ import {
   latestCard,
   needText,
   oversText,
+  revisionText,
   scoreLine,
   scoreText,
   targetInForce,
@@ -61,7 +62,12 @@ function scoreMarkup(board) {
     const totals = cardsOf(board).map((each) =>
       row(text("side", sideText(board, each)), text("title total", scoreLine(each)))
     );
-    return [text("title result", board.result), ...totals];
+    const revision = revisionText(board);
+    return [
+      text("title result", board.result),
+      ...totals,
+      revision ? text("caption", revision) : "",
+    ];
   }
   if (!card) return [text("side", "At the toss")];
   const target = targetInForce(board);
@@ -74,7 +80,7 @@ function scoreMarkup(board) {
 }
 
 const coverMarkup = (board) => `<div id="served-score"><main>
-<header><h1>Live View</h1>${text("code", `Code ${board.code}`)}</header>
+<header><h1>Live View</h1>${text("caption", `Code ${board.code}`)}</header>
 <section>${text("status", "Connecting…")}
 ${board.nextCode ? `<a href="${watchPath(board.nextCode)}">Watch the next match</a>` : ""}
 <div class="panel">${scoreMarkup(board).join("")}</div></section></main></div>`;

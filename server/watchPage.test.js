@@ -3,6 +3,8 @@ import { copyFileSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
 import { gunzipSync } from "node:zlib";
+import { snapshotOf } from "../core/live/snapshot.js";
+import { playedMatch } from "../testing/cardMatches.js";
 import { CODE, SNAPSHOT, TOKEN, codeNumber, serveFor } from "../testing/liveServer.js";
 import { scratchFolder } from "../testing/serverProcess.js";
 import { openRecordStore } from "./recordStore.js";
@@ -25,6 +27,23 @@ test("a record of release 1.0.0 gets its score and preview, however the link is 
     assert.equal(previewOf(reply), "Park Rangers 5/2, need 15 off 10");
     assert.match(reply.body, /<title>Park Rangers 5\/2.*>5\/2<.*<div id="root">/s);
     assert.equal(reply.headers["cache-control"], "no-store");
+  }
+});
+
+test("a result says that its target was revised, and only then", async (t) => {
+  const { app, api } = await serveFor(t);
+  const revised = playedMatch("start, 6, 6, end, target 4, start, 4", { mode: "quick" });
+  const cases = [
+    [snapshotOf(revised), "Target revised to 4"],
+    [SNAPSHOT, undefined],
+    [{ ...SNAPSHOT, innings: [] }, undefined],
+  ];
+  for (const [index, [snapshot, expected]] of cases.entries()) {
+    const code = codeNumber(index);
+    await api.create({ ...snapshot, code }, TOKEN);
+    const reply = await app.inject(`/watch/${code}`);
+    assert.equal(previewOf(reply), snapshot.result);
+    assert.equal(/>(Target revised.*?)</.exec(reply.body)?.[1], expected);
   }
 });
 

@@ -61,8 +61,9 @@ export const fallTexts = ({ fall, ballsPerOver }, { players }) =>
 export const tossText = ({ teams, tossWinner, tossChoice }) =>
   `${teams[tossWinner]} won the toss and chose to ${tossChoice}`;
 
-const revisionText = ({ target, innings: [first] }) =>
-  target === null || target === first.runs + 1 ? null : `Target revised to ${target}`;
+/** Why the totals alone do not give the result, or null when they do. */
+export const revisionText = ({ target, innings: [first] }) =>
+  first && target !== null && target !== first.runs + 1 ? `Target revised to ${target}` : null;
 
 /**
  * The totals of the match, then of each Super Over, as `{ title, sides }`. The match has a title

@@ -76,6 +76,12 @@ test("Live View tells the last wicket, who is chasing and what they chase", asyn
   sees("1st innings: Tigers 4/1 (0.2)");
 });
 
+test("a result says that its target was revised", async () => {
+  await watching("start A1 A2 B1, 6, 6, end, target 4, start B1 B2 A1, 4");
+  sees("Lions won by 4 wickets");
+  sees("Target revised to 4");
+});
+
 test("a score that cannot be read is never shown as live", async () => {
   const { publish } = await watching("start A1 A2 B1, 4");
   sees("Live");

@@ -1,5 +1,11 @@
 import { View } from "react-native";
-import { cardsOf, latestCard, scoreLine, taskText } from "../../../../core/cricket/index.js";
+import {
+  cardsOf,
+  latestCard,
+  revisionText,
+  scoreLine,
+  taskText,
+} from "../../../../core/cricket/index.js";
 import { sideText } from "../../../../core/live/totals.js";
 import { Label, Panel, Placeholder, useTextScale } from "../../../components/index.js";
 import { LARGE_TEXT } from "../../../theme/text.js";
@@ -8,6 +14,7 @@ import { contextTexts, lastWicketText } from "../text.js";
 
 function FinalScore({ board }) {
   const isLarge = useTextScale() >= LARGE_TEXT;
+  const revision = revisionText(board);
   return (
     <Panel className="gap-1 px-3 py-2">
       {/* Room for two lines each, so the totals stay put when the served page's font gives way. */}
@@ -29,6 +36,11 @@ function FinalScore({ board }) {
           </Label>
         </View>
       ))}
+      {revision && (
+        <Label variant="caption" tone="soft">
+          {revision}
+        </Label>
+      )}
     </Panel>
   );
 }
