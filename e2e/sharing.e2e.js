@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { generatedMatch } from "../testing/generatedMatch.js";
 import { startServer } from "../testing/serverProcess.js";
 import { storageOf, storedTexts } from "./support/browser.js";
-import { sees, seesScore, shown } from "./support/scorer.js";
+import { button, sees, seesScore, shown } from "./support/scorer.js";
 import { longPress, marksOn, openTab, publishedCode, scenario } from "./support/suite.js";
 
 async function watched(open, choices, server) {
@@ -36,6 +36,21 @@ scenario(
     assert.deepEqual(await marksOn(viewer.page), ["3"]);
   }
 );
+
+scenario("Share's rows stay under the thumb as publishing becomes active", async (open) => {
+  const { page, begin, tap } = await open();
+  await begin();
+  await page.evaluate(() =>
+    new MutationObserver(() => {
+      const row = document.querySelector('[aria-label="Hand over scoring"]');
+      window.firstTop ??= row?.getBoundingClientRect().top;
+    }).observe(document.body, { childList: true, subtree: true })
+  );
+  await tap("Share");
+  await sees(page, "Live publishing is active");
+  const { y } = await button(page, "Hand over scoring").boundingBox();
+  assert.equal(y, await page.evaluate(() => window.firstTop));
+});
 
 scenario("a viewer who joins in the last over sees the scorer's four tabs", async (open) => {
   const until = ({ innings }) => innings[1]?.legalBalls === 28;

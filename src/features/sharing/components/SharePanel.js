@@ -20,6 +20,7 @@ const STATUSES = {
   unacceptable: "Live publishing has failed",
 };
 
+// "connecting" has none: a line that goes a moment later would move the rows under a thumb.
 const REASONS = {
   noServer: "This build of the app has no server address, so it cannot share. Scoring still works.",
   refused: "The server refused this code, so publishing has stopped. Get a new code to go on.",
@@ -30,7 +31,6 @@ const REASONS = {
     "This device is offline, or cannot reach the server. The score is sent as soon as it can.",
   slow: "The server is slow to answer, so viewers may be behind.",
   busy: "The server is not taking the score right now. It is sent as soon as it does.",
-  connecting: "Connecting to the server…",
 };
 
 /**
