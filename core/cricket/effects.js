@@ -2,7 +2,7 @@
 import { nonStrikerOf } from "./crease.js";
 import { bowl, endOver, hasEnded, playEvent, sendIn } from "./innings.js";
 import { blankInnings, copyInnings } from "./inningsState.js";
-import { superOverRules, wicketLimitOf } from "./rules.js";
+import { isSuperOver, superOverRules, wicketLimitOf } from "./rules.js";
 import { firstToBat } from "./setup.js";
 import { otherTeam, teamOf } from "./sides.js";
 
@@ -37,7 +37,7 @@ function start(position, { striker, nonStriker, bowler }) {
   const terms = comingInnings(position);
   const innings = blankInnings({
     ...terms,
-    rules: terms.number > 2 ? superOverRules(rules) : rules,
+    rules: isSuperOver(terms) ? superOverRules(rules) : rules,
     named: mode === "detailed",
   });
   fieldSides(innings, position.sides);

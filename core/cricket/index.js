@@ -34,6 +34,7 @@ export {
   PRESETS,
   RULES,
   differingRules,
+  isSuperOver,
   presetOf,
   ruleTexts,
 } from "./rules.js";

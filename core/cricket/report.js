@@ -1,10 +1,9 @@
 // What a scorecard says beyond its tables, from a Scoreboard.
 import { cardsOf, oversText } from "./figures.js";
 import { performersOf } from "./performers.js";
+import { isSuperOver } from "./rules.js";
 import { otherTeam } from "./sides.js";
 import { fixtureText, headlineOf, inningsName, scoreLine } from "./wording.js";
-
-export const isSuperOver = (card) => card.number > 2;
 
 /** A Super Over is never in pairs. */
 export const isInPairs = (card, board) => board.rules.pairOvers > 0 && !isSuperOver(card);

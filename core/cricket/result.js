@@ -1,4 +1,4 @@
-import { chaseGoesFullLength } from "./rules.js";
+import { chaseGoesFullLength, isSuperOver } from "./rules.js";
 import { otherTeam } from "./sides.js";
 
 const result = (kind, winner = null, margin = null) => ({ kind, winner, margin });
@@ -22,7 +22,7 @@ export function resultOf(position) {
   if (endedLevel(position)) return result("tie");
   const lead = chase.runs - (chase.target - 1);
   const winner = lead > 0 ? chase.team : otherTeam(chase.team);
-  if (chase.number > 2) return result("superOver", winner);
+  if (isSuperOver(chase)) return result("superOver", winner);
   if (lead < 0 || chaseGoesFullLength(chase.rules)) return result("runs", winner, Math.abs(lead));
   return result("wickets", winner, Math.max(chase.wicketLimit - chase.wickets, 1));
 }

@@ -162,6 +162,8 @@ export function wicketLimitOf(rules, players) {
   return Math.min(whole, rules.wickets ?? whole);
 }
 
+export const isSuperOver = (innings) => innings.number > 2;
+
 export const superOverRules = (rules) => ({
   ...rules,
   pairOvers: 0,

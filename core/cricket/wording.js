@@ -2,6 +2,7 @@
 import { DISMISSALS, SUBSTITUTE } from "./dismissals.js";
 import { chaseOf, countText, latestCard, oversText } from "./figures.js";
 import { BYE_NAMES, CALL_NAMES, boundaryOf } from "./outcome.js";
+import { isSuperOver } from "./rules.js";
 import { otherTeam } from "./sides.js";
 
 function runsText(ball) {
@@ -145,7 +146,7 @@ export function headlineOf(board) {
   if (state === "abandoned") return "Match abandoned";
   if (!card) return fixtureText(teams);
   if (coming && coming.target === null) return "Scores level, Super Over to come";
-  const side = `${card.number > 2 ? "Super Over: " : ""}${teams[card.team]}`;
+  const side = `${isSuperOver(card) ? "Super Over: " : ""}${teams[card.team]}`;
   if (coming) return `${side} ${scoreText(card)}, ${teams[coming.team]} need ${coming.target}`;
   const need = needText(board)?.toLowerCase();
   return need ? `${side} ${scoreText(card)}, ${need}` : `${side} ${scoreLine(card)}`;

@@ -1,8 +1,8 @@
-// Words that Live View and the served page share.
-import { fixtureText, inningsName, scoreLine } from "../cricket/index.js";
+// Words that the app and the served page share.
+import { fixtureText, inningsName, isSuperOver, scoreLine } from "../cricket/index.js";
 
-export const sideText = ({ teams }, { number, team }) =>
-  number > 2 ? `${inningsName(number)} · ${teams[team]}` : teams[team];
+export const sideText = ({ teams }, card) =>
+  isSuperOver(card) ? `${inningsName(card.number)} · ${teams[card.team]}` : teams[card.team];
 
 /** "Tigers 96/4 (10.0) v Lions 80/9 (10.0)" */
 export const totalsText = (board) =>

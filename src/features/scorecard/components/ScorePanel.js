@@ -1,8 +1,6 @@
 import { View } from "react-native";
 import {
   chaseOf,
-  inningsName,
-  isSuperOver,
   latestCard,
   needText,
   oversText,
@@ -10,6 +8,7 @@ import {
   scoreText,
   targetInForce,
 } from "../../../../core/cricket/index.js";
+import { sideText } from "../../../../core/live/totals.js";
 import { Label, Panel } from "../../../components/index.js";
 import { orDash } from "../text.js";
 
@@ -46,7 +45,7 @@ export default function ScorePanel({ board, size = "usual", badge }) {
   return (
     <Panel className="grow justify-center px-3 py-2">
       <Label variant={text.team} className={at.team}>
-        {`${isSuperOver(innings) ? `${inningsName(innings.number)} · ` : ""}${board.teams[innings.team]}`}
+        {sideText(board, innings)}
       </Label>
       <View className={at.line}>
         <Label testID="score" variant={text.score} className={at.score}>

@@ -1,4 +1,11 @@
-import { act, inningsName, latestCard, stateOf, taskText } from "../../../../core/cricket/index.js";
+import {
+  act,
+  inningsName,
+  isSuperOver,
+  latestCard,
+  stateOf,
+  taskText,
+} from "../../../../core/cricket/index.js";
 import { Label } from "../../../components/index.js";
 import { ScoreHeader } from "../../scorecard/index.js";
 import AddPlayerRow from "./AddPlayerRow.js";
@@ -19,7 +26,7 @@ export default function InningsBreak({ match, board, flow, notice }) {
       <UndoRow match={match} flow={flow} />
     </>
   );
-  const isReply = coming.number > 2 && coming.target !== null;
+  const isReply = isSuperOver(coming) && coming.target !== null;
   return (
     <InningsStart
       match={match}
