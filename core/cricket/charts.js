@@ -11,11 +11,13 @@ export function wormOf({ overByOver, fall, legalBalls, ballsPerOver, runs }) {
     wicket,
   });
   const [first] = overByOver;
+  const bars = barsOf({ overByOver });
+  const toCome = [...fall];
   const points = [
     point(0, first ? first.total - first.runs : runs),
     ...overByOver.flatMap((over, index) => [
-      ...fall
-        .slice(overByOver[index - 1]?.wickets ?? 0, over.wickets)
+      ...toCome
+        .splice(0, bars[index].wickets)
         .map((wicket) => point(wicket.legalBalls, wicket.runs, true)),
       point(over.number * ballsPerOver, over.total),
     ]),

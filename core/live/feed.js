@@ -1,5 +1,7 @@
 // An innings' overs in a snapshot: as text, because every ball travels with every change.
+import { SUBSTITUTE } from "../cricket/dismissals.js";
 import { readMark, writeMark } from "../cricket/notation.js";
+import { PLACE_ID } from "../cricket/sides.js";
 
 const NOBODY = "-";
 
@@ -11,10 +13,12 @@ function writeCast({ ballInOver, bowler, striker, out, fielder }) {
 }
 
 function readCast(text) {
-  const [ballInOver, bowler = null, striker = null, out = null, fielder = null] = text
-    .split(" ")
-    .map((word) => (word === NOBODY ? null : word));
-  return { ballInOver: Number(ballInOver), bowler, striker, out, fielder };
+  const [ballInOver, ...words] = text.split(" ", 5);
+  // Screens look these up among the players' names, where "__proto__" would find something too.
+  const [bowler = null, striker = null, out = null, fielder = null] = words.map((word) =>
+    PLACE_ID.test(word) || word === SUBSTITUTE ? word : null
+  );
+  return { ballInOver: Number(ballInOver) || 0, bowler, striker, out, fielder };
 }
 
 /** `feed` has each over's marks. `feedDetail` has `[runs, total, wickets, casts]` for each over. */
@@ -45,11 +49,14 @@ function detailOfFirstRelease(feed) {
   });
 }
 
+function markOf(text) {
+  const mark = readMark(text);
+  return mark && Number.isSafeInteger(mark.runs ?? 0) ? mark : { type: "unknown", text };
+}
+
 /** The overs of a Scoreboard. A mark from a later release becomes `{ type: "unknown", text }`. */
 export function readFeed({ feed, feedDetail }) {
-  const overs = feed.map((texts) =>
-    texts.map((text) => readMark(text) ?? { type: "unknown", text })
-  );
+  const overs = feed.map((texts) => texts.map(markOf));
   const details = feedDetail ?? detailOfFirstRelease(overs);
   return overs.map((marks, over) => {
     const [runs, total, wickets, text] = details[over];

@@ -4,6 +4,7 @@ import { DEFAULT_RULES, takesRule } from "../cricket/rules.js";
 import { MODES, TOSS_CHOICES } from "../cricket/setup.js";
 import { PLACE_ID, TEAMS, byTeam, otherTeam, teamOf } from "../cricket/sides.js";
 import { CODE_PATTERN } from "./code.js";
+import { isDrawable } from "./drawable.js";
 import { readFeed } from "./feed.js";
 import { SNAPSHOT_FORMAT } from "./snapshot.js";
 
@@ -119,4 +120,6 @@ const erasedSnapshot = z.strictObject({ ...identity, state: z.literal("abandoned
  * Gives the snapshot's identity with its Scoreboard, or what is left of a deleted match. Unknown
  * fields are dropped, and rules from a later release are listed as text in `unknownRules`.
  */
-export const receivedSnapshot = z.union([snapshot.transform(boardOf), erasedSnapshot]);
+export const receivedSnapshot = z
+  .custom(isDrawable)
+  .pipe(z.union([snapshot.transform(boardOf), erasedSnapshot]));

@@ -5,6 +5,8 @@ import { Rect } from "./svg";
 // In per cent of the chart.
 const WIDEST_BAR = 14;
 const DOT_SPACING = 8;
+// As many as fit. The description has the full count.
+const MOST_DOTS = 11;
 
 const describeOver = ({ number, runs, wickets }) =>
   `Over ${number}: ${countText(runs, "run")}${wickets > 0 ? `, ${countText(wickets, "wicket")}` : ""}.`;
@@ -16,9 +18,10 @@ export default function OverBars({ card, board }) {
   function draw({ x, y, paints }) {
     const width = Math.min((x(1) - x(0)) * 0.7, WIDEST_BAR);
     const dotsOn = ({ number, runs, wickets }) => {
+      const dots = Math.min(wickets, MOST_DOTS);
       // They stand on the bar, and sink into it where there is no room above.
-      const lowest = Math.max(y(Math.max(runs, 0)), wickets * DOT_SPACING + 1) - DOT_SPACING / 2;
-      return Array.from({ length: wickets }, (_, index) => (
+      const lowest = Math.max(y(Math.max(runs, 0)), dots * DOT_SPACING + 1) - DOT_SPACING / 2;
+      return Array.from({ length: dots }, (_, index) => (
         <WicketDot
           key={index}
           x={x(number - 0.5)}
