@@ -40,6 +40,7 @@ export function blankMatch({
     openers: {},
     series,
     knockout,
+    playerOfTheMatch: null,
     entries: [],
     corrections: [],
     reopened: false,

@@ -7,11 +7,13 @@ import { DEFAULT_RULES, areRules } from "../cricket/rules.js";
 import { MODES, TOSS_CHOICES } from "../cricket/setup.js";
 import { PLACE_ID, TEAMS, byTeam } from "../cricket/sides.js";
 import { beforeCorrection } from "../cricket/undo.js";
+import { filingFields } from "../series/filing.js";
 import { packEntry, unpackEntry } from "./entryRows.js";
 import { fromFormat1 } from "./format1.js";
+import { fromFormat2 } from "./format2.js";
 import { sharingFields } from "./sharingFields.js";
 
-const FORMAT = 2;
+const FORMAT = 3;
 
 const count = z.int().min(0);
 const place = z.string().regex(PLACE_ID);
@@ -68,8 +70,8 @@ const storedMatch = z.object({
     z.enum(TEAMS),
     z.object({ striker: place, nonStriker: place.nullable(), bowler: place })
   ),
-  series: z.string().nullable(),
-  knockout: z.string().nullable(),
+  ...filingFields,
+  playerOfTheMatch: place.nullable().default(null),
   lineupSet: z.boolean(),
   follows: z.object({ id: z.string(), shares: z.boolean() }).optional(),
   reopened: z.boolean(),
@@ -112,7 +114,12 @@ export function readMatch(text) {
   try {
     const parsed = JSON.parse(text);
     if (parsed.format > FORMAT) return { problem: "newer" };
-    const stored = parsed.format === 1 ? packMatch(fromFormat1(parsed)) : parsed;
+    const stored =
+      parsed.format === 2
+        ? fromFormat2(parsed)
+        : parsed.format === 1
+          ? packMatch(fromFormat1(parsed))
+          : parsed;
     const match = storedMatch.parse(stored);
     return stored.format === FORMAT && isSound(match) ? { match } : { problem: "damaged" };
   } catch {

@@ -67,9 +67,15 @@ const ios = {
   getAllKeys: () => [...loaded().manifest.keys()],
 };
 
-export default Object.fromEntries(
+const calls = Object.fromEntries(
   Object.entries({ ios, android }[process.env.EXPO_OS]).map(([name, call]) => [
     name,
     jest.fn(async (...args) => call(...args)),
   ])
 );
+
+export default {
+  ...calls,
+  // Through getItem, so that a fault which a test puts there shows here too.
+  multiGet: (keys) => Promise.all(keys.map(async (key) => [key, await calls.getItem(key)])),
+};

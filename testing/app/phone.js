@@ -71,5 +71,13 @@ export function anotherPhone(api) {
     name,
     (key, ...rest) => storage[name](prefix + key, ...rest),
   ]);
-  return launch(api, { ...storage, ...Object.fromEntries(calls) });
+  const batchCalls = ["readMany", "updateMany"].map((name) => [
+    name,
+    (keys, ...rest) =>
+      storage[name](
+        keys.map((key) => prefix + key),
+        ...rest
+      ),
+  ]);
+  return launch(api, { ...storage, ...Object.fromEntries([...calls, ...batchCalls]) });
 }

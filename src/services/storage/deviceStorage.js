@@ -30,9 +30,24 @@ export function openDeviceStorage() {
       await replace(key, old, textFor(old));
     });
 
+  async function readMany(keys) {
+    const found = new Map(keys.length > 0 ? await AsyncStorage.multiGet(keys) : []);
+    return keys.map((key) => (beforeFailure.has(key) ? beforeFailure : found).get(key));
+  }
+
   return {
     read: (key) => inTurn(() => read(key)),
+    readMany: (keys) => inTurn(readMany, keys),
     update,
+
+    /** Stores `textFor(storedText, index)` for each key. A failure can leave the first few stored. */
+    updateMany: (keys, textFor) =>
+      inTurn(async () => {
+        for (const [index, old] of (await readMany(keys)).entries()) {
+          const text = textFor(old, index);
+          if (text !== old) await replace(keys[index], old, text);
+        }
+      }),
     write: (key, text) => update(key, () => text),
 
     /** Works on a text that cannot be read, too. */

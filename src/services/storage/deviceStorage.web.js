@@ -65,23 +65,39 @@ export function openDeviceStorage() {
     }
   }
 
-  async function update(key, textFor) {
-    let text;
+  const textsAt = (store, keys) =>
+    Promise.all(keys.map(async (key) => (await store.get(key)) ?? null));
+
+  async function updateMany(keys, textFor) {
+    const changed = new Map();
     await withDatabase((db) =>
       transact(db, async (store) => {
-        text = textFor((await store.get(key)) ?? null);
-        await (text === null ? store.delete(key) : store.put(text, key));
+        (await textsAt(store, keys)).forEach((old, index) => {
+          const text = textFor(old, index);
+          if (text !== old) changed.set(keys[index], text);
+        });
+        await Promise.all(
+          [...changed].map(([key, text]) =>
+            text === null ? store.delete(key) : store.put(text, key)
+          )
+        );
       })
     );
-    otherTabs.postMessage(key);
-    if (key === COPIED_KEY) keepCopy(text);
-    // Some browsers put the question to the user, so only those who score are asked.
-    if (key.startsWith("match:")) persistence ??= navigator.storage?.persist();
+    for (const [key, text] of changed) {
+      otherTabs.postMessage(key);
+      if (key === COPIED_KEY) keepCopy(text);
+      // Some browsers put the question to the user, so only those who score are asked.
+      if (key.startsWith("match:")) persistence ??= navigator.storage?.persist();
+    }
   }
+
+  const update = (key, textFor) => updateMany([key], textFor);
 
   return {
     read: async (key) => (await withDatabase((db) => db.get(TEXTS, key))) ?? null,
+    readMany: (keys) => withDatabase((db) => textsAt(db.transaction(TEXTS).store, keys)),
     update,
+    updateMany,
     write: (key, text) => update(key, () => text),
     remove: (key) => update(key, () => null),
 

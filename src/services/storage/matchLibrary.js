@@ -77,6 +77,12 @@ export function createMatchLibrary({ storage, saver, outbox }) {
     read,
     put,
 
+    /** The open matches whose latest changes are not stored yet. */
+    unsaved: () =>
+      [...opened.values()]
+        .filter((saved) => saved.hasUnsavedChanges())
+        .map((saved) => saved.view.getState().match),
+
     /** Awaits `visit({ id, match, problem }, index, count)` for each match, newest first. */
     async readEach(visit) {
       const ids = await allIds();
