@@ -1,6 +1,6 @@
 const { transformIgnorePatterns } = require("jest-expo/jest-preset");
 
-const ES_MODULES = "uniwind|uuid|p-limit|yocto-queue";
+const ES_MODULES = "uniwind|uuid|p-limit|yocto-queue|@noble";
 
 module.exports = {
   testTimeout: 60_000,
