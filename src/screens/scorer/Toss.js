@@ -16,6 +16,11 @@ export default function Toss({ match, saved, navigation }) {
   const actions = (
     <>
       <IconButton icon="people-outline" label="Players" onPress={toPlayers} />
+      <IconButton
+        icon="share-social-outline"
+        label="Share"
+        onPress={() => navigation.navigate("Share", { id: match.id })}
+      />
       <MenuButton flow={flow} />
     </>
   );
