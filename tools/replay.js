@@ -1,33 +1,24 @@
-// Reads one scripted match a line on standard input and prints its scorecard, or with --snapshot
-// the LiveSnapshot that the app would publish. A line with `series`, a list of matches, gets
-// their table.
+// Reads one case a line on standard input and prints its answer: a scripted match's scorecard, or
+// with --snapshot the LiveSnapshot that the app would publish.
 import { createInterface } from "node:readline";
 import { parseArgs } from "node:util";
-import { snapshotOf } from "../core/live/snapshot.js";
-import { readMatch } from "../core/record/matchText.js";
-import { summaryOf } from "../core/series/summary.js";
-import { tableOf } from "../core/series/table.js";
-import { answerOf } from "./answer.js";
-import { asStored } from "./asStored.js";
-import { playOn, playScript, scriptedMatch } from "./script.js";
+import { matchAnswer, snapshotAnswer } from "./adapters/match.js";
+import { seriesAnswer } from "./adapters/series.js";
 
 const { values: options } = parseArgs({ options: { snapshot: { type: "boolean" } } });
 
-function openStored(text) {
-  const { match, problem } = readMatch(text);
-  if (problem) throw new Error(`the stored match is ${problem}`);
-  return match;
-}
-
-const summarise = ({ teams, setup, entries }) =>
-  summaryOf(playScript({ ...setup, teams }, entries).match);
+/** By the field that marks a case as of that kind. */
+const ADAPTERS = {
+  series: seriesAnswer,
+  entries: matchAnswer,
+};
 
 function answer(line) {
-  const { id, setup, stored, entries, series } = JSON.parse(line);
-  if (series) return { id, table: tableOf(series.map(summarise)) };
-  const played = playOn(stored ? openStored(stored) : scriptedMatch(setup), entries);
-  if (!options.snapshot) return { id, ...answerOf(played) };
-  return snapshotOf(asStored(played.match, { seq: entries.length - played.refused.size + 1 }));
+  const given = JSON.parse(line);
+  const kind = Object.keys(ADAPTERS).find((field) => field in given);
+  if (!kind) throw new Error(`a case needs one of: ${Object.keys(ADAPTERS).join(", ")}`);
+  if (kind === "entries" && options.snapshot) return snapshotAnswer(given);
+  return { id: given.id, ...ADAPTERS[kind](given) };
 }
 
 let lineNumber = 0;

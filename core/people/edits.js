@@ -1,0 +1,80 @@
+// What a user has said by hand about who is who. An edit changes no match, and can be taken back.
+import { z } from "zod";
+
+const ids = z.array(z.string()).min(1);
+const edit = (kind, fields) =>
+  z.object({
+    id: z.string(),
+    kind: z.literal(kind),
+    names: z.array(z.string()),
+    takenBack: z.boolean(),
+    ...fields,
+  });
+
+/**
+ * Oldest first. `names` are those that the people had at the time, to say what was done.
+ * - join: the `ids` are one person
+ * - apart: each of the `groups` of ids is one person, and no two are the same
+ * - split: the `places`, each `[match id, place id, person id]`, go to the person `to`, who is not
+ *   the one with the ids `kept`
+ * - rename: the person with these `ids` is shown as the second name in place of the first
+ */
+export const editsSchema = z.array(
+  z.discriminatedUnion("kind", [
+    edit("join", { ids }),
+    edit("apart", { groups: z.array(ids) }),
+    edit("split", {
+      kept: ids,
+      to: z.string(),
+      places: z.array(z.tuple([z.string(), z.string(), z.string()])),
+    }),
+    edit("rename", { ids }),
+  ])
+);
+
+const namesOf = (people) => people.map(({ name }) => name);
+
+// These take people of a roster (roster.js). Whoever stores the edit gives it an `id`.
+
+export const joining = (people) => ({
+  kind: "join",
+  names: namesOf(people),
+  ids: people.flatMap((person) => person.ids),
+});
+
+export const tellingApart = (people) => ({
+  kind: "apart",
+  names: namesOf(people),
+  groups: people.map((person) => person.ids),
+});
+
+/** `other` is `{ id, name }` of someone known, or of someone new. */
+export const splitting = (person, appearances, other) => ({
+  kind: "split",
+  names: namesOf([person, other]),
+  kept: person.ids,
+  to: other.id,
+  places: appearances.map(({ digest, place }) => [digest.id, place.id, place.person]),
+});
+
+export const renaming = (person, name) => ({
+  kind: "rename",
+  names: [person.name, name],
+  ids: person.ids,
+});
+
+export const standing = (edits) => edits.filter(({ takenBack }) => !takenBack);
+
+/** Every id that the edit speaks of. */
+export const idsIn = ({ ids: listed = [], groups = [], kept = [], to = [] }) =>
+  [listed, groups.flat(), kept, to].flat();
+
+/** An edit that is taken back stays as a mark, so that an older backup cannot bring it again. */
+export const withTakenBack = (edits, id) =>
+  edits.map((one) => (one.id === id ? { ...one, takenBack: true } : one));
+
+export function mergeEdits(own, others) {
+  const merged = new Map(own.map((one) => [one.id, one]));
+  for (const one of others) if (!merged.has(one.id) || one.takenBack) merged.set(one.id, one);
+  return [...merged.values()];
+}
