@@ -38,7 +38,7 @@ scenario(
   async (open) => {
     const [sender, receiver] = [await open(), await open({ path: "/settings" })];
     async function send() {
-      await sender.tap("Menu", "Send as a file");
+      await sender.tap("Menu", "More", "Send as a file");
       const { buffer } = await savedFile(sender, "Send the file");
       await picture(sender.page, "send");
       await sender.tap("Close");

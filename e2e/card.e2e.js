@@ -9,7 +9,7 @@ import { TOKEN } from "../testing/liveServer.js";
 import { startServer } from "../testing/serverProcess.js";
 import { storageOf } from "./support/browser.js";
 import { cutWords } from "./support/cutWords.js";
-import { button, sees } from "./support/scorer.js";
+import { sees } from "./support/scorer.js";
 import { openTab, scenario, tableRows } from "./support/suite.js";
 
 const TABS = ["Bowling", "Summary", "Balls", "Batting"];
@@ -178,7 +178,7 @@ scenario(
   async (open, t) => {
     const phone = await asScorer(open, t, generatedMatch({ overs: 50 }), { deviceScaleFactor: 3 });
     await enlargeText(phone.page, 2);
-    await button(phone.page, "Share result").waitFor();
+    await phone.tap("Share");
     const { width, height } = await sharedImage(phone, "image-longest");
     assert.ok(width > 1500 && width * height < 4096 ** 2, `${width}×${height}`);
   }

@@ -121,9 +121,9 @@ scenario(
 
 scenario("team names and the toss are corrected during play", async (open) => {
   const { page, tap } = await resume(open, `${START}, 4, 1`);
-  await tap("Menu", "Team names");
+  await tap("Menu", "More", "Team names");
   await page.getByRole("textbox", { name: "Team B" }).fill(" Tigers ");
-  await tap("Save", "Menu", "Toss", page.getByRole("radio", { name: "Bowl" }), "Save");
+  await tap("Save", "Menu", "More", "Toss", page.getByRole("radio", { name: "Bowl" }), "Save");
   assert.match(await page.getByTestId("correction").innerText(), /Tigers batted first/);
   await page.reload();
   assert.match(await page.getByTestId("Non-striker").innerText(), /B1\s+5 \(2\)/);

@@ -85,7 +85,10 @@ for (const colorScheme of ["light", "dark"]) {
     await tap("Close");
     await walk("Menu", "Revise overs and target");
     await tap("Back");
-    for (const row of ["Players", "Team names", "Toss", "Rules", "Series", "Award the match"]) {
+    await walk("Players");
+    await tap("Back");
+    await walk("More");
+    for (const row of ["Team names", "Toss", "Rules", "Series", "Award the match"]) {
       await walk(row);
       await tap("Back");
     }

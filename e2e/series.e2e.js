@@ -25,13 +25,13 @@ scenario("a series gathers its matches, and follows a corrected ball", async (op
   await enter("4", "end", "start", "6");
   await tap("Back");
   await begin({ teams: ["Lions", "Tigers"] });
-  await tap("Menu", "Series", "Diwali Cup", "Save");
+  await tap("Menu", "More", "Series", "Diwali Cup", "Save");
   await enter("abandon");
   await tap("Back");
 
   await begin({ teams: ["LIONS", "Bears"], overs: 1 });
   await enter("2", "end", "start", "end");
-  await tap("Menu", "Series", "Diwali Cup", "Final", "Save");
+  await tap("Menu", "More", "Series", "Diwali Cup", "Final", "Save");
   await storedTexts(page);
   await page.goto("/");
   await tap(shown(page, "3 matches · Table and leaders"));
@@ -44,7 +44,7 @@ scenario("a series gathers its matches, and follows a corrected ball", async (op
   await sees(page, "No leaders yet");
 
   await openTab(page, "Results");
-  await tap(visible(page, "result-row").first(), "Reopen");
+  await tap(visible(page, "result-row").first(), "Menu", "Reopen");
   await enter("undo", "4", "1");
   await tap("Back");
   await openTab(page, "Table");

@@ -236,7 +236,7 @@ scenario(
     const { page, tap, begin, enter } = await open();
     await begin();
     await enter("wd", "4");
-    await tap("Menu", "Rules");
+    await tap("Menu", "More", "Rules");
     assert.ok(await button(page, "6-ball overs").isDisabled());
     await field(page, "Runs for a wide").fill("9");
     assert.ok(await button(page, "Save").isDisabled());

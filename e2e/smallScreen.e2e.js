@@ -79,10 +79,10 @@ for (const [scale, colorScheme] of [
     await inspect("player", "Venkataraghavan", page.getByTestId("Bowler"));
     await inspect("menu", "Close", "Menu");
     await inspect("players", "Players");
-    await inspect("team-names", "Back", "Team names");
+    await inspect("team-names", "Back", "More", "Team names");
     await inspect("toss", "Back", "Toss");
-    await inspect("revise", "Back", "Revise overs and target");
     await inspect("award", "Back", "Award the match");
+    await inspect("revise", "Back", "Back", "Revise overs and target");
     await inspect("end-innings", "Back", "End Innings");
     await inspect("reopened", "End Innings", "Reopen");
     assert.deepEqual(cut, []);

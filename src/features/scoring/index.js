@@ -6,4 +6,5 @@ export { default as MatchOver } from "./components/MatchOver.js";
 export { useScoringFlow } from "./hooks/useScoringFlow.js";
 export { default as CorrectionNotice } from "./components/CorrectionNotice.js";
 export { default as MenuButton } from "./components/MenuButton.js";
-export { default as TieOffer } from "./components/TieOffer.js";
+export { default as NextMatchButton } from "./components/NextMatchButton.js";
+export { default as TieOffer, isTied } from "./components/TieOffer.js";

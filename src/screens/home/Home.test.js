@@ -32,7 +32,7 @@ test.each([
 test("a finished Scorecard leads to Reopen, and Back from there goes Home", async () => {
   await storeMatch("start, end, start, 1");
   await openApp();
-  await tap(screen.getByText("Completed"), "Reopen");
+  await tap(screen.getByText("Completed"), "Menu", "Reopen");
   expect(button("Finish")).toBeOnTheScreen();
   await tap("Back");
   expect(screen.getByText("Live")).toBeOnTheScreen();

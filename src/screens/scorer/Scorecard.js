@@ -1,15 +1,17 @@
 import { View } from "react-native";
 import { awaited, fixtureText, isClosed, scoreboardOf } from "../../../core/cricket/index.js";
-import { Announcement, Button, IconButton, Screen } from "../../components/index.js";
+import { Announcement, Button, IconButton, Label, Screen } from "../../components/index.js";
 import { SaveNotices } from "../../features/matches/index.js";
-import { ResultBand, ScorecardTabs, ShareResult } from "../../features/scorecard/index.js";
+import { ResultBand, ScorecardTabs } from "../../features/scorecard/index.js";
 import {
   CorrectionNotice,
   MenuButton,
+  NextMatchButton,
   TieOffer,
+  isTied,
   useScoringFlow,
 } from "../../features/scoring/index.js";
-import { PlayAgainButton } from "../../features/setup/index.js";
+import { PublishingLabel } from "../../features/sharing/index.js";
 
 /** Props: match, saved, navigation. */
 export default function Scorecard({ match, saved, navigation }) {
@@ -20,7 +22,6 @@ export default function Scorecard({ match, saved, navigation }) {
   const canScore = !match.moved;
 
   const toScoring = () => navigation.popTo("Match", { id });
-  const reopen = () => flow.apply({ type: "reopen" }, toScoring);
 
   const actions = (
     <>
@@ -32,18 +33,25 @@ export default function Scorecard({ match, saved, navigation }) {
         label="Share"
         onPress={() => navigation.navigate("Share", { id })}
       />
-      {canScore && closed && <MenuButton flow={flow} />}
+      {canScore && closed && <MenuButton flow={flow} onResume={toScoring} />}
     </>
   );
   const header = closed && (
     <View className="gap-2">
       <ResultBand board={board} />
-      {canScore && <TieOffer match={match} flow={flow} onSuperOver={toScoring} />}
-      <ShareResult board={board} />
-      <View className="flex-row flex-wrap gap-2">
-        {canScore && <Button label="Reopen" variant="outline" className="grow" onPress={reopen} />}
-        <PlayAgainButton match={match} className="grow" />
-      </View>
+      {canScore && isTied(match) ? (
+        <TieOffer match={match} flow={flow} onSuperOver={toScoring} />
+      ) : (
+        <NextMatchButton match={match} />
+      )}
+    </View>
+  );
+  const subtitle = (
+    <View className="flex-row flex-wrap items-center gap-x-2">
+      <Label variant="caption" tone="soft" className="shrink">
+        {fixtureText(board.teams)}
+      </Label>
+      <PublishingLabel id={id} />
     </View>
   );
   const corrections = canScore && {
@@ -52,7 +60,7 @@ export default function Scorecard({ match, saved, navigation }) {
     onPlayerPress: flow.openPlayer,
   };
   return (
-    <Screen title="Scorecard" subtitle={fixtureText(board.teams)} actions={actions} sheet={sheet}>
+    <Screen title="Scorecard" subtitle={subtitle} actions={actions} sheet={sheet}>
       <SaveNotices saved={saved} />
       <CorrectionNotice text={notice} onUndo={flow.undoCorrection} className="mx-4 my-1" />
       <ScorecardTabs board={board} header={header} {...corrections} />

@@ -5,7 +5,7 @@ import { captureRef } from "react-native-view-shot";
 import firstRelease from "../../../core/live/fixtures/snapshot-1.0.0.json";
 import { snapshotOf } from "../../../core/live/snapshot.js";
 import { writeMatch } from "../../../core/record/matchText.js";
-import { openApp, pause, tap } from "../../../testing/app/screens.js";
+import { begin, buttonNames, openApp, pause, tap } from "../../../testing/app/screens.js";
 import { sentFiles } from "../../../testing/app/sentFiles.js";
 import {
   bySuperOver,
@@ -124,6 +124,37 @@ test("no extras take no line, and Bowling has no batting total", async () => {
   expect(screen.queryByText(/4\/0/)).toBeNull();
 });
 
+test("the Scorecard says how sharing is going", async () => {
+  await openApp(createStandIn().api);
+  await begin();
+  await tap("4", "Share", "Back", "Scorecard");
+  expect(screen.getByText("Sharing active")).toBeOnTheScreen();
+});
+
+describe("a finished match has one Share and one main action", () => {
+  const tied = () => playedMatch("start, 4, end, start, 4, end", { mode: "quick" });
+  const BAR = ["Back", "Share", "Menu"];
+
+  test("on Result, with no row of balls", async () => {
+    await asScorer(defended(), "");
+    expect(buttonNames()).toEqual([...BAR, "Reopen", "Scorecard", "Play again"]);
+  });
+
+  test("on the Scorecard, whose menu reopens it", async () => {
+    await asScorer(withPenalties());
+    expect(buttonNames()).toEqual([...BAR, "Play again"]);
+    await tap("Menu", "Reopen");
+    expect(screen.getByRole("heading", { name: "Scoring" })).toBeOnTheScreen();
+  });
+
+  test("on the Scorecard of a tie, whose menu plays again", async () => {
+    await asScorer(tied());
+    expect(buttonNames()).toEqual([...BAR, "Tie-break", "Super Over"]);
+    await tap("Menu", "Play again");
+    expect(screen.getByRole("heading", { name: "Toss" })).toBeOnTheScreen();
+  });
+});
+
 describe("a result", () => {
   const picture = () => screen.getByTestId("picture", HIDDEN_TOO);
   async function layOut() {
@@ -154,7 +185,7 @@ describe("a result", () => {
     await asScorer(defended(), "");
     const failure = () => screen.queryByText("The image could not be shared. Try again.");
     captureRef.mockRejectedValueOnce(new Error("Out of memory"));
-    await tap("Share result");
+    await tap("Share", "Share result");
     await layOut();
     expect(failure()).toBeOnTheScreen();
     await tap("Share result");

@@ -1,21 +1,13 @@
 import { View } from "react-native";
-import { latestCard } from "../../../../core/cricket/index.js";
 import { Button, ScrollBody, useTextScale } from "../../../components/index.js";
 import { LARGE_TEXT } from "../../../theme/text.js";
-import {
-  BestPerformers,
-  OverMarks,
-  ResultPanel,
-  ShareResult,
-  Worm,
-} from "../../scorecard/index.js";
-import { PlayAgainButton } from "../../setup/index.js";
+import { BestPerformers, ResultPanel, Worm } from "../../scorecard/index.js";
 import CorrectionNotice from "./CorrectionNotice.js";
-import TieOffer from "./TieOffer.js";
+import NextMatchButton from "./NextMatchButton.js";
+import TieOffer, { isTied } from "./TieOffer.js";
 
 /** A completed or abandoned match. Props: match, board, flow, notice, onScorecard. */
 export default function MatchOver({ match, board, flow, notice, onScorecard }) {
-  const lastOver = latestCard(board)?.overByOver.at(-1);
   // Three large buttons would pin half of a small screen.
   const isLarge = useTextScale() >= LARGE_TEXT;
   const lesserActions = (
@@ -32,7 +24,7 @@ export default function MatchOver({ match, board, flow, notice, onScorecard }) {
   const footer = (
     <>
       {!isLarge && lesserActions}
-      <PlayAgainButton match={match} />
+      <NextMatchButton match={match} variant={isTied(match) ? "outline" : "primary"} />
     </>
   );
   return (
@@ -41,9 +33,7 @@ export default function MatchOver({ match, board, flow, notice, onScorecard }) {
       <CorrectionNotice text={notice} onUndo={flow.undoCorrection} />
       <TieOffer match={match} flow={flow} />
       <BestPerformers board={board} />
-      <ShareResult board={board} />
       {isLarge && lesserActions}
-      {lastOver && <OverMarks over={lastOver} onMarkPress={flow.openMark} />}
       <Worm board={board} />
     </ScrollBody>
   );

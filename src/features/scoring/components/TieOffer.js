@@ -3,14 +3,16 @@ import { Button, SideBySide } from "../../../components/index.js";
 
 const SUPER_OVER = { type: "superOver" };
 
+export const isTied = (match) => !refusalOf(match, SUPER_OVER);
+
 /** The ways to break a tie, when there is one. Props: match, flow, onSuperOver. */
 export default function TieOffer({ match, flow, onSuperOver }) {
-  if (refusalOf(match, SUPER_OVER)) return null;
+  if (!isTied(match)) return null;
   return (
     <SideBySide>
       <Button
         label="Tie-break"
-        hint="Names the winner"
+        hint="You name the winner"
         variant="outline"
         onPress={() => flow.open({ name: "award" })}
       />

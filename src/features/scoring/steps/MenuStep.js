@@ -1,53 +1,41 @@
-import {
-  isClosed,
-  positionOf,
-  presetOf,
-  refusalOf,
-  scoreboardOf,
-  stateOf,
-  LIMITS,
-} from "../../../../core/cricket/index.js";
 import { Row, SheetPage } from "../../../components/index.js";
-import ActionRow from "../components/ActionRow.js";
+import NextMatchButton from "../components/NextMatchButton.js";
+import { isTied } from "../components/TieOffer.js";
+import { menuOf } from "../menu.js";
 
-/** What a match seldom needs. Rows that cannot apply at this stage are left out. */
-export default function MenuStep({ page, match, flow }) {
-  const isOpen = !isClosed(stateOf(match));
-  const hasStarted = Boolean(positionOf(match).current);
-  const canRevise = !refusalOf(match, { type: "revise", overs: LIMITS.overs.max });
-  const stepRow = (name, label, icon, detail) => (
-    <Row label={label} icon={icon} detail={detail} onPress={() => flow.push({ name })} />
-  );
-  const actionRow = (type, label, icon, tone) => (
-    <ActionRow
-      match={match}
-      flow={flow}
-      rare
-      action={{ type }}
-      label={label}
-      icon={icon}
-      tone={tone}
-    />
-  );
+/**
+ * What a match seldom needs. `isMore` shows the second page, and onResume() is called when a closed
+ * match is in play again.
+ */
+export default function MenuStep({ page, match, flow, isMore = false, onResume }) {
+  const { first, more } = menuOf(match);
+  function press({ action, step }) {
+    if (step) flow.push(step);
+    else if (action.type === "reopen" && onResume) flow.apply(action, onResume);
+    else flow.choose(action);
+  }
+  const rowsOf = (rows) =>
+    rows.map(({ action, step, ...row }) => (
+      <Row key={row.label} {...row} onPress={() => press({ action, step })} />
+    ));
+  if (isMore)
+    return (
+      <SheetPage {...page} title="More">
+        {rowsOf(more)}
+      </SheetPage>
+    );
   return (
     <SheetPage {...page} title="Match menu">
-      {hasStarted && actionRow("retoss", "Back to the toss", "arrow-undo")}
-      {hasStarted && stepRow("squads", "Players", "people-outline")}
-      {stepRow("teams", "Team names", "pencil")}
-      {hasStarted && stepRow("toss", "Toss", "sync-outline")}
-      {hasStarted && stepRow("rules", "Rules", "book-outline", presetOf(match.setup.rules))}
-      {stepRow("series", "Series", "trophy-outline", match.series)}
-      {stepRow("file", "Send as a file", "document-outline")}
-      {canRevise &&
-        stepRow(
-          "revise",
-          scoreboardOf(match).target === null ? "Revise overs" : "Revise overs and target",
-          "rainy-outline"
-        )}
-      {actionRow("oneMore", "One more ball", "play-back-outline")}
-      {actionRow("end", "End Innings", "stop-circle-outline")}
-      {isOpen && stepRow("award", "Award the match", "ribbon-outline")}
-      {actionRow("abandon", "Abandon", "close-circle-outline", "danger")}
+      {rowsOf(first)}
+      {more.length > 0 && (
+        <Row
+          label="More"
+          icon="ellipsis-horizontal"
+          detail={more.map(({ label }) => label).join(" · ")}
+          onPress={() => flow.push({ name: "menu", isMore: true })}
+        />
+      )}
+      {onResume && isTied(match) && <NextMatchButton match={match} variant="outline" />}
     </SheetPage>
   );
 }
