@@ -3,6 +3,14 @@ import { fromHeaders, toHeaders } from "../../core/live/headers.js";
 import { scorerPath } from "../../core/live/scorerLink.js";
 
 const TIMEOUT_MS = 8000;
+// Expo's fetch sends these as they are. React Native's own would drop the second on Android.
+const GZIPPED_JSON = { "Content-Type": "application/json", "Content-Encoding": "gzip" };
+
+async function gzipped(value) {
+  // A viewer sends no bodies, and so never downloads this.
+  const { gzipSync, strToU8 } = await import("fflate");
+  return gzipSync(strToU8(JSON.stringify(value)));
+}
 
 /**
  * The server's calls and its socket. A call resolves to `{ status, body }`, with `seq`, `stored`,
@@ -23,11 +31,11 @@ export function createLiveApi(serverUrl) {
       const response = await fetch(`${serverUrl}/matches${path}`, {
         method,
         headers: {
-          ...(sent && { "Content-Type": "application/json" }),
+          ...(sent && GZIPPED_JSON),
           ...(token && { Authorization: `Bearer ${token}` }),
           ...toHeaders({ ageMs }),
         },
-        body: sent && JSON.stringify(sent),
+        body: sent && (await gzipped(sent)),
         signal: request.signal,
       });
       const { status, headers } = response;
