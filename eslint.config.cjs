@@ -88,7 +88,7 @@ module.exports = [
         {
           patterns: [
             {
-              regex: "^(?!\\.|zod$|dequal$|diff/|unicode-segmenter/)",
+              regex: "^(?!\\.|zod$|crc-32$|dequal$|diff/|unicode-segmenter/)",
               message: "The core is plain JavaScript.",
             },
           ],

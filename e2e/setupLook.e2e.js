@@ -12,13 +12,19 @@ const WINGS = ["Shivaji Park Residency Wing A", "Shivaji Park Residency Wing B"]
 const SMALLEST = { width: 320, height: 568 };
 
 function weekend() {
-  const matches = generatedSeries({ count: 7, overs: 6, wickets: [3, 4], series: SERIES });
+  const matches = generatedSeries({
+    count: 7,
+    overs: 6,
+    wickets: [3, 4],
+    series: SERIES,
+    endsInFinal: true,
+  });
   for (const { players } of matches) {
     Object.values(players).forEach((player) => (player.name += " Venkataraman"));
   }
   const teams = { A: "Visakhapatnam Warriors", B: WINGS[0] };
   const setup = { ...matches[6].setup, teams, rules: { ...PRESETS.Standard, bowlerOvers: 2 } };
-  return matches.with(6, { ...matches[6], setup, knockout: "Final" });
+  return matches.with(6, { ...matches[6], setup });
 }
 
 /** Runs in the page: rows of chips scroll sideways, so they are stacked to bring each into view. */

@@ -1,5 +1,6 @@
 import { v7 } from "uuid";
 import { serialOf, teamOf } from "../core/cricket/index.js";
+import { filingFromFormat2 } from "../core/series/filing.js";
 import { generatedMatch } from "./generatedMatch.js";
 
 const HOUR_MS = 3_600_000;
@@ -12,11 +13,15 @@ const TEAMS = [
 const NAMES = "Ravi Amit Asha Imran Meera Karthik Zoë Sunil Farah Dev Gurpreet".split(" ");
 
 /** Finished matches among four teams of named people, an hour apart and oldest first. */
-export const generatedSeries = ({ count, overs, series = "Diwali Cup", wickets }) =>
+export const generatedSeries = ({ count, overs, series = "Diwali Cup", wickets, endsInFinal }) =>
   Array.from({ length: count }, (_, index) => {
     const teams = { A: TEAMS[index % 4], B: TEAMS[(index + 1 + (Math.floor(index / 4) % 3)) % 4] };
     const createdAt = Date.UTC(2026, 10, 7, 9) + index * HOUR_MS;
-    const fields = { id: v7({ msecs: createdAt }), createdAt, updatedAt: createdAt, series };
+    const { filing } = filingFromFormat2({
+      series,
+      knockout: endsInFinal && index === count - 1 ? "Final" : null,
+    });
+    const fields = { id: v7({ msecs: createdAt }), createdAt, updatedAt: createdAt, filing };
     const match = generatedMatch({ seed: index + 1, overs, teams, wickets, fields });
     const players = Object.keys(match.players).map((id) => {
       const team = TEAMS.indexOf(teams[teamOf(id)]);

@@ -1,4 +1,5 @@
 // What a match holds outside its log. Each action returns `{ match }` or `{ refusal }`.
+import { filingSchema, readFiling } from "../series/filing.js";
 import { comingInnings } from "./effects.js";
 import { readName, readTeamNames } from "./fields.js";
 import { LIMITS, isWithin } from "./limits.js";
@@ -74,15 +75,12 @@ function teams(match, action) {
   return { match: { ...match, setup: { ...match.setup, teams: { A: A.value, B: B.value } } } };
 }
 
-/** Either name can be null, for none. */
+/** A null `filing` takes the match out of its series. */
 function series(match, action) {
-  const { series: name, knockout } = { ...match, ...action };
-  const read = [name, name === null ? null : knockout].map((text) =>
-    text === null ? { value: null } : readText(text)
-  );
-  const error = read[0].error ?? read[1].error;
-  if (error) return refuse("bad-name", error);
-  return { match: { ...match, series: read[0].value, knockout: read[1].value } };
+  const typed = filingSchema.nullable().safeParse(action.filing);
+  if (!typed.success) return refuse("unknown-value");
+  const { value: filing, error } = readFiling(typed.data);
+  return error ? refuse("bad-name", error) : { match: { ...match, filing } };
 }
 
 /** Any of `teams`, `mode`, `overs`, `rules`, `lineups` and the toss, before the match starts. */

@@ -26,20 +26,13 @@ export const changedSetup = (setup, changes) => ({
  * A match before its first entry, from a setup's fields and either `playersPerSide` or `lineups`
  * (see sides.js). Quick mode has places too, but only counts them.
  */
-export function blankMatch({
-  playersPerSide,
-  lineups,
-  series = null,
-  knockout = null,
-  ...choices
-}) {
+export function blankMatch({ playersPerSide, lineups, filing = null, ...choices }) {
   const { sides, players } = placesFrom(lineups ?? byTeam(() => Array(playersPerSide).fill({})));
   return {
     setup: changedSetup(DEFAULT_SETUP, { ...choices, sides }),
     players,
     openers: {},
-    series,
-    knockout,
+    filing,
     playerOfTheMatch: null,
     entries: [],
     corrections: [],

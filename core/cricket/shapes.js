@@ -7,7 +7,7 @@
  * - players: `{ name, person }` for each place. A place's id is its team's letter and a serial
  *   number, such as "A3". `person` tells who holds it across matches, and is null while unnamed.
  * - openers: by batting team, what has been picked for an innings that is yet to start
- * - series, knockout: the series' name and a label such as "Final", or null
+ * - filing: its place in a series (series/filing.js), or null
  * - entries: the log, as corrected
  * - corrections: what each correction overwrote, for Undo (undo.js)
  * - reopened, abandoned

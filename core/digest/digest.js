@@ -5,7 +5,6 @@ import { positionOf } from "../cricket/replay.js";
 import { resultOf } from "../cricket/result.js";
 import { differingRules } from "../cricket/rules.js";
 import { scoreboardOf } from "../cricket/scoreboard.js";
-import { filingOf } from "../series/filing.js";
 
 /**
  * Digest:
@@ -27,7 +26,7 @@ export function digestOf(match) {
   return {
     id: match.id,
     createdAt: match.createdAt,
-    filing: filingOf(match),
+    filing: match.filing,
     teams,
     mode,
     overs,

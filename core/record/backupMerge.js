@@ -35,8 +35,8 @@ function grewFrom(later, earlier) {
 }
 
 /** A hand-over leaves the series behind, and the match goes back into it when it comes home. */
-const inPlaceOf = ({ moved, series, knockout }, match) =>
-  moved && !match.series ? { ...match, series, knockout } : match;
+const inPlaceOf = ({ moved, filing }, match) =>
+  moved && !match.filing ? { ...match, filing } : match;
 
 /**
  * What to do with the `offered` copy, given those `held` with the same origin. Returns `verdict`:

@@ -1,18 +1,4 @@
-import { nameKey, readName } from "../cricket/fields.js";
-
-const readOptional = (text) => (text?.trim() ? readName(text) : { value: null });
-
-/**
- * Reads a typed `{ series, knockout }`, either of which may be blank. Returns `{ value }`, with
- * both as a match holds them, or `{ errors }` by field.
- */
-export function readSeries(typed) {
-  const series = readOptional(typed.series);
-  const knockout = readOptional(series.value === null ? null : typed.knockout);
-  return series.error || knockout.error
-    ? { errors: { series: series.error, knockout: knockout.error } }
-    : { value: { series: series.value, knockout: knockout.value } };
-}
+import { nameKey } from "../cricket/fields.js";
 
 /**
  * Each series as `{ key, name, ids }`, under its first spelling. `ids` are matches, newest first,

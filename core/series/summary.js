@@ -57,7 +57,7 @@ export function summaryOf(match) {
   return {
     id: match.id,
     createdAt: match.createdAt,
-    knockout: match.knockout,
+    knockout: match.filing?.label ?? null,
     state,
     teams,
     winner,

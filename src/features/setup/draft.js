@@ -10,7 +10,7 @@ import {
   readTeamNames,
 } from "../../../core/cricket/index.js";
 import { resized } from "../../../core/people/index.js";
-import { readSeries } from "../../../core/series/names.js";
+import { readFiling } from "../../../core/series/filing.js";
 import { readRules } from "../rules/index.js";
 
 export const blankBase = ({ defaultOvers, defaultPlayers }) => ({
@@ -18,14 +18,12 @@ export const blankBase = ({ defaultOvers, defaultPlayers }) => ({
   overs: defaultOvers,
   players: defaultPlayers,
   lineups: {},
-  series: null,
-  knockout: null,
+  filing: null,
 });
 
 export function baseOf(match) {
   const lineups = lineupsOf(match);
-  const { series, knockout } = match;
-  return { ...match.setup, players: lineups.A.length, lineups, series, knockout };
+  return { ...match.setup, players: lineups.A.length, lineups, filing: match.filing };
 }
 
 const within = (count, { min, max }) => Math.min(Math.max(count, min), max);
@@ -60,27 +58,23 @@ export function readDraft(draft, base) {
       brought[team] && !isSizeTyped ? within(brought[team].length, LIMITS.side) : players.value;
     return resized(brought[team] ?? [], size, { mayGo: mode === "quick" });
   });
-  const { series, knockout } = { ...base, ...draft };
-  const named = readSeries({ series, knockout });
+  const { filing } = { ...base, ...draft };
+  const filed = readFiling(filing);
   const goodNames = byTeam((team) => names[team].value ?? base.teams[team]);
-  const goodSeries = readSeries({
-    series: named.errors?.series ? base.series : series,
-    knockout: named.errors?.knockout ? base.knockout : knockout,
-  });
   return {
     teams: byTeam((team) => ({ text: texts[team], error: names[team].error })),
     overs,
     players,
     rules,
-    series: { series, knockout },
-    isValid: hasNames && !overs.error && !players.error && !rules.problem && !named.errors,
+    filing,
+    isValid: hasNames && !overs.error && !players.error && !rules.problem && !filed.error,
     choices: {
       teams: readTeamNames(goodNames.A, goodNames.B).B.error ? base.teams : goodNames,
       mode,
       overs: overs.value,
       rules: rules.rules,
       lineups,
-      ...goodSeries.value,
+      filing: filed.error ? base.filing : filed.value,
     },
   };
 }

@@ -15,10 +15,8 @@ export default function MatchSetup({ match, saved, navigation }) {
   function change(fields) {
     const changed = { ...draft, ...fields };
     setDraft(changed);
-    const { series, knockout, ...choices } = readDraft(changed, base).choices;
-    saved.dispatch(
-      "series" in fields ? { type: "series", series, knockout } : { type: "setup", ...choices }
-    );
+    const { filing, ...choices } = readDraft(changed, base).choices;
+    saved.dispatch("filing" in fields ? { type: "series", filing } : { type: "setup", ...choices });
   }
 
   if (stateOf(match) !== "setup")

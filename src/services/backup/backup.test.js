@@ -1,4 +1,5 @@
 import { readFileSync } from "node:fs";
+import { filingIn } from "../../../core/series/filing.js";
 import { scoreLine, scoreboardOf } from "../../../core/cricket/index.js";
 import { wait } from "../../../testing/app/phone.js";
 import { readAction } from "../../../tools/script.js";
@@ -86,7 +87,7 @@ test("a file of format 1 opens whole, and twice adds nothing", async () => {
   expect(await relaunched.scores()).toEqual(["11/1 (0.3)", "2/0 (0.1)"]);
   const { match } = await relaunched.matches.read(relaunched.matches.view.getState().ids[1]);
   expect(match).toMatchObject({
-    series: "Diwali Cup",
+    filing: { name: "Diwali Cup" },
     players: { A1: { name: "रवि", person: "ravi" } },
   });
   expect(relaunched.people.forgotten()).toEqual({ "team:bears": 1798761600000 });
@@ -199,14 +200,14 @@ test("a deleted match comes back from an old file, and is brought up to date by 
 
 test("a match that was handed over comes home to its series", async () => {
   const [one, other] = [await newDevice(), await newDevice()];
-  const id = await one.begin("4", { type: "series", series: "Cup" });
-  await other.matches.add({ ...(await one.matches.read(id)).match, series: null });
+  const id = await one.begin("4", { type: "series", filing: filingIn({ id: "cup", name: "Cup" }) });
+  await other.matches.add({ ...(await one.matches.read(id)).match, filing: null });
   one.matches.open(id).update(() => ({ moved: { unsentBalls: 0, unsentChanges: false } }));
   await other.play(id, "edit 1 2", "6");
   const file = await finished(other.backup.textOfMatch(id));
   expect([await one.open(file), await one.open(file)]).toEqual(["newer", "same"]);
   expect(await one.scores()).toEqual(["8/0 (0.2)"]);
-  expect((await one.matches.read(id)).match.series).toBe("Cup");
+  expect((await one.matches.read(id)).match.filing.name).toBe("Cup");
 });
 
 test("a correction that never reached the other phone outlasts that phone's file", async () => {

@@ -5,7 +5,7 @@ import { newMatchId, newSecret } from "../identity.js";
 const TAKING = "taking:";
 const PROBLEMS = { 404: "unknown", 410: "used", 429: "limited" };
 // A series belongs to the device that keeps it.
-const IN_NO_SERIES = { series: null, knockout: null };
+const IN_NO_SERIES = { filing: null };
 
 /** The match as another phone gets it: the whole log, and none of this phone's secrets. */
 export const offeredText = (match) =>
@@ -49,7 +49,7 @@ export function createHandOver({ api, storage, matches }) {
     const spareId = newMatchId(match.createdAt);
     if (!copy) return (await matches.read(match.id)).problem === "missing" ? {} : { id: spareId };
     if (copy.moved.unsentChanges) matches.put({ ...copy, ...IN_NO_SERIES, id: spareId });
-    return { series: copy.series, knockout: copy.knockout };
+    return { filing: copy.filing };
   }
 
   async function takeOver({ code, key }) {

@@ -11,7 +11,9 @@ const storedIndex = z.object({
   format: z.literal(FORMAT),
   names: z.array(z.tuple([z.string(), seriesName])),
 });
-const storedMatch = z.object({ series: seriesName });
+const storedMatch = z
+  .object({ series: seriesName.optional(), filing: z.any().optional() })
+  .transform(({ series, filing }) => ({ series: filing?.name ?? series }));
 
 function parsed(schema, text) {
   try {
@@ -43,12 +45,12 @@ export function createSeriesIndex(storage) {
   /** Takes in what a match says, whenever one is saved or read. */
   function note({ id, match, deleted }) {
     const old = names().get(id);
-    if (!deleted && (!match || match.series === old)) return;
+    if (!deleted && (!match || (match.filing?.name ?? null) === old)) return;
     const changed = new Map(names());
     if (deleted) changed.delete(id);
-    else changed.set(id, match.series);
+    else changed.set(id, match.filing?.name ?? null);
     view.setState({ names: changed });
-    if (!old && !match?.series) return;
+    if (!old && !match?.filing) return;
     clearTimeout(timer);
     // A new match would be found at the next launch anyway, so a run of them shares one write.
     if (old === undefined) timer = setTimeout(save, SAVE_DELAY_MS);

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { LIMITS, TEAMS } from "../../../core/cricket/index.js";
 import { MODES } from "../../../core/cricket/setup.js";
+import { filingFromFormat2, filingSchema } from "../../../core/series/filing.js";
 import { versionedJson } from "./versionedJson.js";
 
 const mode = z.enum(MODES);
@@ -16,10 +17,15 @@ const draft = z
     players: z.string(),
     mode,
     rules: z.record(z.string(), z.union([z.string(), z.boolean()])),
+    filing: filingSchema.nullable(),
+    // As release 2.0.0 stored the filing.
     series: z.string().nullable(),
     knockout: z.string().nullable(),
   })
-  .partial();
+  .partial()
+  .transform(({ series, knockout, ...rest }) =>
+    series ? { ...rest, ...filingFromFormat2({ series, knockout }) } : rest
+  );
 
 /** What has been changed on New Match, as typed, so that neither Back nor a restart loses it. */
 export const createMatchDraft = (saver) =>

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { countText, needText, scoreboardOf, scoresOf } from "../../../../core/cricket/index.js";
+import { roundOf } from "../../../../core/series/filing.js";
 import { Label, Tag } from "../../../components/index.js";
 import { dayAndTime } from "../../../utils/dates.js";
 import TeamScores from "./TeamScores.js";
@@ -21,7 +22,7 @@ export default function MatchSummary({ match, unsaved }) {
     <>
       <View className="flex-row flex-wrap items-center gap-x-2">
         <Label variant="caption" tone="soft" className="max-w-full grow">
-          {`${dayAndTime(match.createdAt)} · ${match.knockout ?? countText(match.setup.overs, "over")}`}
+          {`${dayAndTime(match.createdAt)} · ${roundOf(match.filing) ?? countText(match.setup.overs, "over")}`}
         </Label>
         {unsaved && <Tag label="Not saved" tint="danger" />}
         <Tag {...STATE_TAGS[match.moved ? "moved" : board.state]} />

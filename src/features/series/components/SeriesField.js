@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { nameKey } from "../../../../core/cricket/index.js";
-import { readSeries } from "../../../../core/series/names.js";
+import { filingFromFormat2, readFiling } from "../../../../core/series/filing.js";
 import { Chip, ChipRow, Field } from "../../../components/index.js";
 import { useSeriesList } from "../../../hooks/useSeriesList.js";
 
@@ -25,14 +25,12 @@ function FieldWithOffers({ names, value, onChangeText, ...field }) {
   );
 }
 
-/**
- * A match's series and, once it has one, its knockout label.
- * - series, knockout: as typed, or null. `readSeries` turns them into a match's fields
- * - onChange: gets `{ series, knockout }`
- */
-export default function SeriesField({ series, knockout, onChange }) {
+/** A match's series. Props: filing, as typed or null, and onChange(filing). */
+export default function SeriesField({ filing, onChange: onFiled }) {
   const known = useSeriesList().map(({ name }) => name);
-  const { errors } = readSeries({ series, knockout });
+  const { name: series, label: knockout } = filing ?? {};
+  const errors = { series: readFiling(filing).error };
+  const onChange = (typed) => onFiled(filingFromFormat2(typed).filing);
   return (
     <View className="gap-4">
       <FieldWithOffers

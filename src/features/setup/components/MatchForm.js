@@ -43,7 +43,7 @@ export default function MatchForm({
 }) {
   const [showsRules, setShowsRules] = useState(false);
   const remembered = useRemembered(matchId);
-  const { teams, overs, players, rules, series, isValid, choices } = readDraft(draft, base);
+  const { teams, overs, players, rules, filing, isValid, choices } = readDraft(draft, base);
   const hasMoreNames =
     Boolean(draft.players) && TEAMS.some((team) => choices.lineups[team].length > players.value);
 
@@ -117,7 +117,11 @@ export default function MatchForm({
           ))}
         </View>
         <RulesRow {...rulesProps} onOpen={() => setShowsRules(true)} />
-        <SeriesField {...series} onChange={onChange} />
+        <SeriesField
+          filing={filing}
+          teams={choices.teams}
+          onChange={(to) => onChange({ filing: to })}
+        />
       </ScrollBody>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { freshLineupsOf } from "../../../../core/people/index.js";
+import { filingAgain } from "../../../../core/series/filing.js";
 import { Button, raiseTapShield } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 
@@ -13,7 +14,14 @@ export default function PlayAgainButton({ match, ...props }) {
     raiseTapShield();
     const { teams, mode, overs, rules } = match.setup;
     const lineups = freshLineupsOf(match);
-    const id = matches.create({ teams, mode, overs, rules, lineups, series: match.series });
+    const id = matches.create({
+      teams,
+      mode,
+      overs,
+      rules,
+      lineups,
+      filing: filingAgain(match.filing),
+    });
     matches.open(id).update(() => ({ lineupSet: true, follows: { id: match.id, shares: true } }));
     // On the Scorecard, the nearest navigator is that of its tabs.
     const stack = navigation.getParent() ?? navigation;

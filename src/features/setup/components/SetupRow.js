@@ -1,4 +1,5 @@
 import { countText, positionOf } from "../../../../core/cricket/index.js";
+import { filingText } from "../../../../core/series/filing.js";
 import { Row } from "../../../components/index.js";
 import { rulesName } from "../../rules/index.js";
 import { MODE_NAMES } from "./MatchForm.js";
@@ -12,8 +13,7 @@ export default function SetupRow({ match, onPress }) {
     countText(overs, "over"),
     `${A.length} v ${B.length}`,
     rulesName(rules),
-    match.series,
-    match.knockout,
+    filingText(match.filing),
   ].filter(Boolean);
   return (
     <Row label="Match setup" icon="options-outline" detail={parts.join(" · ")} onPress={onPress} />
