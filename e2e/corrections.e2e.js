@@ -111,7 +111,7 @@ scenario(
   async (open) => {
     const { page, tap } = await resume(open, `${START}, 0 bowled, timed-out A3, batter A4, 1`);
     await tap("Ball 1: W", "Edit");
-    await sees(page, /“Timed out” in the 1st innings is in the way/);
+    await sees(page, /“Timed out” in the 1st innings would not fit/);
     assert.deepEqual(
       await Promise.all(["Wide", "Wicket"].map((key) => button(page, key).isEnabled())),
       [false, true]

@@ -254,7 +254,7 @@ scenario("a viewer reads the rules, and the runs that a wicket cost", async (ope
   const { page } = await open({ path: `/watch/${await publishedCode(scorer)}/summary` });
   await scorer.enter("0 bowled");
   await seesScore(page, "-5/1");
-  for (const rule of ["2 overs a bowler", "A wicket costs 5", "No LBW"]) await sees(page, rule);
+  for (const rule of ["2 overs a bowler", "No LBW"]) await sees(page, rule);
 });
 
 scenario("a forgotten team and person stay forgotten", async (open) => {

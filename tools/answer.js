@@ -11,7 +11,7 @@ import {
 import { digestOf } from "../core/digest/digest.js";
 
 function inningsAnswer(card, names) {
-  const { team, runs, wickets, legalBalls, ballsPerOver, extras, deducted, fall } = card;
+  const { team, runs, wickets, legalBalls, ballsPerOver, extras, deducted, bonus, fall } = card;
   const byName = (lines, figures) =>
     Object.fromEntries(lines.map(({ id, ...line }) => [names[id], figures(line)]));
   return {
@@ -21,8 +21,9 @@ function inningsAnswer(card, names) {
     overs: oversText(legalBalls, ballsPerOver),
     extras,
     deducted,
+    bonus,
     fall: fall.map((wicket) => wicket.runs),
-    batting: byName(card.batting, ({ by, fielder, ...figures }) => ({
+    batting: byName(card.batting, ({ by, retired, fielder, ...figures }) => ({
       ...figures,
       fielder: fielder && fielderName(fielder, names),
     })),

@@ -4,12 +4,14 @@ import { readMark } from "../core/cricket/notation.js";
 
 const PLAYER = /^[AB]\d+$/;
 
-function readBall([runs, dismissal, ...names]) {
+function readBall(words) {
+  const [runs, dismissal, ...names] = words.slice(words[0] === "double" ? 1 : 0);
   const ball = readMark([runs, dismissal].filter(Boolean).join(" "));
   if (ball?.type !== "ball") return null;
   const out = DISMISSALS[dismissal]?.running ? names.shift() : null;
   const end = names[0] in ENDS ? names.shift() : null;
-  return names.length <= 1 ? { ...ball, out, end, fielder: names[0] } : null;
+  const doubled = words[0] === "double";
+  return names.length <= 1 ? { ...ball, doubled, out, end, fielder: names[0] } : null;
 }
 
 /** A ball or an event. An event's player comes second, and Quick mode leaves it out. */
@@ -19,13 +21,32 @@ function readPlay(words) {
   return event && event.type !== "ball" ? { ...event, player } : readBall(words);
 }
 
-const correction =
-  (fields, name, read) =>
-  ([number, ...words]) => {
-    const incoming = words.at(-2) === "in" ? words.splice(-2)[1] : undefined;
-    const value = read(words);
-    return value && { ...fields, number: Number(number), [name]: value, incoming };
-  };
+const ANSWERS = ["in", "then", "along", "by"];
+
+/** Reads the words up to a correction's answers with `read`, and adds the answers, in any order. */
+const withAnswers = (read) => (words) => {
+  const groups = { own: [] };
+  let group = groups.own;
+  for (const word of words) {
+    if (ANSWERS.includes(word)) group = groups[word] = [];
+    else group.push(word);
+  }
+  const action = read(groups.own);
+  const { in: [incoming] = [], then: batters, by: bowlers, along } = groups;
+  return action && { ...action, incoming, batters, bowlers, along: along && true };
+};
+
+/** `ofBall` and `ofEvent` are the fields of the correction that enters each, where it can. */
+const correction = (ofBall, ofEvent) =>
+  withAnswers(([number, ...words]) => {
+    const play = readPlay(words);
+    const [fields, name] = play?.type === "ball" ? [ofBall, "outcome"] : [ofEvent, "event"];
+    return play && fields && { ...fields, number: Number(number), [name]: play };
+  });
+
+const double =
+  (over, on) =>
+  ([number]) => ({ type: "double", number: number && Number(number), over, on });
 
 const numbered =
   (type) =>
@@ -51,15 +72,15 @@ const READERS = new Map(
     }),
     target: ([target]) => ({ type: "revise", target: Number(target) }),
     players: ([team, size]) => ({ type: "players", team, size: Number(size) }),
-    set: ([name, value]) => ({ type: "rules", rules: { [name]: readValue(value) } }),
+    set: withAnswers(([name, value]) => ({ type: "rules", rules: { [name]: readValue(value) } })),
     award: ([team]) => ({ type: "award", team }),
     toss: ([tossWinner, tossChoice]) => ({ type: "toss", tossWinner, tossChoice }),
-    edit: correction({ type: "edit" }, "outcome", readBall),
-    insert: correction({ type: "insert" }, "outcome", readBall),
-    "insert-after": correction({ type: "insert", after: true }, "outcome", readBall),
-    "edit-event": correction({ type: "editEvent" }, "event", readPlay),
-    remove: numbered("remove"),
-    "remove-event": numbered("removeEvent"),
+    edit: correction({ type: "edit" }),
+    insert: correction({ type: "insert" }, { type: "insertEvent" }),
+    "insert-after": correction({ type: "insert", after: true }),
+    "edit-event": correction(null, { type: "editEvent" }),
+    remove: withAnswers(numbered("remove")),
+    "remove-event": withAnswers(numbered("removeEvent")),
     "swap-from": numbered("swapFrom"),
     fielder: ([number, fielder]) => ({ type: "fielder", number: Number(number), fielder }),
     "bowler-of": ([number, by]) => ({ type: "bowlerOf", number: Number(number), by }),
@@ -69,6 +90,12 @@ const READERS = new Map(
       by,
       innings: innings && Number(innings),
     }),
+    "double-next": ([off]) => ({ type: "doubleBall", on: !off }),
+    "double-ball": double(false, true),
+    "double-over": double(true, true),
+    "undouble-ball": double(false, false),
+    "undouble-over": double(true, false),
+    "bat-on": bare("batOn"),
     "no-free-hit": bare("noFreeHit"),
     "end-over": bare("overEnd"),
     "one-more": bare("oneMore"),

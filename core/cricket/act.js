@@ -85,15 +85,18 @@ const ACTIONS = {
       : refuse("match-open"),
 };
 
+/** These change no score, so a finished match takes them as it is. */
+const HARMLESS = ["reopen", "rename", "teams", "series", "fielder"];
+
 function needsReopening(match, { type }) {
-  if (!isClosed(stateOf(match)) || ["reopen", "rename", "teams", "series"].includes(type))
-    return false;
+  if (!isClosed(stateOf(match)) || HARMLESS.includes(type)) return false;
   const isTied = !match.abandoned && resultOf(positionOf(match)).kind === "tie";
   return !(isTied && ["superOver", "award"].includes(type));
 }
 
 function withSoleBowler(match) {
-  const player = awaited(match) === "bowler" && soleBowler(positionOf(match).current);
+  const player =
+    awaited(match) === "bowler" && soleBowler(positionOf(match).current, match.players);
   return player ? withEntry(match, { type: "bowler", player, why: "sole" }) : match;
 }
 

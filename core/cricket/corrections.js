@@ -1,9 +1,11 @@
 // Each correction edits a draft of the log (draft.js). It returns `{ refusal }`, or nothing, or
 // changes to the `setup`, the `names` that stand for others, or the innings that it `resumes`.
 import { availableBatters } from "./crease.js";
+import { setDouble } from "./doubles.js";
 import { draftOf } from "./draft.js";
 import { EVENT_TYPES, PLACE_FIELDS } from "./entries.js";
 import { outcomeOf } from "./outcome.js";
+import { movedAlong } from "./overEnds.js";
 import { refuse } from "./refusals.js";
 import { positionAt, positionOf } from "./replay.js";
 import { rework } from "./rework.js";
@@ -53,21 +55,40 @@ function splitAfter(items, index) {
   return [[...items.slice(0, index + 1), ...answers], rest];
 }
 
-const splitAt = (draft, { index }, after) =>
-  after ? splitAfter(draft, index) : [draft.slice(0, index), draft.slice(index)];
+function splitAt(draft, { index }, after) {
+  if (after) return splitAfter(draft, index);
+  // Double runs stay with the ball that they were put on for.
+  const at = draft[index - 1].entry.on ? index - 1 : index;
+  return [draft.slice(0, at), draft.slice(at)];
+}
 
-/** The position in which a ball that is edited or inserted is bowled. */
+/** The position at a ball that is edited, or at a ball or event that is inserted. */
 export function positionFor(match, { number, after }) {
   const [earlier] = splitAt(draftOf(match), positionOf(match).deliveries[number - 1], after);
   return positionOf({ setup: match.setup, entries: earlier.map(({ entry }) => entry) });
 }
 
-const insert = atBall((draft, ball, { outcome, incoming, after }) => {
-  const { innings, over, alone } = draft[ball.index];
+function putIn(draft, ball, { incoming, after }, action) {
+  const { innings, overs, over, alone } = draft[ball.index];
   const [earlier, later] = splitAt(draft, ball, after);
-  const item = { innings, over, alone, action: ballAction(outcome, ball), incoming };
-  draft.splice(0, draft.length, ...earlier, item, ...later);
-});
+  draft.splice(
+    0,
+    draft.length,
+    ...earlier,
+    { innings, overs, over, alone, action, incoming },
+    ...later
+  );
+}
+
+const insert = atBall((draft, ball, action) =>
+  putIn(draft, ball, action, ballAction(action.outcome, ball))
+);
+
+const insertEvent = atBall((draft, ball, { event, incoming }) =>
+  EVENT_TYPES.includes(event?.type)
+    ? putIn(draft, ball, { incoming }, { ...event, delivery: null })
+    : refuse("unknown-value")
+);
 
 const remove = atBall((draft, ball, _action, match) => {
   const { finished, deliveries } = draft[ball.index].over;
@@ -190,9 +211,11 @@ const CORRECTIONS = {
   swapFrom,
   replace,
   bowlerOf,
+  insertEvent,
   editEvent,
   removeEvent: atEvent(takeOut),
   fielder,
+  double: setDouble,
   oneMore,
   rules,
   toss,
@@ -207,13 +230,21 @@ function pick(object, fields) {
 const overwrittenBy = ({ rules: changed, ...fields }, setup) =>
   changed ? { rules: pick(setup.rules, Object.keys(changed)) } : pick(setup, Object.keys(fields));
 
-/** Returns `{ refusal }`, or the corrected `match` with rework.js's `fallen` and `replayed`. */
+/**
+ * Returns `{ refusal }`, or the corrected `match` with rework.js's `fallen` and `replayed`. Any
+ * correction may move the later balls `along`, and name the `batters` and `bowlers` that it needs.
+ */
 export function correct(match, action) {
   const draft = draftOf(match);
   const plan = CORRECTIONS[action.type](draft, action, match) ?? {};
   if (plan.refusal) return plan;
   const setup = plan.setup ? changedSetup(match.setup, plan.setup) : match.setup;
-  const { entries, ...reworked } = rework(setup, draft, plan.names);
+  const { batters, bowlers, along } = action;
+  const { entries, ...reworked } = rework(
+    { setup, players: match.players },
+    along ? movedAlong(draft, setup.rules) : draft,
+    { names: plan.names, batters, bowlers }
+  );
   if (!entries) return reworked;
   const { current, award } = positionOf({ setup, entries });
   if (plan.resumes && (current.closed || award || current.number !== plan.resumes))

@@ -84,8 +84,8 @@ testCases([
 
 // prettier-ignore
 const IN_THE_WAY = [
-  [`${START}, 0 bowled, timed-out A3, edit 1 0`, "“Timed out” in the 1st innings is in the way: no batter would be due."],
-  [`${START}, retire A1 hurt, batter A3, 0 lbw, batter A1, 2, edit-event 1 retire A1 out`, "“New batter” in the 1st innings is in the way: that batter would be out or batting already."],
+  [`${START}, 0 bowled, timed-out A3, edit 1 0`, "“Timed out” in the 1st innings would not fit: no new batter is needed. Change that first."],
+  [`${START}, retire A1 hurt, batter A3, 0 lbw, batter A1, 2, edit-event 1 retire A1 out`, "“New batter” in the 1st innings would not fit: that batter is out or already batting. Change that first."],
 ];
 for (const [script, message] of IN_THE_WAY) {
   test(message, () => {
@@ -99,8 +99,8 @@ const CONSEQUENCES = [
   [`${START}, 0, 4, 0, 2, 6`, "edit 1 1", "4 later balls moved to A2. A2 is on strike."],
   [`${START}, 0, 1, 0 lbw, batter A3`, "edit 1 1", "2 later balls moved between A2 and A1. A1 was out, not A2."],
   [`${START}, 0, 4`, "bowler-of 1 B3", "2 balls moved to B3."],
-  [`${START}, 6, end, start B1 B2 A1, 2, 0, penalty 1`, "edit 1 0", "1 later ball and 1 other entry fell away. The target is 1."],
-  [`${START}, 4, 1`, "edit 1 6", "Nothing else moved."],
+  [`${START}, 6, end, start B1 B2 A1, 2, 0, penalty 1`, "edit 1 0", "1 later ball and 1 other entry removed. The target is 1."],
+  [`${START}, 4, 1`, "edit 1 6", "Nothing else changed."],
 ];
 for (const [script, correction, words] of CONSEQUENCES) {
   test(words, () => {

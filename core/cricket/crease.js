@@ -1,6 +1,7 @@
 // Who is on the field in an innings, and who may come on.
 import { DISMISSALS } from "./dismissals.js";
 import { batRuns, isWide } from "./outcome.js";
+import { isSamePerson } from "./sides.js";
 
 export const isPairs = (innings) => innings.rules.pairOvers > 0;
 
@@ -62,17 +63,23 @@ export function wouldOverbowl(innings, id) {
   return (ballsLeftFor(innings, id) ?? toCome) < toCome;
 }
 
+/** Whether the person who holds this place is at the crease, under any place of theirs. */
+export const isAtCrease = (innings, players, id) =>
+  battersIn(innings).some((batter) => isSamePerson(players, batter, id));
+
 /** The bowler whom nobody need be asked about, or null. */
-export function soleBowler(innings) {
+export function soleBowler(innings, players) {
   const [first, other] = eligibleBowlers(innings);
-  return other || wouldOverbowl(innings, first) ? null : first;
+  return other || wouldOverbowl(innings, first) || isAtCrease(innings, players, first)
+    ? null
+    : first;
 }
 
 /** The batter whom the latest ball took to the score for retiring, and who is still in, or null. */
 export function dueToRetire({ current: innings, deliveries, events }) {
   const ball = deliveries.at(-1);
   const at = innings?.rules.retireAt;
-  if (!at || innings.closed || ball?.innings !== innings.number) return null;
+  if (!at || innings.closed || innings.batsOn || ball?.innings !== innings.number) return null;
   if (!battersIn(innings).includes(ball.striker)) return null;
   if (events.some(({ index, out }) => index > ball.index && out === ball.striker)) return null;
   const line = innings.batting.get(ball.striker);
@@ -88,5 +95,5 @@ export function bowlingWarning(innings, overNumber, id) {
   if (ballsLeftFor(innings, id) === 0) return "Has no overs left";
   if (innings.rules.consecutiveOvers) return null;
   if (bowled(overNumber - 1)) return "Also bowled the over before";
-  return bowled(overNumber + 1) ? "Also bowled the over after" : null;
+  return bowled(overNumber + 1) ? "Also bowled the next over" : null;
 }

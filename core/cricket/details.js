@@ -7,7 +7,7 @@ import { refuse } from "./refusals.js";
 import { positionOf } from "./replay.js";
 import { areRules } from "./rules.js";
 import { MODES, TOSS_CHOICES, changedSetup } from "./setup.js";
-import { TEAMS, byTeam, otherTeam, placesFrom } from "./sides.js";
+import { TEAMS, byTeam, isSamePerson, otherTeam, placesFrom } from "./sides.js";
 
 const readText = (text) => readName(typeof text === "string" ? text : "");
 
@@ -24,36 +24,59 @@ export function readPlayer({ name, person = null }) {
 export const lineupsOf = (match) =>
   byTeam((team) => positionOf(match).sides[team].map((id) => ({ id, ...match.players[id] })));
 
-/** Those `picked` who are still in their sides, else the first names. */
-function openersAmong(sides, team, { oneBatter }, picked = {}) {
-  const choose = (side, id, other) =>
-    side.includes(id) && id !== other ? id : side.find((each) => each !== other);
-  const striker = choose(sides[team], picked.striker, !oneBatter && picked.nonStriker);
-  return {
-    striker,
-    nonStriker: oneBatter ? null : choose(sides[team], picked.nonStriker, striker),
-    bowler: choose(sides[otherTeam(team)], picked.bowler),
-  };
+const OPENERS = ["striker", "nonStriker", "bowler"];
+
+/**
+ * Those `picked` who are still in their sides, else the first names, with no person in two parts
+ * where that can be helped. The part named `first` keeps its pick.
+ */
+function openersAmong({ sides, players, rules }, team, picked = {}, first = "striker") {
+  const openers = { striker: null, nonStriker: null, bowler: null };
+  const parts = new Set([first, ...OPENERS]);
+  if (rules.oneBatter) parts.delete("nonStriker");
+  for (const part of parts) {
+    const taken = Object.values(openers);
+    const side = sides[part === "bowler" ? otherTeam(team) : team];
+    const isWanted = (id) => Object.values(picked).includes(id);
+    const choices = [
+      ...side.filter((id) => id === picked[part]),
+      ...side.filter((id) => !isWanted(id)),
+      ...side,
+    ].filter((id) => !taken.includes(id));
+    const isFree = (id) => !taken.some((other) => isSamePerson(players, id, other));
+    openers[part] = choices.find(isFree) ?? choices[0];
+  }
+  return openers;
 }
+
+const fieldOf = (match) => ({
+  sides: positionOf(match).sides,
+  players: match.players,
+  rules: match.setup.rules,
+});
 
 /** Who opens the coming innings. */
 export function openersOf(match) {
   if (match.setup.mode === "quick") return { striker: null, nonStriker: null, bowler: null };
-  const position = positionOf(match);
-  const { team } = comingInnings(position);
-  return openersAmong(position.sides, team, match.setup.rules, match.openers[team]);
+  const { team } = comingInnings(positionOf(match));
+  return openersAmong(fieldOf(match), team, match.openers[team]);
 }
 
-/** Picks the `player` for one `part`. Picking the other opener exchanges the two. */
+/**
+ * Picks the `player` for one `part`. Picking the other opener exchanges the two, and a common
+ * player gives up any other part.
+ */
 function opener(match, { part, player }) {
-  const position = positionOf(match);
-  const { team } = comingInnings(position);
+  const field = fieldOf(match);
+  const { team } = comingInnings(positionOf(match));
   const openers = openersOf(match);
   if (!Object.hasOwn(openers, part) || !openers[part]) return refuse("unknown-value");
-  if (!position.sides[part === "bowler" ? otherTeam(team) : team].includes(player))
+  if (!field.sides[part === "bowler" ? otherTeam(team) : team].includes(player))
     return refuse("not-in-side");
-  const holder = Object.keys(openers).find((other) => openers[other] === player) ?? part;
-  const picked = { ...openers, [holder]: openers[part], [part]: player };
+  const holder = OPENERS.find((other) => openers[other] === player) ?? part;
+  const wanted = { ...openers, [holder]: openers[part], [part]: player };
+  const picked = openersAmong(field, team, wanted, part);
+  if (openersAmong(field, team, picked)[part] !== player) return refuse("must-bat");
   return { match: { ...match, openers: { ...match.openers, [team]: picked } } };
 }
 
@@ -113,7 +136,7 @@ function setup(match, action) {
   const openers = Object.fromEntries(
     Object.entries(match.openers).map(([team, picked]) => [
       team,
-      openersAmong(sides, team, rules, picked),
+      openersAmong({ sides, players, rules }, team, picked),
     ])
   );
   return teams(

@@ -64,6 +64,10 @@ const withTrait = (trait) => Object.keys(DISMISSALS).filter((key) => DISMISSALS[
 export const BALL_DISMISSALS = withTrait("byBall");
 export const RETIREMENTS = withTrait("retirement");
 
+/** The bowler is at the other end, so cannot be the one who stumps. */
+export const isOwnStumping = ({ dismissal: how, fielder, bowler }) =>
+  how === "stumped" && fielder !== null && fielder === bowler;
+
 export const ENDS = { "keepers-end": "Keeper's end", "bowlers-end": "Bowler's end" };
 
 /** A fielder who has no place in the side. */

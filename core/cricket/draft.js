@@ -7,11 +7,17 @@ import { openingPosition } from "./replay.js";
 export const leaverOf = (innings, mark) =>
   mark?.out && !innings.crease.includes(mark.out) ? mark.out : null;
 
+/** The delivery that the item now holds, or null. */
+export function ballOf({ entry, action }) {
+  const held = action ?? entry;
+  return held?.type === "ball" ? held : null;
+}
+
 /**
  * The log as a list of items, each an `entry` with what it meant when it was entered:
- * - innings: its number, and `mark` and `over` for a ball or event
+ * - innings: its number, its limit of `overs`, and `mark` and `over` for a ball or event
  * - alone: a batter was alone before it
- * - closed: the innings had ended after it
+ * - late, closed: the innings had ended before it, and after it
  * - leaver: the batter who left by it
  * - replaces: for a new batter, the one whose place they took
  *
@@ -25,6 +31,7 @@ export function draftOf({ setup, entries }) {
   return entries.map((entry, index) => {
     const before = position.current?.crease.slice();
     const alone = Boolean(before) && isAlone(position.current);
+    const late = Boolean(before) && position.current.closed;
     const mark = advance(position, entry, index);
     const { current } = position;
     const leaver = leaverOf(current, mark);
@@ -34,9 +41,11 @@ export function draftOf({ setup, entries }) {
     return {
       entry,
       innings: position.innings.length,
+      overs: current?.overs,
       mark,
       over: current?.over,
       alone,
+      late,
       closed: current?.closed,
       leaver,
       replaces,

@@ -2,6 +2,7 @@
 import { nonStrikerOf } from "./crease.js";
 import { bowl, endOver, hasEnded, playEvent, sendIn } from "./innings.js";
 import { blankInnings, copyInnings } from "./inningsState.js";
+import { awaitsSuperOver } from "./result.js";
 import { isSuperOver, superOverRules, wicketLimitOf } from "./rules.js";
 import { firstToBat } from "./setup.js";
 import { otherTeam, teamOf } from "./sides.js";
@@ -68,7 +69,7 @@ function addEvent({ current, events }, { type }, index, fields) {
 }
 
 function penalty(position, entry, index) {
-  const { current, innings } = position;
+  const { current, innings, chaseTerms } = position;
   const { runs } = entry;
   const toFielding = entry.team !== current.team;
   if (toFielding && current.target === null) position.headStart += runs;
@@ -79,6 +80,10 @@ function penalty(position, entry, index) {
     innings[innings.length - 2] = batted;
     current.target += runs;
   }
+  if (!toFielding && current.number === 1 && chaseTerms.target !== null)
+    position.chaseTerms = { ...chaseTerms, target: chaseTerms.target + runs };
+  // The scores are no longer level, so there is no tie to break.
+  if (position.award?.tieBreak) position.award = null;
   return addEvent(position, entry, index, { runs, toFielding });
 }
 
@@ -90,10 +95,9 @@ function revise(position, { overs, target, chase }) {
 }
 
 function changeSide(position, team, side) {
-  const { current, award, inningsDue } = position;
+  const { current, award } = position;
   position.sides = { ...position.sides, [team]: side };
-  const superOverIsDue = current && inningsDue - current.number === 2;
-  if (!current || award || superOverIsDue) return;
+  if (!current || award || awaitsSuperOver(position)) return;
   if (team === current.team && side.length > current.batters.length) current.choseAlone = false;
   fieldSides(current, position.sides);
 }
@@ -123,6 +127,15 @@ const EFFECTS = {
   },
   noFreeHit({ current }) {
     current.freeHit = false;
+  },
+  doubleBall({ current }, { on }) {
+    current.doubleBall = on;
+  },
+  doubleOver({ current }) {
+    current.doubleOver = true;
+  },
+  batOn({ current }) {
+    current.batsOn = true;
   },
   end({ current }) {
     current.endedByHand = true;

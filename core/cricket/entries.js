@@ -30,6 +30,9 @@ const FIELDS = {
   earlyRunOut: () => ({ player: null }),
   timedOut: ofPlayer,
   noFreeHit: bare,
+  doubleBall: ({ on = true }) => ({ on: Boolean(on) }),
+  doubleOver: bare,
+  batOn: bare,
   penalty: ({ runs, toFielding }, { current }) => ({
     runs,
     team: toFielding ? otherTeam(current?.team) : current?.team,

@@ -41,6 +41,10 @@ export function chaseOf(board) {
   };
 }
 
+/** The target of a chase of so many overs, at the 1st innings' run rate. */
+export const runRateTarget = ({ innings: [first] }, overs) =>
+  Math.floor((first.runs * overs) / first.overs) + 1;
+
 /** The first ball of each bowler's part of an over. */
 export const spellsOf = ({ marks }) =>
   marks

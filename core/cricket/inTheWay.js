@@ -2,16 +2,16 @@ import { refusal } from "./refusals.js";
 import { ballNumber, describe, inningsName } from "./wording.js";
 
 const CLASHES = {
-  "innings-reopened": "the innings before it would not have ended",
-  "awaits-batter": "a new batter would be needed before it",
-  "awaits-bowler": "a bowler would be needed before it",
-  "batter-unavailable": "that batter would be out or batting already",
-  "not-batting": "that batter would not be at the crease",
-  "no-batter-needed": "no batter would be due",
-  "no-partner": "there would be no non-striker",
-  "overs-bowled": "more overs would have been bowled than it allows",
-  "has-played": "that player would have taken part",
-  "wickets-lost": "the side would have lost too many wickets",
+  "innings-reopened": "the innings before it has not ended",
+  "awaits-batter": "a batter is missing",
+  "awaits-bowler": "the bowler is missing",
+  "batter-unavailable": "that batter is out or already batting",
+  "not-batting": "that batter is not batting",
+  "no-batter-needed": "no new batter is needed",
+  "no-partner": "the batter is alone",
+  "overs-bowled": "more overs are already bowled",
+  "has-played": "that player has played",
+  "wickets-lost": "the team has lost too many wickets",
 };
 
 /** The refusal of a correction after which this item of the draft would not fit, for this code. */
@@ -21,6 +21,6 @@ export function inTheWay({ entry, mark, innings }, code) {
     entry.type === "ball"
       ? `Ball ${ballNumber(mark)} of the ${where} (${describe(entry)})`
       : `“${describe(entry)}” in the ${where}`;
-  const why = CLASHES[code] ?? "it would no longer be possible";
-  return refusal("in-the-way", `${what} is in the way: ${why}.`);
+  const why = CLASHES[code] ?? "it cannot happen";
+  return refusal("in-the-way", `${what} would not fit: ${why}. Change that first.`);
 }

@@ -9,6 +9,7 @@ export {
   battersIn,
   bowlingWarning,
   dueToRetire,
+  isAtCrease,
   isPairs,
   nonStrikerOf,
   strikerOf,
@@ -25,6 +26,7 @@ export { dismissalRefusal, endMatters, runChoices } from "./legality.js";
 export { LIMITS, limitText } from "./limits.js";
 export { BYE_NAMES, CALL_NAMES, boundaryOf, callRuns, outcomeOf } from "./outcome.js";
 export * from "./performers.js";
+export { obstacleTo, questionFor, withPick } from "./questions.js";
 export { awaited, isClosed, positionAt, positionOf, stateOf } from "./replay.js";
 export * from "./report.js";
 export { resultOf } from "./result.js";
@@ -40,6 +42,6 @@ export {
 } from "./rules.js";
 export { scoreboardOf } from "./scoreboard.js";
 export { DEFAULT_SETUP, blankMatch, firstToBat } from "./setup.js";
-export { TEAMS, byTeam, isNamed, otherTeam, serialOf, teamOf } from "./sides.js";
+export { TEAMS, byTeam, isNamed, isSamePerson, otherTeam, serialOf, teamOf } from "./sides.js";
 export { undoTarget } from "./undo.js";
 export * from "./wording.js";

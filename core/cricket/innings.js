@@ -2,7 +2,14 @@
 // ball would cost more than all the rest. Whether an entry is allowed is legality.js's job.
 import { battersIn, isAllOut, isPairs, needsBatter, strikerSlot } from "./crease.js";
 import { DISMISSALS } from "./dismissals.js";
-import { battingLine, blankOver, blankPartnership, bowlingLine } from "./inningsState.js";
+import {
+  battingLine,
+  blankOver,
+  blankPartnership,
+  bowlingLine,
+  copyOver,
+  copyPartnership,
+} from "./inningsState.js";
 import { batRuns, boundaryOf, callRuns, isFair, isNoBall, isWide } from "./outcome.js";
 import { chaseGoesFullLength } from "./rules.js";
 
@@ -32,6 +39,8 @@ function openOver(innings) {
 function openPartnership(innings) {
   if (innings.partnership === null) {
     innings.partnership = blankPartnership(battersIn(innings));
+    innings.partnership.runs = innings.runsBetween;
+    innings.runsBetween = 0;
     innings.partnerships.push(innings.partnership);
   }
   return innings.partnership;
@@ -41,6 +50,7 @@ function addToTotal(innings, runs) {
   innings.runs += runs;
   innings.over.runs += runs;
   if (innings.partnership !== null) innings.partnership.runs += runs;
+  else innings.runsBetween += runs;
 }
 
 function addMark({ over, runs, wickets }, mark) {
@@ -51,9 +61,12 @@ function addMark({ over, runs, wickets }, mark) {
 
 export function sendIn(innings, id) {
   const { crease, onStrike } = innings;
-  lineIn(innings.batting, id, battingLine).out = null;
+  const line = lineIn(innings.batting, id, battingLine);
+  line.out = null;
+  line.retired = null;
   crease[crease[onStrike] === null ? onStrike : 1 - onStrike] = id;
   innings.choseAlone = false;
+  if (innings.runsBetween !== 0 && !needsBatter(innings)) openPartnership(innings);
 }
 
 function loseWicket(innings, id) {
@@ -85,6 +98,8 @@ function dismiss(innings, { dismissal, out, bowler = null, fielder = null }) {
     line.out = dismissal;
     line.by = bowlers ? bowler : null;
     line.fielder = fielder;
+  } else if (!wicket) {
+    line.retired = dismissal;
   }
   const slot = innings.crease.indexOf(out);
   if (slot < 0) return;
@@ -97,9 +112,9 @@ function dismiss(innings, { dismissal, out, bowler = null, fielder = null }) {
   }
 }
 
-function isBowledAgain({ rules, overs }, over) {
-  return rules.rebowl === "always" || (rules.rebowl === "last-over" && over.number === overs);
-}
+/** Whether the delivery counts in the over with this number, of an innings of so many overs. */
+export const isLegal = (ball, { rebowl }, overNumber, overs) =>
+  isFair(ball) || rebowl === "never" || (rebowl === "last-over" && overNumber !== overs);
 
 function ballMark(innings, ball, number, index) {
   const { over, crease, onStrike } = innings;
@@ -113,7 +128,7 @@ function ballMark(innings, ball, number, index) {
     striker: crease[onStrike],
     nonStriker: crease[1 - onStrike],
     bowler: innings.bowler,
-    legal: isFair(ball) || !isBowledAgain(innings, over),
+    legal: isLegal(ball, innings.rules, over.number, innings.overs),
     freeHit: innings.freeHit,
     at: ball.at,
     call: ball.call,
@@ -121,6 +136,7 @@ function ballMark(innings, ball, number, index) {
     byes: ball.byes,
     allRun: ball.allRun,
     declared: ball.declared,
+    doubled: ball.doubled || innings.doubleBall || innings.doubleOver,
     dismissal: null,
     out: null,
     end: null,
@@ -177,6 +193,14 @@ function takeWicket(innings, mark, { dismissal, out, end, fielder }) {
   dismiss(innings, mark);
 }
 
+/** The side alone gets the delivery's runs again. */
+function doubleUp(innings, mark, runs) {
+  addToTotal(innings, runs);
+  innings.bonus += runs;
+  innings.over.doubled = innings.doubleOver;
+  if (mark.legal) innings.doubleBall = false;
+}
+
 /** Returns the ball's mark, which has no wicket if its runs had already won (Law 16.6). */
 export function bowl(innings, ball, number, index) {
   openOver(innings);
@@ -185,12 +209,14 @@ export function bowl(innings, ball, number, index) {
   const mark = ballMark(innings, ball, number, index);
   const worth = callRuns(innings.rules, ball);
   addToTotal(innings, worth + ball.runs);
+  if (mark.doubled) doubleUp(innings, mark, worth + ball.runs);
   creditExtras(innings, ball, worth);
   countBall(innings, mark, worth);
   if (!isWide(ball)) innings.freeHit = innings.rules.freeHit && isNoBall(ball);
 
   const alone = mark.nonStriker === null;
   innings.strikeHeld = alone;
+  innings.batsOn = false;
   if (ball.runs % 2 === 1 && !ball.declared && !alone) innings.onStrike = 1 - innings.onStrike;
   if (ball.dismissal !== null) {
     if (hasWon(innings)) mark.allRun = ball.byes === null && ball.runs >= 4;
@@ -201,17 +227,34 @@ export function bowl(innings, ball, number, index) {
   return mark;
 }
 
+/** Copies the last of the list in its place, because earlier positions share what has ended. */
+const takeLast = (list, copy) => (list[list.length - 1] = copy(list.at(-1)));
+
+/** Penalty runs after the last ball join the over and the partnership that ended the innings. */
+function addLatePenalty(innings, mark) {
+  const { over, partnership, overByOver, partnerships } = innings;
+  innings.over ??= takeLast(overByOver, copyOver);
+  if (partnerships.length > 0) innings.partnership ??= takeLast(partnerships, copyPartnership);
+  addPenalty(innings, mark);
+  addMark(innings, mark);
+  innings.over = over;
+  innings.partnership = partnership;
+}
+
+function addPenalty(innings, { runs, toFielding }) {
+  if (toFielding) return;
+  addToTotal(innings, runs);
+  innings.extras.penalty += runs;
+}
+
 /** Plays the mark of something that is no delivery. */
 export function playEvent(innings, mark) {
+  if (innings.closed && innings.overByOver.length > 0) return addLatePenalty(innings, mark);
   openOver(innings);
   const bothIn = innings.named ? !needsBatter(innings) : mark.type !== "timedOut";
   if (bothIn) openPartnership(innings);
-  if (mark.dismissal !== null) {
-    dismiss(innings, mark);
-  } else if (!mark.toFielding) {
-    addToTotal(innings, mark.runs);
-    innings.extras.penalty += mark.runs;
-  }
+  if (mark.dismissal !== null) dismiss(innings, mark);
+  else addPenalty(innings, mark);
   addMark(innings, mark);
 }
 
@@ -230,6 +273,7 @@ export function endOver(innings, byHand) {
   over.byHand = byHand;
   innings.over = null;
   innings.bowler = null;
+  innings.doubleOver = false;
   if (!innings.strikeHeld) innings.onStrike = 1 - innings.onStrike;
   if (pairOvers > 0 && over.number % pairOvers === 0) {
     innings.crease = [null, null];

@@ -3,7 +3,10 @@
 
 const blankExtras = () => ({ wides: 0, noBalls: 0, byes: 0, legByes: 0, penalty: 0 });
 
-/** `out` is a key of DISMISSALS, and `by` the bowler who is credited. */
+/**
+ * `out` is a key of DISMISSALS, and `by` the bowler who is credited. In pairs nobody stays out, so
+ * there `retired` tells why a batter is away.
+ */
 export const battingLine = (id) => ({
   id,
   runs: 0,
@@ -14,6 +17,7 @@ export const battingLine = (id) => ({
   by: null,
   fielder: null,
   outs: 0,
+  retired: null,
 });
 
 export const bowlingLine = (id) => ({ id, legalBalls: 0, maidens: 0, runs: 0, wickets: 0 });
@@ -35,6 +39,7 @@ export const blankOver = (number) => ({
   bowlers: [],
   // Takes the balls that make the over a whole one.
   finisher: null,
+  doubled: false,
   finished: false,
   byHand: false,
 });
@@ -55,6 +60,7 @@ export const blankInnings = ({ number, team, overs, target, rules, named }) => (
   // As counted: every finished over is a whole one.
   legalBalls: 0,
   deducted: 0,
+  bonus: 0,
   extras: blankExtras(),
   batting: new Map(),
   bowling: new Map(),
@@ -64,6 +70,8 @@ export const blankInnings = ({ number, team, overs, target, rules, named }) => (
   // The last of each of those, while it is still going.
   partnership: null,
   over: null,
+  // Runs that came while a batter was awaited, for the next partnership.
+  runsBetween: 0,
   // A batter keeps one of these two slots until leaving. `onStrike` is the slot that faces.
   crease: [null, null],
   onStrike: 0,
@@ -72,6 +80,11 @@ export const blankInnings = ({ number, team, overs, target, rules, named }) => (
   choseAlone: false,
   bowler: null,
   freeHit: false,
+  // Runs are doubled up to the next legal ball, and to the end of the over.
+  doubleBall: false,
+  doubleOver: false,
+  // The batter who has just reached the score for retiring was told to stay.
+  batsOn: false,
   endedByHand: false,
   closed: false,
 });
@@ -82,19 +95,20 @@ function copyLines(lines, blankLine) {
   return copy;
 }
 
-const copyOver = (over) =>
+export const copyOver = (over) =>
   Object.assign(blankOver(over.number), over, {
     marks: over.marks.slice(),
     bowlers: over.bowlers.slice(),
   });
+
+export const copyPartnership = (partnership) => Object.assign(blankPartnership([]), partnership);
 
 const withLast = (list, last) => (last ? [...list.slice(0, -1), last] : list.slice());
 
 /** A copy that can be played on. Finished overs stay the same objects, so lists skip their rows. */
 export function copyInnings(innings) {
   const over = innings.over && copyOver(innings.over);
-  const partnership =
-    innings.partnership && Object.assign(blankPartnership([]), innings.partnership);
+  const partnership = innings.partnership && copyPartnership(innings.partnership);
   return Object.assign(blankInnings(innings), innings, {
     extras: Object.assign(blankExtras(), innings.extras),
     batting: copyLines(innings.batting, battingLine),

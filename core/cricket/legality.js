@@ -2,19 +2,27 @@
 import {
   availableBatters,
   battersIn,
+  dueToRetire,
   eligibleBowlers,
   hasPartner,
   isPairs,
   needsBatter,
   yetToBat,
 } from "./crease.js";
-import { BALL_DISMISSALS, DISMISSALS, ENDS, RETIREMENTS, SUBSTITUTE } from "./dismissals.js";
+import {
+  BALL_DISMISSALS,
+  DISMISSALS,
+  ENDS,
+  RETIREMENTS,
+  SUBSTITUTE,
+  isOwnStumping,
+} from "./dismissals.js";
 import { advance, comingInnings } from "./effects.js";
 import { LIMITS, isWithin } from "./limits.js";
 import { BYE_NAMES, CALL_NAMES, outcomeOf } from "./outcome.js";
 import { refusal } from "./refusals.js";
 import { awaitedAt, openingPosition } from "./replay.js";
-import { endedLevel } from "./result.js";
+import { awaitsSuperOver, endedLevel } from "./result.js";
 import { PLACE_ID, TEAMS, otherTeam, teamOf } from "./sides.js";
 
 const isKnown = (value, table) => value === null || Object.keys(table).includes(value);
@@ -121,6 +129,7 @@ const CHECKS = {
     allowed({ current }, ball) {
       if (DISMISSALS[ball.dismissal]?.running && !ball.end && endMatters(current))
         return "run-out-end";
+      if (isOwnStumping({ ...ball, bowler: current.bowler })) return "bowler-stumps";
       return checkFreeHit(current.freeHit, ball);
     },
   },
@@ -205,9 +214,25 @@ const CHECKS = {
     when: IN_PLAY,
     fits: ({ current }) => (current.freeHit ? undefined : "no-free-hit-due"),
   },
-  penalty: {
+  doubleBall: {
     when: IN_PLAY,
-    fits(_position, { runs, team }) {
+    fits: ({ current }, { on }) => (on === current.doubleBall ? "double-unchanged" : undefined),
+  },
+  doubleOver: {
+    when: IN_PLAY,
+    fits({ current }) {
+      if (current.doubleOver) return "double-unchanged";
+      if (current.over?.deliveries > 0) return "over-under-way";
+    },
+  },
+  batOn: {
+    when: IN_PLAY,
+    fits: (position) => (dueToRetire(position) ? undefined : "nobody-to-retire"),
+  },
+  penalty: {
+    when: ALWAYS,
+    fits(position, { runs, team }) {
+      if (!position.current || awaitsSuperOver(position)) return "awaits-start";
       if (!TEAMS.includes(team)) return "unknown-value";
       if (!Number.isInteger(runs) || !isWithin(Math.abs(runs), LIMITS.penalty))
         return "penalty-range";

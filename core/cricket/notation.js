@@ -1,4 +1,4 @@
-// Marks as short text, for snapshots and scripts: "4", "wd+1", "nb+2lb", "0 caught", "penalty 5".
+// Marks as short text, for snapshots and scripts: "4", "wd+1", "nb+2lb", "0 caught", "double 6".
 import { BALL_DISMISSALS } from "./dismissals.js";
 import { outcomeOf } from "./outcome.js";
 
@@ -13,13 +13,13 @@ const EVENT_WORDS = { earlyRunOut: "early-runout", timedOut: "timed-out" };
 const meaningOf = (words, word) => Object.keys(words).find((key) => words[key] === word);
 
 const BALL = new RegExp(
-  `^(?:(wd|nb)(?:\\+(?=\\d)|(?= |$))|(?=\\d))(?:(\\d+)(r|b|lb|d)?)?(?: (${BALL_DISMISSALS.join("|")}))?$`
+  `^(double )?(?:(wd|nb)(?:\\+(?=\\d)|(?= |$))|(?=\\d))(?:(\\d+)(r|b|lb|d)?)?(?: (${BALL_DISMISSALS.join("|")}))?$`
 );
 
-function writeBall({ call, runs, byes, allRun, declared, dismissal }) {
+function writeBall({ call, runs, byes, allRun, declared, doubled, dismissal }) {
   const scored = `${runs}${BYE_WORDS[byes] ?? (declared ? "d" : allRun ? "r" : "")}`;
   const text = call ? CALL_WORDS[call] + (runs ? `+${scored}` : "") : scored;
-  return dismissal ? `${text} ${dismissal}` : text;
+  return (doubled ? "double " : "") + (dismissal ? `${text} ${dismissal}` : text);
 }
 
 export function writeMark(mark) {
@@ -32,13 +32,14 @@ export function writeMark(mark) {
 export function readMark(text) {
   const ball = BALL.exec(text);
   if (ball) {
-    const [, call, runs = 0, how, dismissal] = ball;
+    const [, doubled, call, runs = 0, how, dismissal] = ball;
     const outcome = outcomeOf({
       call: meaningOf(CALL_WORDS, call),
       runs: Number(runs),
       byes: meaningOf(BYE_WORDS, how),
       allRun: how === "r",
       declared: how === "d",
+      doubled,
       dismissal,
     });
     return { type: "ball", ...outcome };

@@ -9,6 +9,7 @@ export const BYE_NAMES = { bye: "Bye", legbye: "Leg-bye" };
  * - byes: "bye" or "legbye" when the runs did not come off the bat
  * - allRun: a 4 or 6 that was run
  * - declared: runs given without running, so the batters keep their ends
+ * - doubled: the side gets its runs twice
  * - dismissal, its `fielder`, and for a running one who is `out` and at which `end`
  */
 export const outcomeOf = (ball) => ({
@@ -17,6 +18,7 @@ export const outcomeOf = (ball) => ({
   byes: ball.byes ?? null,
   allRun: Boolean(ball.allRun),
   declared: Boolean(ball.declared),
+  doubled: Boolean(ball.doubled),
   dismissal: ball.dismissal ?? null,
   out: ball.out ?? null,
   end: ball.end ?? null,

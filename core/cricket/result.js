@@ -5,6 +5,8 @@ const result = (kind, winner = null, margin = null) => ({ kind, winner, margin }
 
 const isPlayedOut = ({ current, inningsDue }) => current?.number === inningsDue && current.closed;
 
+export const awaitsSuperOver = ({ current, inningsDue }) => inningsDue - current?.number === 2;
+
 export const isDecided = (position) => position.award !== null || isPlayedOut(position);
 
 /** Whether the last innings that was due has ended with the scores level. */

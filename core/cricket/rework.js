@@ -1,5 +1,19 @@
 // Plays a corrected draft as the right taps would have gone: what the scorer named stays, and what
 // the app worked out is worked out again.
+//
+// The walk takes the items in order, and keeps a map from each entered name to the player whom it
+// now stands for. Take this log, whose first ball is corrected from 1 to 2:
+//
+//   entered             it meant             it is played as
+//   start A1 A2 B1
+//   1                   A2 takes strike      2, so A1 keeps the strike
+//   0 bowled            A2 is out            A1 is out. From here A2 stands for A1, and A1 for A2
+//   batter A3           A3 replaces A2       as named, in place of A1
+//   1 runout A1         the survivor         1 runout A2, who is the survivor now
+//
+// An entry that no longer fits is dropped if it is a pick or a swap, and falls away if the innings
+// has ended. Any other is in the way, and the correction is refused. Overs keep their balls here:
+// overEnds.js has moved their ends beforehand, if the scorer asked for that.
 import {
   availableBatters,
   battersIn,
@@ -7,55 +21,28 @@ import {
   isPairs,
   needsBatter,
   needsBowler,
+  nonStrikerOf,
   soleBowler,
+  strikerOf,
 } from "./crease.js";
-import { leaverOf } from "./draft.js";
-import { advance } from "./effects.js";
-import { EVENT_TYPES, OVER_END, PLACE_FIELDS, entryFor } from "./entries.js";
+import { isOwnStumping } from "./dismissals.js";
+import { ballOf, leaverOf } from "./draft.js";
+import { EVENT_TYPES, OVER_END, entryFor } from "./entries.js";
 import { inTheWay } from "./inTheWay.js";
 import { misfit, objection } from "./legality.js";
+import { pickForOver, pickInstead } from "./missingPicks.js";
 import { refusal } from "./refusals.js";
 import { openingPosition } from "./replay.js";
 import { endedLevel, isDecided } from "./result.js";
 import { teamOf } from "./sides.js";
+import { admitLatecomers, exchange, nameNow, play, renamed } from "./walk.js";
 
 const isPlay = ({ type }) => type === "ball" || EVENT_TYPES.includes(type);
-const isBall = ({ entry, action }) => (action ?? entry)?.type === "ball";
 
 /** The others hold no runs or wickets, so one that has lost its place can go. */
 const mustStay = (entry) => isPlay(entry) || ["revise", "end", "dropPlayer"].includes(entry.type);
 
-const nameNow = (walk, id) => walk.names.get(id) ?? id;
-
-/** From here on, each of the two stands wherever the log would have named the other. */
-function exchange(walk, one, other) {
-  const enteredAs = (id) => [...walk.names].find(([, now]) => now === id)?.[0] ?? id;
-  const [first, second] = [enteredAs(one), enteredAs(other)];
-  walk.names.set(first, other).set(second, one);
-}
-
-function renamed(walk, entry) {
-  if (walk.names.size === 0 || ["addPlayer", "dropPlayer"].includes(entry.type)) return entry;
-  return PLACE_FIELDS.filter((field) => walk.names.has(entry[field])).reduce(
-    (changed, field) => ({ ...changed, [field]: nameNow(walk, entry[field]) }),
-    entry
-  );
-}
-
-function play(walk, entry) {
-  return advance(walk.position, entry, walk.entries.push(entry) - 1);
-}
-
-/** A player who was added later, and now takes part here, had in truth arrived already. */
-function admitLatecomers(walk, entry) {
-  if (walk.latecomers.size === 0) return;
-  for (const field of PLACE_FIELDS) {
-    if (walk.latecomers.delete(entry[field]))
-      play(walk, { type: "addPlayer", player: entry[field] });
-  }
-}
-
-/** So had one who joined an innings that went on, if the side would now be all out without them. */
+/** A player who joined an innings that went on had arrived already, if it would now be all out. */
 function admitIfAllOut(walk, item) {
   const innings = walk.position.current;
   if (item.closed || !isAllOut(innings)) return;
@@ -69,16 +56,33 @@ function admitIfAllOut(walk, item) {
 function keepWhatHappened(walk, item, entry, ballsFollow) {
   const innings = walk.position.current;
   if (!innings || innings.closed) return;
-  if (ballsFollow && ["start", "superOver"].includes(entry.type)) play(walk, { type: "end" });
+  const followsEnd =
+    ["start", "superOver"].includes(entry.type) ||
+    (entry.type === "penalty" && item.late && item.closed);
+  if (ballsFollow && followsEnd) play(walk, { type: "end" });
   const alone = { type: "alone" };
   if (entry.type === "ball" && item.alone && !misfit(walk.position, alone)) play(walk, alone);
 }
 
-function workedOutAgain({ position }, entry) {
+function ballWorkedOutAgain(innings, { mark, from }, ball) {
+  // The ball has moved to another pair, so the batter at the same end is run out.
+  if (from && isPairs(innings) && ball.out && !battersIn(innings).includes(ball.out))
+    return {
+      ...ball,
+      out: (mark.out === mark.nonStriker && nonStrikerOf(innings)) || strikerOf(innings),
+    };
+  const { bowler } = innings;
+  return bowler !== mark.bowler && isOwnStumping({ ...ball, bowler })
+    ? { ...ball, fielder: null }
+    : ball;
+}
+
+function workedOutAgain({ position, players }, item, entry) {
+  if (entry.type === "ball") return ballWorkedOutAgain(position.current, item, entry);
   if (entry.type === "award" && endedLevel(position)) return { ...entry, tieBreak: true };
   if (entry.type === "revise" && position.current.closed) return { ...entry, chase: true };
   if (entry.why !== "sole" || !needsBowler(position.current)) return entry;
-  return { ...entry, player: soleBowler(position.current) ?? entry.player };
+  return { ...entry, player: soleBowler(position.current, players) ?? entry.player };
 }
 
 /** Overs keep their balls, so a full one ends by itself only where its innings' balls run out. */
@@ -105,6 +109,7 @@ function followLeaver(walk, item, leaver) {
   if (code) return refusal(code);
   play(walk, pick);
   exchange(walk, leaver, item.incoming);
+  walk.missedLeaver = leaver;
 }
 
 function playItem(walk, item, entry, index) {
@@ -155,17 +160,25 @@ function takeOverEnd(walk, item, index) {
     const isWon = isDecided(position) && !endedLevel(position);
     const losesBalls =
       walk.fallen.at(-1)?.innings === number || (closed && index < walk.lastBalls.get(number));
-    if (index > walk.lastBall || isWon || losesBalls) return;
+    if (index > walk.lastBall || isWon || losesBalls || (closed && item.from)) return;
     if (!closed) walk.shortOverEnd = walk.entries.length;
   }
   play(walk, item.entry);
 }
 
+/** Penalty runs can follow a match's last ball, but not outlast the play that they came in. */
+const outlastsItsPlay = ({ position, fallen }, item) =>
+  isDecided(position) &&
+  (position.innings.length < item.innings ||
+    (!item.late && fallen.at(-1)?.innings === item.innings));
+
 function takeEntry(walk, item, index) {
   if (item.entry.type === "overEnd" && !item.entry.byHand) return takeOverEnd(walk, item, index);
   const { position } = walk;
+  const unanswered = pickInstead(walk, item);
+  if (unanswered) return unanswered;
   keepNamedBatter(walk, item.entry);
-  const entry = workedOutAgain(walk, renamed(walk, item.entry));
+  const entry = workedOutAgain(walk, item, renamed(walk, item.entry));
   if (walk.stayed.delete(item.replaces))
     return exchange(walk, entry.player, nameNow(walk, item.replaces));
   admitLatecomers(walk, entry);
@@ -177,7 +190,8 @@ function takeEntry(walk, item, index) {
   );
   const lostItsInnings = position.innings.length < item.innings && !belongsToTheMatch;
   const code = lostItsInnings ? "innings-reopened" : misfit(position, entry);
-  if (!code) return playItem(walk, item, entry, index);
+  const falls = entry.type === "penalty" && outlastsItsPlay(walk, item);
+  if (!code && !falls) return playItem(walk, item, entry, index);
 
   if (innings?.closed && entry.type !== "dropPlayer") {
     if (isPlay(entry)) walk.fallen.push(item.mark);
@@ -188,30 +202,41 @@ function takeEntry(walk, item, index) {
   }
 }
 
+function takeItem(walk, item, index) {
+  if (item.opensOver) return walk.position.current.number === item.innings && pickForOver(walk);
+  if (item.action) return takeAction(walk, item, index);
+  return item.entry ? takeEntry(walk, item, index) : followLeaver(walk, item, null);
+}
+
 const awaitsPair = ({ current }) =>
   current && isPairs(current) && !current.over && battersIn(current).length === 0;
 
 /**
  * Returns `{ refusal }`, or the new log's `entries`, the marks that have `fallen` away, and for
  * each mark that was `replayed`, the pair `[before, after]`. `names` maps places to those that
- * stand for them in every innings.
+ * stand for them in every innings. `batters` and `bowlers` are for missingPicks.js.
  */
-export function rework(setup, draft, names = []) {
+export function rework({ setup, players }, draft, { names = [], batters = [], bowlers = [] }) {
   const added = draft.filter(({ entry }) => entry?.type === "addPlayer");
   const lastBalls = new Map();
-  draft.forEach((item, index) => isBall(item) && lastBalls.set(item.innings, index));
+  draft.forEach((item, index) => ballOf(item) && lastBalls.set(item.innings, index));
   const walk = {
     position: openingPosition(setup),
+    players,
+    batters: [...batters],
+    bowlers: [...bowlers],
     entries: [],
     fallen: [],
     replayed: [],
     lastBalls,
-    lastBall: draft.findLastIndex(isBall),
+    lastBall: draft.findLastIndex(ballOf),
     // Each player who is yet to be added, with the innings of that entry.
     latecomers: new Map(added.map(({ entry, innings }) => [entry.player, innings])),
     // Who each entered name now stands for, and the entered leavers who now stay in.
     names: new Map(names),
     stayed: new Set(),
+    // Who left by a missed wicket, and so stands for the one who came in.
+    missedLeaver: null,
     // Why an end is empty, should a later ball need it filled.
     vacancy: null,
     // The last ball played is the corrected one, and is now to be bowled again.
@@ -223,13 +248,10 @@ export function rework(setup, draft, names = []) {
   for (const [index, item] of draft.entries()) {
     const picksAfresh =
       item.entry?.type === "start" || (!replacesBatter && awaitsPair(walk.position));
-    if (picksAfresh) Object.assign(walk, { names: new Map(names), stayed: new Set() });
+    if (picksAfresh)
+      Object.assign(walk, { names: new Map(names), stayed: new Set(), missedLeaver: null });
     if (item.exchange) exchange(walk, ...item.exchange);
-    if (!item.entry && !item.action) {
-      followLeaver(walk, item, null);
-      continue;
-    }
-    const refused = (item.action ? takeAction : takeEntry)(walk, item, index);
+    const refused = takeItem(walk, item, index);
     if (refused) return { refusal: refused };
   }
   const { entries, fallen, replayed, shortOverEnd } = walk;

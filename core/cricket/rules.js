@@ -65,7 +65,7 @@ export const RULES = {
     text: (value) =>
       value
         ? `Batters retire at ${value.runs ? countText(value.runs, "run") : countText(value.balls, "ball")}`
-        : "Batters need not retire",
+        : "Batters do not have to retire",
   },
   wideRuns: worth("wide"),
   noBallRuns: worth("no-ball"),
@@ -95,7 +95,7 @@ export const RULES = {
     false,
     "A bowler may carry on",
     "A bowler may carry on",
-    "Nobody bowls two overs running"
+    "Nobody bowls two overs in a row"
   ),
   declaredRuns: flag(
     false,
@@ -124,7 +124,7 @@ export const PRESETS = {
     declaredRuns: true,
     consecutiveOvers: true,
   }),
-  Box: preset({ lbw: false, bowlerOvers: 2, wicketRuns: 5 }),
+  Box: preset({ lbw: false, bowlerOvers: 2 }),
   Pairs: preset({
     pairOvers: 2,
     wicketRuns: 5,

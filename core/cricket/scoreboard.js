@@ -21,6 +21,7 @@ function cardOf(innings, { award }) {
     wickets,
     legalBalls,
     deducted,
+    bonus: innings.bonus,
     extras: innings.extras,
     fall: innings.fall,
     batting: [...innings.batting.values()],
@@ -28,6 +29,11 @@ function cardOf(innings, { award }) {
     partnerships: innings.partnerships,
     overByOver: innings.overByOver,
   };
+}
+
+function doubleOf({ doubleOver, doubleBall }) {
+  if (doubleOver) return "over";
+  return doubleBall ? "ball" : null;
 }
 
 // The same players give the same object, so a screen can skip the parts that only show names.
@@ -72,6 +78,7 @@ export function scoreboardOf(match) {
     nonStriker: inPlay && nonStrikerOf(inPlay),
     bowler: inPlay && inPlay.bowler,
     freeHit: inPlay?.freeHit ?? false,
+    double: inPlay && doubleOf(inPlay),
     innings: cards.slice(0, 2),
     superOvers: cards.slice(2),
   };

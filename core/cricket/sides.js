@@ -9,6 +9,12 @@ export const byTeam = (valueFor) => ({ A: valueFor("A"), B: valueFor("B") });
 export const teamOf = (id) => id[0];
 export const serialOf = (id) => Number(id.slice(1));
 
+/** One person can hold two places, on one side or on both. */
+export function isSamePerson(players, one, other) {
+  const person = players[one]?.person;
+  return one === other || (Boolean(person) && person === players[other]?.person);
+}
+
 /** The lowest id of the team that is not among `taken`. */
 export function freePlace(team, taken) {
   let serial = 1;

@@ -8,7 +8,7 @@ import { PLACE_ID, otherTeam, serialOf, teamOf } from "./sides.js";
 /** An answer to a prompt is not undone by itself: it goes with the entry before it. */
 function isAnswer({ type, why, byHand }) {
   if (type === "bowler") return why !== "change";
-  return type === "overEnd" ? !byHand : ["start", "batter", "alone"].includes(type);
+  return type === "overEnd" ? !byHand : ["start", "batter", "alone", "batOn"].includes(type);
 }
 
 const sameEntry = (one, other) =>

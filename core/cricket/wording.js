@@ -1,6 +1,6 @@
 // The match in a scorer's words.
 import { DISMISSALS, SUBSTITUTE } from "./dismissals.js";
-import { chaseOf, countText, latestCard, oversText } from "./figures.js";
+import { chaseOf, countText, latestCard, oversText, targetInForce } from "./figures.js";
 import { BYE_NAMES, CALL_NAMES, boundaryOf } from "./outcome.js";
 import { isSuperOver } from "./rules.js";
 import { otherTeam } from "./sides.js";
@@ -14,7 +14,7 @@ function runsText(ball) {
 function ballText(ball) {
   const scored = [CALL_NAMES[ball.call], ball.runs > 0 && runsText(ball)].filter(Boolean);
   const parts = [scored.join(" + "), DISMISSALS[ball.dismissal]?.name].filter(Boolean);
-  return parts.join(", ") || "Dot ball";
+  return (parts.join(", ") || "Dot ball") + (ball.doubled ? " ×2" : "");
 }
 
 function penaltyText({ runs, toFielding }) {
@@ -33,8 +33,12 @@ const NAMES = {
   earlyRunOut: ["Run out before the ball", "Run out"],
   timedOut: ["Timed out"],
   noFreeHit: ["Not a free hit", "Free hit"],
+  doubleBall: ["Double runs", "×2"],
+  doubleOver: ["Double runs", "×2"],
+  double: ["Double runs", "×2"],
+  batOn: ["Bat on"],
   overEnd: ["End over"],
-  revise: ["Revision"],
+  revise: ["New overs or target", "Revise"],
   end: ["End Innings", "End"],
   addPlayer: ["Added player", "Player"],
   dropPlayer: ["Dropped player", "Player"],
@@ -42,12 +46,13 @@ const NAMES = {
   award: ["Award"],
   edit: ["Ball edit", "Edit"],
   insert: ["Inserted ball", "Insert"],
-  remove: ["Ball removal", "Remove"],
+  remove: ["Removed ball", "Remove"],
   swapFrom: ["Batter swap", "Swap"],
-  replace: ["Replacement", "Replace"],
+  replace: ["Player correction", "Player"],
   bowlerOf: ["Bowler correction", "Bowler"],
+  insertEvent: ["Missed entry", "Insert"],
   editEvent: ["Edit"],
-  removeEvent: ["Removal", "Remove"],
+  removeEvent: ["Removed entry", "Remove"],
   fielder: ["Fielder"],
   oneMore: ["One more ball", "One more"],
   rules: ["Rule change", "Rules"],
@@ -81,8 +86,11 @@ export const ballNumber = ({ over, ballInOver }) => `${over}.${ballInOver}`;
 export const fielderName = (id, names) => (id === SUBSTITUTE ? "sub" : names[id]);
 
 /** How a batting line ended. A dismissal from a later release is shown as it came. */
-export function dismissalText({ out, by, fielder, outs }, names) {
-  if (!out) return outs > 0 ? `out ${["once", "twice"][outs - 1] ?? `${outs} times`}` : "not out";
+export function dismissalText({ out, by, fielder, outs, retired }, names) {
+  if (!out) {
+    const times = outs > 0 && `out ${["once", "twice"][outs - 1] ?? `${outs} times`}`;
+    return [times, retired].filter(Boolean).join(", ") || "not out";
+  }
   if (!Object.hasOwn(DISMISSALS, out)) return out;
   const ownBowling = Boolean(by) && by === fielder;
   return DISMISSALS[out].card({
@@ -114,11 +122,23 @@ export function needText(board) {
     : `Need ${needed} off ${ballsLeft}`;
 }
 
-/** What the side that bats next must do. Where wickets cost runs, a target can be below 1. */
+/** "Target 61 · Req. 7.50" while a chase is on. A side that is ahead needs no rate. */
+export function targetText(board) {
+  const { needed, requiredRate } = chaseOf(board) ?? {};
+  const target = `Target ${targetInForce(board)}`;
+  return requiredRate && needed > 0 ? `${target} · Req. ${requiredRate}` : target;
+}
+
+/** Where wickets cost runs, a target can be below 1. */
+const lowTargetText = (target) => `must finish on ${target} or more`;
+
+/** What the side that bats next must do. */
 export function taskText({ teams, coming: { team, target, overs } }) {
   if (target === null) return `${teams[team]} bat first in the Super Over`;
-  const task = target > 0 ? countText(target, "run") : `a total of at least ${target}`;
-  return `${teams[team]} need ${task} from ${countText(overs, "over")}`;
+  const length = countText(overs, "over");
+  return target > 0
+    ? `${teams[team]} need ${countText(target, "run")} from ${length}`
+    : `${teams[team]} ${lowTargetText(target)} after ${length}`;
 }
 
 export const scoreText = ({ runs, wickets }) => `${runs}/${wickets}`;
@@ -147,7 +167,10 @@ export function headlineOf(board) {
   if (!card) return fixtureText(teams);
   if (coming && coming.target === null) return "Scores level, Super Over to come";
   const side = `${isSuperOver(card) ? "Super Over: " : ""}${teams[card.team]}`;
-  if (coming) return `${side} ${scoreText(card)}, ${teams[coming.team]} need ${coming.target}`;
+  if (coming) {
+    const task = coming.target > 0 ? `need ${coming.target}` : lowTargetText(coming.target);
+    return `${side} ${scoreText(card)}, ${teams[coming.team]} ${task}`;
+  }
   const need = needText(board)?.toLowerCase();
   return need ? `${side} ${scoreText(card)}, ${need}` : `${side} ${scoreLine(card)}`;
 }

@@ -31,6 +31,7 @@ const card = z
     wickets: count,
     legalBalls: count,
     deducted: count.default(0),
+    bonus: count.default(0),
     extras: z
       .object({ wides: count, noBalls: count, byes: count, legByes: count, penalty: runs })
       .catchall(runs),
@@ -46,6 +47,7 @@ const card = z
         by: anyone,
         fielder: anyone.or(z.literal("sub")).default(null),
         outs: count.default(0),
+        retired: text.nullable().default(null),
       })
     ),
     bowling: z.array(
@@ -84,6 +86,7 @@ const snapshot = z.object({
   nonStriker: anyone,
   bowler: anyone,
   freeHit: z.boolean(),
+  double: z.enum(["ball", "over"]).nullable().catch(null),
   innings: z.array(card).max(2),
   superOvers: z.array(card).default([]),
 });

@@ -1,4 +1,4 @@
-// The rows of format 2. Stored matches depend on every order in this file: only append.
+// The rows of formats 2 and 3. Stored matches depend on every order in this file: only append.
 import { serialOf, teamOf } from "../cricket/sides.js";
 import { FLAG, NUMBER, NUMBER_OR_NULL, oneOf, rowFormat } from "./rows.js";
 
@@ -37,6 +37,7 @@ const { pack, unpack } = rowFormat({
     end: oneOf(null, "keepers-end", "bowlers-end"),
     fielder: PLAYER,
     joined: FLAG,
+    doubled: FLAG,
   },
   overEnd: { byHand: FLAG },
   bowler: { player: PLAYER, why: oneOf("asked", "change", "sole") },
@@ -59,6 +60,9 @@ const { pack, unpack } = rowFormat({
   dropPlayer: { player: PLAYER },
   superOver: {},
   award: { team: TEAM, tieBreak: FLAG },
+  doubleBall: { on: FLAG },
+  doubleOver: {},
+  batOn: {},
 });
 
 // Every tap saves the whole log, so each entry is packed only once.
