@@ -8,10 +8,7 @@ import { longPress, openTab, scenario, tableRows } from "./support/suite.js";
 const field = (page, name) => page.getByRole("textbox", { name });
 const visible = (page, id) => page.getByTestId(id).filter({ visible: true });
 
-function weekend() {
-  const matches = generatedSeries({ count: 7, overs: 6, wickets: [3, 4] });
-  return matches.with(6, { ...matches[6], knockout: "Final" });
-}
+const weekend = () => generatedSeries({ count: 7, overs: 6, wickets: [3, 4], endsInFinal: true });
 
 scenario("a series gathers its matches, and follows a corrected ball", async (open) => {
   const { page, tap, enter, begin } = await open();

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { PRESETS, blankMatch, byTeam, lineupsOf } from "../core/cricket/index.js";
 import { readMatch } from "../core/record/matchText.js";
 import { UNSHARED } from "../core/record/sharingFields.js";
+import { filingFromFormat2 } from "../core/series/filing.js";
 import { asStored } from "../tools/asStored.js";
 import { playOn } from "../tools/script.js";
 import { storageOf, storedTexts } from "./support/browser.js";
@@ -18,7 +19,11 @@ function lastWeek() {
   const lineups = byTeam((team) => NAMES[team].map((name) => ({ name, person: name })));
   const blank = blankMatch({ teams, lineups, mode: "detailed", overs: 6, rules: PRESETS.Box });
   const { match } = playOn(blank, ["start A1 A2 B1", "4", "end", "start B1 B2 A1", "1", "end"]);
-  return asStored(match, { ...UNSHARED, createdAt: 1e12, series: "Sunday Cup", knockout: "Final" });
+  return asStored(match, {
+    ...UNSHARED,
+    createdAt: 1e12,
+    ...filingFromFormat2({ series: "Sunday Cup", knockout: "Final" }),
+  });
 }
 const LAST_WEEK = lastWeek();
 const stored = storageOf([LAST_WEEK]);
@@ -67,7 +72,7 @@ scenario("the same sides again take 2 taps, and a late batter 2 and the name", a
   await seesScore(page, "0/0");
   const [again] = await matchesOn(page);
   assert.deepEqual([again.setup, again.players], [LAST_WEEK.setup, LAST_WEEK.players]);
-  assert.deepEqual([again.series, again.knockout, again.code], ["Sunday Cup", null, null]);
+  assert.deepEqual([again.filing.name, again.filing.label, again.code], ["Sunday Cup", null, null]);
 
   await enter("0 bowled");
   const late = await effortOf(page, async () => {
@@ -218,9 +223,9 @@ scenario("refused input leaves the last good value whole", async (open) => {
   for (const text of ["T", ""]) await field(page, "Team A").fill(text);
   await field(page, "Series (optional)").fill("Monsoon Cup");
   await field(page, "Knockout round (optional)").fill("x".repeat(31));
-  const [{ setup, series, knockout }] = await matchesOn(page);
+  const [{ setup, filing }] = await matchesOn(page);
   assert.deepEqual(
-    [setup.teams, series, knockout],
+    [setup.teams, filing.name, filing.label],
     [{ A: "Tigers", B: tamil }, "Monsoon Cup", null]
   );
 

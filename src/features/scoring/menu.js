@@ -43,7 +43,7 @@ export function menuOf(match) {
     opening("teams", "Team names", "pencil"),
     hasStarted && opening("toss", "Toss", "sync-outline"),
     hasStarted && opening("rules", "Rules", "book-outline", presetOf(match.setup.rules)),
-    opening("series", "Series", "trophy-outline", match.series),
+    opening("series", "Series", "trophy-outline", match.filing?.name),
     !isClosed(state) && opening("award", "Award the match", "ribbon-outline"),
     opening("file", "Send as a file", "document-outline"),
   ].filter(Boolean);
