@@ -2,6 +2,7 @@
 // with --snapshot the LiveSnapshot that the app would publish.
 import { createInterface } from "node:readline";
 import { parseArgs } from "node:util";
+import { listAnswer } from "./adapters/list.js";
 import { matchAnswer, snapshotAnswer } from "./adapters/match.js";
 import { seriesAnswer } from "./adapters/series.js";
 
@@ -11,6 +12,7 @@ const { values: options } = parseArgs({ options: { snapshot: { type: "boolean" }
 const ADAPTERS = {
   series: seriesAnswer,
   entries: matchAnswer,
+  list: listAnswer,
 };
 
 function answer(line) {

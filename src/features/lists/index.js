@@ -1,0 +1,1 @@
+export { default as PasteSheet } from "./components/PasteSheet.js";
