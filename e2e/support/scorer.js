@@ -7,15 +7,18 @@ const BEHIND_OTHER = ["obstructing", "hittwice"];
 /** The buttons that enter a ball, in order. */
 function tapsForBall({ call, byes, runs, allRun, declared, dismissal, out, end }, nameOf) {
   const extras = [CALL_NAMES[call], BYE_NAMES[byes]].filter(Boolean);
+  const isRare = runs > 4 && !(runs === 6 && call === "noball" && !byes && !dismissal);
   if (dismissal) {
     const { name, running } = DISMISSALS[dismissal];
     const way = [!byes && "Wicket", BEHIND_OTHER.includes(dismissal) && "Other", name];
-    const details = running ? [String(runs), out && nameOf(out), ENDS[end]] : [];
+    const details = running ? [isRare && "More", String(runs), out && nameOf(out), ENDS[end]] : [];
     return [...extras, ...way, ...details].filter(Boolean);
   }
   const rare = (allRun && `All-run ${runs}`) || (declared && `${runs}D`);
-  if (extras.length > 0) return [...extras, rare || `+${runs}`];
-  return ON_THE_PAD.includes(runs) && !rare ? [String(runs)] : ["More", rare || String(runs)];
+  if (extras.length > 0)
+    return [...extras, ...(rare || isRare ? ["More"] : []), rare || `+${runs}`];
+  if (ON_THE_PAD.includes(runs) && !rare) return [String(runs)];
+  return ["More", ...(runs === 6 || runs > 7 ? ["Other"] : []), rare || String(runs)];
 }
 
 export const button = (page, name) => page.getByRole("button", { name, exact: true });

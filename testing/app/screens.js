@@ -7,8 +7,8 @@ import { wait } from "./phone.js";
 export const pause = (ms = DOUBLE_TAP_MS) => act(() => wait(ms));
 // By its label alone: a query by name would also match the text of a ball.
 export const button = (name) => screen.getByLabelText(name);
-export const buttonNames = () =>
-  screen.getAllByRole("button").map(({ props }) => props.accessibilityLabel);
+export const buttonNames = (scope = screen) =>
+  scope.getAllByRole("button").map(({ props }) => props.accessibilityLabel);
 export const score = () =>
   ["score", "overs"].map((id) => screen.getByTestId(id).props.children).join(" ");
 export const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);

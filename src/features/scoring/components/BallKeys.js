@@ -1,14 +1,15 @@
 import { BYE_NAMES, CALL_NAMES } from "../../../../core/cricket/index.js";
 import Key from "./Key.js";
 import KeyRow from "./KeyRow.js";
+import { DECLARED_KEYS, runKeys } from "./RunKeys.js";
 
 const CALLS = Object.entries(CALL_NAMES).map(([call, label]) => ({ label, outcome: { call } }));
 const BYES = Object.entries(BYE_NAMES).map(([byes, label]) => ({ label, outcome: { byes } }));
-const DECLARED = [1, 2].map((runs) => ({ label: `${runs}D`, outcome: { runs, declared: true } }));
+const DECLARED = DECLARED_KEYS.slice(0, 2);
 const RUN_ROWS = [
   [3, 4, 6],
   [0, 1, 2],
-].map((row) => row.map((runs) => ({ label: String(runs), outcome: { runs } })));
+].map((row) => runKeys(row));
 
 function extraRows({ byes, declaredRuns }) {
   if (!declaredRuns) return [byes ? [...CALLS, ...BYES] : CALLS];

@@ -9,18 +9,28 @@ import {
 } from "../../../../core/cricket/index.js";
 import { SheetPage } from "../../../components/index.js";
 import Key from "../components/Key.js";
-import KeyRow from "../components/KeyRow.js";
-import RareRunKeys from "../components/RareRunKeys.js";
 import RunGrid from "../components/RunGrid.js";
+import { ALL_RUN_KEYS, DECLARED_KEYS } from "../components/RunKeys.js";
+
+const QUESTIONS = { wide: "Any more runs?", noball: "Any runs from the bat?" };
 
 function wordsFor(rules, { call, byes }) {
   if (byes)
-    return { subtitle: "Runs taken", caption: describe({ type: "ball", call, byes, runs: 1 }) };
+    return { subtitle: "How many runs?", caption: describe({ type: "ball", call, byes, runs: 1 }) };
   const worth = callRuns(rules, outcomeOf({ call }));
-  const name = CALL_NAMES[call].toLowerCase();
   return {
-    subtitle: `Runs ${call === "noball" ? "off the bat, " : ""}besides the ${worth} for the ${name}`,
-    caption: `Just the ${name} · ${countText(worth, "run")}`,
+    subtitle: QUESTIONS[call],
+    caption: `Just the ${CALL_NAMES[call].toLowerCase()} · ${countText(worth, "run")}`,
+  };
+}
+
+/** With their rule on, as many declared runs show at first as keep the sheet to eleven keys. */
+function batKeysFor({ declaredRuns, byes }) {
+  const shown = declaredRuns ? (byes ? 1 : 2) : 0;
+  return {
+    hasSix: true,
+    usualKeys: DECLARED_KEYS.slice(0, shown),
+    rareRows: [DECLARED_KEYS.slice(shown), ALL_RUN_KEYS],
   };
 }
 
@@ -33,8 +43,13 @@ export default function ExtraStep({ page, match, flow, enter, outcome }) {
   const offTheBat = call === "noball" && !byes;
   return (
     <SheetPage {...page} title={title} subtitle={subtitle} opensAtEnd>
-      {offTheBat && <RareRunKeys onChoose={(runs) => enter({ ...outcome, ...runs })} />}
-      <KeyRow className="justify-end">
+      <RunGrid
+        prefix="+"
+        caption={caption}
+        choices={runChoices(outcome)}
+        {...(offTheBat && batKeysFor(rules))}
+        onChoose={(_runs, scored) => enter({ ...outcome, ...scored })}
+      >
         {offTheBat &&
           rules.byes &&
           Object.entries(BYE_NAMES).map(([kind, name]) => (
@@ -45,20 +60,12 @@ export default function ExtraStep({ page, match, flow, enter, outcome }) {
               onPress={() => flow.push({ name: "extra", outcome: { call, byes: kind } })}
             />
           ))}
-        <KeyRow className="w-[32%]">
-          <Key
-            label={byes ? "Run out" : "Wicket"}
-            kind="wicket"
-            onPress={() => flow.push({ name: byes ? "runOut" : "wicket", outcome })}
-          />
-        </KeyRow>
-      </KeyRow>
-      <RunGrid
-        prefix="+"
-        caption={caption}
-        choices={runChoices(outcome)}
-        onChoose={(runs) => enter({ ...outcome, runs })}
-      />
+        <Key
+          label={byes ? "Run out" : "Wicket"}
+          kind="wicket"
+          onPress={() => flow.push({ name: byes ? "runOut" : "wicket", outcome })}
+        />
+      </RunGrid>
     </SheetPage>
   );
 }

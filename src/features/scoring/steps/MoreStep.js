@@ -1,11 +1,7 @@
 import { availableBatters, refusalOf } from "../../../../core/cricket/index.js";
 import { Row, SheetPage } from "../../../components/index.js";
 import ActionRow from "../components/ActionRow.js";
-import Key from "../components/Key.js";
-import KeyRow from "../components/KeyRow.js";
-import RareRunKeys from "../components/RareRunKeys.js";
-
-const RARE_RUNS = [5, 7, 8, 9];
+import OtherRunKeys from "../components/OtherRunKeys.js";
 
 function OtherEntries({ match, flow, innings }) {
   const shared = { match, flow, rare: true };
@@ -49,21 +45,11 @@ function OtherEntries({ match, flow, innings }) {
 
 /** The runs, and the other entries, that have no key on the pad. */
 export default function MoreStep({ page, match, flow, moment, enter }) {
-  const subtitle =
-    moment.refusal?.message ?? "Runs off the bat. D is declared: the batters keep their ends";
+  const subtitle = moment.refusal?.message ?? "D means declared: batters do not change ends";
   return (
     <SheetPage {...page} title="More" subtitle={subtitle} opensAtEnd>
       {moment.isNow && <OtherEntries match={match} flow={flow} innings={moment.innings} />}
-      {!moment.refusal && (
-        <>
-          <RareRunKeys onChoose={enter} />
-          <KeyRow className="min-h-14">
-            {RARE_RUNS.map((runs) => (
-              <Key key={runs} label={String(runs)} onPress={() => enter({ runs })} />
-            ))}
-          </KeyRow>
-        </>
-      )}
+      {!moment.refusal && <OtherRunKeys onChoose={enter} />}
     </SheetPage>
   );
 }
