@@ -42,26 +42,31 @@ const GROUPS = {
   rename: () => [],
 };
 
-/** Each named place, oldest first, with the `id` and `name` that the edits give it. */
-function appearancesIn(digests, edits, keyOf) {
-  const ofKind = (kind) => edits.filter((edit) => edit.kind === kind);
+const ofKind = (edits, kind) => edits.filter((edit) => edit.kind === kind);
+
+/** Gives `(digest, place) => id`: the id that a named place has after the splits. */
+function idsAfter(edits) {
   const moves = groupBy(
-    ofKind("split").flatMap(({ places, to }) => places.map((place) => [...place, to])),
+    ofKind(edits, "split").flatMap(({ places, to }) => places.map((place) => [...place, to])),
     ([match]) => match
   );
+  return (digest, { id, person }) =>
+    moves.get(digest.id)?.findLast(([, at, from]) => at === id && from === person)?.[3] ?? person;
+}
+
+/** Each named place, oldest first, with the `id` and `name` that the edits give it. */
+function appearancesIn(digests, edits, idAt, keyOf) {
   const renames = groupBy(
-    ofKind("rename").flatMap(({ ids, names }) => ids.map((id) => [id, ...names])),
+    ofKind(edits, "rename").flatMap(({ ids, names }) => ids.map((id) => [id, ...names])),
     ([id]) => id
   );
   const renamed = (name, [, was, now]) => (keyOf(was) === keyOf(name) ? now : name);
 
   const appearances = [];
   for (const digest of digests) {
-    const moved = moves.get(digest.id);
     for (const place of digest.places) {
       if (!place.person) continue;
-      const move = moved?.findLast(([, at, from]) => at === place.id && from === place.person);
-      const id = move?.[3] ?? place.person;
+      const id = idAt(digest, place);
       const name = renames.get(id)?.reduce(renamed, place.name) ?? place.name;
       appearances.push({ digest, place, id, name, team: digest.teams[teamOf(place.id)] });
     }
@@ -116,14 +121,15 @@ function doublesAmong(people, { keyOf, areToldApart, shareATeam }) {
  * - edits: what was said by hand (edits.js)
  * - mixedSeriesOf(digest): the id of its series if that one's sides change, else null
  *
- * Returns `people`, `byId`, which finds a person by any of their ids, and `doubles`, lists of those
- * who may be one. A person is `{ id, ids, name, team, appearances }`, as of their latest match, and
- * an appearance `{ digest, place, id, name, team }`.
+ * Returns `people`, `byId`, which finds a person by any of their ids, `personAt(digest, place)`, and
+ * `doubles`, lists of those who may be one. A person is `{ id, ids, name, team, appearances }`, as
+ * of their latest match, and an appearance `{ digest, place, id, name, team }`.
  */
 export function rosterOf(digests, { edits: allEdits = [], mixedSeriesOf = () => null } = {}) {
   const edits = standing(allEdits);
   const keyOf = remembering(personKey);
-  const appearances = appearancesIn(digests, edits, keyOf);
+  const idAt = idsAfter(edits);
+  const appearances = appearancesIn(digests, edits, idAt, keyOf);
 
   // A holder is one id, or several that were joined by hand.
   const handGroups = edits.map((edit) => GROUPS[edit.kind](edit));
@@ -148,9 +154,11 @@ export function rosterOf(digests, { edits: allEdits = [], mixedSeriesOf = () => 
   const isIn = (group, { ids }) => ids.some((id) => group.has(holderOf(id)));
   const holdsAll = (groups, some) => groups.some((group) => some.every((one) => isIn(group, one)));
   const sameTeam = namesakes.map((group) => new Set(group));
+  const byId = new Map(people.flatMap((person) => person.ids.map((id) => [id, person])));
   return {
     people,
-    byId: new Map(people.flatMap((person) => person.ids.map((id) => [id, person]))),
+    byId,
+    personAt: (digest, place) => byId.get(idAt(digest, place)),
     doubles: doublesAmong(people, {
       keyOf,
       areToldApart: (pair) => holdsAll(toldApart, pair),

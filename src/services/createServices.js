@@ -1,12 +1,12 @@
 import { createLiveApi } from "../api/liveApi.js";
 import { SERVER_URL } from "../config/serverUrl.js";
 import { createBackup } from "./backup/backup.js";
+import { createDigestStore } from "./digests/digestStore.js";
 import { confirmClosing, onBackground, onWake } from "./hostEvents";
 import { createFollowedMatches } from "./live/followedMatches.js";
 import { createFollower } from "./live/follower.js";
 import { createHandOver } from "./live/handOver.js";
 import { createPublisher } from "./live/publisher.js";
-import { createSeriesIndex } from "./series/seriesIndex.js";
 import { openDeviceStorage } from "./storage/deviceStorage";
 import { createMatchDraft } from "./storage/matchDraft.js";
 import { createMatchLibrary } from "./storage/matchLibrary.js";
@@ -26,13 +26,14 @@ export function createServices({
   const settings = createSettingsStore(saver);
   const matches = createMatchLibrary({ storage, saver, outbox });
   const matchDraft = createMatchDraft(saver);
-  const people = createPeopleStore({ saver, matches });
+  const digests = createDigestStore({ storage, matches });
+  const people = createPeopleStore({ saver, digests });
   const publisher = createPublisher({ api, matches, outbox });
-  const seriesIndex = createSeriesIndex(storage);
   const followed = createFollowedMatches({ api, storage });
 
   return {
     api,
+    digests,
     followed,
     storage,
     saver,
@@ -41,7 +42,6 @@ export function createServices({
     matchDraft,
     people,
     publisher,
-    seriesIndex,
     backup: createBackup({ saver, matches, people }),
     handOver: createHandOver({ api, storage, matches }),
 
@@ -63,10 +63,8 @@ export function createServices({
       matchDraft.sync();
       people.sync();
       matches.refresh();
-      seriesIndex.sync();
       const stops = [
         publisher.run(),
-        matches.onSaved(seriesIndex.note),
         onWake(saver.flush),
         onWake(publisher.resume),
         onBackground(saver.flush),

@@ -24,6 +24,7 @@ async function newDevice(disk = { texts: new Map(), writes: Infinity }) {
   const storage = {
     update,
     read: async (key) => texts.get(key) ?? null,
+    readMany: async (keys) => keys.map((key) => texts.get(key) ?? null),
     write: (key, text) => update(key, () => text),
     remove: (key) => update(key, () => null),
     namesUnder: async (prefix) =>

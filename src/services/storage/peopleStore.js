@@ -1,67 +1,41 @@
 import { createStore } from "zustand/vanilla";
+import { editsSchema, mergeEdits, withTakenBack } from "../../../core/people/edits.js";
 import {
   forgottenSchema,
   mergeForgotten,
   rememberedFrom,
-  teamSheetOf,
 } from "../../../core/people/remembered.js";
+import { rosterOf } from "../../../core/people/roster.js";
 import { newId } from "../identity.js";
 import { versionedJson } from "./versionedJson.js";
 
-// Matches are read newest first, so the first few hold nearly everyone who is wanted.
-const SHOWN_AFTER = [10, 25, 50, 100];
-
 /**
- * What core/people/remembered.js works from. `view` holds `forgotten` and the `teamSheets`, by match
- * id. No match is read for them until `load` is first called.
+ * What the user has said about people, which no match holds. `view` has what was `forgotten`
+ * (core/people/remembered.js), the `edits` (core/people/edits.js), and whether those are `unsaved`.
  */
-export function createPeopleStore({ saver, matches }) {
-  const view = createStore(() => ({ status: "loading", teamSheets: {}, forgotten: {} }));
-  const saved = saver.keep({
-    key: "forgotten",
-    ...versionedJson({ format: 1, schema: forgottenSchema, initial: {} }),
-  });
-  saved.view.subscribe(({ value }) => view.setState({ forgotten: value }));
+export function createPeopleStore({ saver, digests }) {
+  const view = createStore(() => ({ forgotten: {}, edits: [], unsaved: false }));
+  const keep = (key, schema, initial) =>
+    saver.keep({ key, ...versionedJson({ format: 1, schema, initial }) });
+  const savedForgotten = keep("forgotten", forgottenSchema, {});
+  const savedEdits = keep("people", editsSchema, []);
+  savedForgotten.view.subscribe(({ value }) => view.setState({ forgotten: value }));
+  savedEdits.view.subscribe(({ value, unsaved }) => view.setState({ edits: value, unsaved }));
 
-  const sheets = new Map();
-  const show = (state) => view.setState({ ...state, teamSheets: Object.fromEntries(sheets) });
-  let loading = null;
-
-  function note({ id, match }) {
-    if (match) sheets.set(id, teamSheetOf(match));
-    else sheets.delete(id);
-  }
-
-  matches.onSaved((news) => {
-    if (!loading) return;
-    const before = JSON.stringify(sheets.get(news.id));
-    note(news);
-    if (JSON.stringify(sheets.get(news.id)) !== before) show();
-  });
-
-  async function readMatches() {
-    sheets.clear();
-    try {
-      await matches.readEach((read, index) => {
-        note(read);
-        if (SHOWN_AFTER.includes(index + 1)) show();
-      });
-      show({ status: "ready" });
-    } catch {
-      loading = null;
-      show({ status: "failed" });
-    }
-  }
-
-  const load = () => (loading ??= readMatches());
   const forgotten = () => view.getState().forgotten;
-  const addForgotten = (more) => saved.change((old) => mergeForgotten(old, more));
+  const edits = () => view.getState().edits;
+  const addForgotten = (more) => savedForgotten.change((old) => mergeForgotten(old, more));
+  const adoptEdits = (more) => savedEdits.change((old) => mergeEdits(old, more));
 
   return {
     view,
-    sync: saved.sync,
-    load,
+    sync: () => Promise.all([savedForgotten.sync(), savedEdits.sync()]),
     newId,
+
+    edits,
+    adoptEdits,
+    edit: (fields) => adoptEdits([{ ...fields, id: newId(), takenBack: false }]),
+    takeBack: ({ id }) => savedEdits.change((old) => withTakenBack(old, id)),
 
     /** Takes a remembered team or person, whose match may come from a phone with a fast clock. */
     forget: ({ key, at }) => addForgotten({ [key]: Math.max(at, Date.now()) }),
@@ -71,9 +45,13 @@ export function createPeopleStore({ saver, matches }) {
     async adoptForgotten(theirs) {
       const news = Object.entries(theirs).filter(([key, at]) => !(forgotten()[key] >= at));
       if (news.length === 0) return;
-      await load();
-      const { teams, people } = rememberedFrom(sheets.values(), forgotten());
-      const own = new Set([...teams, ...people].map(({ key }) => key));
+      const { status, digests: all } = await digests.load();
+      if (status !== "ready") return;
+      const { teams, people } = rememberedFrom(all, rosterOf(all, { edits: edits() }), forgotten());
+      const own = new Set([
+        ...teams.map(({ key }) => key),
+        ...people.flatMap(({ ids }) => ids.map((id) => `person:${id}`)),
+      ]);
       addForgotten(Object.fromEntries(news.filter(([key]) => !own.has(key))));
     },
   };

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { blankMatch } from "../../../core/cricket/index.js";
 import { rememberedFrom } from "../../../core/people/index.js";
+import { rosterOf } from "../../../core/people/roster.js";
 import release1 from "../../../core/record/fixtures/format-1.json";
 import { kill, launch, wait } from "../../../testing/app/phone.js";
 import { asStored } from "../../../tools/asStored.js";
@@ -10,11 +11,10 @@ const imported = asStored(
   { id: "imported" }
 );
 
-async function teamsOn({ people }) {
-  people.load();
+async function teamsOn(phone) {
   await wait();
-  const { teamSheets, forgotten } = people.view.getState();
-  return rememberedFrom(Object.values(teamSheets), forgotten).teams;
+  const [{ digests }] = await Promise.all([phone.digests.load(), wait()]);
+  return rememberedFrom(digests, rosterOf(digests), phone.people.forgotten()).teams;
 }
 const namesOn = async (phone) => (await teamsOn(phone)).map(({ name }) => name);
 
@@ -37,4 +37,17 @@ test("a forgotten team outlasts a restart and a second import", async () => {
   const relaunched = await launch();
   relaunched.matches.add(imported);
   expect(await namesOn(relaunched)).toEqual(["Blues"]);
+});
+
+test("an edit outlasts a restart, and so does taking it back", async () => {
+  const phone = await launch();
+  phone.people.edit({ kind: "join", names: ["Chotu", "Suresh"], ids: ["p", "q"] });
+  phone.people.edit({ kind: "rename", names: ["Rvai", "Ravi"], ids: ["r"] });
+  phone.people.takeBack(phone.people.edits()[0]);
+  await wait();
+  kill();
+  expect((await launch()).people.edits()).toMatchObject([
+    { kind: "join", takenBack: true },
+    { kind: "rename", takenBack: false },
+  ]);
 });

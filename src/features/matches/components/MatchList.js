@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { FlatList } from "react-native";
-import { useStore } from "zustand";
 import { Label, Loadable } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
+import { useDigests } from "../../../hooks/useDigests.js";
 import { useSeriesList } from "../../../hooks/useSeriesList.js";
 import { useShownStore } from "../../../hooks/useShownStore.js";
 import MatchRow from "./MatchRow.js";
@@ -39,10 +39,11 @@ function rowsOf(ids, seriesList, unfolded) {
  * Props: header, onOpenSeries(id of its first match), and those of MatchRow.
  */
 export default function MatchList({ header, onOpenSeries, ...rowProps }) {
-  const { matches, seriesIndex } = useServices();
+  const { matches } = useServices();
   // Home stays mounted under Settings, where a backup can add hundreds of matches.
   const { status, ids } = useShownStore(matches.view);
-  const isGrouped = useStore(seriesIndex.view, (view) => view.status !== "loading");
+  const { status: digestStatus, retry } = useDigests();
+  const isGrouped = digestStatus !== "loading";
   const seriesList = useSeriesList();
   const [unfolded, setUnfolded] = useState([]);
 
@@ -66,7 +67,6 @@ export default function MatchList({ header, onOpenSeries, ...rowProps }) {
       </InSeries>
     ),
   };
-  const retry = () => Promise.all([matches.refresh(), seriesIndex.sync()]);
   const ending = (
     <Loadable
       error={status === "failed" && { ...UNREADABLE, onRetry: retry }}

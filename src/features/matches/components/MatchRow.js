@@ -1,4 +1,4 @@
-import { memo, useEffect, useState } from "react";
+import { memo, useState } from "react";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { View } from "react-native";
 import { Label, PANEL, Tappable } from "../../../components/index.js";
@@ -11,9 +11,8 @@ const DELETE_ACTION = [{ name: "longpress", label: "Delete" }];
 
 /** A match in the list. Props: id, and onOpen and onHold, which get `{ id, match }`. */
 function MatchRow({ id, onOpen, onHold }) {
-  const { matches, seriesIndex } = useServices();
+  const { matches } = useServices();
   const { status, match, unsaved } = useShownStore(matches.open(id).view);
-  useEffect(() => seriesIndex.note({ id, match }), [seriesIndex, id, match]);
   // In a browser, letting go of a long-press is also a click, on whatever is under the finger.
   const [held, setHeld] = useState(false);
   const hold = () => onHold({ id, match });

@@ -1,5 +1,4 @@
 import { SectionList, View } from "react-native";
-import { useStore } from "zustand";
 import {
   Confirmation,
   IconButton,
@@ -23,17 +22,15 @@ const detailOf = (item) => (item.lineup ? lineupText(item.lineup) : lastPlayedTe
 
 /** Every remembered team and person. Props: onForget(item). */
 export default function RememberedList({ onForget }) {
-  const { people: store } = useServices();
-  const status = useStore(store.view, (state) => state.status);
-  const { teams, people } = useRemembered();
+  const { teams, people, status, retry } = useRemembered();
   const sections = [
     { title: "Teams", data: byName(teams) },
     { title: "People", data: byName(people) },
   ].filter(({ data }) => data.length > 0);
   return (
     <Loadable
-      error={status === "failed" && { title: "Could not read your matches", onRetry: store.load }}
-      loading={status === "loading"}
+      error={status === "failed" && { title: "Could not read your matches", onRetry: retry }}
+      loading={status !== "ready"}
       empty={sections.length === 0 && EMPTY}
     >
       <SectionList

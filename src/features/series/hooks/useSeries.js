@@ -1,20 +1,19 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useReducer, useState } from "react";
-import { useStore } from "zustand";
 import { nameKey } from "../../../../core/cricket/index.js";
 import { summaryOf } from "../../../../core/series/summary.js";
 import { useServices } from "../../../context/ServicesContext.js";
+import { useDigests } from "../../../hooks/useDigests.js";
 import { useSeriesList } from "../../../hooks/useSeriesList.js";
 import { inSlices } from "../../../utils/inSlices.js";
 
 /** Calls `show` with progress, then with what was read. Returns a function that stops it. */
-function readMatches({ matches, seriesIndex }, ids, show) {
+function readMatches({ matches }, ids, show) {
   let stopped = false;
   const report = (fields) => stopped || show((shown) => ({ ...shown, ...fields }));
   async function summarise(id) {
     if (stopped) return null;
     const { match } = await matches.read(id);
-    seriesIndex.note({ id, match });
     return match && summaryOf(match);
   }
   inSlices(ids, summarise, (progress) => report({ progress, failed: false })).then(
@@ -32,14 +31,13 @@ function readMatches({ matches, seriesIndex }, ids, show) {
  */
 export function useSeries(id) {
   const services = useServices();
-  const { matches, seriesIndex } = services;
-  const index = useStore(seriesIndex.view);
-  const statuses = [index.status, useStore(matches.view, (view) => view.status)];
-  const isListed = statuses.every((status) => status === "ready");
+  const { matches } = services;
+  const { status, byId, retry } = useDigests();
+  const isListed = status === "ready";
 
   // Held on to, since that match can leave the series while this screen waits underneath.
   const [name, setName] = useState(null);
-  if (!name && index.names.get(id)) setName(index.names.get(id));
+  if (!name && byId.get(id)?.filing) setName(byId.get(id).filing.name);
   const series = useSeriesList().find(({ key }) => name && key === nameKey(name));
 
   const [shown, show] = useState({});
@@ -55,7 +53,7 @@ export function useSeries(id) {
     ...shown,
     name: series?.name,
     missing: isListed && !series,
-    failed: shown.failed || statuses.includes("failed"),
-    retry: () => Promise.all([matches.refresh(), seriesIndex.sync()]),
+    failed: shown.failed || status === "failed",
+    retry,
   };
 }
