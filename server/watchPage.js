@@ -3,6 +3,7 @@ import { readFileSync } from "node:fs";
 import escapeHtml from "escape-html";
 import {
   cardsOf,
+  doubleText,
   fixtureText,
   headlineOf,
   latestCard,
@@ -56,11 +57,16 @@ const asText = (words) => escapeHtml(isolateRtl(words));
 const text = (style, words) => `<p class="${style}">${asText(words)}</p>`;
 const row = (...cells) => `<div class="pair">${cells.join("")}</div>`;
 
+const bonusRow = ({ bonus }) =>
+  bonus > 0 ? row(text("caption", "Double runs"), text("caption", String(bonus))) : "";
+
 function scoreMarkup(board) {
   const card = latestCard(board);
   if (board.result) {
-    const totals = cardsOf(board).map((each) =>
-      row(text("side", sideText(board, each)), text("title total", scoreLine(each)))
+    const totals = cardsOf(board).map(
+      (each) =>
+        row(text("side", sideText(board, each)), text("title total", scoreLine(each))) +
+        bonusRow(each)
     );
     const revision = revisionText(board);
     return [
@@ -76,6 +82,8 @@ function scoreMarkup(board) {
     text("side", sideText(board, card)),
     row(text("score", scoreText(card)), text("overs", overs)),
     target === null ? "" : text("chase", needText(board) ?? `Target ${target}`),
+    bonusRow(card),
+    board.double ? text("chase", doubleText(board)) : "",
   ];
 }
 

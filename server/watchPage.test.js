@@ -47,6 +47,14 @@ test("a result says that its target was revised, and only then", async (t) => {
   }
 });
 
+test("double runs have a line of their own, and show while they are on", async (t) => {
+  const { app, api } = await serveFor(t);
+  const match = playedMatch("start, double-over, 6, 1", { mode: "quick" });
+  await api.create({ ...snapshotOf(match), code: CODE }, TOKEN);
+  const { body } = await app.inject(PATH);
+  assert.match(body, />14\/0<.*>Double runs<\/p><p class="caption">7<.*>Double runs: this over</s);
+});
+
 test("names stay text", async (t) => {
   const { app, api } = await serveFor(t);
   const teams = { A: '"></title></script><b>', B: "$& $` $' <!--" };

@@ -129,6 +129,11 @@ export function targetText(board) {
   return requiredRate && needed > 0 ? `${target} · Req. ${requiredRate}` : target;
 }
 
+const DOUBLE_TEXTS = { ball: "Double runs: next ball", over: "Double runs: this over" };
+
+/** What double runs are on for, or null. */
+export const doubleText = (board) => DOUBLE_TEXTS[board.double] ?? null;
+
 /** Where wickets cost runs, a target can be below 1. */
 const lowTargetText = (target) => `must finish on ${target} or more`;
 

@@ -3,7 +3,7 @@ export { default as BestPerformers } from "./components/BestPerformers.js";
 export { default as Crease } from "./components/Crease.js";
 export { default as FiguresTable } from "./components/FiguresTable.js";
 export { default as FloatingTabs } from "./components/FloatingTabs.js";
-export { default as FreeHitBanner } from "./components/FreeHitBanner.js";
+export { default as NextBallBanners } from "./components/NextBallBanners.js";
 export { default as OverMarks } from "./components/OverMarks.js";
 export { default as ResultBand } from "./components/ResultBand.js";
 export { default as ResultPanel } from "./components/ResultPanel.js";

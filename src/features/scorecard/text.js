@@ -1,4 +1,4 @@
-import { latestCard, oversText } from "../../../core/cricket/index.js";
+import { doubleText, latestCard, oversText } from "../../../core/cricket/index.js";
 
 export const orDash = (rate) => rate ?? "–";
 
@@ -9,5 +9,7 @@ export function spokenScore(board) {
   const card = latestCard(board);
   if (!card) return "";
   const score = `${card.runs} for ${card.wickets} after ${oversText(card.legalBalls, card.ballsPerOver)} overs`;
-  return [score, board.freeHit && "Free hit", board.result].filter(Boolean).join(". ");
+  return [score, board.freeHit && "Free hit", doubleText(board), board.result]
+    .filter(Boolean)
+    .join(". ");
 }

@@ -9,7 +9,7 @@ import {
 import { sideText } from "../../../../core/live/totals.js";
 import { Label, Panel, Placeholder, useTextScale } from "../../../components/index.js";
 import { LARGE_TEXT } from "../../../theme/text.js";
-import { BestPerformers, FreeHitBanner, ScoreHeader } from "../../scorecard/index.js";
+import { BestPerformers, NextBallBanners, ScoreHeader } from "../../scorecard/index.js";
 import { contextTexts, lastWicketText } from "../text.js";
 
 function FinalScore({ board }) {
@@ -51,7 +51,7 @@ function ScoreSoFar({ board }) {
   return (
     <View className="gap-2">
       <ScoreHeader board={board} />
-      {board.freeHit && <FreeHitBanner />}
+      <NextBallBanners board={board} />
       {coming && (
         <Label variant="label" tone="chase">
           {coming}

@@ -64,13 +64,14 @@ const Circle = memo(function Circle({ type, number, look, top, bottom, descripti
 /** One mark of the feed. Props: mark, and onPress({ type, number }) where it can be corrected. */
 export default function BallMark({ mark, onPress }) {
   const { look, lines } = FACES[mark.type](mark);
+  const below = [lines[1], mark.doubled && "×2"].filter(Boolean).join(" ");
   return (
     <Circle
       type={mark.type}
       number={mark.number}
       look={look}
       top={lines[0]}
-      bottom={lines[1]}
+      bottom={below}
       description={describe(mark)}
       onPress={onPress}
     />

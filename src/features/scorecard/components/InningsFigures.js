@@ -28,11 +28,12 @@ const playerLine = (id, { card, board, onPlayerPress }) => ({
 });
 
 /** What the total holds beside the batters' runs. */
-export function ExtrasAndLosses({ card: { extras, deducted, wickets } }) {
+export function ExtrasAndLosses({ card: { extras, bonus, deducted, wickets } }) {
   const kinds = extrasText(extras);
   return (
     <>
       {kinds !== "" && <Fact name="Extras" value={totalExtras(extras)} note={kinds} />}
+      {bonus > 0 && <Fact name="Double runs" value={bonus} />}
       {deducted > 0 && (
         <Fact name="Runs lost" value={-deducted} note={`For ${countText(wickets, "wicket")}`} />
       )}

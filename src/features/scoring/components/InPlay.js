@@ -6,7 +6,7 @@ import {
   undoTarget,
 } from "../../../../core/cricket/index.js";
 import { Button, ScrollBody } from "../../../components/index.js";
-import { Crease, FreeHitBanner, ScorePanel } from "../../scorecard/index.js";
+import { Crease, NextBallBanners, ScorePanel } from "../../scorecard/index.js";
 import { useScoringLayout } from "../hooks/useScoringLayout.js";
 import CorrectionNotice from "./CorrectionNotice.js";
 import Pad from "./Pad.js";
@@ -45,7 +45,7 @@ export default function InPlay({ match, board, flow, notice }) {
     <>
       <ScrollView testID="score-area" tabIndex={0} contentContainerClassName="grow gap-1 px-4 pb-1">
         {next === "finish" && standing}
-        <ScorePanel board={board} size={size} badge={board.freeHit && <FreeHitBanner small />} />
+        <ScorePanel board={board} size={size} badge={<NextBallBanners board={board} small />} />
         <Crease board={board} large={size === "large"} onPlayerPress={flow.openPlayer} />
       </ScrollView>
       <RecentOvers

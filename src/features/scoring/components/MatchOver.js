@@ -3,6 +3,7 @@ import { Button, ScrollBody, useTextScale } from "../../../components/index.js";
 import { LARGE_TEXT } from "../../../theme/text.js";
 import { BestPerformers, ResultPanel, Worm } from "../../scorecard/index.js";
 import CorrectionNotice from "./CorrectionNotice.js";
+import FielderChips from "./FielderChips.js";
 import NextMatchButton from "./NextMatchButton.js";
 import TieOffer, { isTied } from "./TieOffer.js";
 
@@ -32,6 +33,7 @@ export default function MatchOver({ match, board, flow, notice, onScorecard }) {
       <ResultPanel board={board} />
       <CorrectionNotice text={notice} onUndo={flow.undoCorrection} />
       <TieOffer match={match} flow={flow} />
+      <FielderChips match={match} flow={flow} />
       <BestPerformers board={board} />
       {isLarge && lesserActions}
       <Worm board={board} />
