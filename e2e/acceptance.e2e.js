@@ -108,7 +108,7 @@ scenario("check 10: Join refuses a short code and an unused one", async (open) =
   const viewer = await open();
   await viewer.tap("Join by Code");
   await join(viewer, "ABC");
-  await sees(viewer.page, "A code is six characters from A–Z and 2–9.");
+  await sees(viewer.page, "A code is 6 letters or numbers, like KQ7M2X.");
   await join(viewer, "ZZZZZZ");
   await sees(viewer.page, "No live match with this code.");
 });

@@ -15,8 +15,10 @@ function digitValue(digit) {
   return (point - zero) % 10;
 }
 
+export const withLatinDigits = (text) => text.replace(/\p{Nd}/gu, digitValue);
+
 export function readNumber(text, limit) {
-  const digits = text.trim().replace(/\p{Nd}/gu, digitValue);
+  const digits = withLatinDigits(text.trim());
   const value = /^\d+$/.test(digits) ? Number(digits) : NaN;
   return isWithin(value, limit) ? { value } : { error: limitText(limit) };
 }

@@ -1,3 +1,4 @@
+import { withLatinDigits } from "../cricket/fields.js";
 import { isolateRtl } from "../text/bidi.js";
 
 /** A–Z and 2–9 without O and I: 32 symbols, so a random byte picks one evenly. */
@@ -19,19 +20,32 @@ export function invitation({ teams, code, link, result }) {
   return [isolateRtl(lead), `Match code: ${code}`, link].filter(Boolean).join("\n");
 }
 
-// Team names come first in an invitation and could hold anything, so the last mention wins.
-const MENTION = /(?:\/WATCH\/|CODE:[\s*_~`"“]*)([A-Z0-9]{3}-?[A-Z0-9]{3})(?![A-Z0-9])/g;
-// Without what a chat puts around a code: quotes, brackets, a full stop or marks for bold.
-const UNWRAPPED = /[\p{L}\p{N}](?:.*[\p{L}\p{N}])?/u;
+const SIX = "([A-Z\\d]{3}[ -]?[A-Z\\d]{3})(?![A-Z\\d])";
+const WORD = "(?:^|[^A-Z\\d])";
+const AFTER_CODE = `${WORD}CODE(?: IS| HAI)?`;
 
-/** Reads a typed code, or a pasted link or invitation, into `{ value }` or `{ error }`. */
-export function readCode(text) {
-  const upper = text.normalize("NFKC").toUpperCase();
-  const mentioned = [...upper.matchAll(MENTION)].at(-1)?.[1];
-  const value = (mentioned ?? upper).replace(/[\s\p{Pd}\p{Cf}]/gu, "").match(UNWRAPPED)?.[0] ?? "";
-  if (CODE_PATTERN.test(value)) return { value };
-  if (value.length <= CODE_LENGTH && /[OI01]/.test(value)) {
-    return { error: "Codes never hold O, I, 0 or 1." };
-  }
-  return { error: "A code is six characters from A–Z and 2–9." };
+/** Where a message may have its code, the surest first. A word such as "please" would pass as one. */
+const MENTIONS = [
+  new RegExp(`(?:/WATCH/|${AFTER_CODE}:[^A-Z\\d]*)${SIX}`, "gi"),
+  new RegExp(`${WORD}(?=[A-Z]*\\d)([A-Z\\d]{6})(?![A-Z\\d])`, "gi"),
+  new RegExp(`${AFTER_CODE}[^A-Z\\d]+((?:[A-Z\\d][ .-]*){6})(?![A-Z\\d])`, "gi"),
+  /(?:^|[^A-Za-z\d])([A-Z\d]{3}[ -]?[A-Z\d]{3})(?![A-Za-z\d])/g,
+];
+
+const bare = (text) => text.replace(/[^\p{L}\p{N}]/gu, "").toUpperCase();
+
+/** Reads a typed code, or a link or message with one in it, into `{ value }` or `{ error }`. */
+export function readCode(typed) {
+  const text = withLatinDigits(typed.normalize("NFKC"))
+    .replace(/\p{Cf}/gu, "")
+    .replace(/\p{Pd}/gu, "-");
+  // Team names come first in an invitation and could hold anything, so the last mention wins.
+  const mentioned = MENTIONS.flatMap((mention) =>
+    [...text.matchAll(mention)].reverse().map(([, code]) => code)
+  );
+  const candidates = [text, ...mentioned].map(bare).filter(({ length }) => length <= CODE_LENGTH);
+  const value = candidates.find((candidate) => CODE_PATTERN.test(candidate));
+  if (value) return { value };
+  if (/[OI01]/.test(candidates.join(""))) return { error: "A code never has O, I, 0 or 1." };
+  return { error: "A code is 6 letters or numbers, like KQ7M2X." };
 }

@@ -30,11 +30,35 @@ test("a code is found however it is typed or pasted", () => {
   }
 });
 
+test("a code is found among other words", () => {
+  const messages = [
+    "Match code NK788M",
+    "match code nk788m",
+    "Code - NK788M",
+    "code=nk7 88m",
+    "The code is N K 7 8 8 M.",
+    "code please? nk788m",
+    "nk788m is the code, please join",
+    "[10/01, 09:15] Ravi: NK788M",
+    "Join NK7 88M now 🏏",
+    "मैच कोड NK788M है",
+    "کوڈ \u200eNK۷۸۸M",
+    "NK7.88M",
+    "Code NK788M\nLive View",
+    "Follow Team22 v Street live.\nMatch code NK788M",
+    "https://example.com/score/NK788M",
+  ];
+  for (const text of messages) assert.deepEqual(readCode(text), { value: "NK788M" }, text);
+  for (const text of ["Match code kqwmzx", "Use KQWMZX please", "Team22 v Street. Code: KQWMZX"]) {
+    assert.deepEqual(readCode(text), { value: "KQWMZX" }, text);
+  }
+});
+
 test("a wrong code says what is wrong", () => {
-  ["", "ABC", "ABCDEFG", "ABC?EF"].forEach((text) =>
-    assert.match(readCode(text).error, /six characters/)
+  ["", "ABC", "ABCDEFG", "ABC?EF", "please send the street match", "Match code NK788"].forEach(
+    (text) => assert.match(readCode(text).error, /6 letters or numbers/)
   );
-  ["ABCDE0", "oBCDEF"].forEach((text) =>
-    assert.match(readCode(text).error, /never hold O, I, 0 or 1/)
+  ["ABCDE0", "oBCDEF", "Match code NK78OM"].forEach((text) =>
+    assert.match(readCode(text).error, /never has O, I, 0 or 1/)
   );
 });
