@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { Share } from "react-native";
 import { snapshotOf } from "../../../core/live/snapshot.js";
+import { setAppState } from "../../../testing/app/appState.js";
 import { openApp, pause, score, tap, type } from "../../../testing/app/screens.js";
 import { generatedMatch } from "../../../testing/generatedMatch.js";
 import { createStandIn } from "../../../testing/standIn.js";
@@ -42,12 +43,12 @@ test("Join names each thing that can go wrong", async () => {
   await openApp(server.api);
   await tap("Join by Code");
   await join("ABC");
-  sees("A code is six characters from A–Z and 2–9.");
+  sees("A code is 6 letters or numbers, like KQ7M2X.");
   await join("ABCDEF");
   sees("No live match with this code.");
   server.faults.offline = true;
   await join("ABCDEF");
-  sees(/Check your connection and try again/);
+  sees(/Check your internet/);
 });
 
 test("an old answer does not land on a corrected code, and a code can be waited for", async () => {
@@ -109,6 +110,73 @@ test("the next match is offered, and Home keeps both until they are removed or d
   await openApp(server.api);
   sees("No longer shared");
   expect(screen.queryByText(/Owls|Lions/)).toBeNull();
+});
+
+describe("Watch the next match", () => {
+  const FINISHED = "start A1 A2 B1, 4, end, start B1 B2 A1, 6";
+
+  test("keeps the result on screen until there is a match to go to", async () => {
+    const { server, publish } = await watching("start A1 A2 B1, 4");
+    await publish(FINISHED, { nextCode: "NEXT22" });
+    await tap("Watch the next match");
+    sees(/^The next match is not online/);
+
+    await publish("start A1 A2 B1, 2", { code: "NEXT22" });
+    await server.api.remove("NEXT22", TOKEN);
+    await tap("Watch the next match");
+    sees(/Ask the scorer for a new code/);
+    sees("Lions won by 4 wickets");
+
+    await publish("start A1 A2 B1, 3", { code: "AGAYN3" });
+    await publish(FINISHED, { nextCode: "AGAYN3" });
+    expect(screen.queryByText(/Ask the scorer/)).toBeNull();
+    await tap("Watch the next match");
+    expect(score()).toBe("3/0 0.1");
+  });
+
+  test("leads on to Join from a code that is dead, or dies later", async () => {
+    const { server, publish } = await watching("start A1 A2 B1, 4");
+    await publish(FINISHED, { nextCode: "NEXT22" });
+    await publish("start A1 A2 B1, 2", { code: "QTHER2" });
+    await tap("Watch the next match", "Join by Code");
+    await join("Match code QTHER2");
+    expect(score()).toBe("2/0 0.1");
+    await act(() => server.api.remove("QTHER2", TOKEN));
+    await tap("Join by Code");
+    await join("ABC234");
+    sees("Lions won by 4 wickets");
+  });
+});
+
+describe("Home's Following", () => {
+  const DAY_MS = 86_400_000;
+  async function awayFor(ms, meanwhile) {
+    act(() => setAppState("background"));
+    await meanwhile();
+    jest.setSystemTime(Date.now() + ms);
+    act(() => setAppState("active"));
+    await pause();
+  }
+
+  test("has the new score when the app comes back, days later too, and while it is open", async () => {
+    const { publish } = await watching("start A1 A2 B1, 4");
+    await tap("Back");
+    await publish("start A1 A2 B1, 4, 1");
+    await pause(30_000);
+    sees("Tigers 5/0 (0.2)");
+    await awayFor(1000, () => publish("start A1 A2 B1, 4, 1, 6"));
+    sees("Tigers 11/0 (0.3)");
+    await awayFor(3 * DAY_MS, () => publish("start A1 A2 B1, 4, end, start B1 B2 A1, 6"));
+    sees("Lions won by 4 wickets");
+  });
+
+  test("drops the names of a match that was deleted after the server lost it", async () => {
+    const { server } = await watching("start A1 A2 B1, 4");
+    await tap("Back");
+    server.records.clear();
+    await awayFor(1000, () => server.api.remove("ABC234", TOKEN));
+    sees("No longer shared");
+  });
 });
 
 test("Live View follows a match through a drop, its finish and its deletion", async () => {

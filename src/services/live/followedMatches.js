@@ -1,16 +1,21 @@
 import { z } from "zod";
-import { fixtureText, headlineOf } from "../../../core/cricket/index.js";
+import { fixtureText, headlineOf, isClosed } from "../../../core/cricket/index.js";
 import { CODE_PATTERN } from "../../../core/live/code.js";
 import { isErased, supersedes } from "../../../core/live/snapshot.js";
 import { receivedSnapshot } from "../../../core/live/snapshotSchema.js";
 import { totalsText } from "../../../core/live/totals.js";
+import { onWake } from "../hostEvents";
 import { createSavedValue } from "../storage/savedValue.js";
 import { versionedJson } from "../storage/versionedJson.js";
 
 const KEY = "followed";
 const MOST = 20;
-// A match that has stood still for longer is asked after only when it is opened.
-const IN_PLAY_MS = 24 * 60 * 60 * 1000;
+const HOUR_MS = 60 * 60 * 1000;
+const POLL_MS = 30_000;
+// A result is seldom corrected after a day, and the server keeps a match for 30.
+const mayHaveMoved = ({ finished, changedAt }) =>
+  Date.now() - changedAt < (finished ? 24 : 30 * 24) * HOUR_MS;
+const isInPlay = ({ finished, changedAt }) => !finished && Date.now() - changedAt < HOUR_MS;
 
 const summaries = z.array(
   z.object({
@@ -23,6 +28,7 @@ const summaries = z.array(
         changedAt: z.number(),
         fixture: z.string(),
         headline: z.string(),
+        finished: z.boolean().optional(),
       })
       .nullable(),
   })
@@ -34,7 +40,8 @@ function summaryOf(code, { snapshot: board, changedAt, deleted }) {
   if (deleted || isErased(board)) return { code, seen: null };
   const { publisherId, seq } = board;
   const fixture = board.result ? totalsText(board) : fixtureText(board.teams);
-  return { code, seen: { publisherId, seq, changedAt, fixture, headline: headlineOf(board) } };
+  const [headline, finished] = [headlineOf(board), isClosed(board.state)];
+  return { code, seen: { publisherId, seq, changedAt, fixture, headline, finished } };
 }
 
 /** The matches that this device has followed. `view.value` lists them, the last one watched first. */
@@ -46,10 +53,17 @@ export function createFollowedMatches({ api, storage }) {
   async function update({ code, seen }) {
     const { body, ageMs = 0 } = await api.read(code).catch(() => ({}));
     const snapshot = receivedSnapshot.safeParse(body).data;
-    if (!snapshot || !supersedes(snapshot, seen)) return;
-    const summary = summaryOf(code, { snapshot, changedAt: Date.now() - ageMs });
-    const isOlder = (each) => each.code === code && each.seen?.seq < snapshot.seq;
+    const deleted = !snapshot && body?.deleted;
+    if (!deleted && !(snapshot && supersedes(snapshot, seen))) return;
+    const summary = summaryOf(code, { snapshot, deleted, changedAt: Date.now() - ageMs });
+    const isOlder = (each) => each.code === code && (deleted || each.seen?.seq < snapshot.seq);
     saved.change((list) => list.map((each) => (isOlder(each) ? summary : each)));
+  }
+
+  async function refresh(isDue) {
+    await saved.sync();
+    const { value: list } = saved.view.getState();
+    if (api) await Promise.all(list.filter(({ seen }) => seen && isDue(seen)).map(update));
   }
 
   return {
@@ -64,11 +78,15 @@ export function createFollowedMatches({ api, storage }) {
       saved.change((list) => [summary, ...without(code, list)].slice(0, MOST));
     },
 
-    /** Reads the list, and asks the server for the scores that may have moved on. */
-    async refresh() {
-      await saved.sync();
-      const mayHaveMoved = ({ seen }) => api && seen && Date.now() - seen.changedAt < IN_PLAY_MS;
-      await Promise.all(saved.view.getState().value.filter(mayHaveMoved).map(update));
+    /** Reads the list, and keeps its scores fresh until the function that it returns is called. */
+    keepFresh() {
+      refresh(mayHaveMoved);
+      const stopWaking = onWake(() => refresh(mayHaveMoved));
+      const poller = setInterval(refresh, POLL_MS, isInPlay);
+      return () => {
+        stopWaking();
+        clearInterval(poller);
+      };
     },
   };
 }

@@ -14,11 +14,14 @@ const AGE_SLACK_MS = 5000;
 const CONNECTION_BY_REASON = { "unknown-code": "unknown", "rate-limited": "limited" };
 const CONNECTION_BY_STATUS = { 404: "unknown", 429: "limited" };
 
+/** Null for one that was cut off, or is no message at all. */
 function messageIn(text) {
   try {
-    return JSON.parse(text) ?? {};
+    const message = JSON.parse(text);
+    const isWhole = message.type === "snapshot" ? !envelopeFault(message.data) : message.type;
+    return isWhole ? message : null;
   } catch {
-    return {};
+    return null;
   }
 }
 
@@ -87,11 +90,20 @@ export function createFollower({ api, code, served }) {
     timer = setTimeout(connect, backoffMs(failures++));
   }
 
+  /** The message may have been a ball, and the socket's next ones may be no better. */
+  function dropAfterBadMessage() {
+    const wasLive = view.getState().connection === "live";
+    drop();
+    if (wasLive) poll();
+  }
+
   function receive({ data: text }) {
+    const message = messageIn(text);
+    if (!message) return dropAfterBadMessage();
     failures = 0;
     clearTimeout(timer);
     timer = setTimeout(drop, SILENCE_MS);
-    const { type, data, reason, deleted = false, ageMs } = messageIn(text);
+    const { type, data, reason, deleted = false, ageMs } = message;
     const isLive = view.getState().connection === "live";
     if (type === "snapshot" && accept(data) && !isLive) view.setState({ connection: "live" });
     if (type === "heartbeat" && isLive && ageMs !== undefined) learnAge(ageMs);

@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import { useStore } from "zustand";
 import { IconButton, Label, Panel, Tappable, raiseTapShield } from "../../../components/index.js";
@@ -34,7 +34,7 @@ export default function FollowedList({ onOpen, nextHeading }) {
   const { followed } = useServices();
   const list = useStore(followed.view, ({ value }) => value);
   const [showsAll, setShowsAll] = useState(false);
-  useFocusEffect(useCallback(() => void followed.refresh(), [followed]));
+  useFocusEffect(followed.keepFresh);
   if (list.length === 0) return null;
 
   function remove(code) {

@@ -1,13 +1,7 @@
 import { useState } from "react";
 import { ScrollView, View, useWindowDimensions } from "react-native";
 import { headlineOf } from "../../../../core/cricket/index.js";
-import {
-  Announcement,
-  Button,
-  IconButton,
-  Screen,
-  useTextScale,
-} from "../../../components/index.js";
+import { Announcement, IconButton, Screen, useTextScale } from "../../../components/index.js";
 import { LARGE_TEXT } from "../../../theme/text.js";
 import { ScorecardTabs, spokenScore } from "../../scorecard/index.js";
 import { useFollowedMatch } from "../hooks/useFollowedMatch.js";
@@ -15,6 +9,7 @@ import { useTabTitle } from "../browserPage";
 import InviteSheet from "./InviteSheet.js";
 import LiveHeader from "./LiveHeader.js";
 import LiveStatus from "./LiveStatus.js";
+import NextMatch from "./NextMatch.js";
 import NoScore from "./NoScore.js";
 
 // server/watchPage.css puts the score in the same place, and must change with this layout.
@@ -26,8 +21,9 @@ const WIDEST_TABS = 660;
  * beside them where there is room.
  * - code: the match to follow
  * - onFollow(code): the viewer took up the match that is played next
+ * - onJoin: the viewer wants to type another code
  */
-export default function FollowedMatch({ code, onFollow }) {
+export default function FollowedMatch({ code, onFollow, onJoin }) {
   const following = useFollowedMatch(code);
   const { snapshot: board, deleted, unreadable, reconnecting } = following;
   const [inviting, setInviting] = useState(false);
@@ -39,12 +35,19 @@ export default function FollowedMatch({ code, onFollow }) {
 
   const subtitle = `Code ${code}`;
   const next = board?.nextCode && (
-    <Button label="Watch the next match" onPress={() => onFollow(board.nextCode)} />
+    <NextMatch
+      key={board.nextCode}
+      code={board.nextCode}
+      onFollow={onFollow}
+      onJoin={hasScore && onJoin}
+    />
   );
   if (!hasScore) {
     return (
       <Screen title="Live View" subtitle={subtitle} wide>
-        <NoScore following={following}>{next}</NoScore>
+        <NoScore following={following} onJoin={onJoin}>
+          {next}
+        </NoScore>
       </Screen>
     );
   }

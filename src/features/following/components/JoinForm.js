@@ -3,10 +3,9 @@ import { readCode } from "../../../../core/live/code.js";
 import { readScorerLink } from "../../../../core/live/scorerLink.js";
 import { Button, Field, ScrollBody, Label } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
-import { NO_SERVER, TOO_MANY_CODES, UNKNOWN_CODE } from "../messages.js";
+import { NO_SERVER, UNKNOWN_CODE, UNREACHABLE, WAIT_FOR_CODES } from "../messages.js";
 
-const UNREACHABLE = "Could not reach the server. Check your connection and try again.";
-const FAILURES = { 404: UNKNOWN_CODE, 429: `${TOO_MANY_CODES} Try again in a few minutes.` };
+const FAILURES = { 404: UNKNOWN_CODE, 429: WAIT_FOR_CODES };
 
 /**
  * Takes a code and looks it up.
@@ -56,7 +55,7 @@ export default function JoinForm({ onFollow, onScorerLink }) {
       />
       {unknownCode ? (
         <>
-          <Label tone="soft">If the code is right, the scorer may be offline.</Label>
+          <Label tone="soft">Is the code right? Then the scorer may have no internet.</Label>
           <Button
             label="Wait for this match"
             icon="time-outline"
@@ -66,7 +65,7 @@ export default function JoinForm({ onFollow, onScorerLink }) {
         </>
       ) : (
         <Label tone="soft">
-          Type the six characters from the scorer, or paste their message or link.
+          Ask the scorer for the code. You can paste their message here too.
         </Label>
       )}
     </ScrollBody>
