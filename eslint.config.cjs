@@ -10,6 +10,7 @@ const FEATURES = [
   "backup",
   "files",
   "following",
+  "lists",
   "matches",
   "people",
   "rules",

@@ -59,7 +59,11 @@ function linesOf(text) {
     .filter((line) => hasLetter(line.text));
 }
 
-const wordsOf = (text) => ` ${bareName(text).split(/[^\p{L}\p{M}\p{N}]+/u).map(nameKey).join(" ")} `;
+const wordsOf = (text) =>
+  ` ${bareName(text)
+    .split(/[^\p{L}\p{M}\p{N}]+/u)
+    .map(nameKey)
+    .join(" ")} `;
 
 /** The one team whose name the text holds, or null. */
 function teamIn(text, teams) {
@@ -123,7 +127,13 @@ function ownLists(lists, items, team) {
 
 function partsOf({ text, isItem }) {
   const parts = isItem ? [text] : text.split(BETWEEN);
-  if (parts.length > 1) parts.push(...parts.pop().replace(/\.$/, "").split(/\s(?:and|&)\s/i));
+  if (parts.length > 1)
+    parts.push(
+      ...parts
+        .pop()
+        .replace(/\.$/, "")
+        .split(/\s(?:and|&)\s/i)
+    );
   return parts.map(bareName).filter(hasLetter);
 }
 

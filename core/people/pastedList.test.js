@@ -39,7 +39,8 @@ const FORMS = {
   "emoji before the numbers": "🏏 1. Ravi\n🏏 2. Amit Shah\n🏏 3. K. Sunil\n🏏 4. Dev ❌",
   "reserves who carry on the numbers": "1. Ravi\n2. Amit Shah\n3. K. Sunil\nReserves\n4. Dev",
   "those who are out on one line": "In: Ravi, Amit Shah, K. Sunil\nOut: Dev, Gita",
-  "an exported chat": "06/01/27, 9:14 pm - Asha: Ravi\n06/01/27, 9:15 pm - Dev: Amit Shah\nK. Sunil",
+  "an exported chat":
+    "06/01/27, 9:14 pm - Asha: Ravi\n06/01/27, 9:15 pm - Dev: Amit Shah\nK. Sunil",
   "the team's name on top": "REDS\nRavi\nAmit Shah\nK. Sunil",
   "both teams' names on top": "Reds v Blues\n1. Ravi\n2. Amit Shah\n3. K. Sunil",
   "one name in bold": "Ravi\n*Amit Shah*\nK. Sunil",

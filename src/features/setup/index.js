@@ -6,3 +6,4 @@ export { default as SetupRow } from "./components/SetupRow.js";
 export { default as TossFields } from "./components/TossFields.js";
 export { baseOf, blankBase, readDraft } from "./draft.js";
 export { useSharingAgain } from "./hooks/useSharingAgain.js";
+export { useOpenNewMatch } from "./hooks/useOpenNewMatch.js";

@@ -57,10 +57,12 @@ export default function PasteSheet({
 
   function change(changed) {
     // The keyboard would cover the ticks. A list that is being typed only gains a letter at a time.
-    if (changed.length > text.length + 2 && isBlank && gainedList("", changed)) field.current.blur();
+    if (changed.length > text.length + 2 && isBlank && gainedList("", changed))
+      field.current.blur();
     setText(changed);
   }
-  const tickAll = (isTicked) => setTicks(Object.fromEntries(lines.map(({ key }) => [key, isTicked])));
+  const tickAll = (isTicked) =>
+    setTicks(Object.fromEntries(lines.map(({ key }) => [key, isTicked])));
   const areAllTicked = lines.every(({ isTicked, error }) => isTicked || error);
 
   const footer = (
