@@ -21,7 +21,7 @@ export function notBattedOf(card, board) {
   };
 }
 
-const ordinal = (number) =>
+export const ordinal = (number) =>
   number + ((Math.floor(number / 10) !== 1 && ["th", "st", "nd", "rd"][number % 10]) || "th");
 
 /** The card's partnerships, each with its `name`. With one batter at a time there are none. */
