@@ -13,6 +13,7 @@ const FEATURES = [
   "lists",
   "matches",
   "people",
+  "players",
   "rules",
   "scorecard",
   "scoring",

@@ -12,7 +12,7 @@ import { watchPage } from "./watchPage.js";
 const HASHED_NAME = /[.-][0-9a-f]{32}\b/;
 
 /** How the addresses in src/navigation/linking.js begin. */
-const APP_ROUTES = ["/new", "/join", "/settings", "/match", "/series", "/score"];
+const APP_ROUTES = ["/new", "/join", "/settings", "/match", "/series", "/players", "/score"];
 
 function headersFor(page) {
   const inlineScripts = [...page.matchAll(/<script>(.*?)<\/script>/gs)].map(

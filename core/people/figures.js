@@ -26,8 +26,8 @@ const isBetterInnings = (line, best) =>
 const isBetterSpell = (line, best) =>
   !best || line.wickets > best.wickets || (line.wickets === best.wickets && line.runs < best.runs);
 
-export const scoreText = ({ runs, outs }) => `${runs}${outs === 0 ? "*" : ""}`;
-export const spellText = ({ wickets, runs }) => `${wickets}/${runs}`;
+const scoreText = ({ runs, outs }) => `${runs}${outs === 0 ? "*" : ""}`;
+const spellText = ({ wickets, runs }) => `${wickets}/${runs}`;
 
 function battingOf(appearances) {
   const total = { innings: 0, runs: 0, balls: 0, outs: 0, fours: 0, sixes: 0 };
@@ -46,6 +46,7 @@ function battingOf(appearances) {
   return {
     ...total,
     best: best && scoreText(best),
+    bestInnings: best,
     average: rate(total.runs, total.outs),
     strikeRate: strikeRate(total.runs, total.balls),
   };
@@ -68,6 +69,7 @@ function bowlingOf(appearances) {
     conceded,
     wickets,
     bestBowling: best && spellText(best),
+    bestSpell: best,
     economy: runsPerOver(conceded, parts, PARTS_PER_OVER),
   };
 }
@@ -83,7 +85,10 @@ function fieldingOf(appearances) {
   return { ...total, dismissals: total.catches + total.stumpings + total.runOuts };
 }
 
-/** Counts are numbers. Rates, bests and overs are text, or null when there is nothing to show. */
+/**
+ * Counts are numbers. Rates, bests and overs are text, or null when there is nothing to show.
+ * `bestInnings` and `bestSpell` are the lines behind the bests.
+ */
 export function figuresOf(allAppearances) {
   const appearances = allAppearances.filter(({ digest }) => countsForFigures(digest));
   const matches = matchesOf(appearances);

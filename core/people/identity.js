@@ -4,6 +4,9 @@
 import { diffArrays } from "diff/lib/diff/array.js";
 import { nameKey } from "../cricket/fields.js";
 import { byTeam, isNamed, otherTeam } from "../cricket/sides.js";
+import { nameMatches } from "./keys.js";
+
+export { nameMatches };
 
 /** The company of the place `id`, or of a place that is yet to be added. */
 export const companyOf = ({ teams, lineups, known }, team, id) => ({
@@ -19,13 +22,6 @@ const playedFor = ({ teams, team }, { teamKeys }) => teamKeys.has(nameKey(teams[
 const keyOf = (name) => nameKey(name.replaceAll(".", ""));
 
 export const isCalled = (name) => (other) => isNamed(other) && keyOf(other.name) === keyOf(name);
-
-/** Whether any word of the name begins with what was typed, accents aside. */
-export function nameMatches(name, typed) {
-  const plain = (text) => keyOf(text.normalize("NFD").replace(/[\u0300-\u036f]/g, ""));
-  const words = name.split(" ");
-  return words.some((_word, at) => plain(words.slice(at).join("")).startsWith(plain(typed)));
-}
 
 /** A letter or two mended, or a word added or dropped, as against another name altogether. */
 export function isRespelling(old, name) {

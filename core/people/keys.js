@@ -12,3 +12,12 @@ export function teamKey(name) {
   const key = nameKey(name);
   return NO_TEAM.includes(key) ? null : key;
 }
+
+const withoutAccents = (text) => personKey(text.normalize("NFD").replace(/[\u0300-\u036f]/g, ""));
+
+/** Whether any word of the name begins with what was typed, accents aside. */
+export function nameMatches(name, typed) {
+  const words = name.split(" ");
+  const start = withoutAccents(typed);
+  return words.some((_word, at) => withoutAccents(words.slice(at).join("")).startsWith(start));
+}

@@ -44,18 +44,21 @@ const GROUPS = {
 
 const ofKind = (edits, kind) => edits.filter((edit) => edit.kind === kind);
 
-/** Gives `(digest, place) => id`: the id that a named place has after the splits. */
-function idsAfter(edits) {
+/** Gives `(digest, place) => { name, person }`: who has a place after the splits. */
+function afterSplits(edits) {
   const moves = groupBy(
-    ofKind(edits, "split").flatMap(({ places, to }) => places.map((place) => [...place, to])),
-    ([match]) => match
+    ofKind(edits, "split").flatMap(({ places, to, names }) =>
+      places.map(([match, at, from]) => ({ match, at, from, person: to, name: names[1] }))
+    ),
+    ({ match }) => match
   );
-  return (digest, { id, person }) =>
-    moves.get(digest.id)?.findLast(([, at, from]) => at === id && from === person)?.[3] ?? person;
+  return (digest, place) =>
+    moves.get(digest.id)?.findLast(({ at, from }) => at === place.id && from === place.person) ??
+    place;
 }
 
 /** Each named place, oldest first, with the `id` and `name` that the edits give it. */
-function appearancesIn(digests, edits, idAt, keyOf) {
+function appearancesIn(digests, edits, whoHas, keyOf) {
   const renames = groupBy(
     ofKind(edits, "rename").flatMap(({ ids, names }) => ids.map((id) => [id, ...names])),
     ([id]) => id
@@ -66,9 +69,9 @@ function appearancesIn(digests, edits, idAt, keyOf) {
   for (const digest of digests) {
     for (const place of digest.places) {
       if (!place.person) continue;
-      const id = idAt(digest, place);
-      const name = renames.get(id)?.reduce(renamed, place.name) ?? place.name;
-      appearances.push({ digest, place, id, name, team: digest.teams[teamOf(place.id)] });
+      const { person: id, name: typed } = whoHas(digest, place);
+      const name = renames.get(id)?.reduce(renamed, typed) ?? typed;
+      appearances.push({ digest, place, id, name, typed, team: digest.teams[teamOf(place.id)] });
     }
   }
   return appearances;
@@ -81,11 +84,11 @@ function namesakesIn(holders, keyOf, mixedSeriesOf) {
   for (const [holder, appearances] of holders) {
     const tags = new Set();
     let last = {};
-    for (const { digest, place, name, team } of appearances) {
+    for (const { digest, name, typed, team } of appearances) {
       const series = mixedSeriesOf(digest);
-      if (place.name === last.name && team === last.team && series === last.series) continue;
-      last = { name: place.name, team, series };
-      for (const key of [keyOf(name), keyOf(place.name)]) {
+      if (typed === last.typed && team === last.team && series === last.series) continue;
+      last = { typed, team, series };
+      for (const key of [keyOf(name), keyOf(typed)]) {
         if (clubOf(team)) tags.add(`${key} team ${clubOf(team)}`);
         if (series) tags.add(`${key} series ${series}`);
       }
@@ -98,7 +101,7 @@ function namesakesIn(holders, keyOf, mixedSeriesOf) {
 }
 
 /** Whether two of these lists of appearances are of one match. */
-function anyHaveMet(lists) {
+export function anyHaveMet(lists) {
   const seen = new Map();
   const isMeeting = (list, { digest }) =>
     (seen.get(digest) ?? seen.set(digest, list).get(digest)) !== list;
@@ -123,13 +126,14 @@ function doublesAmong(people, { keyOf, areToldApart, shareATeam }) {
  *
  * Returns `people`, `byId`, which finds a person by any of their ids, `personAt(digest, place)`, and
  * `doubles`, lists of those who may be one. A person is `{ id, ids, name, team, appearances }`, as
- * of their latest match, and an appearance `{ digest, place, id, name, team }`.
+ * of their latest match, and an appearance `{ digest, place, id, name, typed, team }`, where
+ * `typed` is the name before any rename.
  */
 export function rosterOf(digests, { edits: allEdits = [], mixedSeriesOf = () => null } = {}) {
   const edits = standing(allEdits);
   const keyOf = remembering(personKey);
-  const idAt = idsAfter(edits);
-  const appearances = appearancesIn(digests, edits, idAt, keyOf);
+  const whoHas = afterSplits(edits);
+  const appearances = appearancesIn(digests, edits, whoHas, keyOf);
 
   // A holder is one id, or several that were joined by hand.
   const handGroups = edits.map((edit) => GROUPS[edit.kind](edit));
@@ -158,7 +162,7 @@ export function rosterOf(digests, { edits: allEdits = [], mixedSeriesOf = () => 
   return {
     people,
     byId,
-    personAt: (digest, place) => byId.get(idAt(digest, place)),
+    personAt: (digest, place) => byId.get(whoHas(digest, place).person),
     doubles: doublesAmong(people, {
       keyOf,
       areToldApart: (pair) => holdsAll(toldApart, pair),

@@ -91,6 +91,18 @@ test("a split moves only the chosen places, and no rule joins them again", () =>
   assert.deepEqual(open, []);
 });
 
+test("matches split off to someone known go by that person's name", () => {
+  const digests = [one("Lions", "Irfan"), one("Lions", "Imran"), one("Lions", "Imran")];
+  const byHand = edited(digests, ([irfan, imran]) =>
+    splitting(imran, imran.appearances.slice(1), irfan)
+  );
+  const { people } = rosterOf([...digests, one("Lions", "Imran#2")], byHand);
+  assert.deepEqual(
+    people.map(({ name, appearances }) => `${name} ${appearances.length}`),
+    ["Irfan 2", "Imran 2"]
+  );
+});
+
 test("a rename joins by both spellings, and gives way to a later match's new name", () => {
   const digests = [one("Lions", "Rvai#1")];
   const byHand = edited(digests, ([person]) => renaming(person, "Ravi"));

@@ -1,0 +1,12 @@
+export { default as Awards, AwardSheet } from "./components/Awards.js";
+export { default as Doubles } from "./components/Doubles.js";
+export { default as EditList, UnsavedEdits } from "./components/EditList.js";
+export { default as EditPlayerSheet } from "./components/EditPlayerSheet.js";
+export { default as Leaders } from "./components/Leaders.js";
+export { default as PlayerList } from "./components/PlayerList.js";
+export { default as PlayerPage } from "./components/PlayerPage.js";
+export { default as WhenCounted } from "./components/WhenCounted.js";
+export { addressOf, useOpenPlayer } from "./hooks/useOpenPlayer.js";
+export { usePlayers } from "./hooks/usePlayers.js";
+export { useScope } from "./hooks/useScope.js";
+export { awardsText, leadersText } from "./text.js";
