@@ -1,1 +1,2 @@
 export { default as PasteSheet } from "./components/PasteSheet.js";
+export { default as TickRow } from "./components/TickRow.js";

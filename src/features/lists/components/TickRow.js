@@ -1,12 +1,19 @@
 import { View } from "react-native";
 import { Icon, Label, Tappable } from "../../../components/index.js";
 
-/** One line of a pasted list. Props: name, isTicked, error (why it cannot be), onPress. */
-export default function TickRow({ name, isTicked, error, onPress }) {
+const MARKS = {
+  checkbox: ["square-outline", "checkbox"],
+  radio: ["radio-button-off", "radio-button-on"],
+};
+
+/** One line to tick. Props: name, detail, isTicked, error (why it cannot be), role, onPress. */
+export default function TickRow({ name, detail, isTicked, error, role = "checkbox", onPress }) {
+  const note = error ? "Too long for a name." : detail;
   return (
     <Tappable
-      role="checkbox"
+      role={role}
       label={name}
+      hint={note}
       aria-checked={isTicked}
       disabled={Boolean(error)}
       dims={false}
@@ -14,7 +21,7 @@ export default function TickRow({ name, isTicked, error, onPress }) {
       onPress={onPress}
     >
       <Icon
-        name={error ? "remove" : isTicked ? "checkbox" : "square-outline"}
+        name={error ? "remove" : MARKS[role][Number(isTicked)]}
         size={26}
         tone={isTicked ? "primary" : "soft"}
       />
@@ -26,9 +33,9 @@ export default function TickRow({ name, isTicked, error, onPress }) {
         >
           {name}
         </Label>
-        {error && (
-          <Label variant="caption" tone="soft">
-            Too long for a name.
+        {note && (
+          <Label variant="caption" tone="soft" className="max-w-full">
+            {note}
           </Label>
         )}
       </View>

@@ -5,9 +5,10 @@ import { anyHaveMet } from "../../../../core/people/roster.js";
 import { Button, Label, Row, SideBySide, raiseTapShield } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { dayOf } from "../../../utils/dates.js";
+import { TickRow } from "../../lists/index.js";
+import { toggled } from "../toggled.js";
 import { whoText } from "../text.js";
 import BandedPanel from "./BandedPanel.js";
-import TickRow from "./TickRow.js";
 
 const detailOf = (person) =>
   `${whoText(person)} · last on ${dayOf(person.appearances.at(-1).digest.createdAt)}`;
@@ -34,20 +35,24 @@ export default function Doubles({ people: namesakes, onOpen }) {
   return (
     <BandedPanel title={title}>
       <View className="gap-2 p-3">
-        {namesakes.map((person) => {
-          const row = { label: person.name, detail: detailOf(person) };
-          return isPair ? (
-            <Row key={person.id} {...row} onPress={() => onOpen(person)} />
+        {namesakes.map((person) =>
+          isPair ? (
+            <Row
+              key={person.id}
+              label={person.name}
+              detail={detailOf(person)}
+              onPress={() => onOpen(person)}
+            />
           ) : (
             <TickRow
               key={person.id}
-              {...row}
-              item={person.id}
-              ticked={ticked}
-              onChange={setTicked}
+              name={person.name}
+              detail={detailOf(person)}
+              isTicked={ticked.includes(person.id)}
+              onPress={() => setTicked(toggled(ticked, person.id))}
             />
-          );
-        })}
+          )
+        )}
         {!isPair && chosen.length < namesakes.length && (
           <Row
             label="Tick all"

@@ -3,11 +3,12 @@ import { splitting } from "../../../../core/people/edits.js";
 import { teamKey } from "../../../../core/people/keys.js";
 import { Button, Chip, ChipRow, Row, SheetPage } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
+import { TickRow } from "../../lists/index.js";
 import { partText, sidesText, whenText } from "../matchText.js";
 import { matchCount } from "../text.js";
+import { toggled } from "../toggled.js";
 import { likeliestFor, readPersonName } from "./NamePages.js";
 import PersonPicker from "./PersonPicker.js";
-import TickRow from "./TickRow.js";
 
 const PAGE_SIZE = 20;
 
@@ -87,8 +88,12 @@ export default function SplitPage({ page, person, others, onSave }) {
   return (
     <SheetPage
       {...page}
-      title="Which are someone else's?"
-      subtitle={moved.length > 0 ? `${matchCount(moved.length)} ticked` : "Tick the matches"}
+      title="Which matches?"
+      subtitle={
+        moved.length > 0
+          ? `${matchCount(moved.length)} ticked`
+          : "Tick those that someone else played"
+      }
       error={kept.length === 0 && "Leave one match for this player. Or go back and use Join."}
       footer={<Button label="Next" disabled={!isReady} onPress={() => setIsAsking(true)} />}
     >
@@ -108,11 +113,10 @@ export default function SplitPage({ page, person, others, onSave }) {
           return (
             <TickRow
               key={keyOf(one)}
-              label={sidesText(match)}
+              name={sidesText(match)}
               detail={[whenText(match), name, partText(match)].filter(Boolean).join(" · ")}
-              item={keyOf(one)}
-              ticked={ticked}
-              onChange={setTicked}
+              isTicked={keys.has(keyOf(one))}
+              onPress={() => setTicked(toggled(ticked, keyOf(one)))}
             />
           );
         })}
