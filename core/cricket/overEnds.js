@@ -12,15 +12,16 @@ import { isSuperOver, superOverRules } from "./rules.js";
 const isPairEnd = ({ pairOvers }, overNumber) => pairOvers > 0 && overNumber % pairOvers === 0;
 
 /**
- * An innings' items, over by over. Each over has its `picks` (its bowler, its pair and double runs),
- * its other items in `play`, its `end` if it has one, and how it `was` before the correction.
+ * An innings' items, over by over. An over's `items` are its `picks` (its bowler, its pair and double
+ * runs), the rest of its `play`, and any `end`. It also tells how it `was` before the correction.
  */
 function oversOf(items, rules) {
   const overs = [];
   let over = null;
   let battersDue = 0;
   for (const item of items) {
-    if (!over) overs.push((over = { number: overs.length + 1, picks: [], play: [] }));
+    if (!over) overs.push((over = { number: overs.length + 1, items: [], picks: [], play: [] }));
+    over.items.push(item);
     const { type, why } = item.action ?? item.entry ?? {};
     const joinsPair = battersDue > 0 && (type === "batter" || type === "timedOut");
     if (joinsPair && type === "batter") battersDue -= 1;
@@ -93,10 +94,7 @@ function movedInnings(items, rules) {
   while (overs.length > 0) {
     const [first] = overs;
     if (!hasChanged(first) || stops(first)) {
-      moved.push(
-        ...items.filter((item) => [...first.picks, ...first.play, first.end].includes(item))
-      );
-      overs.shift();
+      moved.push(...overs.shift().items);
       continue;
     }
     const stop = overs.find(stops);

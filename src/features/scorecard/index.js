@@ -1,4 +1,5 @@
 export { default as Worm } from "./charts/Worm.js";
+export { default as BallMark } from "./components/BallMark.js";
 export { default as BestPerformers } from "./components/BestPerformers.js";
 export { default as Crease } from "./components/Crease.js";
 export { default as FiguresTable } from "./components/FiguresTable.js";

@@ -2,6 +2,7 @@ import {
   act,
   countText,
   fallenText,
+  isAtCrease,
   positionOf,
   resultOf,
   resultText,
@@ -36,21 +37,29 @@ export function confirmationFor(match, action) {
   const fallen = fallenText(done);
 
   if (action.type === "abandon") {
-    const text = "All that was scored is kept, with no result. You can reopen the match later.";
+    const text = "The score is kept, with no result. You can reopen the match later.";
     return question("Abandon this match?", [text], "Abandon");
   }
   if (action.type === "end") {
     const targetLine = `The target will be ${targetInForce(scoreboardOf(done.match))}.`;
     return question("End the innings?", [resultLine ?? targetLine], "End Innings");
   }
+  if (
+    action.type === "bowler" &&
+    isAtCrease(positionOf(match).current, match.players, action.player)
+  ) {
+    const text = `${match.players[action.player].name} is batting now.`;
+    return question("Bat and bowl together?", [text], "Bowl anyway");
+  }
   if (action.type === "bowler" && wouldOverbowl(positionOf(match).current, action.player)) {
     const text = `${match.players[action.player].name} would bowl more than ${countText(rules.bowlerOvers, "over")}.`;
-    return question("Go past the limit?", [text], "Bowl anyway");
+    return question("Too many overs", [text], "Bowl anyway");
   }
   if (fallen) {
-    const text = `${fallen} would fall away. Undo brings everything back.`;
-    return question("Play would have ended sooner", [text, resultLine], "Confirm");
+    const text = `${fallen} will be removed. Undo brings it all back.`;
+    return question("The innings now ends earlier", [text, resultLine], "Confirm");
   }
   if (!result || isSameResult(result, resultOf(positionOf(match)))) return null;
-  return question("This decides the match", [resultLine], "Confirm");
+  const title = resultOf(positionOf(match)) ? "This changes the result" : "This ends the match";
+  return question(title, [resultLine], "Confirm");
 }

@@ -1,21 +1,13 @@
-import { availableBatters, positionOf, refusalOf } from "../../../core/cricket/index.js";
+import { availableBatters, obstacleTo, positionOf } from "../../../core/cricket/index.js";
 
-const candidates = (match, { innings }) =>
+/** Who could have come in after a wicket at this moment, late arrivals included. */
+export const incomingAt = (match, { innings }) =>
   availableBatters({ ...innings, batters: positionOf(match).sides[innings.team] });
 
-/** Who could be named as coming in after a missed wicket, each with a `refusal` if they cannot. */
-export const incomingChoices = (match, moment, action) =>
-  candidates(match, moment).map((id) => ({
-    id,
-    refusal: refusalOf(match, { ...action, incoming: id }),
-  }));
-
-/** Why the action cannot be done, whoever is then named as coming in. */
-export function refusalWhoeverCameIn(match, moment, action) {
-  const refusal = refusalOf(match, action);
-  if (refusal?.code !== "needs-incoming") return refusal;
-  const refusalWith = (incoming) => refusalOf(match, { ...action, incoming });
+/** Why a wicket cannot be put in at this moment, whoever is then named as coming in. */
+export function obstacleToWicket(match, moment, action) {
+  const obstacleWith = (incoming) => obstacleTo(match, { ...action, incoming });
   // Each try reworks the match, and the last in the order is the likeliest to be free.
-  const ids = candidates(match, moment).reverse();
-  return ids.every(refusalWith) ? refusalWith(ids[0]) : null;
+  const ids = incomingAt(match, moment).reverse();
+  return ids.every(obstacleWith) ? obstacleWith(ids[0]) : null;
 }

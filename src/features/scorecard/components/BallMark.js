@@ -36,9 +36,18 @@ const FACES = {
 };
 
 // It takes only plain values, because the replay after an Undo or a correction makes every mark anew.
-const Circle = memo(function Circle({ type, number, look, top, bottom, description, onPress }) {
+const Circle = memo(function Circle({
+  type,
+  number,
+  look,
+  top,
+  bottom,
+  description,
+  small,
+  onPress,
+}) {
   const { box, tone } = LOOKS[look];
-  const circle = `m-0.5 h-10 min-w-10 items-center justify-center rounded-full px-[5px] ${box}`;
+  const circle = `m-0.5 ${small ? "min-h-8 min-w-8" : "h-10 min-w-10"} items-center justify-center rounded-full px-[5px] ${box}`;
   const text = (
     <Label variant={bottom ? "mark" : "key"} tone={tone} className="text-center">
       {bottom ? `${top}\n${bottom}` : top}
@@ -61,8 +70,8 @@ const Circle = memo(function Circle({ type, number, look, top, bottom, descripti
   );
 });
 
-/** One mark of the feed. Props: mark, and onPress({ type, number }) where it can be corrected. */
-export default function BallMark({ mark, onPress }) {
+/** One mark of the feed. Props: mark, small, and onPress({ type, number }) where it can be corrected. */
+export default function BallMark({ mark, small = false, onPress }) {
   const { look, lines } = FACES[mark.type](mark);
   const below = [lines[1], mark.doubled && "×2"].filter(Boolean).join(" ");
   return (
@@ -73,6 +82,7 @@ export default function BallMark({ mark, onPress }) {
       top={lines[0]}
       bottom={below}
       description={describe(mark)}
+      small={small}
       onPress={onPress}
     />
   );

@@ -1,4 +1,4 @@
-import { refusalOf } from "../../../../core/cricket/index.js";
+import { obstacleTo } from "../../../../core/cricket/index.js";
 import { Row } from "../../../components/index.js";
 
 /**
@@ -6,9 +6,7 @@ import { Row } from "../../../components/index.js";
  * out instead), and those of Row.
  */
 export default function ActionRow({ match, flow, action, rare = false, ...props }) {
-  const found = refusalOf(match, action);
-  // That one only leads to the next question.
-  const refusal = found?.code === "needs-incoming" ? null : found;
+  const refusal = obstacleTo(match, action);
   if (rare && refusal) return null;
   return <Row refusal={refusal} onPress={() => flow.choose(action)} {...props} />;
 }

@@ -11,7 +11,7 @@ export default function CorrectionPage({ match, flow, always, children, ...page 
       {always}
       {isClosed(stateOf(match)) ? (
         <>
-          <Label tone="soft">Reopen the match to correct this.</Label>
+          <Label tone="soft">Reopen the match to change the score.</Label>
           <Button label="Reopen" onPress={() => flow.apply({ type: "reopen" })} />
         </>
       ) : (

@@ -8,6 +8,7 @@ import {
   dueToRetire,
   isClosed,
   positionOf,
+  questionFor,
   stateOf,
   undoTarget,
 } from "../../../../core/cricket/index.js";
@@ -29,7 +30,8 @@ function wordsFor(action, before, after) {
 
 /** What else a correction moved, or null for anything that the scorer does not think of as one. */
 function noticeFor(action, before, done) {
-  if (!done.replayed || action.type === "oneMore") return null;
+  const isPlay = action.type === "oneMore" || (action.type === "double" && !action.number);
+  if (!done.replayed || isPlay) return null;
   return `${action.type === "rules" ? "Rules changed" : "Corrected"}. ${consequencesText(before, done)}`;
 }
 
@@ -56,12 +58,11 @@ function createFlow({ saved, setOpened, setLastDone, setPutOff }) {
   const open = (step) => show(() => [step]);
   const push = (step) => show((steps) => [...steps, step]);
 
-  /** Returns the new match, or nothing when the sheet must first say or ask something. */
+  /** Returns the new match, or nothing when the sheet must say why not. */
   function perform(action) {
     const before = latest();
     const done = saved.dispatch(action);
     const { match: after, refusal } = done;
-    if (refusal?.code === "needs-incoming") return push({ name: "incoming", action });
     if (!after) return show((steps) => steps, refusal?.message);
     impactAsync(ImpactFeedbackStyle.Light);
     setLastDone({
@@ -78,8 +79,10 @@ function createFlow({ saved, setOpened, setLastDone, setPutOff }) {
   }
 
   function tap(action) {
-    const question = confirmationFor(latest(), action);
-    if (question) push({ name: "confirm", action, ...question });
+    const question = questionFor(latest(), action);
+    if (question) return push({ name: question.about, action, ...question });
+    const confirmation = confirmationFor(latest(), action);
+    if (confirmation) push({ name: "confirm", action, ...confirmation });
     else performAndClose(action);
   }
 
@@ -139,8 +142,7 @@ function promptFor(match, putOff) {
 export function useScoringFlow(saved, match, { prompts = false } = {}) {
   const focused = useIsFocused();
   const [opened, setOpened] = useState(CLOSED);
-  // Retiring is offered once, as the ball is entered.
-  const [putOff, setPutOff] = useState(() => ({ retireOffer: retiringBall(match) }));
+  const [putOff, setPutOff] = useState({});
   const [lastDone, setLastDone] = useState({ words: "" });
   const flow = useMemo(() => createFlow({ saved, setOpened, setLastDone, setPutOff }), [saved]);
 

@@ -1,4 +1,4 @@
-// Correcting a ball: what is wrong with it, what it should have been, and who that brings in.
+// Correcting a ball: what is wrong with it, and what it should have been.
 import {
   DISMISSALS,
   ENDS,
@@ -6,6 +6,7 @@ import {
   describe,
   fieldersFor,
   inningsName,
+  obstacleTo,
   positionOf,
   runChoices,
 } from "../../../../core/cricket/index.js";
@@ -16,8 +17,7 @@ import CorrectionPage from "../components/CorrectionPage.js";
 import { fielderLabel } from "../components/FielderChips.js";
 import Key from "../components/Key.js";
 import KeyRow from "../components/KeyRow.js";
-import PlayerChoices from "../components/PlayerChoices.js";
-import { incomingChoices, refusalWhoeverCameIn } from "../incoming.js";
+import { obstacleToWicket } from "../incoming.js";
 
 export function BallStep({ page, match, names, flow, number }) {
   const { deliveries } = positionOf(match);
@@ -26,10 +26,19 @@ export function BallStep({ page, match, names, flow, number }) {
   const isLastOfOver = next?.innings !== ball.innings || next.over !== ball.over;
   const enterAgain = (fields) => flow.push({ name: "outcome", correction: { number, ...fields } });
   const shared = { match, flow };
+  const fielderRow = fieldersFor(match, ball) && (
+    <Row
+      label="Fielder"
+      icon="hand-left-outline"
+      detail={fielder && fielderLabel(match, fielder)}
+      onPress={() => flow.push({ name: "fielder", number })}
+    />
+  );
   return (
     <CorrectionPage
       {...page}
       {...shared}
+      always={fielderRow}
       opensAtEnd
       title={`${ballNumber(ball)} · ${describe(ball)}`}
       subtitle={
@@ -38,6 +47,12 @@ export function BallStep({ page, match, names, flow, number }) {
           : inningsName(ball.innings)
       }
     >
+      <Row
+        label="More"
+        icon="ellipsis-horizontal"
+        detail="Double runs, penalty runs, retired"
+        onPress={() => flow.push({ name: "rareBall", correction: { type: "insert", number } })}
+      />
       <ActionRow
         {...shared}
         action={{ type: "remove", number }}
@@ -72,14 +87,6 @@ export function BallStep({ page, match, names, flow, number }) {
           onPress={() => enterAgain({ type: "insert", after: true })}
         />
       )}
-      {fieldersFor(match, ball) && (
-        <Row
-          label="Fielder"
-          icon="hand-left-outline"
-          detail={fielder && fielderLabel(match, fielder)}
-          onPress={() => flow.push({ name: "fielder", number })}
-        />
-      )}
       <Row
         label="Edit"
         icon="pencil"
@@ -92,9 +99,13 @@ export function BallStep({ page, match, names, flow, number }) {
 
 /** Each key's refusal, tried with its plainest ball, so that nobody enters a whole one in vain. */
 function keyRefusals(match, moment) {
-  const refusalOf = (outcome) => refusalWhoeverCameIn(match, moment, moment.ballAction(outcome));
+  const refusalOf = (outcome) => obstacleTo(match, moment.ballAction(outcome));
   const runOuts = [moment.striker, moment.nonStriker ?? moment.striker].map((out) =>
-    refusalOf({ dismissal: "runout", out, end: Object.keys(ENDS)[0] })
+    obstacleToWicket(
+      match,
+      moment,
+      moment.ballAction({ dismissal: "runout", out, end: Object.keys(ENDS)[0] })
+    )
   );
   return Object.fromEntries([
     ...ballKeysFor(match.setup.rules).map(({ label, outcome }) => [
@@ -114,7 +125,7 @@ export function OutcomeStep({ page, match, flow, moment, enter, correction }) {
       ? { title: `Edit ball ${ballNumber(ball)}`, subtitle: `Now: ${describe(ball)}` }
       : {
           title: "Missed ball",
-          subtitle: `Goes in ${correction.after ? "after" : "before"} ball ${ballNumber(ball)}`,
+          subtitle: `${correction.after ? "After" : "Before"} ball ${ballNumber(ball)}`,
         };
   const refusals = keyRefusals(match, moment);
   const refusal = Object.values(refusals).find(Boolean);
@@ -146,31 +157,34 @@ export function OutcomeStep({ page, match, flow, moment, enter, correction }) {
   );
 }
 
-const CAME_IN_LATER = { message: "Entered as coming in later" };
-
-/** Who came in after a wicket that was missed. `action` is the correction that needs to know. */
-export function IncomingStep({ page, match, flow, moment, action }) {
-  const choices = incomingChoices(match, moment, action);
-  const { batting } = positionOf(match).innings[moment.innings.number - 1];
-  function refusalOf(id) {
-    const { refusal } = choices.find((choice) => choice.id === id);
-    return refusal && batting.has(id) ? CAME_IN_LATER : refusal;
-  }
-  const ids = choices.map(({ id }) => id);
+/** What is seldom wrong at a ball: its double runs, or something before it that was no ball. */
+export function RareBallStep({ page, match, flow, moment, correction: { number } }) {
+  const ball = positionOf(match).deliveries[number - 1];
+  const over = positionOf(match).innings[ball.innings - 1].overByOver[ball.over];
+  const shared = { match, flow };
   return (
-    <SheetPage {...page} title="Who came in?" subtitle="They take over the later balls">
-      {ids.map(refusalOf).includes(CAME_IN_LATER) && (
-        <Label variant="caption" tone="soft">
-          If the right one is entered as coming in later, pick whoever really came in then.
-          Afterwards tap either name, and Wrong player, to exchange the two.
-        </Label>
-      )}
-      <PlayerChoices
-        match={match}
-        flow={flow}
-        ids={ids}
-        refusalOf={refusalOf}
-        onChoose={(incoming) => flow.choose({ ...action, incoming })}
+    <SheetPage {...page} title={`Ball ${ballNumber(ball)}`} subtitle={describe(ball)}>
+      <ActionRow
+        {...shared}
+        rare
+        action={{ type: "double", number, on: !ball.doubled }}
+        label={`${ball.doubled ? "No double" : "Double"} runs for this ball`}
+      />
+      <ActionRow
+        {...shared}
+        action={{ type: "double", number, over: true, on: !over.doubled }}
+        label={`${over.doubled ? "No double" : "Double"} runs for over ${over.number}`}
+      />
+      <Label variant="label" tone="soft">
+        Missed just before this ball
+      </Label>
+      <Row label="Penalty runs" onPress={() => flow.push({ name: "penalty" })} />
+      <Row label="Retired" onPress={() => flow.push({ name: "retire" })} />
+      <ActionRow
+        {...shared}
+        rare
+        action={moment.eventAction({ type: "earlyRunOut" })}
+        label="Run out before the ball"
       />
     </SheetPage>
   );

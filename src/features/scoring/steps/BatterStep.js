@@ -2,6 +2,7 @@ import {
   availableBatters,
   battersIn,
   isPairs,
+  isSamePerson,
   positionOf,
   yetToBat,
 } from "../../../../core/cricket/index.js";
@@ -26,7 +27,8 @@ export default function BatterStep({ page, match, flow, notice }) {
   const shared = { match, flow };
   function detailOf(id) {
     const line = innings.batting.get(id);
-    return line && `Has ${line.out ?? "batted"}: ${line.runs} (${line.balls})`;
+    if (isSamePerson(match.players, id, innings.bowler)) return "Bowling now";
+    return line && `Has ${line.out ?? line.retired ?? "batted"}: ${line.runs} (${line.balls})`;
   }
   return (
     <PromptPage {...page} {...shared} notice={notice} title={titleOf(innings)}>

@@ -1,14 +1,14 @@
 import {
   ballsLeftFor,
-  battersIn,
   countText,
+  isAtCrease,
   oversText,
   positionOf,
   refusalOf,
   otherTeam,
   wouldOverbowl,
 } from "../../../../core/cricket/index.js";
-import { SheetPage } from "../../../components/index.js";
+import { Row, SheetPage } from "../../../components/index.js";
 import { bowlingText } from "../../scorecard/index.js";
 import AddPlayerRow from "../components/AddPlayerRow.js";
 import PlayerChoices from "../components/PlayerChoices.js";
@@ -22,27 +22,55 @@ function oversLeftText(balls, ballsPerOver) {
     : `${countText(balls / ballsPerOver, "over")} left`;
 }
 
+/** A new bowler with one ball left most often means that the scorer has missed a ball. */
+function OverEndedPage({ page, flow, legalBalls, onNo }) {
+  return (
+    <SheetPage
+      {...page}
+      title="Is the over finished?"
+      subtitle={`The app has only ${legalBalls} balls in this over`}
+    >
+      <Row
+        label="No, change the bowler"
+        detail="1 ball is left"
+        className="min-h-14"
+        onPress={onNo}
+      />
+      <Row
+        label="Yes, end the over"
+        detail="You can add a missed ball later"
+        className="min-h-14"
+        onPress={() => flow.choose({ type: "overEnd" })}
+      />
+    </SheetPage>
+  );
+}
+
 /** The prompt for the next over's bowler, and a change during the over. */
-export default function BowlerStep({ page, match, flow, notice }) {
+export default function BowlerStep({ page, match, flow, notice, typed, onType }) {
   const innings = positionOf(match).current;
   const { ballsPerOver } = innings.rules;
-  const personOf = (id) => match.players[id].person;
-  const batting = battersIn(innings).map(personOf).filter(Boolean);
+  const legalBalls = innings.over?.legalBalls;
+  if (legalBalls === ballsPerOver - 1 && !typed.goesOn)
+    return <OverEndedPage {...{ page, flow, legalBalls }} onNo={() => onType({ goesOn: true })} />;
+
   const detailOf = (id) =>
     [
-      batting.includes(personOf(id)) && "Batting now",
+      isAtCrease(innings, match.players, id) && "Batting now",
       innings.bowling.has(id) && bowlingText(innings.bowling.get(id), ballsPerOver),
       oversLeftText(ballsLeftFor(innings, id), ballsPerOver),
     ]
       .filter(Boolean)
       .join(" · ");
-  const spent = innings.bowlers.filter((id) => wouldOverbowl(innings, id));
+  const unlikely = innings.bowlers.filter(
+    (id) => wouldOverbowl(innings, id) || isAtCrease(innings, match.players, id)
+  );
   const shared = { match, flow };
   const choices = (
     <>
       <PlayerChoices
         {...shared}
-        ids={[...innings.bowlers.filter((id) => !spent.includes(id)), ...spent]}
+        ids={[...innings.bowlers.filter((id) => !unlikely.includes(id)), ...unlikely]}
         detailOf={detailOf}
         refusalOf={(player) => refusalOf(match, { type: "bowler", player })}
         onChoose={(player) => flow.choose({ type: "bowler", player })}
@@ -51,11 +79,7 @@ export default function BowlerStep({ page, match, flow, notice }) {
     </>
   );
   return innings.bowler ? (
-    <SheetPage
-      {...page}
-      title="Change bowler"
-      subtitle="Balls already bowled stay with their bowler"
-    >
+    <SheetPage {...page} title="Change bowler" subtitle="From the next ball">
       {choices}
     </SheetPage>
   ) : (

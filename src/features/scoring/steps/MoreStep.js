@@ -1,4 +1,9 @@
-import { availableBatters, refusalOf } from "../../../../core/cricket/index.js";
+import {
+  availableBatters,
+  doubleText,
+  refusalOf,
+  scoreboardOf,
+} from "../../../../core/cricket/index.js";
 import { Row, SheetPage } from "../../../components/index.js";
 import ActionRow from "../components/ActionRow.js";
 import OtherRunKeys from "../components/OtherRunKeys.js";
@@ -14,6 +19,14 @@ function OtherEntries({ match, flow, innings }) {
         refusal={refusalOf(match, { type: "penalty", runs: 1 })}
         onPress={() => flow.push({ name: "penalty" })}
       />
+      {!innings.closed && (
+        <Row
+          label="Double runs"
+          icon="sparkles-outline"
+          detail={doubleText(scoreboardOf(match))}
+          onPress={() => flow.push({ name: "double" })}
+        />
+      )}
       <ActionRow
         {...shared}
         action={{ type: "overEnd" }}
@@ -49,6 +62,13 @@ export default function MoreStep({ page, match, flow, moment, enter }) {
   return (
     <SheetPage {...page} title="More" subtitle={subtitle} opensAtEnd>
       {moment.isNow && <OtherEntries match={match} flow={flow} innings={moment.innings} />}
+      {!moment.isNow && moment.takesEvents && (
+        <Row
+          label="Penalty runs"
+          icon="flag-outline"
+          onPress={() => flow.push({ name: "penalty" })}
+        />
+      )}
       {!moment.refusal && <OtherRunKeys onChoose={enter} />}
     </SheetPage>
   );

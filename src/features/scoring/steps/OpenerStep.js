@@ -1,4 +1,4 @@
-import { comingInnings, otherTeam, positionOf } from "../../../../core/cricket/index.js";
+import { comingInnings, otherTeam, positionOf, refusalOf } from "../../../../core/cricket/index.js";
 import { SheetPage } from "../../../components/index.js";
 import PlayerChoices from "../components/PlayerChoices.js";
 
@@ -12,6 +12,7 @@ export default function OpenerStep({ page, match, flow, part, title }) {
         match={match}
         flow={flow}
         ids={position.sides[part === "bowler" ? otherTeam(team) : team]}
+        refusalOf={(player) => refusalOf(match, { type: "opener", part, player })}
         onChoose={(player) => flow.choose({ type: "opener", part, player })}
       />
     </SheetPage>

@@ -27,9 +27,14 @@ export default function PenaltyStep({ page, match, flow, moment, mark, typed, on
   );
   const { value, error } = readNumber(amount ?? "", LIMITS.penalty);
   return (
-    <SheetPage {...page} title="Penalty runs" subtitle="With no ball bowled" opensAtEnd>
+    <SheetPage
+      {...page}
+      title="Penalty runs"
+      subtitle="Bonus runs too. This is not a ball"
+      opensAtEnd
+    >
       <Segments
-        label="Whose total"
+        label="Which team?"
         options={{ [batting]: teams[batting], [otherTeam(batting)]: teams[otherTeam(batting)] }}
         value={team}
         onChange={(chosen) => onType({ team: chosen })}

@@ -33,7 +33,7 @@ export function PlayerStep({ page, match, names, flow, id, innings: number }) {
         <Row
           label="Wrong player"
           icon="swap-horizontal"
-          detail="Someone else takes over this innings"
+          detail="Give these runs to another player"
           onPress={() => flow.push({ name: "wrongBatter", id, innings: innings.number })}
         />
       )}
@@ -42,13 +42,13 @@ export function PlayerStep({ page, match, names, flow, id, innings: number }) {
           <Row
             label="Wrong player"
             icon="swap-horizontal"
-            detail="Someone else takes over the balls since this pick"
+            detail="Give these balls to another player"
             onPress={() => flow.push({ name: "wrongBowler" })}
           />
           <Row
             label="Change bowler"
             icon="tennisball-outline"
-            detail="Someone else bowls from the next ball"
+            detail="Another player bowls from the next ball"
             onPress={() => flow.push({ name: "bowler" })}
           />
         </>
@@ -87,10 +87,10 @@ export function WrongBatterStep({ page, match, names, flow, id, innings }) {
     const after = batting.has(other) && act(match, actionFor(other)).match;
     if (!after) return null;
     const bothBat = positionOf(after).innings[innings - 1]?.batting.has(id);
-    return `Has batted: ${bothBat ? "the two change places" : "the figures are added up"}`;
+    return `Has batted: ${bothBat ? "the two change places" : "gets these runs too"}`;
   }
   return (
-    <SheetPage {...page} title="Who is it really?" subtitle={`In place of ${names[id]}`}>
+    <SheetPage {...page} title="Who is it really?" subtitle={`It is not ${names[id]}`}>
       <Replacements match={match} flow={flow} id={id} actionFor={actionFor} detailOf={detailOf} />
     </SheetPage>
   );
@@ -109,7 +109,7 @@ export function WrongBowlerStep({ page, match, names, flow, number }) {
       match={match}
       flow={flow}
       title={`Who bowled over ${over}?`}
-      subtitle={`In place of ${names[bowler]}`}
+      subtitle={`It was not ${names[bowler]}`}
     >
       <Replacements
         match={match}

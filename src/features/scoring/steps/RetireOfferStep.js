@@ -16,7 +16,7 @@ export default function RetireOfferStep({ page, match, names, flow, notice }) {
       title={`Retire ${names[player]}?`}
       subtitle={`${runs} (${balls}). ${RULES.retireAt.text(match.setup.rules.retireAt)}`}
     >
-      <Button label="Bat on" variant="outline" onPress={page.onClose} />
+      <Button label="Bat on" variant="outline" onPress={() => flow.choose({ type: "batOn" })} />
       <Button
         label="Retire not out"
         onPress={() => flow.choose({ type: "retire", player, dismissal: "retired not out" })}

@@ -7,8 +7,8 @@ import ActionRow from "../components/ActionRow.js";
 export default function RetireStep({ page, match, names, flow, moment, delivery }) {
   const { innings } = moment;
   const subtitle = delivery
-    ? `The ${CALL_NAMES[delivery.call].toLowerCase()} is scored first`
-    : "Uses no ball";
+    ? `The ${CALL_NAMES[delivery.call].toLowerCase()} counts too`
+    : "This is not a ball";
   return (
     <SheetPage {...page} title="Retired" subtitle={subtitle}>
       {(innings.named ? battersIn(innings) : [null]).map((player) => (
@@ -21,13 +21,15 @@ export default function RetireStep({ page, match, names, flow, moment, delivery 
               flow={flow}
               action={moment.eventAction({ type: "retire", player, dismissal, delivery })}
               label={DISMISSALS[dismissal].name}
-              detail={DISMISSALS[dismissal].wicket ? "Counts as a wicket" : "No wicket; may return"}
+              detail={
+                DISMISSALS[dismissal].wicket ? "Counts as a wicket" : "Not a wicket. Can bat again"
+              }
             />
           ))}
         </View>
       ))}
       {innings.named && battersIn(innings).length === 0 && (
-        <Label tone="soft">Nobody is at the crease.</Label>
+        <Label tone="soft">Nobody is batting.</Label>
       )}
     </SheetPage>
   );

@@ -3,9 +3,11 @@ import {
   latestCard,
   readNumber,
   refusalOf,
+  runRateTarget,
   scoreboardOf,
 } from "../../../../core/cricket/index.js";
 import { Button, Field, SheetPage, SideBySide } from "../../../components/index.js";
+import ActionRow from "../components/ActionRow.js";
 
 /** New overs and, from the break on, a new target, as one entry. */
 export default function ReviseStep({ page, match, flow, typed, onType }) {
@@ -22,11 +24,12 @@ export default function ReviseStep({ page, match, flow, typed, onType }) {
       ? { value: null }
       : readNumber(texts.target, LIMITS.target);
 
+  const revision = (runs) => ({ type: "revise", overs: overs.value, target: runs });
   const unchanged = overs.value === terms.overs && target.value === null;
-  const apply = () =>
-    unchanged
-      ? flow.close()
-      : flow.choose({ type: "revise", overs: overs.value, target: target.value });
+  const byRunRate = isChase && !oversError && runRateTarget(board, overs.value);
+  // New overs never keep the old target unless the scorer says so.
+  const offersTargets =
+    isChase && !oversError && !unchanged && target.value === null && byRunRate !== terms.target;
 
   const field = (name) => ({
     inputMode: "numeric",
@@ -34,12 +37,40 @@ export default function ReviseStep({ page, match, flow, typed, onType }) {
     onChangeText: (text) => onType({ [name]: text }),
   });
   return (
-    <SheetPage {...page} title="Revise" subtitle={isChase ? "For the chase" : "For both innings"}>
+    <SheetPage
+      {...page}
+      title="Revise"
+      subtitle={isChase ? "For the 2nd innings" : "For both innings"}
+    >
       <SideBySide className="gap-3">
         <Field {...field("overs")} label="Overs" error={oversError} />
         {isChase && <Field {...field("target")} label="Target" error={target.error} />}
       </SideBySide>
-      <Button label="Apply" disabled={Boolean(oversError ?? target.error)} onPress={apply} />
+      {offersTargets ? (
+        <>
+          <ActionRow
+            match={match}
+            flow={flow}
+            action={revision(null)}
+            label={`Keep target ${terms.target}`}
+            detail="Only the overs change"
+          />
+          <ActionRow
+            match={match}
+            flow={flow}
+            rare
+            action={revision(byRunRate)}
+            label={`New target ${byRunRate}`}
+            detail="By the run rate of the 1st innings"
+          />
+        </>
+      ) : (
+        <Button
+          label="Apply"
+          disabled={Boolean(oversError ?? target.error)}
+          onPress={() => (unchanged ? flow.close() : flow.choose(revision(target.value)))}
+        />
+      )}
     </SheetPage>
   );
 }

@@ -23,17 +23,17 @@ export function RunOutStep({ page, match, flow, moment, enter, outcome, dismissa
     <SheetPage
       {...page}
       title={DISMISSALS[dismissal].name}
-      subtitle="Runs completed before the wicket fell"
+      subtitle="How many runs did they finish?"
       opensAtEnd
     >
-      {isRunOut && moment.isNow && !outcome.call && !outcome.byes && (
+      {isRunOut && moment.takesEvents && !outcome.call && !outcome.byes && (
         <ActionRow
           match={match}
           flow={flow}
           rare
-          action={{ type: "earlyRunOut" }}
+          action={moment.eventAction({ type: "earlyRunOut" })}
           label="Before the ball"
-          detail="The non-striker left the crease early"
+          detail="The non-striker ran too early"
         />
       )}
       {isRunOut && outcome.byes && (

@@ -45,7 +45,7 @@ export function WicketStep({ page, match, names, flow, moment, enter, outcome = 
         />
       );
     });
-  const title = outcome.call ? `Wicket off a ${CALL_NAMES[outcome.call].toLowerCase()}` : "Wicket";
+  const title = outcome.call ? `Wicket on a ${CALL_NAMES[outcome.call].toLowerCase()}` : "Wicket";
   const onStrike = moment.striker && `${names[moment.striker]} is on strike`;
   const freeHit = moment.innings.freeHit && "Free hit: only a run out counts";
   return (
@@ -53,7 +53,7 @@ export function WicketStep({ page, match, names, flow, moment, enter, outcome = 
       <KeyRow>{keysFor(USUAL, "tool")}</KeyRow>
       <KeyRow>
         {keysFor([LOCAL], "tool")}
-        {moment.isNow && (
+        {(moment.isNow || (moment.takesEvents && !outcome.call)) && (
           <Key
             label="Retired"
             kind="tool"
@@ -80,7 +80,7 @@ export function RareWicketStep(props) {
     player: innings.named ? availableBatters(innings)[0] : null,
   };
   return (
-    <SheetPage {...page} title="Other ways out">
+    <SheetPage {...page} title="Other ways to get out">
       {moment.isNow && (
         <Row
           label="Timed out"
@@ -98,7 +98,7 @@ export function RareWicketStep(props) {
 export function TimedOutStep({ page, match, flow, moment }) {
   const actionFor = (player) => moment.eventAction({ type: "timedOut", player });
   return (
-    <SheetPage {...page} title="Who is timed out?" subtitle="A wicket, with no ball bowled">
+    <SheetPage {...page} title="Who is timed out?" subtitle="Came too late. It counts as a wicket">
       <PlayerChoices
         match={match}
         flow={flow}

@@ -1,8 +1,9 @@
 import AwardStep from "./AwardStep.js";
-import { BallStep, FielderStep, IncomingStep, OutcomeStep } from "./BallSteps.js";
+import { BallStep, FielderStep, OutcomeStep, RareBallStep } from "./BallSteps.js";
 import BatterStep from "./BatterStep.js";
 import BowlerStep from "./BowlerStep.js";
 import ConfirmStep from "./ConfirmStep.js";
+import DoubleStep from "./DoubleStep.js";
 import EventStep from "./EventStep.js";
 import ExtraStep from "./ExtraStep.js";
 import FileStep from "./FileStep.js";
@@ -12,6 +13,7 @@ import { AddPlayerStep, RenameStep } from "./NameSteps.js";
 import OpenerStep from "./OpenerStep.js";
 import PenaltyStep from "./PenaltyStep.js";
 import { PlayerStep, WrongBatterStep, WrongBowlerStep } from "./PlayerSteps.js";
+import { IncomingStep, OversStep, PickStep } from "./QuestionSteps.js";
 import RetireOfferStep from "./RetireOfferStep.js";
 import RetireStep from "./RetireStep.js";
 import ReviseStep from "./ReviseStep.js";
@@ -37,6 +39,7 @@ export const STEPS = {
   batter: BatterStep,
   bowler: BowlerStep,
   confirm: ConfirmStep,
+  double: DoubleStep,
   event: EventStep,
   extra: ExtraStep,
   fielder: FielderStep,
@@ -46,8 +49,11 @@ export const STEPS = {
   more: MoreStep,
   opener: OpenerStep,
   outcome: OutcomeStep,
+  overs: OversStep,
   penalty: PenaltyStep,
+  pick: PickStep,
   player: PlayerStep,
+  rareBall: RareBallStep,
   rareWicket: RareWicketStep,
   rename: RenameStep,
   retire: RetireStep,
