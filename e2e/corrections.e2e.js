@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import { asStored } from "../tools/asStored.js";
 import { playScript } from "../tools/script.js";
-import { storageOf } from "./support/browser.js";
+import { storageOf, storedTexts } from "./support/browser.js";
 import { button, scorerOn, sees, seesScore, shown } from "./support/scorer.js";
 import { openTab, publishedCode, scenario, tableRows } from "./support/suite.js";
 
@@ -20,6 +20,12 @@ async function resume(open, script, setup) {
     scorerOn(page, (id) => id),
     { page }
   );
+}
+
+/** Reloads once all that was tapped is on disk. */
+async function reload(page) {
+  await storedTexts(page);
+  await page.reload();
 }
 
 async function cardOn(page) {
@@ -60,6 +66,14 @@ const SLIPS = {
   "an over's wrong bowler": ["4, 0, 0, 0, 0, 1", "bowler B4, 4, 0, 0, 0, 0, 1", tapping("Over 1 bowler: B1", "B4")],
   "a wrong name in the Bowling tab": ["4, 0, 0, 0, 0, 1", "bowler B4, 4, 0, 0, 0, 0, 1",
     ({ page, tap }) => tap(page.getByRole("tab", { name: "Bowling" }), page.getByTestId("line-1-B1"), "Wrong bowler in over 1", "B4")],
+  "a missed wicket, whose new batter was entered later": ["2, 0, 4, 0 lbw, batter A3, 1, 0", "2, 0 bowled, batter A3, 4, 0 lbw, batter A4, 1, 0",
+    inBalls(async ({ enter, tap }) => { await enter("edit 2 0 bowled in A3"); await tap("A4"); })],
+  "a missed penalty": ["4, 0, 0, 0, 0, 1", "4, penalty 5, 0, 0, 0, 0, 1", tapping("Ball 2: 0", "More", "Penalty runs", "+5")],
+  "a missed retirement": ["4, 2, 0, 0, 0, 1", "4, retire A1 hurt, batter A3, 2, 0, 0, 0, 1",
+    inBalls(({ page, tap }) => tap("Ball 2: 2", "Insert a missed ball before", "Wicket", "Retired", button(page.getByRole("group", { name: "A1" }), "Retired hurt"), "A3"))],
+  "a missed run out before the ball": ["4, 2, 1, 0, 0, 1", "4, early-runout, batter A3, 2, 1, 0, 0, 1", tapping("Ball 2: 2", "More", "Run out before the ball", "A3")],
+  "a missed double over": ["4, 2, wd, 0, 0, 0, 1", "double-over, 4, 2, wd, 0, 0, 0, 1", tapping("Ball 2: 2", "More", "Double runs for over 1")],
+  "a ball that was not double": ["4, double-next, 2, 0, 0, 0, 1", "4, 2, 0, 0, 0, 1", tapping("Ball 2: 2 ×2", "More", "No double runs for this ball")],
   "a wrong penalty": ["penalty 5, 4, 0, 0, 0, 0, 1", "penalty 2, 4, 0, 0, 0, 0, 1", tapping("5 penalty runs", "Edit", "+2")],
   "a retirement that was none": ["4, retire A1 hurt, batter A3, 2, 0, 0, 0, 1", "4, 2, 0, 0, 0, 1", tapping("Retired hurt", "Remove")],
   "the wrong batter timed out": ["0 lbw, timed-out A3, batter A6, 2, 0, 0, 0, 1", "0 lbw, timed-out A4, batter A6, 2, 0, 0, 0, 1", tapping("Timed out", "Edit", "A4")],
@@ -81,6 +95,137 @@ for (const [slip, [entered, played, correct]] of Object.entries(SLIPS)) {
   });
 }
 
+const ALONG = "6 balls: Move the later balls along";
+const leaving = (balls) => `${balls} balls: Leave the overs as they are`;
+
+scenario("a single tapped twice in a chase of 18 is removed in either way", async (open) => {
+  const { page, tap, enter } = await resume(open, "start, 9, 8, end, start", {
+    overs: 3,
+    mode: "quick",
+  });
+  const removeTheSecond = async (answer) => {
+    await tap("Scorecard");
+    await inBalls(() => enter("remove 4"))({ page });
+    await sees(page, "How many balls were in over 1?");
+    assert.match(
+      await button(page, ALONG).innerText(),
+      /2\.2 overs bowled[^]*Over 1(\s+1){6}\s+Over 2/
+    );
+    assert.match(
+      await button(page, leaving(5)).innerText(),
+      /2\.3 overs bowled[^]*Over 1(\s+1){5}\s+Over 2/
+    );
+    await tap(answer, "Back");
+  };
+  await enter(...Array(15).fill("1"));
+  await removeTheSecond(leaving(5));
+  await seesScore(page, "14/0", "2.3");
+  await tap("Undo");
+  await removeTheSecond(ALONG);
+  await seesScore(page, "14/0", "2.2");
+  await enter("1", "1", "1");
+  await sees(page, "Need 1 off 1");
+  await enter("1");
+  await sees(page, "B won by 5 wickets");
+});
+
+scenario("a four missed in over 1 is put in in either way", async (open) => {
+  const script = `${START}, 1, 0, 2, 0, 0, 6, bowler B2, 0, 1, 0, 2, 0, 4, bowler B3, 1, 0`;
+  for (const [answer, overs, batters, notice] of [
+    [ALONG, "2.3", [13, 8], /Balls moved along: now 2\.3 overs/],
+    [leaving(7), "2.2", [3, 18], /Over 1 has 7 balls/],
+  ]) {
+    const scorer = await resume(open, script);
+    const { page, tap } = scorer;
+    await tap("Scorecard");
+    await entering("insert 3 4")(scorer);
+    assert.match(await button(page, answer).innerText(), /Over 1 · B1[^]*Over 2 · B2/);
+    await tap(answer);
+    assert.match(await page.getByTestId("correction").innerText(), notice);
+    const [, batting] = await cardOn(page);
+    assert.deepEqual(
+      batting.slice(0, 2).map((row) => Number(/^A\d (\d+)/.exec(row)[1])),
+      batters
+    );
+    await tap("Back");
+    await seesScore(page, "21/0", overs);
+  }
+});
+
+scenario("a ball that moves into a new over asks for its pair and its bowler", async (open) => {
+  const { page, tap, enter } = await resume(open, `${START}, 1, 0, 2, 0, 0, 6`, { pairOvers: 1 });
+  await tap("Close");
+  await enter("insert 3 4");
+  await tap(ALONG);
+  await sees(page, "Who faced first in over 2?");
+  await tap("A4", "A3");
+  await sees(page, "Who bowled over 2?");
+  await tap("B5");
+  await seesScore(page, "13/0", "1.1");
+  assert.match(await page.getByTestId("Striker").innerText(), /A4\s+6 \(1\)/);
+});
+
+scenario("double runs are seen by the scorer and a viewer, and on the card", async (open) => {
+  const scorer = await resume(open, START);
+  const { page, tap, enter } = scorer;
+  const viewer = await open({ path: `/watch/${await publishedCode(scorer)}` });
+  await tap("More", "Double runs", "The next ball");
+  await enter("wd");
+  await sees(page, "×2 BALL");
+  await sees(viewer.page, "Double runs: next ball");
+  await enter("4", "1");
+  await seesScore(page, "11/0");
+  assert.equal(await shown(page, "×2 BALL").count(), 0);
+  await tap("More", "Double runs", "This whole over");
+  await seesScore(viewer.page, "12/0");
+  await sees(viewer.page, "Double runs: this over");
+  await tap("Scorecard");
+  for (const each of [page, viewer.page]) await sees(each, "Double runs");
+});
+
+scenario("a bonus after the last ball changes the winner", async (open) => {
+  const script = "start, 9, end, start, 1, 1, 0, 0, 0, 6";
+  const { page, tap, enter } = await resume(open, script, { overs: 1, mode: "quick" });
+  await sees(page, "A won by 1 run");
+  await enter("reopen", "penalty 5");
+  await tap("Confirm", "Finish");
+  await sees(page, "B won by 5 wickets");
+});
+
+scenario("the catcher of the last wicket is named, and the match stays finished", async (open) => {
+  const script = `${START}, 4, end, start B1 B2 A1, 0 caught`;
+  const { page, tap } = await resume(open, script, { players: 2 });
+  await tap(page.getByRole("radio", { name: "Fielder: A1" }), "Scorecard");
+  await sees(page, "c & b A1");
+  await openTab(page, "Balls");
+  await tap("Ball 2: W", "Fielder", "A2");
+  await openTab(page, "Batting");
+  await sees(page, "c A2 b A1");
+  await tap("Back");
+  await button(page, "Reopen").waitFor();
+});
+
+scenario("a change of bowler with one ball left first asks about the over", async (open) => {
+  const { page, tap } = await resume(open, `${START}, 0, 0, 0, 0, 0`);
+  const change = () => tap(page.getByTestId("Bowler"), "Change bowler");
+  await change();
+  await tap("No, change the bowler", "B3");
+  await seesScore(page, "0/0", "0.5");
+  await tap("Undo");
+  await change();
+  await tap("Yes, end the over", "B3");
+  await seesScore(page, "0/0", "1.0");
+});
+
+scenario("a shorter chase offers the target by run rate, and the old one", async (open) => {
+  const { page, tap } = await resume(open, `${START}, 6, 6, 6, 1, end`);
+  await tap("Menu", "Revise overs and target");
+  await page.getByRole("textbox", { name: "Overs" }).fill("3");
+  await button(page, "Keep target 20").waitFor();
+  await tap("New target 15");
+  await sees(page, "B need 15 runs from 3 overs");
+});
+
 scenario(
   "a ball of the last over is corrected in three taps, and one line says what moved",
   async (open) => {
@@ -100,7 +245,7 @@ scenario(
 scenario("balls that would fall away are asked about, and Undo brings them back", async (open) => {
   const { page, enter, tap } = await resume(open, `${START}, 6, end, start B1 B2 A1, 1, 1, 0, 2`);
   await enter("edit 2 6");
-  await sees(page, /2 later balls would fall away[^]*B won by 5 wickets/);
+  await sees(page, /2 later balls will be removed[^]*B won by 5 wickets/);
   await tap("Confirm", "Undo");
   await seesScore(page, "4/0", "0.4");
   await button(page, "0").tap({ trial: true });
@@ -278,8 +423,11 @@ scenario("house rules shape the pad and the prompts", async (open) => {
   await tap("Wicket");
   await button(page, "Bowled").waitFor();
   assert.equal(await button(page, "LBW").count(), 0);
-  await tap("Close", "4", "6", "Bat on");
-  await page.reload();
+  await tap("Close", "4", "6");
+  await sees(page, "Retire A1?");
+  await reload(page);
+  await tap("Bat on");
+  await reload(page);
   await tap("4");
   await sees(page, /No overs left/);
   await sees(page, "1 over left");

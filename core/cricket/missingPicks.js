@@ -1,6 +1,6 @@
 // Picks that a correction makes necessary and that only the scorer can give. Each is taken in turn
 // from the action's `batters` or `bowlers`. When those run out, the refusal says what to `ask`.
-import { availableBatters, battersIn, needsBatter, needsBowler } from "./crease.js";
+import { availableBatters, battersIn, isPairs, needsBatter, needsBowler } from "./crease.js";
 import { misfit } from "./legality.js";
 import { refusal } from "./refusals.js";
 import { teamOf } from "./sides.js";
@@ -29,8 +29,7 @@ function nextPick(walk, type, about) {
 /** Balls have moved into an over that may have no pair or bowler yet. */
 export function pickForOver(walk) {
   const innings = walk.position.current;
-  const awaitsPair = () =>
-    innings.partnership === null && innings.rules.pairOvers > 0 && needsBatter(innings);
+  const awaitsPair = () => isPairs(innings) && needsBatter(innings);
   while (!innings.closed && (awaitsPair() || needsBowler(innings))) {
     const { pick, refused } = awaitsPair()
       ? nextPick(walk, "batter", { partner: battersIn(innings)[0] })

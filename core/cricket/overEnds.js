@@ -56,9 +56,14 @@ const followsPair = ({ entry }) => ["retire", "earlyRunOut", "batter"].includes(
 
 /** The items of a `run` of overs, with the ends moved. The over numbered `last` takes what is left. */
 function endedAgain(run, last, rules) {
-  const [{ innings }] = run[0].play;
-  const play = run.flatMap((over) => over.play.map((item) => ({ ...item, from: over.number })));
-  const items = [...run[0].picks];
+  const [{ innings }] = run[0].items;
+  // The first over begins where it did, so its picks stay in place.
+  const play = run.flatMap((over) =>
+    (over === run[0] ? over.items : over.play)
+      .filter((item) => item !== over.end)
+      .map((item) => ({ ...item, from: over.number }))
+  );
+  const items = [];
   let { number } = run[0];
   let legalBalls = 0;
   let lacksBowler = false;
@@ -93,7 +98,7 @@ function movedInnings(items, rules) {
   const moved = [];
   while (overs.length > 0) {
     const [first] = overs;
-    if (!hasChanged(first) || stops(first)) {
+    if (!hasChanged(first) || wasInStep(first, rules)) {
       moved.push(...overs.shift().items);
       continue;
     }

@@ -27,7 +27,7 @@ export default function EventStep({ page, match, names, flow, number }) {
         tone="danger"
       />
       {type === "earlyRunOut" && (
-        <Row label="The batter retired" icon="pencil" onPress={() => editAs("retire")} />
+        <Row label="It was a retirement" icon="pencil" onPress={() => editAs("retire")} />
       )}
       {type === "retire" && (
         <ActionRow
