@@ -28,7 +28,7 @@ export default function TickRow({ name, detail, isTicked, error, role = "checkbo
       <View className="flex-1 items-start">
         <Label
           variant={isTicked ? "label" : "body"}
-          tone={isTicked ? "ink" : "soft"}
+          tone={isTicked || detail ? "ink" : "soft"}
           className="max-w-full"
         >
           {name}
