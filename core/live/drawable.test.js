@@ -24,6 +24,7 @@ test("a list that no match could fill is not read", () => {
     ...["batting", "bowling", "fall", "partnerships"].map((list) =>
       withCard({ [list]: many(3000, snapshot.innings.flatMap((each) => each[list])[0]) })
     ),
+    withCard({ batting: many(2, card.batting[0]) }),
     withCard({ partnerships: [{ ...card.partnerships[0], batters: many(9000, "A1") }] }),
     withCard({ extras: { ...card.extras, ...keyed(9000, (serial) => `kind${serial}`, 1) } }),
     withCard({ feed: many(9000, []), feedDetail: undefined }),
@@ -41,6 +42,20 @@ test("the longest matches are read", () => {
   for (const match of [generatedMatch({ overs: 50 }), wides]) {
     assert.ok(isDrawable(snapshotOf(match)));
   }
+});
+
+test("a text too long to lay out is cut, but no name that people write", () => {
+  const [long, real] = ["ش1 ".repeat(300), "श्री ".repeat(15)];
+  const board = receivedSnapshot.parse({
+    ...withCard({ feed: [[long]], feedDetail: undefined }),
+    players: { A1: long, A2: real },
+    teams: { A: long, B: real },
+    rules: { [long]: long },
+  });
+  const [mark] = board.innings[0].overByOver[0].marks;
+  const texts = [board.players.A1, board.teams.A, board.unknownRules[0], mark.text];
+  assert.deepEqual(texts, many(4, `${long.slice(0, 120)}…`));
+  assert.deepEqual([board.players.A2, board.teams.B], [real, real]);
 });
 
 test("a ball names players and nothing else", () => {

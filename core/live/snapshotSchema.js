@@ -4,7 +4,7 @@ import { DEFAULT_RULES, takesRule } from "../cricket/rules.js";
 import { MODES, TOSS_CHOICES } from "../cricket/setup.js";
 import { PLACE_ID, TEAMS, byTeam, otherTeam, teamOf } from "../cricket/sides.js";
 import { CODE_PATTERN } from "./code.js";
-import { isDrawable } from "./drawable.js";
+import { cutShort, isDrawable } from "./drawable.js";
 import { readFeed } from "./feed.js";
 import { SNAPSHOT_FORMAT } from "./snapshot.js";
 
@@ -15,7 +15,7 @@ const code = z.string().regex(CODE_PATTERN);
 const team = z.enum(TEAMS);
 const player = z.string().regex(PLACE_ID);
 const anyone = player.nullable();
-const text = z.string().max(1000);
+const text = z.string().transform(cutShort);
 
 const identity = { matchId: id, code, seq: count, publisherId: id };
 
@@ -80,7 +80,7 @@ const snapshot = z.object({
     .object({ number: count, team, overs: count, target: runs.nullable() })
     .nullable()
     .optional(),
-  result: text.nullable(),
+  result: z.string().max(1000).nullable(),
   winner: team.nullable().default(null),
   striker: anyone,
   nonStriker: anyone,
@@ -111,7 +111,7 @@ function boardOf(data) {
     rules: { ...DEFAULT_RULES, ...Object.fromEntries(rules.filter(isKnown)) },
     unknownRules: rules
       .filter((rule) => !isKnown(rule))
-      .map(([name, value]) => `${name}: ${JSON.stringify(value)}`),
+      .map(([name, value]) => cutShort(`${name}: ${JSON.stringify(value)}`)),
     innings: cards.slice(0, 2),
     superOvers: cards.slice(2),
   };
