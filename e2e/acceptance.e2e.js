@@ -71,7 +71,8 @@ scenario("check 7: Undo restores the score, strike and over exactly", async (ope
   const { page, begin, enter } = await open();
   await begin(DETAILED);
   await enter("1", "0", "2", "0", "4");
-  const header = () => page.getByTestId("score-area").innerText();
+  const parts = page.getByTestId(/^(score-panel|names-area)$/);
+  const header = async () => (await parts.allInnerTexts()).join("\n");
   const before = await header();
   for (const ball of ["wd+1", "nb+4", "3", "1lb", "0 caught", "1 runout A1 bowlers-end"]) {
     await enter(ball);

@@ -182,7 +182,7 @@ for (const { name, viewport, fits, textSize } of SIZES) {
         assert.ok(width >= 48 && height >= 48);
       }
       const hidden = await page
-        .getByTestId("score-area")
+        .getByTestId("names-area")
         .evaluate((area) => area.scrollHeight - area.clientHeight);
       if (fits) assert.equal(hidden, 0);
 

@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { playedMatch } from "../testing/cardMatches.js";
 import { storageOf } from "./support/browser.js";
 import { cutWords } from "./support/cutWords.js";
+import { isInSight } from "./support/sight.js";
 import { sees } from "./support/scorer.js";
 import { scenario } from "./support/suite.js";
 
@@ -21,15 +22,6 @@ const chase = () =>
       },
     }
   );
-
-/** Whether all of it is on top, where a finger would land on it. */
-const isInSight = (locator) =>
-  locator.evaluate((node) => {
-    const { left, top, width, height } = node.getBoundingClientRect();
-    return [0.15, 0.85].every((share) =>
-      node.contains(document.elementFromPoint(left + width / 2, top + height * share))
-    );
-  });
 
 for (const [scale, colorScheme] of [
   [1, "light"],

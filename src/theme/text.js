@@ -1,5 +1,7 @@
 /** Sizes in rem follow the reader's text size. Those in px belong to shapes that cannot grow. */
 export const TEXT_STYLES = {
+  vastScore: "font-heading text-[132px] leading-[140px]",
+  giantScore: "font-heading text-[108px] leading-[116px]",
   hugeScore: "font-heading text-[84px] leading-[92px]",
   bigScore: "font-heading text-[64px] leading-[70px]",
   score: "font-heading text-[48px] leading-[52px]",
@@ -19,6 +21,8 @@ export const TEXT_STYLES = {
 /** How far a phone's large-text setting may enlarge text, and the styles that stop sooner. */
 export const MOST_TEXT_GROWTH = 2;
 export const TEXT_GROWTH = {
+  vastScore: 1,
+  giantScore: 1,
   hugeScore: 1,
   bigScore: 1,
   score: 1.1,

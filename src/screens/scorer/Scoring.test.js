@@ -22,6 +22,11 @@ test("a Quick match from toss to result, and two taps to take back its last ball
   expect(score()).toBe("12/1 0.3");
 });
 
+test("Quick mode names the side in the field from the first ball", async () => {
+  await begin();
+  expect(screen.getByTestId("score-panel")).toHaveTextContent(/^Team Av Team B/);
+});
+
 test("a run out off a no-ball, then a free hit", async () => {
   await begin({ detailed: true });
   await tap("No-ball", "Wicket", "Run out", "1", "Player 1", "Keeper's end", "Player 3");

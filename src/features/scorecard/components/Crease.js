@@ -5,11 +5,14 @@ import { Label, Tappable, useTextScale } from "../../../components/index.js";
 import { LARGE_TEXT } from "../../../theme/text.js";
 import { bowlingText } from "../text.js";
 
-// A longer name is a size smaller and wraps, so that two Mohammeds can be told apart.
-const SHORT_NAME = 12;
+// A name past each of these lengths is a size smaller, and wraps, so that two Mohammeds can be told
+// apart.
+const NAME_LENGTHS = [11, 17];
 const SIZES = {
-  usual: { short: "label", long: "small", figures: "label" },
-  large: { short: "title", long: "heading", figures: "title" },
+  usual: { names: ["label", "small", "small"], figures: "label" },
+  medium: { names: ["heading", "label", "small"], figures: "heading" },
+  large: { names: ["title", "label", "small"], figures: "title" },
+  stacked: { names: ["title", "title", "heading"], figures: "title" },
 };
 
 /** A player, on a row that may be `shared`. A `legend` names the figures. */
@@ -31,23 +34,26 @@ const PlayerCell = memo(function PlayerCell({
       {part}
     </Label>
   );
+  const hasSecondLine = Boolean(legend) || size === SIZES.stacked;
   const content = (
     <>
       <Label
-        variant={name.length > SHORT_NAME ? size.long : size.short}
+        variant={size.names[NAME_LENGTHS.filter((most) => name.length > most).length]}
         className={shared ? "w-full" : "shrink grow"}
       >
         {name}
       </Label>
-      {!shared && !legend && partLabel}
+      {!shared && !hasSecondLine && partLabel}
       <Label variant={size.figures}>{figures}</Label>
       {shared && partLabel}
-      {legend && (
+      {hasSecondLine && (
         <View className="w-full flex-row flex-wrap justify-between gap-x-3">
           {partLabel}
-          <Label variant="small" tone="soft">
-            {legend}
-          </Label>
+          {legend && (
+            <Label variant="small" tone="soft">
+              {legend}
+            </Label>
+          )}
         </View>
       )}
     </>
@@ -68,37 +74,42 @@ const PlayerCell = memo(function PlayerCell({
   );
 });
 
-/** The batters and the bowler, while there are any. Props: board, large, onPlayerPress(id). */
-export default function Crease({ board, large = false, onPlayerPress }) {
-  const sideBySide = useTextScale() < LARGE_TEXT;
+/**
+ * The batters and the bowler, while there are any. Their rows share whatever height is spare.
+ * Props: board, size (a key of SIZES), onPlayerPress(id).
+ */
+export default function Crease({ board, size = "usual", onPlayerPress }) {
+  const sideBySide = useTextScale() < LARGE_TEXT && size !== "stacked";
   const { batting, bowling, closed, ballsPerOver } = latestCard(board);
   if (board.mode === "quick" || closed) return null;
 
   function cell(id, lines, figuresOf) {
     const line = lines.find((each) => each.id === id);
-    const size = large ? SIZES.large : SIZES.usual;
     return {
       id,
-      size,
+      size: SIZES[size],
       name: board.players[id],
       figures: line && figuresOf(line),
       onPress: onPlayerPress,
     };
   }
   const batter = (id) => cell(id, batting, ({ runs, balls }) => `${runs} (${balls})`);
+  const batters = (
+    <>
+      <PlayerCell part="Striker" shared={sideBySide} {...batter(board.striker)} />
+      {!board.rules.oneBatter && (
+        <PlayerCell
+          part="Non-striker"
+          shared={sideBySide}
+          {...batter(board.nonStriker)}
+          name={board.players[board.nonStriker] ?? "Nobody"}
+        />
+      )}
+    </>
+  );
   return (
-    <View className={`gap-1 ${large ? "grow" : ""}`}>
-      <View className={`grow gap-1 ${sideBySide ? "flex-row" : ""}`}>
-        <PlayerCell part="Striker" shared={sideBySide} {...batter(board.striker)} />
-        {!board.rules.oneBatter && (
-          <PlayerCell
-            part="Non-striker"
-            shared={sideBySide}
-            {...batter(board.nonStriker)}
-            name={board.players[board.nonStriker] ?? "Nobody"}
-          />
-        )}
-      </View>
+    <View className="grow gap-1">
+      {sideBySide ? <View className="grow flex-row gap-1">{batters}</View> : batters}
       <PlayerCell
         part="Bowler"
         legend="O-M-R-W"

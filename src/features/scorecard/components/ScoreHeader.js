@@ -4,14 +4,14 @@ import Crease from "./Crease.js";
 import OverMarks from "./OverMarks.js";
 import ScorePanel from "./ScorePanel.js";
 
-/** The score, the players and the latest over. Props: board, and for the scorer onMarkPress(mark). */
-export default function ScoreHeader({ board, onMarkPress }) {
+/** The score, the players and the latest over. Props: board. */
+export default function ScoreHeader({ board }) {
   const over = latestCard(board).overByOver.at(-1);
   return (
     <View className="gap-2">
       <ScorePanel board={board} />
       <Crease board={board} />
-      {over && <OverMarks over={over} onMarkPress={onMarkPress} />}
+      {over && <OverMarks over={over} />}
     </View>
   );
 }

@@ -1,23 +1,33 @@
-import { View } from "react-native";
+import { View, useWindowDimensions } from "react-native";
 import {
-  chaseOf,
   latestCard,
   needText,
+  otherTeam,
   oversText,
   runRateOf,
   scoreText,
   targetInForce,
+  targetText,
 } from "../../../../core/cricket/index.js";
 import { sideText } from "../../../../core/live/totals.js";
 import { Label, Panel } from "../../../components/index.js";
 import { orDash } from "../text.js";
 
 const ACROSS = {
+  besideScore: 112,
+  teams: "",
   line: "flex-row flex-wrap items-center justify-between gap-x-2",
   aside: "grow items-end",
-  score: "self-start",
+  chase: "justify-between",
 };
-const CENTRED = { line: "items-center", aside: "items-center", team: "text-center" };
+const CENTRED = {
+  besideScore: 0,
+  teams: "grow content-end justify-center",
+  team: "text-center",
+  line: "grow-3 items-center justify-evenly",
+  aside: "flex-row flex-wrap items-baseline justify-center gap-x-3",
+  chase: "justify-center",
+};
 const USUAL = {
   team: "label",
   score: "score",
@@ -26,30 +36,54 @@ const USUAL = {
   rest: "small",
   at: ACROSS,
 };
+const HUGE = { ...USUAL, team: "heading", score: "hugeScore", at: CENTRED };
+const GIANT = { ...HUGE, team: "title", score: "giantScore", need: "title", rest: "label" };
 const SIZES = {
-  cramped: { ...USUAL, team: "key", overs: "bar", rest: "mark" },
+  cramped: { ...USUAL, team: "key", overs: "bar", need: "bar", rest: "mark" },
   usual: USUAL,
   large: { ...USUAL, team: "heading", score: "bigScore" },
-  huge: { ...USUAL, team: "title", score: "hugeScore", need: "title", rest: "label", at: CENTRED },
+  huge: HUGE,
+  giant: GIANT,
+  vast: { ...GIANT, score: "vastScore", overs: "bigKey", rest: "heading" },
 };
+const SCORE_PIXELS = { vastScore: 132, giantScore: 108, hugeScore: 84, bigScore: 64 };
+const DIGIT_WIDTH = 0.62;
+const MARGINS = 58;
+
+/** The `largest` variant, or a smaller one where the score has grown too long for its `room`. */
+const variantFor = (score, largest, room) =>
+  Object.entries(SCORE_PIXELS).find(
+    ([, pixels]) => pixels <= SCORE_PIXELS[largest] && pixels * DIGIT_WIDTH * score.length <= room
+  )?.[0] ?? "score";
 
 /**
- * The latest innings' score and, in a chase, what is needed. Props: board, badge, and `size`, a key
- * of SIZES. "cramped" keeps the small print from growing with the reader's text size.
+ * The latest innings' score and, in a chase, what is needed.
+ * - size: a key of SIZES. "cramped" keeps the small print from growing with the reader's text size
+ * - namesRival: also names the side in the field
+ * - badge: stands with the overs
  */
-export default function ScorePanel({ board, size = "usual", badge }) {
+export default function ScorePanel({ board, size = "usual", namesRival = false, badge }) {
   const innings = latestCard(board);
   const target = targetInForce(board);
   const need = needText(board);
+  const score = scoreText(innings);
   const { at, ...text } = SIZES[size];
+  const room = useWindowDimensions().width - MARGINS - at.besideScore;
   return (
-    <Panel className="grow justify-center px-3 py-2">
-      <Label variant={text.team} className={at.team}>
-        {sideText(board, innings)}
-      </Label>
+    <Panel testID="score-panel" className="grow justify-center px-3 py-2">
+      <View className={`flex-row flex-wrap items-baseline gap-x-2 ${at.teams}`}>
+        <Label variant={text.team} className={`max-w-full ${at.team ?? ""}`}>
+          {sideText(board, innings)}
+        </Label>
+        {namesRival && (
+          <Label variant={text.rest} tone="soft" className={`max-w-full ${at.team ?? ""}`}>
+            {`v ${board.teams[otherTeam(innings.team)]}`}
+          </Label>
+        )}
+      </View>
       <View className={at.line}>
-        <Label testID="score" variant={text.score} className={at.score}>
-          {scoreText(innings)}
+        <Label testID="score" variant={variantFor(score, text.score, room)}>
+          {score}
         </Label>
         <View className={at.aside}>
           {badge}
@@ -65,13 +99,13 @@ export default function ScorePanel({ board, size = "usual", badge }) {
         </View>
       </View>
       {target !== null && (
-        <View className={at.line}>
+        <View className={`flex-row flex-wrap items-baseline gap-x-2 ${at.chase}`}>
           <Label variant={text.need} tone="chase">
             {need ?? `Target ${target}`}
           </Label>
           {need && (
             <Label variant={text.rest} tone="soft">
-              {`Target ${target} · Req. ${chaseOf(board).requiredRate}`}
+              {targetText(board)}
             </Label>
           )}
         </View>

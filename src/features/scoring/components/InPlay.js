@@ -1,10 +1,5 @@
 import { ScrollView, View } from "react-native";
-import {
-  awaited,
-  describeBriefly,
-  latestCard,
-  undoTarget,
-} from "../../../../core/cricket/index.js";
+import { awaited, latestCard } from "../../../../core/cricket/index.js";
 import { Button, ScrollBody } from "../../../components/index.js";
 import { Crease, NextBallBanners, ScorePanel } from "../../scorecard/index.js";
 import { useScoringLayout } from "../hooks/useScoringLayout.js";
@@ -12,18 +7,20 @@ import CorrectionNotice from "./CorrectionNotice.js";
 import Pad from "./Pad.js";
 import RecentOvers from "./RecentOvers.js";
 import StandingResult from "./StandingResult.js";
+import { undoTextOf } from "./UndoKey.js";
 import UndoRow from "./UndoRow.js";
 
 const REMINDERS = { batter: "Choose the new batter", bowler: "Choose the next bowler" };
 const MESSAGES = { batter: 1, bowler: 1, finish: 2 };
+const FILLS = { flexGrow: 1, flexBasis: 0 };
+const GIVES_WAY = { flexGrow: 0 };
 
 /** The score above the pad. Props: match, board, flow, notice. */
 export default function InPlay({ match, board, flow, notice }) {
   const next = awaited(match);
-  const undoable = undoTarget(match);
   const messages = (notice ? 1 : 0) + (MESSAGES[next] ?? 0);
-  const { padHeight, size, overRows } = useScoringLayout(match.setup, messages);
-  const cramped = size === "cramped";
+  const layout = useScoringLayout(match.setup, { isChase: board.target !== null, messages });
+  const cramped = layout.score === "cramped";
   const standing = <StandingResult match={match} />;
   const finish = <Button label="Finish" onPress={() => flow.choose({ type: "finish" })} />;
   // A reopened walkover has no score.
@@ -41,29 +38,53 @@ export default function InPlay({ match, board, flow, notice }) {
       </ScrollBody>
     );
   }
+  const card = latestCard(board);
+  const isQuick = board.mode === "quick";
+  const hasNames = !isQuick && !card.closed;
   return (
     <>
-      <ScrollView testID="score-area" tabIndex={0} contentContainerClassName="grow gap-1 px-4 pb-1">
-        {next === "finish" && standing}
-        <ScorePanel board={board} size={size} badge={<NextBallBanners board={board} small />} />
-        <Crease board={board} large={size === "large"} onPlayerPress={flow.openPlayer} />
-      </ScrollView>
-      <RecentOvers
-        overs={latestCard(board).overByOver}
-        rows={overRows}
-        cramped={cramped}
-        onMarkPress={flow.openMark}
-      />
-      <View className="gap-1 px-4">
-        <CorrectionNotice text={notice} cramped={cramped} />
+      {/* Short of room, the names give way first, then the notice. The score and the pad never do. */}
+      <View className="flex-1 gap-1 overflow-hidden">
+        <View className={`px-4 ${hasNames ? "" : "grow"}`}>
+          <ScorePanel
+            board={board}
+            size={layout.score}
+            namesRival={isQuick}
+            badge={<NextBallBanners board={board} small />}
+          />
+        </View>
+        {(hasNames || next === "finish") && (
+          <ScrollView
+            testID="names-area"
+            tabIndex={0}
+            style={hasNames ? FILLS : GIVES_WAY}
+            contentContainerClassName="grow gap-1 px-4"
+          >
+            {next === "finish" && standing}
+            <Crease board={board} size={layout.names} onPlayerPress={flow.openPlayer} />
+          </ScrollView>
+        )}
+        <RecentOvers
+          overs={card.overByOver}
+          rows={layout.overRows}
+          cramped={cramped}
+          onMarkPress={flow.openMark}
+        />
+        {notice && (
+          <ScrollView tabIndex={0} style={GIVES_WAY} contentContainerClassName="px-4">
+            <CorrectionNotice text={notice} cramped={cramped} />
+          </ScrollView>
+        )}
+      </View>
+      <View className="px-4">
         {REMINDERS[next] && <Button label={REMINDERS[next]} onPress={flow.prompt} />}
         {next === "finish" && finish}
       </View>
       <Pad
         flow={flow}
         setup={match.setup}
-        height={padHeight}
-        undoText={undoable && describeBriefly(undoable)}
+        height={layout.padHeight}
+        undoText={undoTextOf(match)}
         canBowl={next === "ball"}
         canSwap={Boolean(board.striker && board.nonStriker)}
         inPlay={next !== "finish"}

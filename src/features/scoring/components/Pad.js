@@ -1,8 +1,8 @@
 import { View } from "react-native";
 import BallKeys from "./BallKeys.js";
-import CaptionedKey from "./CaptionedKey.js";
 import Key from "./Key.js";
 import KeyRow from "./KeyRow.js";
+import UndoKey from "./UndoKey.js";
 
 /** The fixed keys. Props: flow, setup, height, undoText (null for nothing), and what is allowed. */
 export default function Pad({
@@ -17,19 +17,12 @@ export default function Pad({
   return (
     <View testID="pad" className="gap-1.5 px-4 pt-1 pb-2" style={{ minHeight: height }}>
       <KeyRow className="grow">
-        <CaptionedKey
-          label="Undo"
-          kind="tool"
-          caption={undoText}
-          hint={undoText ? `Takes back: ${undoText}` : undefined}
-          disabled={!undoText}
-          onPress={() => flow.tap({ type: "undo" })}
-        />
+        <UndoKey text={undoText} onUndo={flow.tap} />
         {mode === "detailed" && !rules.oneBatter && (
           <Key
             label="Swap"
             kind="tool"
-            hint="Swaps the strike"
+            hint="The batters change ends"
             disabled={!canSwap}
             onPress={() => flow.tap({ type: "swap" })}
           />
@@ -37,7 +30,7 @@ export default function Pad({
         <Key
           label="More"
           kind="tool"
-          hint="Other runs, penalties and the length of the over"
+          hint="Other runs, penalty runs, and End over"
           onPress={() => flow.open({ name: "more" })}
         />
         <Key

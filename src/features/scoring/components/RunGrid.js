@@ -39,8 +39,8 @@ export default function RunGrid({
   return (
     <>
       {rare}
-      <KeyRow>
-        <Key label="More" {...opener} />
+      <KeyRow className="justify-between">
+        <Key label="More" className="max-w-[32%]" {...opener} />
         {children}
       </KeyRow>
       {rows.map((keys) => (

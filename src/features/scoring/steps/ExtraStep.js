@@ -63,6 +63,7 @@ export default function ExtraStep({ page, match, flow, enter, outcome }) {
         <Key
           label={byes ? "Run out" : "Wicket"}
           kind="wicket"
+          className="max-w-[32%]"
           onPress={() => flow.push({ name: byes ? "runOut" : "wicket", outcome })}
         />
       </RunGrid>
