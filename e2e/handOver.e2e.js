@@ -154,7 +154,7 @@ scenario("a hand back pasted into Join replaces the first phone's copy", async (
 scenario("a wrong, withdrawn or used key, or the code alone, gives nothing", async (open) => {
   const { first, link, viewerSaw, score } = await offered(open);
   const other = await open({ path: `/score/${link.code}` });
-  await sees(other.page, "This link is incomplete");
+  await sees(other.page, "Part of this link is missing");
   await other.page.goto(`/score/${link.code}#${"0".repeat(32)}`);
   await sees(other.page, "This link does not work");
 

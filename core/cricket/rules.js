@@ -93,8 +93,8 @@ export const RULES = {
   oneBatter: flag(false, "One batter at a time", "One batter at a time", "Two batters at a time"),
   consecutiveOvers: flag(
     false,
-    "A bowler may carry on",
-    "A bowler may carry on",
+    "A bowler may bowl two overs in a row",
+    "A bowler may bowl two overs in a row",
     "Nobody bowls two overs in a row"
   ),
   declaredRuns: flag(

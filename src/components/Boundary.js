@@ -13,7 +13,7 @@ export default function Boundary({ onHome, children }) {
       <Placeholder
         icon="alert-circle-outline"
         title="Something went wrong"
-        hint="This screen could not be shown. Your matches are still on this device."
+        hint="This screen did not open. Your matches are safe."
         onRetry={() => resetErrorBoundary()}
       >
         {onHome && (

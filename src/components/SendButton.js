@@ -19,7 +19,7 @@ export default function SendButton({ message, onPress, ...button }) {
   return (
     <>
       {copied === true && <Notice tint="good" text="Copied. Paste it into a message." />}
-      {copied === false && <Notice text="This browser can neither share nor copy it." />}
+      {copied === false && <Notice text="This browser cannot share or copy it." />}
       <Button icon="share-social" onPress={send} {...button} />
     </>
   );

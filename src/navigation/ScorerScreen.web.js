@@ -24,7 +24,7 @@ export default function ScorerScreen(props) {
   if (Shown) return <Shown {...props} />;
   const error = {
     title: "Could not load this screen",
-    hint: "Check the connection.",
+    hint: "Check your internet.",
     onRetry: retry,
   };
   return (

@@ -41,3 +41,7 @@ test.each([
 test("the break keeps One more ball in sight", () => {
   expect(labelsOf(menuOf(STAGES["the break"]).first)).toContain("One more ball");
 });
+
+test.each(["the break", "a reopened result"])("%s offers Penalty runs at first", (stage) => {
+  expect(labelsOf(menuOf(STAGES[stage]).first)).toContain("Penalty runs");
+});

@@ -13,7 +13,7 @@ import { useRoster } from "../../hooks/useRoster.js";
 const MISSING = {
   icon: "person-outline",
   title: "This player is not on this device",
-  hint: "Their match may have been deleted.",
+  hint: "Maybe their match was deleted.",
 };
 
 export default function Player({ route, navigation }) {

@@ -3,8 +3,8 @@ import { Loadable, Screen, ScrollBody } from "../../components/index.js";
 import { TakeOverPanel, useFragment } from "../../features/sharing/index.js";
 
 const INCOMPLETE = {
-  title: "This link is incomplete",
-  hint: "A match code alone does not let you score. Ask the scorer for the whole scorer's link.",
+  title: "Part of this link is missing",
+  hint: "You cannot score with only a match code. Ask the scorer for the full scorer's link.",
 };
 
 /** Where a scorer's link leads. Its route has the `code`, and the `key` if the link was pasted. */

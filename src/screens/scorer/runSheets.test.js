@@ -40,6 +40,7 @@ test.each([
 ])("under %j, a no-ball offers %s", async (rules, keys) => {
   await scoring(rules);
   await tap("No-ball");
+  expect(screen.getByText("Any runs from the bat?")).toBeOnTheScreen();
   expect(answers().join(", ")).toBe(keys);
 });
 

@@ -48,7 +48,11 @@ export default function NoScore({ following, onJoin, children }) {
     <Placeholder
       icon="close-circle-outline"
       title="Match no longer available."
-      hint={isGone ? "The scorer deleted it, or stopped sharing it." : "The match was called off."}
+      hint={
+        isGone
+          ? "The scorer deleted it, or stopped sharing it."
+          : "The match was stopped, with no result."
+      }
     >
       {children}
       {join}

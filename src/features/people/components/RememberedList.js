@@ -13,8 +13,8 @@ import { lastPlayedText, lineupText } from "../text.js";
 
 const EMPTY = {
   icon: "people-outline",
-  title: "Nobody is remembered",
-  hint: "Teams and players that you name in a match are offered for the next one.",
+  title: "No names yet",
+  hint: "Type names in a match. They will be here for the next one.",
 };
 
 const byName = (list) => [...list].sort((one, other) => one.name.localeCompare(other.name));
@@ -73,7 +73,7 @@ export function ForgetSheet({ item, onClose }) {
     <Sheet onDismiss={onClose}>
       <Confirmation
         title={item.lineup ? "Forget this team?" : "Forget this person?"}
-        text={`${item.name} will no longer be offered. Matches already scored stay as they are.`}
+        text={`${item.name} will not show in lists. Old matches do not change.`}
         label="Forget"
         onConfirm={forget}
         onClose={onClose}

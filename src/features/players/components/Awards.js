@@ -16,7 +16,7 @@ import { useOpenPlayer } from "../hooks/useOpenPlayer.js";
 import { AWARD_REASONS, clubOf } from "../text.js";
 import PersonPicker from "./PersonPicker.js";
 
-const ICONS = { player: "trophy", batter: "flash", bowler: "tennisball", fielder: "hand-left" };
+const ICONS = { player: "trophy", batter: "flash", bowler: "cricket-ball", fielder: "hand-left" };
 const WINNER = "min-w-0 flex-1 flex-row items-center gap-3 p-3";
 
 function Winner({ award, title, player }) {

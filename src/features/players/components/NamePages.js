@@ -66,7 +66,7 @@ export function JoinPage({ page, person, others, onSave }) {
     <SheetPage
       {...page}
       title="Is this one person?"
-      subtitle="Their figures will be added up. You can take this back."
+      subtitle="Their scores will be added up. You can undo this."
       onBack={() => setOther(null)}
       footer={<Button label="Yes, join" onPress={() => onSave(joining(both))} />}
     >

@@ -11,7 +11,7 @@ const GROUPS = {
 };
 const isGrouped = (name) => Object.values(GROUPS).flat().includes(name);
 const SECTIONS = { Batting: Object.keys(RULES).filter((name) => !isGrouped(name)), ...GROUPS };
-const FIXED = { message: "Fixed once an innings has started." };
+const FIXED = { message: "Cannot change after the match starts." };
 
 /**
  * A sheet's page with the presets and every rule. Other props go to SheetPage.
@@ -50,7 +50,7 @@ export default function RulesPage({ form, onType, lastRules, fixed = [], label, 
         ))}
       </View>
       <Label variant="caption" tone="soft">
-        {differencesText(rules) || "The game by the book."}
+        {differencesText(rules) || "The normal rules of cricket."}
       </Label>
       {Object.entries(SECTIONS).map(([title, names]) => (
         <View key={title} className="gap-2 pt-2">

@@ -9,7 +9,7 @@ function Bowler({ name, over, number, onPress }) {
   return onPress ? (
     <Tappable
       label={`Over ${over} bowler: ${name}`}
-      hint="Corrects who bowled"
+      hint="Change who bowled"
       onPress={() => onPress({ number })}
       className="min-h-11 min-w-11 shrink justify-center"
     >

@@ -5,9 +5,9 @@ import InningsBand from "./InningsBand.js";
 /** In place of a card that has nothing on it. Props: board. */
 export function NoPlay({ board: { state } }) {
   return isClosed(state) ? (
-    <Placeholder title="No play" hint="The match ended before a ball was bowled." />
+    <Placeholder title="No play" hint="The match ended before the first ball." />
   ) : (
-    <Placeholder title="No balls yet" hint="Each ball shows here as it is scored." />
+    <Placeholder title="No balls yet" hint="Each ball will show here." />
   );
 }
 

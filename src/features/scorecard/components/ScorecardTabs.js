@@ -13,7 +13,7 @@ const Tabs = createBottomTabNavigator();
 
 const TABS = {
   Batting: { Content: BattingTab, icon: "people-outline" },
-  Bowling: { Content: BowlingTab, icon: "tennisball-outline" },
+  Bowling: { Content: BowlingTab, icon: "cricket-ball" },
   Summary: { Content: SummaryTab, icon: "document-text-outline" },
   Balls: { Content: BallsTab, icon: "apps-outline" },
 };

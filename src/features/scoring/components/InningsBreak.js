@@ -50,7 +50,7 @@ export default function InningsBreak({ match, board, flow, notice }) {
           flow={flow}
           team={team}
           as="batter"
-          detail={`${teams[team]} bat on`}
+          detail={`${teams[team]} keep batting`}
         />
       )}
     </InningsStart>

@@ -4,7 +4,11 @@ import ActionRow from "../components/ActionRow.js";
 
 export default function AwardStep({ page, match, flow }) {
   return (
-    <SheetPage {...page} title="Who wins?" subtitle="For a walkover, a par score or a bowl-out">
+    <SheetPage
+      {...page}
+      title="Who wins?"
+      subtitle="You choose. For a walkover, rain or a bowl-out"
+    >
       {TEAMS.map((team) => (
         <ActionRow
           key={team}

@@ -63,7 +63,7 @@ export function BallStep({ page, match, names, flow, number }) {
       {bowler && (
         <Row
           label="Wrong bowler"
-          icon="tennisball-outline"
+          icon="cricket-ball"
           onPress={() => flow.push({ name: "wrongBowler", number })}
         />
       )}

@@ -6,8 +6,7 @@ export default function FileStep({ page, match }) {
   return (
     <SheetPage {...page} title="Send as a file">
       <Label className="pb-2">
-        The file holds every ball and needs no network. Whoever gets it opens it from Settings, and
-        has a copy of their own.
+        The file has every ball, and needs no internet. Your friend opens it from Settings.
       </Label>
       <SendMatchButton match={match} />
     </SheetPage>

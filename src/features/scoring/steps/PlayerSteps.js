@@ -47,7 +47,7 @@ export function PlayerStep({ page, match, names, flow, id, innings: number }) {
           />
           <Row
             label="Change bowler"
-            icon="tennisball-outline"
+            icon="cricket-ball"
             detail="Another player bowls from the next ball"
             onPress={() => flow.push({ name: "bowler" })}
           />

@@ -20,7 +20,7 @@ export default function RulesStep({ page, match, flow, typed, onType }) {
         {ruleTexts(inForce).map((text) => (
           <Label key={text}>{text}</Label>
         ))}
-        <Label tone="soft">Reopen the match to change its rules.</Label>
+        <Label tone="soft">Reopen the match to change the rules.</Label>
       </SheetPage>
     );
 
@@ -29,7 +29,7 @@ export default function RulesStep({ page, match, flow, typed, onType }) {
   return (
     <RulesPage
       {...page}
-      subtitle="A change holds from the first ball"
+      subtitle="New rules count from the first ball"
       form={form}
       onType={onType}
       lastRules={lastRules}

@@ -4,9 +4,8 @@ import { TossFields } from "../../setup/index.js";
 import CorrectionPage from "../components/CorrectionPage.js";
 
 const SIDES_CHANGE = {
-  quick: "Each side takes the other's score.",
-  detailed:
-    "Each side takes the other's score, player by player down the lists. Tap any name that is then wrong.",
+  quick: "The two teams swap scores.",
+  detailed: "The two teams swap scores. If a name is wrong after this, tap it.",
 };
 
 /** Corrects the toss of a match that has started. */

@@ -1,7 +1,7 @@
 import { Confirmation, Sheet } from "../../../components/index.js";
 
 const TEXT =
-  "The match is erased from the server as soon as this device can reach it, and its code and links stop working. It stays on this device.";
+  "The code and links will stop working. The match is deleted from the server when you are online. It stays on this device.";
 
 /** Props: onConfirm, onClose. */
 export default function StopSharingSheet({ onConfirm, onClose }) {
