@@ -106,7 +106,7 @@ scenario("a single tapped twice in a chase of 18 is removed in either way", asyn
   const removeTheSecond = async (answer) => {
     await tap("Scorecard");
     await inBalls(() => enter("remove 4"))({ page });
-    await sees(page, "How many balls were in over 1?");
+    await sees(page, "How many balls did over 1 really have?");
     assert.match(
       await button(page, ALONG).innerText(),
       /2\.2 overs bowled[^]*Over 1(\s+1){6}\s+Over 2/

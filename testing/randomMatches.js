@@ -1,5 +1,12 @@
 import * as fc from "fast-check";
-import { DEFAULT_RULES, awaited, openersOf, positionOf } from "../core/cricket/index.js";
+import {
+  DEFAULT_RULES,
+  awaited,
+  battersIn,
+  openersOf,
+  positionOf,
+  strikerOf,
+} from "../core/cricket/index.js";
 
 export const RUNS = {
   seed: Number(process.env.SEED ?? 2027),
@@ -45,13 +52,23 @@ export function setups(fewest, most) {
 /** BATTER stands for a batter who is in. */
 export const BALLS = [
   ..."0,0,0,1,1,1,1d,2,3,4,4r,6,7,1b,2lb,wd,wd+1,nb,nb+4,nb+1b".split(","),
-  ..."0 bowled,0 caught,0 hittwice,wd stumped".split(","),
+  ..."0 bowled,0 caught,0 hittwice,wd stumped,double 3,double wd".split(","),
   "1 runout BATTER keepers-end",
   "nb+2 runout BATTER bowlers-end",
 ];
 
 export const withBatter = (text, batter) =>
   batter ? text.replace("BATTER", batter) : text.replace(/ BATTER( \S+-end)?/, "");
+
+/** A tap that names a batter means the same only while the same two are in. */
+export function meansTheSame({ action, before }, slipped) {
+  const [real, shown] = [before, slipped].map((match) => positionOf(match).current);
+  const namesABatter = action.out || ["swap", "retire"].includes(action.type);
+  const samePair = String(battersIn(real).sort()) === String(battersIn(shown).sort());
+  return (
+    !namesABatter || (samePair && (action.type !== "swap" || strikerOf(real) === strikerOf(shown)))
+  );
+}
 
 /** Every action that could answer what the match waits for. */
 export function answersTo(match) {

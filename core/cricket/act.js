@@ -1,6 +1,6 @@
 // The one way to change a match.
 import { CORRECTION_TYPES, correct } from "./corrections.js";
-import { soleBowler } from "./crease.js";
+import { eligibleBowlers, isAtCrease, soleBowler } from "./crease.js";
 import { DETAILS, lineupsOf, readPlayer } from "./details.js";
 import { ENTRY_TYPES, OVER_END, entryFor } from "./entries.js";
 import { objection } from "./legality.js";
@@ -10,11 +10,16 @@ import { isDecided, resultOf } from "./result.js";
 import { TEAMS, freePlace, unnamedPlayer } from "./sides.js";
 import { undo, undoIndex, undoTarget } from "./undo.js";
 
+/** A bowler may carry on when all the others are common players who are batting. */
+const mustCarryOn = ({ players }, { current }) =>
+  eligibleBowlers(current).every((id) => isAtCrease(current, players, id));
+
 function append(match, action) {
   const position = positionOf(match);
   const entry = entryFor(action, position);
   const code = objection(position, entry);
-  return code ? refuse(code) : { match: withEntry(match, entry) };
+  const isWaived = code === "bowled-last-over" && mustCarryOn(match, position);
+  return code && !isWaived ? refuse(code) : { match: withEntry(match, entry) };
 }
 
 function ball(match, action) {

@@ -83,6 +83,26 @@ testCases([
 ]);
 
 // prettier-ignore
+testCases([
+  ["a missed penalty goes before the ball", "start, 4, 0 lbw, insert 2 penalty 5", { "first.fall": [9] }, QUICK],
+  ["a missed retirement asks who came in", `${START}, 4, 2, insert 2 retire A1 hurt !needs-incoming, insert 2 retire A1 hurt in A4`,
+    { "first.batting.A1.out": "retired hurt", "first.batting.A4.runs": 2 }],
+  ["a missed run out before the ball", `${START}, 1, 1, 4, insert 2 early-runout in A3`, { "first.batting.A1.out": "runout", "first.batting.A3.runs": 4 }],
+  ["who came in was entered later, and so was who came in then",
+    `${START}, 0, 1, 0 lbw, batter A3, 2, 0 lbw, batter A4, 4, edit 1 0 bowled in A3 !needs-pick, edit 1 0 bowled in A3 then A4 !needs-pick, edit 1 0 bowled in A3 then A4 A5`,
+    { "first.batting.A3.runs": 1, "first.batting.A4.runs": 2, "first.batting.A5.runs": 4, "first.wickets": 3 }],
+  ["who came in then cannot be the one who was out", `${START}, 0, 0 lbw, batter A3, 2, edit 1 0 bowled in A3 then A1 !batter-unavailable`, { "first.wickets": 1 }],
+  ["but can be the one who retired hurt", `${START}, 4, 0 lbw, batter A3, 2, insert 2 retire A1 hurt in A3 then A1`,
+    { "first.batting.A1.runs": 6, "first.batting.A3.out": "lbw" }],
+  ["a stumper who turns out to have bowled is no longer named", `${START}, 0 stumped B2, bowler-of 1 B2`, { "first.batting.A1.fielder": null }],
+  ["a fielder needs no Reopen", `${START}, 4, end, start B1 B2 A1, 0 caught, fielder 2 A2`,
+    { state: "completed", "chase.batting.B1.fielder": "A2" }, { players: 2 }],
+  ["a penalty straight after the new last ball stays", "start, 6, end, start, 2, penalty 1, edit 2 7", { "chase.runs": 8 }, QUICK],
+  ["a late penalty outlasts balls that fall away", "start, 6, end, start, 2, 6, reopen, penalty 1, edit 2 7", { "chase.runs": 8, "chase.overs": "0.1" }, QUICK],
+  ["a Super Over's penalty falls away with it", "start, 1, end, start, 1, end, super-over, start, penalty 5, edit 1 2", { result: "A won by 1 run" }, QUICK],
+]);
+
+// prettier-ignore
 const IN_THE_WAY = [
   [`${START}, 0 bowled, timed-out A3, edit 1 0`, "“Timed out” in the 1st innings would not fit: no new batter is needed. Change that first."],
   [`${START}, retire A1 hurt, batter A3, 0 lbw, batter A1, 2, edit-event 1 retire A1 out`, "“New batter” in the 1st innings would not fit: that batter is out or already batting. Change that first."],
@@ -100,6 +120,9 @@ const CONSEQUENCES = [
   [`${START}, 0, 1, 0 lbw, batter A3`, "edit 1 1", "2 later balls moved between A2 and A1. A1 was out, not A2."],
   [`${START}, 0, 4`, "bowler-of 1 B3", "2 balls moved to B3."],
   [`${START}, 6, end, start B1 B2 A1, 2, 0, penalty 1`, "edit 1 0", "1 later ball and 1 other entry removed. The target is 1."],
+  [`${START}, ${DOTS}, bowler B2, 0`, "insert 1 4", "Over 1 has 7 balls."],
+  [`${START}, ${DOTS}, bowler B2, 0`, "insert 1 4 along", "Balls moved along: now 1.2 overs. 1 later ball moved to A2."],
+  [`${START}, 4, 2`, "double-over 1", "6 double runs added."],
   [`${START}, 4, 1`, "edit 1 6", "Nothing else changed."],
 ];
 for (const [script, correction, words] of CONSEQUENCES) {

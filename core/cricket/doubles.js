@@ -2,18 +2,16 @@
 import { refuse } from "./refusals.js";
 import { positionOf } from "./replay.js";
 
-/** Where the over that holds the item at `index` begins. */
-const overStart = (draft, index) =>
-  draft.findLastIndex(({ entry }, at) => at < index && ["start", "overEnd"].includes(entry.type)) +
-  1;
-
+/** For the over that holds the item at `index`. Its entry comes before the over's first ball. */
 function setOver(draft, index, on) {
-  const from = overStart(draft, index);
-  const items = draft.slice(from, index);
-  const switched = items.find(({ entry }) => entry.type === "doubleOver");
+  const opens = ({ entry }, at) => at < index && ["start", "overEnd"].includes(entry.type);
+  const from = draft.findLastIndex(opens);
+  const switched = draft.slice(from, index).find(({ entry }) => entry.type === "doubleOver");
   if (on === Boolean(switched)) return refuse("double-unchanged");
+  const firstBall = draft.findIndex(({ entry }, at) => at > from && entry.type === "ball");
+  const item = { innings: draft[from].innings, entry: { type: "doubleOver" } };
   if (switched) switched.entry = null;
-  else draft.splice(from, 0, { innings: draft[from - 1].innings, entry: { type: "doubleOver" } });
+  else draft.splice(firstBall < 0 ? index : firstBall, 0, item);
 }
 
 /** Takes out the "next ball" entry that covers the ball at `index`. Its other balls stay doubled. */

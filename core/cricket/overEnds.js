@@ -51,8 +51,12 @@ function wasInStep({ was, end }, { ballsPerOver }) {
   return was?.legalBalls >= ballsPerOver;
 }
 
-/** A retirement that followed a ball, and its new batter, still concern the pair who faced that ball. */
-const followsPair = ({ entry }) => ["retire", "earlyRunOut", "batter"].includes(entry?.type);
+/** What was entered in this over and cannot follow its end: a batter leaving the pair, or more overs. */
+function comesBeforeEnd({ entry, from, overs }, number, rules) {
+  if (from > number) return false;
+  if (entry?.type === "revise") return overs > number;
+  return isPairEnd(rules, number) && ["retire", "earlyRunOut", "batter"].includes(entry?.type);
+}
 
 /** The items of a `run` of overs, with the ends moved. The over numbered `last` takes what is left. */
 function endedAgain(run, last, rules) {
@@ -78,8 +82,7 @@ function endedAgain(run, last, rules) {
     if (countsIn(item, number, rules)) legalBalls += 1;
     if (legalBalls < rules.ballsPerOver || number >= last) continue;
 
-    while (isPairEnd(rules, number) && play[0]?.from <= number && followsPair(play[0]))
-      items.push(play.shift());
+    while (play.length > 0 && comesBeforeEnd(play[0], number, rules)) items.push(play.shift());
     number += 1;
     const picks = run.find((over) => over.number === number)?.picks ?? [];
     items.push({ innings, entry: OVER_END }, ...picks);

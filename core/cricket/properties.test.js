@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { dequal } from "dequal";
 import * as fc from "fast-check";
 import { BALLS, RUNS, answersTo, setups, withBatter } from "../../testing/randomMatches.js";
 import { asStored } from "../../tools/asStored.js";
@@ -17,10 +18,12 @@ import {
   describeBriefly,
   headlineOf,
   positionOf,
+  questionFor,
   refusalOf,
   scoreboardOf,
   totalExtras,
   undoTarget,
+  withPick,
 } from "./index.js";
 import { isPlayable } from "./legality.js";
 import { replay } from "./replay.js";
@@ -36,19 +39,32 @@ const others = fc.constantFrom(
   ..."bowler PLAYER,batter PLAYER,end-over,one-more,no-free-hit,super-over,award TEAM".split(","),
   ..."remove N,swap-from N,replace BATTER PLAYER,replace PLAYER PLAYER innings 1".split(","),
   ..."remove-event E,bowler-of N PLAYER,fielder N PLAYER,toss TEAM bat,ADD,DROP".split(","),
-  ..."set wideRuns 2,set lastBatterAlone true,set rebowl never,set wickets 2".split(",")
+  ..."set wideRuns 2,set lastBatterAlone true,set rebowl never,set wickets 2".split(","),
+  ..."remove N along,remove N along,set rebowl never along,set rebowl always along,bat-on".split(
+    ","
+  ),
+  ..."double-next,double-next off,double-over,undouble-over,double-ball N,undouble-ball N".split(
+    ","
+  ),
+  ..."double-over N,undouble-over N,0 stumped PLAYER".split(",")
 );
 const sentence = (...parts) => fc.tuple(...parts).map((words) => words.join(" "));
 const incoming = fc.constantFrom("", "in PLAYER");
+const along = fc.constantFrom("", "along");
 const texts = fc.oneof(
   { weight: 10, arbitrary: balls },
   { weight: 5, arbitrary: others },
   {
-    weight: 2,
-    arbitrary: sentence(fc.constantFrom("edit N", "insert N", "insert-after N"), balls, incoming),
+    weight: 4,
+    arbitrary: sentence(
+      fc.constantFrom("edit N", "insert N", "insert-after N"),
+      balls,
+      incoming,
+      along
+    ),
   },
   events,
-  sentence(fc.constant("edit-event E"), events, incoming)
+  sentence(fc.constantFrom("edit-event E", "insert N"), events, incoming)
 );
 const moves = fc.array(fc.tuple(texts, fc.noBias(fc.nat())), { maxLength: 120, size: "max" });
 
@@ -72,12 +88,27 @@ function actionFor(match, text, dice) {
 const perform = (match, action) =>
   act(match, action, { pickSoleBowler: match.setup.overs % 2 === 0 });
 
+/** Most of a correction's questions get an answer. */
+function withAnswers(match, action, dice) {
+  const ask = perform(match, action).refusal?.ask;
+  if (!ask?.ids.length || dice % 9 === 0) return action;
+  return withAnswers(match, withPick(action, ask, ask.ids[dice % ask.ids.length]), dice >> 2);
+}
+
+/** Any write to it then throws. */
+function frozen(value) {
+  if (typeof value !== "object" || value === null || Object.isFrozen(value)) return value;
+  Object.values(value).forEach(frozen);
+  return Object.freeze(value);
+}
+
 /** Checks `claim({ before, action, match, refusal, done })` after every action of random matches. */
 function afterEveryAction(claim) {
   const played = fc.property(setups(2, 5), moves, (setup, list) => {
     let before = scriptedMatch(setup);
     for (const [text, dice] of list) {
-      const action = actionFor(before, text, dice);
+      const action = withAnswers(before, actionFor(before, text, dice), dice);
+      frozen(before);
       const done = perform(before, action);
       claim({ before, action, match: before, ...done, done });
       before = done.match ?? before;
@@ -90,11 +121,25 @@ const sum = (lines, figure) => lines.reduce((total, line) => total + line[figure
 const marksOf = (board) =>
   cardsOf(board).flatMap(({ overByOver }) => overByOver.flatMap(({ marks }) => marks));
 
+const shownOf = (board) => [
+  [headlineOf(board), board.striker, board.bowler, board.freeHit, board.double],
+  cardsOf(board).map(({ overByOver, ...card }) => [
+    card,
+    overByOver.map(({ runs, total, marks }) => [runs, total, marks.length]),
+  ]),
+  marksOf(board).map((mark) => [
+    describe(mark),
+    mark.striker ?? null,
+    mark.bowler ?? null,
+    mark.out,
+  ]),
+];
+
 test("the total adds up by batters and by bowlers", () =>
   afterEveryAction(({ match }) => {
     for (const card of cardsOf(scoreboardOf(match))) {
       const { extras, batting, bowling } = card;
-      const scored = card.runs + card.deducted;
+      const scored = card.runs + card.deducted - card.bonus;
       assert.equal(card.fall.length, card.wickets);
       if (match.setup.mode === "quick") continue;
       assert.equal(scored, sum(batting, "runs") + totalExtras(extras));
@@ -133,6 +178,35 @@ test("no action changes the match it was given", () =>
     assert.deepEqual(positionOf(before), replay(before.setup, before.entries))
   ));
 
+test("editing a ball to itself changes nothing", () =>
+  afterEveryAction(({ match }) => {
+    const { deliveries } = positionOf(match);
+    const ball = deliveries[match.entries.length % deliveries.length];
+    if (!ball || !awaited(match)) return;
+    const edit = { type: "edit", number: ball.number, outcome: match.entries[ball.index] };
+    for (const along of [false, true]) {
+      const done = act(match, { ...edit, along }, { pickSoleBowler: false });
+      assert.equal(done.refusal, undefined);
+      assert.deepEqual(shownOf(scoreboardOf(done.match)), shownOf(scoreboardOf(match)));
+    }
+    assert.equal(questionFor(match, edit), null);
+  }));
+
+test("a correction asks about the overs exactly when the two cards differ", () =>
+  afterEveryAction(({ before, action }) => {
+    const open = { ...action, along: undefined };
+    const [moved, left] = [true, false].map((along) => act(before, { ...open, along }).match);
+    if (!moved || !left) return;
+    const differ = !dequal(...[moved, left].map((match) => shownOf(scoreboardOf(match))));
+    assert.equal(questionFor(before, open)?.about === "overs", differ);
+  }));
+
+test("partnerships hold every run made at the crease", () =>
+  afterEveryAction(({ match }) => {
+    for (const { partnerships, overByOver, runsBetween } of positionOf(match).innings)
+      assert.equal(sum(partnerships, "runs") + runsBetween, sum(overByOver, "runs"));
+  }));
+
 test("every refusal, correction and Undo has its words", () =>
   afterEveryAction(({ before, match, refusal, done }) => {
     const target = undoTarget(match);
@@ -159,19 +233,6 @@ test("saving and loading gives the same match", () =>
 
 test("a viewer reads the scorer's board from every snapshot", () =>
   afterEveryAction(({ match }) => {
-    const shown = (board) => [
-      headlineOf(board),
-      cardsOf(board).map(({ overByOver, ...card }) => [
-        card,
-        overByOver.map(({ runs, total }) => [runs, total]),
-      ]),
-      marksOf(board).map((mark) => [
-        describe(mark),
-        mark.striker ?? null,
-        mark.bowler ?? null,
-        mark.out,
-      ]),
-    ];
     const sent = JSON.parse(JSON.stringify(snapshotOf(asStored(match))));
-    assert.deepEqual(shown(receivedSnapshot.parse(sent)), shown(scoreboardOf(match)));
+    assert.deepEqual(shownOf(receivedSnapshot.parse(sent)), shownOf(scoreboardOf(match)));
   }));

@@ -100,7 +100,7 @@ function followLeaver(walk, item, leaver) {
   if (item.leaver) walk.stayed.add(item.leaver);
   if (!leaver || innings.closed) return;
   if (!item.incoming) {
-    walk.vacancy = refusal("needs-incoming");
+    if (item.action) walk.vacancy = refusal("needs-incoming");
     return;
   }
   const pick = { type: "batter", player: item.incoming };

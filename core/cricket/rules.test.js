@@ -4,12 +4,16 @@ import { DOTS, play, testCases } from "../../testing/cases.js";
 import {
   PRESETS,
   ballsLeftFor,
+  dismissalText,
   dueToRetire,
+  headlineOf,
   needText,
   positionOf,
   presetOf,
   ruleTexts,
+  runRateTarget,
   scoreboardOf,
+  targetText,
 } from "./index.js";
 
 const START = "start A1 A2 B1";
@@ -78,4 +82,43 @@ test("a side past its target in a full-length chase leads, and needs nothing", (
 test("rules are named by their preset, or by what differs", () => {
   assert.deepEqual([presetOf(PRESETS.Box), presetOf({ ...PRESETS.Box, lbw: true })], ["Box", null]);
   assert.deepEqual(ruleTexts(PRESETS.Box), ["2 overs a bowler", "No LBW"]);
+});
+
+test("a chase that is ahead shows no required rate", () => {
+  const texts = ["1", "6"].map((runs) =>
+    targetText(
+      scoreboardOf(play(`start, 4, end, start, ${runs}`, { ...QUICK, wicketRuns: 5 }).match)
+    )
+  );
+  assert.deepEqual(texts, ["Target 5 · Req. 2.18", "Target 5"]);
+});
+
+test("nobody is said to need fewer than no runs", () => {
+  const { match } = play("start, 0 lbw, 0 lbw, end", { ...QUICK, wicketRuns: 5 });
+  assert.equal(headlineOf(scoreboardOf(match)), "A -10/2, B must finish on -9 or more");
+});
+
+test("the target by run rate goes by the overs that the 1st innings had", () => {
+  const { match } = play("start, 6, 6, 7, overs 4, end", { ...QUICK, overs: 6 });
+  assert.equal(runRateTarget(scoreboardOf(match), 3), 15);
+});
+
+test("in pairs, a batter who retired hurt reads so until coming back", () => {
+  const readingAfter = (script) =>
+    dismissalText(
+      scoreboardOf(play(`start A1 A2 B1, ${script}`, { pairOvers: 2 }).match).innings[0].batting[0],
+      {}
+    );
+  const scripts = ["retire A1 hurt", "0 lbw, retire A1 hurt", "retire A1 hurt, batter A1"];
+  assert.deepEqual(scripts.map(readingAfter), [
+    "retired hurt",
+    "out once, retired hurt",
+    "not out",
+  ]);
+});
+
+test("the offer to retire stands until it is answered, and Undo takes the answer with its ball", () => {
+  const dueAfter = (script) =>
+    dueToRetire(positionOf(play(`start A1 A2 B1, ${script}`, { retireAt: { runs: 6 } }).match));
+  assert.deepEqual(["6", "6, bat-on", "6, bat-on, undo, 6"].map(dueAfter), ["A1", null, "A1"]);
 });

@@ -2,10 +2,17 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import * as fc from "fast-check";
-import { BALLS, RUNS, answersTo, setups, withBatter } from "../../testing/randomMatches.js";
+import {
+  BALLS,
+  RUNS,
+  answersTo,
+  meansTheSame,
+  setups,
+  withBatter,
+} from "../../testing/randomMatches.js";
 import { answerOf } from "../../tools/answer.js";
 import { readAction, scriptedMatch } from "../../tools/script.js";
-import { act, awaited, battersIn, isPairs, positionOf, refusalOf, strikerOf } from "./index.js";
+import { act, awaited, battersIn, isPairs, positionOf, refusalOf } from "./index.js";
 
 const TAPS = [...BALLS, ...BALLS, "swap", "penalty 2", "retire BATTER out", "early-runout"];
 const DOT = readAction("0");
@@ -36,7 +43,7 @@ function cleanTaps(setup, rolls) {
 const isPlain = (action) => action.type === "ball" && !action.dismissal;
 
 /**
- * Each gets a tap, its ball's number and the action after it. Where the slip can happen there, it
+ * Each gets a tap, its ball's number and the two actions after it. Where the slip can happen there, it
  * gives what is `entered` instead, how many later taps it `skips`, and the `mend`.
  */
 const SLIPS = {
@@ -72,6 +79,23 @@ const SLIPS = {
       entered: [DOT],
       skips: 1,
       mend: { type: "edit", number, outcome: action, incoming: next.player },
+    },
+  "a missed penalty": ({ action }, number, next) =>
+    action.type === "penalty" &&
+    next?.type === "ball" && { entered: [], mend: { type: "insertEvent", number, event: action } },
+  "a missed retirement or run out before the ball": ({ action, before }, number, next, then) =>
+    ["retire", "earlyRunOut"].includes(action.type) &&
+    !isPairs(inningsOf(before)) &&
+    next?.type === "batter" &&
+    then?.type === "ball" && {
+      entered: [],
+      skips: 1,
+      mend: { type: "insertEvent", number, event: action, incoming: next.player },
+    },
+  "a missed double": ({ action }, number) =>
+    action.doubled && {
+      entered: [{ ...action, doubled: false }],
+      mend: { type: "double", number },
     },
   "the wrong batter run out": ({ action, before }, number) => {
     const out = action.out && battersIn(inningsOf(before)).find((id) => id !== action.out);
@@ -113,22 +137,17 @@ function inStepWith(clean, slipped) {
   return aligned && awaited(aligned) === awaited(clean) ? aligned : null;
 }
 
-/** A tap that names a batter means the same only while the same two are in. */
-function meansTheSame({ action, before }, slipped) {
-  const [real, shown] = [before, slipped].map(inningsOf);
-  const namesABatter = action.out || ["swap", "retire"].includes(action.type);
-  const samePair = String(battersIn(real).sort()) === String(battersIn(shown).sort());
-  return (
-    !namesABatter || (samePair && (action.type !== "swap" || strikerOf(real) === strikerOf(shown)))
-  );
-}
-
 /** The slipped and the clean match after up to `delay` more taps, with the mend, or null. */
 function plant(slipAt, taps, dice, delay) {
   const slips = taps.map(
     (tap, at) =>
       tap.action.type !== "start" &&
-      slipAt(tap, positionOf(tap.before).deliveries.length + 1, taps[at + 1]?.action)
+      slipAt(
+        tap,
+        positionOf(tap.before).deliveries.length + 1,
+        taps[at + 1]?.action,
+        taps[at + 2]?.action
+      )
   );
   const places = [...slips.keys()].filter((at) => slips[at]);
   if (places.length === 0) return null;

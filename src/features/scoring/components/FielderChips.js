@@ -40,7 +40,7 @@ export default function FielderChips({ match, flow }) {
       <Label
         variant="small"
         tone="soft"
-      >{`${DISMISSALS[ball.dismissal].name} by (you can skip this)`}</Label>
+      >{`${match.players[ball.out].name} ${DISMISSALS[ball.dismissal].name.toLowerCase()} by (you can skip this)`}</Label>
       <ScrollView horizontal className="-mx-4" contentContainerClassName="px-4">
         <View className="gap-1">
           {rows.map((row) => (

@@ -31,7 +31,7 @@ function wordsFor(action, before, after) {
 /** What else a correction moved, or null for anything that the scorer does not think of as one. */
 function noticeFor(action, before, done) {
   const isPlay = action.type === "oneMore" || (action.type === "double" && !action.number);
-  if (!done.replayed || isPlay) return null;
+  if (!done.replayed || isPlay || isClosed(stateOf(before))) return null;
   return `${action.type === "rules" ? "Rules changed" : "Corrected"}. ${consequencesText(before, done)}`;
 }
 

@@ -45,7 +45,7 @@ function wordsFor({ list, over, partner, instead, after }, names) {
   if (instead) {
     return {
       title: after ? `Who came in after ball ${ballNumber(after)}?` : "Who came in next?",
-      subtitle: `You had ${names[instead]} here, who came in earlier`,
+      subtitle: `It was not ${names[instead]}, who came in before`,
     };
   }
   const subtitle = "A ball moves into this over";
@@ -76,12 +76,17 @@ export function PickStep({ page, match, names, flow, action, ask }) {
 export function OversStep({ page, match, names, flow, action, innings, over, answers }) {
   const counts = answers.map(({ overs }) => overs?.[0]?.legalBalls);
   const byCount = counts.every(Boolean) && counts[0] !== counts[1];
-  const isLatest = innings === positionOf(match).current.number;
+  const hasExtraBalls =
+    byCount && answers.some(({ overs }) => overs[0].deliveries > overs[0].legalBalls);
+  const hints = [
+    innings !== positionOf(match).current.number && inningsName(innings),
+    hasExtraBalls && "Do not count wides or no-balls",
+  ];
   return (
     <SheetPage
       {...page}
-      title={byCount ? `How many balls were in over ${over}?` : "Which one is right?"}
-      subtitle={isLatest ? null : inningsName(innings)}
+      title={byCount ? `How many balls did over ${over} really have?` : "Which one is right?"}
+      subtitle={hints.filter(Boolean).join(" · ") || null}
     >
       {answers.map((answer, at) => (
         <OversAnswer

@@ -1,0 +1,187 @@
+// A scorer who notices nothing lets the app end the overs, and is a ball out from the slip on.
+// Moving the later balls along must give the match that the right taps would have.
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import * as fc from "fast-check";
+import { BALLS, RUNS, meansTheSame, setups, withBatter } from "../../testing/randomMatches.js";
+import { answerOf } from "../../tools/answer.js";
+import { readAction, scriptedMatch } from "../../tools/script.js";
+import {
+  act,
+  awaited,
+  battersIn,
+  cardsOf,
+  isPairs,
+  openersOf,
+  positionOf,
+  scoreboardOf,
+  withPick,
+  yetToBat,
+} from "./index.js";
+import { writeMark } from "./notation.js";
+
+const TAPS = [...BALLS, ...BALLS, ..."swap,penalty 2,retire BATTER out,early-runout".split(",")];
+TAPS.push("double-next", "bowler RELIEF");
+
+const attempt = (match, action) => act(match, action, { pickSoleBowler: false });
+const perform = (match, action) => match && attempt(match, action).match;
+const inningsOf = (match) => positionOf(match).current;
+const overOf = (innings) => innings.overByOver.filter(({ finished }) => finished).length + 1;
+
+// Who really took each over. The scorer picks them whenever the app asks.
+const bowlerFor = ({ bowlers }, over) => bowlers[(over - 1) % 3];
+const pairFor = ({ batters }, over, hasPartner) => batters[(over * 2 + Number(hasPartner)) % 8];
+
+function answerFor(match) {
+  const innings = inningsOf(match);
+  const over = overOf(innings);
+  if (awaited(match) === "bowler") return { type: "bowler", player: bowlerFor(innings, over) };
+  const isNewPair =
+    isPairs(innings) && (innings.over?.marks ?? []).every(({ type }) => type === "penalty");
+  const player = isNewPair
+    ? pairFor(innings, over, battersIn(innings).length > 0)
+    : yetToBat(innings).at(-1);
+  return { type: "batter", player };
+}
+
+function answered(match) {
+  if (!match || !["batter", "bowler"].includes(awaited(match))) return match;
+  return answered(perform(match, answerFor(match)));
+}
+
+/** Every third over is a power over, which the scorer turns on before its first ball. */
+function tap(match, action) {
+  const innings = match && inningsOf(match);
+  const isDue =
+    action.type === "ball" && innings && overOf(innings) % 3 === 0 && !innings.doubleOver;
+  return answered(perform(isDue ? perform(match, { type: "doubleOver" }) : match, action));
+}
+
+function cleanTaps(setup, rolls) {
+  let before = scriptedMatch(setup);
+  return rolls.flatMap((dice) => {
+    const pick = (list, salt = 1) => list[Math.floor(dice / salt) % list.length];
+    const innings = inningsOf(before);
+    const action =
+      awaited(before) === "start"
+        ? { type: "start", ...openersOf(before) }
+        : readAction(
+            withBatter(pick(TAPS), pick(battersIn(innings), 97)).replace(
+              "RELIEF",
+              pick(innings.bowlers.slice(3), 97)
+            )
+          );
+    const done = { before, action, after: tap(before, action) };
+    if (!done.after || (action.type === "bowler" && !innings.over?.deliveries)) return [];
+    before = done.after;
+    return [done];
+  });
+}
+
+const isPlain = ({ type, dismissal }) => type === "ball" && !dismissal;
+
+/** Each gives what is `entered` for a tap, and the `mend`, where the slip can happen there. */
+const SLIPS = {
+  "a missed ball": (action, number, next) =>
+    next?.type === "ball" && { entered: [], mend: { type: "insert", number, outcome: action } },
+  "a ball entered twice": (action, number) => ({
+    entered: [action, action],
+    mend: { type: "remove", number: number + (action.runs % 2) },
+  }),
+  "a fair ball taken for a wide": (action, number) =>
+    !action.call && {
+      entered: [readAction("wd")],
+      mend: { type: "edit", number, outcome: action },
+    },
+  "a wide or no-ball taken for a single": (action, number) =>
+    action.call && { entered: [readAction("1")], mend: { type: "edit", number, outcome: action } },
+};
+
+/** The scorer's version of a real tap, or nothing once the two can no longer mean the same. */
+function tapped(slipped, real) {
+  const { type } = real.action;
+  const [shown, truth] = [slipped, real.before].map(inningsOf);
+  if (type === "start")
+    return tap(shown.closed ? slipped : perform(slipped, { type: "end" }), real.action);
+  if (shown.closed || !meansTheSame(real, slipped)) return null;
+  if (type === "bowler" && !shown.over?.deliveries) return null;
+  // What follows an over's last ball cannot be told from what begins the next.
+  const isAtPairsChange = isPairs(shown) && overOf(shown) !== overOf(truth);
+  if (isAtPairsChange && ["retire", "earlyRunOut"].includes(type)) return null;
+  return tap(slipped, real.action);
+}
+
+function plant(slipAt, taps, dice, delay) {
+  const slips = taps.map(
+    ({ action, before }, at) =>
+      isPlain(action) &&
+      !inningsOf(before).doubleBall &&
+      slipAt(action, positionOf(before).deliveries.length + 1, taps[at + 1]?.action)
+  );
+  const places = [...slips.keys()].filter((at) => slips[at]);
+  if (places.length === 0) return null;
+  const at = places[dice % places.length];
+  const { entered, mend } = slips[at];
+  let clean = taps[at].after;
+  let slipped = entered.reduce(tap, taps[at].before);
+  for (const real of slipped ? taps.slice(at + 1, at + 1 + delay) : []) {
+    const next = tapped(slipped, real);
+    if (!next) break;
+    [clean, slipped] = [real.after, next];
+  }
+  if (!slipped || mend.number > positionOf(slipped).deliveries.length) return null;
+  return { clean, slipped: perform(slipped, { type: "reopen" }) ?? slipped, mend };
+}
+
+/** Makes the correction, answering its questions truly. */
+function mended(match, action) {
+  const { match: after, refusal } = attempt(match, action);
+  if (!refusal?.ask) {
+    assert.equal(refusal, undefined);
+    return answered(perform(after, { type: "finish" }) ?? after);
+  }
+  const { ask } = refusal;
+  const innings = positionOf(match).innings[ask.innings - 1];
+  const player =
+    ask.list === "bowlers"
+      ? bowlerFor(innings, ask.over)
+      : pairFor(innings, ask.over, Boolean(ask.partner));
+  return mended(match, withPick(action, ask, player));
+}
+
+/** A ball that moves into an over which the scorer never reached is in no power over yet. */
+function withPowerOvers(match) {
+  const missed = positionOf(match).deliveries.find(
+    ({ over, doubled }) => over % 3 === 2 && !doubled
+  );
+  return missed ? null : match;
+}
+
+const cardOf = (match) => ({
+  ...answerOf({ match, refused: new Map() }),
+  overs: cardsOf(scoreboardOf(match)).map(({ overByOver }) =>
+    overByOver.map(({ marks }) => marks.filter(({ type }) => type === "ball").map(writeMark))
+  ),
+});
+
+const dice = fc.noBias(fc.nat());
+const rolls = fc.array(dice, { minLength: 70, maxLength: 70 });
+
+for (const [name, slipAt] of Object.entries(SLIPS)) {
+  test(`${name} goes unnoticed, and moving the balls along gives the clean match's card`, () => {
+    const property = fc.property(
+      setups(12, 16),
+      rolls,
+      dice,
+      fc.nat(50),
+      (setup, list, place, delay) => {
+        const planted = plant(slipAt, cleanTaps(setup, list), place, delay);
+        fc.pre(planted !== null);
+        const match = withPowerOvers(mended(planted.slipped, { ...planted.mend, along: true }));
+        fc.pre(match !== null);
+        assert.deepEqual(cardOf(match), cardOf(planted.clean));
+      }
+    );
+    fc.assert(property, { ...RUNS, endOnFailure: true });
+  });
+}
