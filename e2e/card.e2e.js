@@ -28,7 +28,7 @@ async function asViewer(open, t, match, options) {
   const server = await startServer();
   t.after(() => server.stop());
   await createLiveApi(server.url).create(snapshotOf(match), TOKEN);
-  return open({ server, path: `/watch/${match.code}`, ...options });
+  return open({ server, path: `/watch/${match.device.channel.code}`, ...options });
 }
 
 const enlargeText = (page, scale) =>

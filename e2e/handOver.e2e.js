@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { storedTexts } from "./support/browser.js";
 import { button, sees, seesScore, shown } from "./support/scorer.js";
-import { join, longPress, marksOn, scenario } from "./support/suite.js";
+import { join, longPress, marksOn, publishedCode, scenario } from "./support/suite.js";
 
 const CLIPBOARD = { permissions: ["clipboard-read", "clipboard-write"] };
 const MOVED = /^Scoring has moved to another phone/;
@@ -118,20 +118,38 @@ scenario("unsent balls stay in the first phone's copy, through a hand back too",
   const second = await takeOver(await open({ path: link.path, ...CLIPBOARD }), "5/0");
   await score(second, "2", "7/0");
   await first.context.setOffline(false);
-  await sees(first.page, /2 balls entered here never reached it/, SOON);
+  await sees(first.page, /It never got 2 balls from here/, SOON);
   await storedTexts(first.page);
   await first.page.reload();
   await sees(first.page, MOVED);
   await seesScore(first.page, "17/0");
 
   await first.page.goto((await scorerLinkFrom(second)).path);
-  await sees(first.page, /^Your copy has 2 balls/);
-  await takeOver(first, "7/0");
+  await sees(first.page, /^This device has another version/);
+  await first.tap("Take over scoring");
+  await sees(first.page, "17/0 (0.4)");
+  await first.tap("Back");
+  await seesScore(first.page, "7/0");
   await first.enter("3");
   await viewerSaw(7, 10);
   assert.deepEqual(await marksOn(viewer.page), ["4", "1", "2", "3"]);
   await first.tap("Back");
-  await first.page.getByTestId("match-row").filter({ hasText: "17/0" }).waitFor();
+  assert.match(await first.page.getByTestId("match-row").innerText(), /Two versions[^]*10\/0/);
+});
+
+scenario("when the other phone dies, the first carries on under a new code", async (open) => {
+  const { first, link } = await offered(open);
+  const second = await takeOver(await open({ path: link.path }), "5/0");
+  await second.page.close();
+  await sees(first.page, MOVED, SOON);
+  await first.tap("Back");
+  await longPress(first.page.getByTestId("match-row"));
+  await first.tap("Delete");
+  await sees(first.page, /The other phone and its viewers keep the match/);
+  await first.tap("Cancel", first.page.getByTestId("match-row"), "Carry on here", "Carry on");
+  await first.enter("6");
+  await seesScore(first.page, "11/0");
+  assert.notEqual(await publishedCode(first), link.code);
 });
 
 scenario("a hand back pasted into Join replaces the first phone's copy", async (open) => {

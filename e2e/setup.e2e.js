@@ -1,7 +1,6 @@
 import assert from "node:assert/strict";
 import { PRESETS, blankMatch, byTeam, lineupsOf } from "../core/cricket/index.js";
 import { readMatch } from "../core/record/matchText.js";
-import { UNSHARED } from "../core/record/sharingFields.js";
 import { filingFromFormat2 } from "../core/series/filing.js";
 import { asStored } from "../tools/asStored.js";
 import { playOn } from "../tools/script.js";
@@ -20,7 +19,7 @@ function lastWeek() {
   const blank = blankMatch({ teams, lineups, mode: "detailed", overs: 6, rules: PRESETS.Box });
   const { match } = playOn(blank, ["start A1 A2 B1", "4", "end", "start B1 B2 A1", "1", "end"]);
   return asStored(match, {
-    ...UNSHARED,
+    code: null,
     createdAt: 1e12,
     ...filingFromFormat2({ series: "Sunday Cup", knockout: "Final" }),
   });
@@ -72,7 +71,10 @@ scenario("the same sides again take 2 taps, and a late batter 2 and the name", a
   await seesScore(page, "0/0");
   const [again] = await matchesOn(page);
   assert.deepEqual([again.setup, again.players], [LAST_WEEK.setup, LAST_WEEK.players]);
-  assert.deepEqual([again.filing.name, again.filing.label, again.code], ["Sunday Cup", null, null]);
+  assert.deepEqual(
+    [again.filing.name, again.filing.label, again.device.channel],
+    ["Sunday Cup", null, null]
+  );
 
   await enter("0 bowled");
   const late = await effortOf(page, async () => {
@@ -101,7 +103,7 @@ scenario("playing again from a shared match shares at Start, unless switched off
     ["SETUP2", true],
     ["SETUP3", false],
   ]) {
-    const shared = { ...LAST_WEEK, code, publishToken: "ab".repeat(16) };
+    const shared = asStored(LAST_WEEK, { code });
     const { page, tap } = await open({
       stored: storageOf([shared]),
       path: `/match/${shared.id}/scorecard`,
@@ -109,15 +111,15 @@ scenario("playing again from a shared match shares at Start, unless switched off
     await tap("Play again");
     await restart(page);
     await sees(page, "The last match's viewers will be offered it.");
-    assert.equal((await matchesOn(page))[0].code, null);
+    assert.equal((await matchesOn(page))[0].device.channel, null);
     if (!shares) await tap(page.getByRole("switch", { name: "Share this match too" }));
     await tap("Start");
     await seesScore(page, "0/0");
-    const [next, old] = await matchesOn(page);
-    assert.equal(Boolean(next.code), shares);
-    assert.equal(old.nextCode, next.code);
+    const nextCode = (await matchesOn(page))[0].device.channel?.code;
+    assert.equal(Boolean(nextCode), shares);
     const published = async () => (await page.request.get(`/matches/${code}`)).json();
-    while (shares && (await published()).nextCode !== next.code) await page.waitForTimeout(500);
+    while (shares && (await published()).nextCode !== nextCode) await page.waitForTimeout(500);
+    assert.equal((await matchesOn(page))[1].device.nextCode, nextCode ?? null);
   }
 });
 

@@ -3,10 +3,10 @@ import { once } from "node:events";
 import { readFileSync } from "node:fs";
 import { snapshotOf } from "../core/live/snapshot.js";
 import { readMatch } from "../core/record/matchText.js";
-import { UNSHARED } from "../core/record/sharingFields.js";
 import { createLiveApi } from "../src/api/liveApi.js";
 import { generatedMatch } from "../testing/generatedMatch.js";
 import { scratchFolder, startServer } from "../testing/serverProcess.js";
+import { asStored } from "../tools/asStored.js";
 import { launchPhone, storageOf, storeTexts, storedTexts } from "./support/browser.js";
 import { button, scorerOn, sees, seesScore, shown } from "./support/scorer.js";
 import { longPress, scenario } from "./support/suite.js";
@@ -48,7 +48,7 @@ scenario(
     t.after(() => server.stop());
     const text = readFileSync("core/record/fixtures/format-1.json", "utf8");
     const { id, code, publishToken } = JSON.parse(text);
-    const snapshot = snapshotOf({ ...readMatch(text).match, code });
+    const snapshot = snapshotOf(asStored(readMatch(text).match, { code }));
     await createLiveApi(server.url).create(snapshot, publishToken);
     const viewer = await open({ server, path: `/watch/${code}` });
     await sees(viewer.page, /Park Rangers/);
@@ -68,7 +68,10 @@ scenario(
     await page.goto("/");
     await sees(page, /Park Rangers/);
     await sees(viewer.page, "Match no longer available.");
-    assert.equal((await storedTexts(page))[`match:${id}`], text);
+    assert.deepEqual(
+      readMatch((await storedTexts(page))[`match:${id}`]).match,
+      readMatch(text).match
+    );
     assert.deepEqual(await page.evaluate(() => Object.keys(localStorage)), ["settings"]);
 
     await page.reload();
@@ -130,7 +133,7 @@ scenario("full storage is shown, a reload asks first, and room saves the balls",
   // before that write, and the room has to be used up.
   const quotaSize = 200_000;
   await browser.send("Storage.overrideQuotaForOrigin", { origin, quotaSize });
-  await storeTexts(page, storageOf([generatedMatch({ overs: 2, fields: UNSHARED })]));
+  await storeTexts(page, storageOf([generatedMatch({ overs: 2, fields: { code: null } })]));
   await page.goto("/");
   await begin();
   assert.ok((await page.evaluate(useUpRoom)) < quotaSize);

@@ -25,6 +25,8 @@ const MIGRATIONS = [
      writtenAt INTEGER NOT NULL,
      PRIMARY KEY (code, tokenHash)
    ) STRICT, WITHOUT ROWID;`,
+  `ALTER TABLE records RENAME COLUMN offeredMatch TO log;
+   ALTER TABLE records ADD COLUMN state TEXT;`,
 ];
 
 function migrate(db) {

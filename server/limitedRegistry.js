@@ -16,9 +16,8 @@ const FULL = {
 
 const couldExist = (code) => typeof code === "string" && CODE_PATTERN.test(code);
 const bytesIn = (text) => (typeof text === "string" ? Buffer.byteLength(text) : 0);
-const isLarge = (snapshot, offeredMatch) =>
-  !envelopeFault(snapshot) &&
-  bytesIn(JSON.stringify(snapshot)) + bytesIn(offeredMatch) > ORDINARY_BYTES;
+const isLarge = (snapshot, log) =>
+  !envelopeFault(snapshot) && bytesIn(JSON.stringify(snapshot)) + bytesIn(log) > ORDINARY_BYTES;
 
 /**
  * The registry behind the limits. Each call takes the caller's address first, and a write takes its

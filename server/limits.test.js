@@ -192,7 +192,7 @@ test("a full server takes no new match and says so, until one is deleted", async
   await api.create(SNAPSHOT, TOKEN);
   const create = (n) => api.create({ ...SNAPSHOT, code: codeNumber(n) }, TOKEN);
   const { after, retryAfterMs } = await firstWith(507, create);
-  assert.deepEqual([after, retryAfterMs], [31, 600_000]);
+  assert.deepEqual([after, retryAfterMs], [21, 600_000]);
   assert.equal((await app.inject("/health")).statusCode, 503);
   assert.equal(await statusOf(api.update(CODE, { ...SNAPSHOT, seq: 2 }, TOKEN)), 200);
   await api.remove(CODE, TOKEN);

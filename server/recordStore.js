@@ -4,11 +4,11 @@ const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 const SCRUB_RETRY_MS = 1000;
 
 export const MEGABYTE = 1024 * 1024;
-/** More than the snapshot of a whole 50-over match. Every match counts as at least this. */
-export const ORDINARY_BYTES = 32 * 1024;
+/** More than the snapshot and log of a whole 50-over match. Every match counts as at least this. */
+export const ORDINARY_BYTES = 48 * 1024;
 const DELETED_BYTES = 1024;
 
-const TEXT_BYTES = "octet_length(json) + ifnull(octet_length(offeredMatch), 0)";
+const TEXT_BYTES = "octet_length(json) + ifnull(octet_length(log), 0)";
 const ROOM = `iif(deleted, ${DELETED_BYTES}, max(${TEXT_BYTES}, ${ORDINARY_BYTES}))
   + ifnull(octet_length(handOvers), 0)`;
 
@@ -23,7 +23,8 @@ const BLANK = {
   changedAt: 0,
   json: "",
   offerKeyHash: null,
-  offeredMatch: null,
+  log: null,
+  state: null,
   handOvers: null,
 };
 const COLUMNS = Object.keys(BLANK);

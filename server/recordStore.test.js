@@ -43,7 +43,7 @@ test("a database of schema 2 opens whole, hand-overs and deletions included", as
   assert.equal((await api.check("ABC234", TOKEN)).body.movedAtSeq, seq - 1);
   assert.equal((await api.readOffer("ABC234", "k".repeat(32))).status, 410);
   const offer = await api.readOffer("ABC234", "n".repeat(32));
-  assert.equal(readMatch(offer.body.match).match.seq, seq);
+  assert.equal(readMatch(offer.body.match).match.device.seq, seq);
   assert.equal((await api.check("ERASED", TOKEN)).status, 410);
   assert.equal((await api.read("ZZZZZZ")).body.deleted, true);
 });

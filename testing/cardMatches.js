@@ -3,7 +3,7 @@ import assert from "node:assert/strict";
 import { scoreboardOf } from "../core/cricket/index.js";
 import { snapshotOf } from "../core/live/snapshot.js";
 import { receivedSnapshot } from "../core/live/snapshotSchema.js";
-import { UNSHARED } from "../core/record/sharingFields.js";
+import { NEW_DEVICE_STATE } from "../core/record/deviceState.js";
 import { asStored } from "../tools/asStored.js";
 import { playScript } from "../tools/script.js";
 
@@ -65,7 +65,7 @@ export const withPenalties = () =>
 
 export const walkover = () => playedMatch("award B");
 
-export const neverShared = (match) => ({ ...match, ...UNSHARED });
+export const neverShared = (match) => ({ ...match, device: NEW_DEVICE_STATE });
 
 /** The match's Scoreboard as its scorer has it, and as a viewer receives it. */
 export const bothBoards = (match) => [

@@ -1,6 +1,7 @@
 import { v7 } from "uuid";
 import { serialOf, teamOf } from "../core/cricket/index.js";
 import { filingFromFormat2 } from "../core/series/filing.js";
+import { NEW_DEVICE_STATE } from "../core/record/deviceState.js";
 import { generatedMatch } from "./generatedMatch.js";
 
 const HOUR_MS = 3_600_000;
@@ -28,5 +29,5 @@ export const generatedSeries = ({ count, overs, series = "Diwali Cup", wickets, 
       const name = NAMES[(serialOf(id) - 1 + team * 3) % NAMES.length];
       return [id, { name, person: `${team}/${name}` }];
     });
-    return { ...match, code: null, publishToken: null, players: Object.fromEntries(players) };
+    return { ...match, device: NEW_DEVICE_STATE, players: Object.fromEntries(players) };
   });

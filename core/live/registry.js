@@ -1,7 +1,10 @@
 // Who may change a live record, and how. The server and the tests' stand-in both run this.
+import { z } from "zod";
+import { hasPassed, historySchema, latestState } from "../record/history.js";
 import { CODE_PATTERN } from "./code.js";
 import { MAX_SNAPSHOT_BYTES, envelopeFault } from "./envelope.js";
-import { NOT_OFFERED, createHandOver } from "./handOver.js";
+import { createHandOver, withoutLogs } from "./handOverRules.js";
+import { needsSecret, publisherIdOf } from "./publisherId.js";
 import { failure, isStrongSecret, weakSecret } from "./replies.js";
 import { erased } from "./snapshot.js";
 
@@ -13,16 +16,45 @@ const TAKEN = failure(409, "This code is taken.");
 const DELETED = failure(410, "This match was deleted.");
 const TOO_LARGE = failure(413, "The snapshot is too large.");
 
-function refusalOf(snapshot) {
-  const fault = envelopeFault(snapshot);
-  if (fault) return failure(400, fault);
+// What a write can bring beside its snapshot. No viewer ever gets it.
+const scorerPart = z
+  .object({ history: historySchema, match: z.string(), secret: z.string().max(256) })
+  .partial();
+
+/** Splits a body into `{ snapshot, scorer }`, or gives `{ refusal }`. */
+function readBody(body) {
+  const fault = envelopeFault(body);
+  if (fault) return { refusal: failure(400, fault) };
+  const { scorer: given = {}, ...snapshot } = body;
+  const { data: scorer, error } = scorerPart.safeParse(given);
+  if (error) {
+    const [{ path, message }] = error.issues;
+    return { refusal: failure(400, `${["scorer", ...path].join(".")}: ${message}`) };
+  }
   // A body within the limit can grow when written out again, as 1e20 does.
-  return JSON.stringify(snapshot).length > MAX_SNAPSHOT_BYTES ? TOO_LARGE : null;
+  const isTooLarge = JSON.stringify(snapshot).length > MAX_SNAPSHOT_BYTES;
+  return isTooLarge ? { refusal: TOO_LARGE } : { snapshot, scorer };
 }
+
+/** `{ state }`, that of the match which the record holds. Only a write with a history leaves one. */
+const heldState = (record) => (record.state ? { state: JSON.parse(record.state) } : {});
+
+/** Whether a write that tells its history would undo something that its phone has never seen. */
+function isBehind(record, { snapshot, scorer: { history } }) {
+  if (!history) return false;
+  const { state } = heldState(record);
+  return state ? !hasPassed(history, state) : snapshot.seq < record.seq;
+}
+
+const scorerFields = ({ history, match = null }, offerKeyHash = null) => ({
+  state: history ? JSON.stringify(latestState(history)) : null,
+  log: match,
+  offerKeyHash,
+});
 
 /**
  * - records: `get(code)` and `set(code, record)`, where a record is
- *   `{ tokenHash, publisherId, seq, deleted, changedAt, json }` and the fields of handOver.js
+ *   `{ tokenHash, publisherId, seq, deleted, changedAt, json, state, log }` and the fields of handOverRules.js
  * - deletions: the DELETEs that found no record, by `add(code, tokenHash)` and
  *   `has(code, tokenHash)`. Without a hash, `has` asks after any
  * - hash(token), makeToken(), now()
@@ -46,14 +78,21 @@ export function createRegistry({ records, deletions, hash, makeToken, now, onCha
     onChange(code, found(record));
   }
 
-  function revise(record, snapshot, { ageMs, body, offer }) {
+  function revise(record, write, { ageMs, body, offerKeyHash }) {
+    const { snapshot, scorer } = write;
     if (record.deleted) return DELETED;
     if (snapshot.publisherId !== record.publisherId) return NOT_YOURS;
+    if (isBehind(record, write)) {
+      const held = { match: record.log ?? undefined, ...heldState(record) };
+      const refusal = failure(412, "The server holds changes that this copy lacks.", held);
+      return { ...refusal, ageMs: ageOf(record) };
+    }
     const isNewer = snapshot.seq > record.seq;
-    if (isNewer) store(snapshot, { ...record, ...NOT_OFFERED, ...offer }, ageMs);
+    const fields = { ...record, ...scorerFields(scorer, offerKeyHash) };
+    if (isNewer) store(snapshot, fields, ageMs);
     const seq = Math.max(snapshot.seq, record.seq);
     const stored = isNewer || JSON.stringify(snapshot) === record.json;
-    if (offer && stored && !isNewer) records.set(snapshot.code, { ...record, ...offer });
+    if (offerKeyHash && stored && !isNewer) records.set(snapshot.code, fields);
     return { status: 200, body: body ?? { seq }, seq, stored };
   }
 
@@ -64,12 +103,12 @@ export function createRegistry({ records, deletions, hash, makeToken, now, onCha
     return holds(record, token) ? change(record) : (movedFrom(record, token) ?? NOT_YOURS);
   }
 
-  const update = (code, snapshot, token, options) =>
+  const update = (code, body, token, { match, ...options }) =>
     asPublisher(code, token, (record) => {
-      const refusal = refusalOf(snapshot);
+      const { refusal, snapshot, scorer } = readBody(body);
       if (refusal) return refusal;
       if (snapshot.code !== code) return failure(400, "code: differs from the code in the URL");
-      return revise(record, snapshot, options);
+      return revise(record, { snapshot, scorer: { match, ...scorer } }, options);
     });
 
   /** The record may have been lost, or its first POST may still be on the way. */
@@ -93,37 +132,49 @@ export function createRegistry({ records, deletions, hash, makeToken, now, onCha
     },
 
     check: (code, token) =>
-      asPublisher(code, token, ({ deleted, seq }) =>
-        deleted ? DELETED : { status: 200, body: { seq } }
+      asPublisher(code, token, (record) =>
+        record.deleted ? DELETED : { status: 200, body: { seq: record.seq, ...heldState(record) } }
       ),
 
-    create(snapshot, token, { ageMs } = {}) {
-      const refusal = refusalOf(snapshot);
+    create(sent, token, { ageMs } = {}) {
+      const { refusal, snapshot, scorer } = readBody(sent);
       if (refusal) return refusal;
-      // Before the look-up, or a 400 would tell that the code is free.
+      // These come before the look-up, or they would tell that the code is free.
       if (token && !isStrongSecret(token)) return weakSecret("token");
-      const { code, seq } = snapshot;
+      const { code, seq, publisherId } = snapshot;
+      const isProven = needsSecret(publisherId);
+      if (isProven && publisherIdOf(scorer.secret ?? "") !== publisherId) return NOT_YOURS;
       if (token && deletions.has(code, hash(token))) return DELETED;
+
       const record = records.get(code);
-      if (record && !holds(record, token)) return movedFrom(record, token) ?? TAKEN;
+      if (record && !holds(record, token)) {
+        const isFellowScorer = isProven && record.publisherId === publisherId;
+        return movedFrom(record, token) ?? (isFellowScorer ? NOT_YOURS : TAKEN);
+      }
       const body = { code, publishToken: token ?? makeToken() };
-      if (record) return revise(record, snapshot, { ageMs, body });
-      store(snapshot, { tokenHash: hash(body.publishToken), deleted: false }, ageMs);
+      if (record) return revise(record, { snapshot, scorer }, { ageMs, body });
+      const fields = {
+        tokenHash: hash(body.publishToken),
+        deleted: false,
+        ...scorerFields(scorer),
+      };
+      store(snapshot, fields, ageMs);
       return { status: 201, body, seq, stored: true };
     },
 
-    update: (code, snapshot, token, { ageMs } = {}) => update(code, snapshot, token, { ageMs }),
+    update: (code, body, token, { ageMs } = {}) => update(code, body, token, { ageMs }),
 
     offer(code, body, token, { ageMs } = {}) {
       const { offer, refusal } = offerIn(body, token);
-      return refusal ?? update(code, body.snapshot, token, { ageMs, offer });
+      return refusal ?? update(code, body.snapshot, token, { ageMs, ...offer });
     },
     readOffer,
     takeOver,
 
     remove(code, token) {
-      const reply = asPublisher(code, token, ({ deleted, json, tokenHash, handOvers }) => {
-        if (!deleted) store(erased(JSON.parse(json)), { tokenHash, handOvers, deleted: true });
+      const reply = asPublisher(code, token, (record) => {
+        const left = { tokenHash: record.tokenHash, handOvers: withoutLogs(record), deleted: true };
+        if (!record.deleted) store(erased(JSON.parse(record.json)), left);
         return { status: 204 };
       });
       if (reply === UNKNOWN) removeUnknown(code, token);

@@ -41,15 +41,16 @@ const withFeed = ({ overByOver, ...card }) => ({ ...card, ...writeFeed(overByOve
 
 /** The LiveSnapshot of a stored match: its scoreboard, its last balls and what identifies it. */
 export function snapshotOf(match) {
+  const { channel, seq, publisher, nextCode } = match.device;
   const board = scoreboardOf(match);
   return {
     format: SNAPSHOT_FORMAT,
     matchId: match.id,
-    code: match.code,
-    seq: match.seq,
-    publisherId: match.publisherId,
+    code: channel.code,
+    seq,
+    publisherId: publisher.id,
     updatedAt: new Date(match.updatedAt).toISOString(),
-    ...(match.nextCode && { nextCode: match.nextCode }),
+    ...(nextCode && { nextCode }),
     ...board,
     innings: board.innings.map(withFeed),
     superOvers: board.superOvers.map(withFeed),

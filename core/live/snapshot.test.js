@@ -20,7 +20,7 @@ test("a whole 20-over match with 15 wickets fits 16 KB, and holds no token", () 
   );
   assert.equal(snapshot.balls.length, 12);
   assert.ok(Buffer.byteLength(text) <= 16_000);
-  assert.ok(!text.includes(match.publishToken));
+  assert.ok(!text.includes(match.device.channel.publishToken));
 });
 
 test("a Ball record tells the delivery in full", () => {
@@ -69,10 +69,14 @@ test("a viewer takes a deleted match and a later release's fields, but nothing m
 
 const fixture = (path) => readFileSync(new URL(path, import.meta.url), "utf8");
 const FIRST_RELEASE = JSON.parse(fixture("fixtures/snapshot-1.0.0.json"));
-const SAME_MATCH_TODAY = snapshotOf({
-  ...readMatch(fixture("../record/fixtures/format-1.json")).match,
-  code: "ABC234",
-});
+const SAME_MATCH_TODAY = snapshotOf(
+  readMatch(
+    fixture("../record/fixtures/format-1.json").replace(
+      /"sharedCode":null/,
+      '"sharedCode":"ABC234"'
+    )
+  ).match
+);
 
 test("every field of release 1.0.0 keeps its value", () => {
   const cutTo = (shape, value) => {

@@ -1,46 +1,66 @@
 // Matches as a file that any device can open. See docs/backup.md.
+import CRC32 from "crc-32";
 import { z } from "zod";
-import { forgottenSchema } from "../people/remembered.js";
-import { readMatch, writeMatch } from "./matchText.js";
-import { UNSHARED } from "./sharingFields.js";
+import { withOldVersions } from "./format2.js";
+import { readMatch, writeCopy } from "./matchText.js";
 
 const APP = "live-cricket-scoring";
-const FORMAT = 1;
+const FORMAT = 2;
 
 export const MOST_BACKUP_BYTES = 50_000_000;
 
-const storedBackup = z.object({
-  format: z.literal(FORMAT),
-  forgotten: forgottenSchema,
-  copies: z.array(z.object({ origin: z.guid(), versions: z.array(z.int()), text: z.string() })),
-});
+/** Of the content and not the file, whose spaces and line ends a program may change on the way. */
+const checksumOf = ({ copies, companions }) =>
+  copies.reduce((sum, text) => CRC32.str(text, sum), CRC32.str(JSON.stringify(companions))) >>> 0;
+
+const format2 = z
+  .object({
+    format: z.literal(FORMAT),
+    checksum: z.int(),
+    companions: z.record(z.string(), z.unknown()),
+    copies: z.array(z.string()),
+  })
+  .refine((file) => file.checksum === checksumOf(file))
+  .transform(({ companions, copies }) => ({
+    companions,
+    copies: copies.map((text) => ({ text })),
+  }));
+
+const format1 = z
+  .object({
+    format: z.literal(1),
+    forgotten: z.unknown(),
+    copies: z.array(z.object({ versions: z.array(z.int()), text: z.string() })),
+  })
+  .transform(({ forgotten, copies }) => ({ companions: { forgotten }, copies }));
 
 // An id becomes part of a storage key and an address, and a time is drawn as a date.
 const time = z.int().max(2 ** 48 - 1);
 const identity = z.object({ id: z.guid(), createdAt: time, updatedAt: time });
 
-/** A match and its lineage (backupMerge.js) as a file holds them, with nothing that publishes it. */
-export const packCopy = ({ match, origin, versions }) => ({
-  origin,
-  versions,
-  text: writeMatch({ ...match, ...UNSHARED, publisherId: "", seq: 0 }),
-});
-
-/** Returns `{ match, origin, versions }`, or `{ problem }`: "damaged" or "newer". */
-export function unpackCopy({ text, ...lineage }) {
-  const { match, problem = "damaged" } = readMatch(text);
-  return identity.safeParse(match).success ? { match, ...lineage } : { problem };
+/** What `readMatch` gives, for a copy that has come from elsewhere. */
+export function readCopy({ text, versions = [] }) {
+  const read = readMatch(text);
+  if (!identity.safeParse(read.match).success) return { problem: read.problem ?? "damaged" };
+  const match = withOldVersions(read.match, versions);
+  return match.history === read.match.history ? read : { match, copyText: () => writeCopy(match) };
 }
 
 const escaped = (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, "0")}`;
 
-/** Takes packed `copies`. The text is ASCII, so saving it in another encoding harms no name. */
-export const writeBackup = ({ copies, forgotten = {} }) =>
-  JSON.stringify({ app: APP, format: FORMAT, forgotten, copies }).replace(/[^ -~]/g, escaped);
+/**
+ * `copies` are texts from `writeCopy`, and `companions` whatever else travels, by name. The file is
+ * ASCII, so saving it in another encoding harms no name.
+ */
+export function writeBackup({ copies, companions = {} }) {
+  const content = { companions, copies };
+  const file = { app: APP, format: FORMAT, checksum: checksumOf(content), ...content };
+  return JSON.stringify(file).replace(/[^ -~]/g, escaped);
+}
 
 /**
- * Returns `{ copies, forgotten }`, or `{ problem }`: "empty", "foreign", "newer" or "damaged".
- * The copies are still packed, since checking hundreds of them takes seconds.
+ * Returns `{ copies, companions }`, or `{ problem }`: "empty", "foreign", "newer" or "damaged".
+ * The copies are still to go through `readCopy`, since checking hundreds of them takes seconds.
  */
 export function readBackup(fileText) {
   // This drops a byte-order mark too.
@@ -50,8 +70,7 @@ export function readBackup(fileText) {
     const parsed = JSON.parse(text);
     if (parsed?.app !== APP) return { problem: "foreign" };
     if (parsed.format > FORMAT) return { problem: "newer" };
-    const { copies, forgotten } = storedBackup.parse(parsed);
-    return { copies, forgotten };
+    return (parsed.format === 1 ? format1 : format2).parse(parsed);
   } catch {
     return { problem: text.includes(`"${APP}"`) ? "damaged" : "foreign" };
   }

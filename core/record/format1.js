@@ -7,8 +7,9 @@ import { openingPosition } from "../cricket/replay.js";
 import { blankMatch } from "../cricket/setup.js";
 import { teamOf } from "../cricket/sides.js";
 import { correctionNote } from "../cricket/undo.js";
+import { NEW_DEVICE_STATE, blankChannel } from "./deviceState.js";
+import { oldState } from "./format2.js";
 import { FLAG, NUMBER, NUMBER_OR_NULL, oneOf, rowFormat } from "./rows.js";
-import { sharingFromFormat1 } from "./sharingFields.js";
 
 const eleven = (team) => Array.from({ length: 11 }, (_, place) => team + (place + 1));
 const PLAYER = oneOf(null, ...eleven("A"), ...eleven("B"));
@@ -77,8 +78,7 @@ function convertLog(setup, rows) {
 }
 
 /** Takes each correction back in turn, to note it again between the two logs as converted. */
-function convertCorrections(setup, { entries, corrections }) {
-  const notes = [];
+function* notesNewestFirst(setup, { entries, corrections }) {
   let rows = entries;
   for (const { type, from, to, length, overwritten } of [...corrections].reverse()) {
     if (!(from >= 0 && from <= to && to <= length && length <= rows.length)) {
@@ -86,9 +86,30 @@ function convertCorrections(setup, { entries, corrections }) {
     }
     const after = rows.slice(0, length);
     rows = [...after.slice(0, from), ...overwritten, ...after.slice(to)];
-    notes.unshift(correctionNote(type, convertLog(setup, rows), convertLog(setup, after)));
+    yield correctionNote(type, convertLog(setup, rows), convertLog(setup, after));
   }
-  return notes;
+}
+
+function convertCorrections(setup, stored) {
+  const notes = [];
+  try {
+    for (const note of notesNewestFirst(setup, stored)) notes.push(note);
+  } catch {
+    // Undo then stops short of the damaged correction, and no ball is lost.
+  }
+  return notes.reverse();
+}
+
+/** Format 1 gave every match a code. Only one whose Share screen was opened stays shared. */
+function deviceStateOf({ seq, publisherId, sharedCode, publishedSeq, publishRefused, ...stored }) {
+  if (!sharedCode) return { ...NEW_DEVICE_STATE, seq };
+  return {
+    ...NEW_DEVICE_STATE,
+    seq,
+    channel: { ...blankChannel(stored), posted: publishedSeq > 0, refused: publishRefused },
+    publisher: { id: publisherId, secret: null },
+    shownCode: sharedCode,
+  };
 }
 
 /** Format 1 knew no people, so the same name in the same team is taken to be one. */
@@ -105,14 +126,15 @@ function convertPlayers(unnamed, { names, setup }) {
 
 /** The match, unchecked, from its parsed text. Throws where it makes no sense. */
 export function fromFormat1(stored) {
-  const { id, createdAt, updatedAt, seq, lineupSet, reopened, abandoned } = stored;
+  const { id, createdAt, updatedAt, lineupSet, reopened, abandoned } = stored;
   const { lastBatterAlone, freeHit, ...choices } = stored.setup;
   if (!(choices.playersPerSide <= 11)) throw new RangeError("Too many players.");
   const blank = blankMatch({ ...choices, rules: { lastBatterAlone, freeHit } });
   return {
     ...blank,
-    ...sharingFromFormat1(stored),
-    ...{ id, createdAt, updatedAt, seq, lineupSet, reopened, abandoned },
+    ...{ id, createdAt, updatedAt, lineupSet, reopened, abandoned },
+    history: [oldState(updatedAt)],
+    device: deviceStateOf(stored),
     players: convertPlayers(blank.players, stored),
     entries: convertLog(blank.setup, stored.entries),
     corrections: convertCorrections(blank.setup, stored),

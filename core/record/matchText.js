@@ -1,23 +1,27 @@
 // A match as the text that is stored on the device.
 import { z } from "zod";
 import { CORRECTION_TYPES } from "../cricket/corrections.js";
-import { isPlayable } from "../cricket/legality.js";
 import { LIMITS } from "../cricket/limits.js";
 import { DEFAULT_RULES, areRules } from "../cricket/rules.js";
 import { MODES, TOSS_CHOICES } from "../cricket/setup.js";
 import { PLACE_ID, TEAMS, byTeam } from "../cricket/sides.js";
-import { beforeCorrection } from "../cricket/undo.js";
 import { filingFields } from "../series/filing.js";
+import { NEW_DEVICE_STATE, deviceStateSchema } from "./deviceState.js";
 import { packEntry, unpackEntry } from "./entryRows.js";
 import { fromFormat1 } from "./format1.js";
 import { fromFormat2 } from "./format2.js";
-import { sharingFields } from "./sharingFields.js";
+import { historySchema } from "./history.js";
+import { isSound, withSoundUndo } from "./undoHistory.js";
 
 const FORMAT = 3;
 
 const count = z.int().min(0);
 const place = z.string().regex(PLACE_ID);
-const entries = z.array(z.array(z.int())).transform((rows) => rows.map(unpackEntry));
+// Checked by hand, since a schema for each cell took half the time of reading a match.
+const isRow = (row) => Array.isArray(row) && row.every(Number.isSafeInteger);
+const entries = z
+  .custom((rows) => Array.isArray(rows) && rows.every(isRow))
+  .transform((rows) => rows.map(unpackEntry));
 const someRules = z.record(z.string(), z.unknown()).refine(areRules);
 const toss = { tossWinner: z.enum(TEAMS), tossChoice: z.enum(TOSS_CHOICES) };
 
@@ -51,12 +55,22 @@ const packNote = ({ type, length, changes, setup }) => [
   ...(setup ? [setup] : []),
 ];
 
+/** The notes after the last one that cannot be read. */
+function readableNotes(stored) {
+  const notes = [];
+  try {
+    for (let index = stored.length - 1; index >= 0; index--) notes.push(note.parse(stored[index]));
+  } catch {
+    // Undo then stops short of that correction.
+  }
+  return notes.reverse();
+}
+
 const storedMatch = z.object({
   id: z.string(),
   createdAt: count,
   updatedAt: count,
-  seq: count,
-  ...sharingFields,
+  history: historySchema,
   setup: z.object({
     teams: z.object(byTeam(() => z.string())),
     mode: z.enum(MODES),
@@ -71,13 +85,14 @@ const storedMatch = z.object({
     z.object({ striker: place, nonStriker: place.nullable(), bowler: place })
   ),
   ...filingFields,
-  playerOfTheMatch: place.nullable().default(null),
+  playerOfTheMatch: place.nullable(),
   lineupSet: z.boolean(),
-  follows: z.object({ id: z.string(), shares: z.boolean() }).optional(),
   reopened: z.boolean(),
   abandoned: z.boolean(),
   entries,
-  corrections: z.array(note),
+  corrections: z.unknown().transform(readableNotes),
+  // A copy that travels has none, and damage here must not cost the match.
+  device: deviceStateSchema.catch(NEW_DEVICE_STATE),
 });
 
 const packMatch = (match) => ({
@@ -89,39 +104,28 @@ const packMatch = (match) => ({
 
 export const writeMatch = (match) => JSON.stringify(packMatch(match));
 
-function knowsItsPlayers({ setup, entries: log, players }) {
-  const added = log.filter(({ type }) => type === "addPlayer").map(({ player }) => player);
-  return [...setup.sides.A, ...setup.sides.B, ...added].every((id) => id in players);
+/** A copy arrives finished, as a Reopen is no change to what was scored. */
+const travelling = (stored, device) => JSON.stringify({ ...stored, reopened: false, device });
+
+/** The match as it travels: what was scored, and of this device's state only what is `passedOn`. */
+export const writeCopy = (match, passedOn) => travelling(packMatch(match), passedOn);
+
+function upgraded(parsed) {
+  if (parsed.format === 1) return packMatch(fromFormat1(parsed));
+  return parsed.format === 2 ? fromFormat2(parsed) : parsed;
 }
 
-const liesWithin = ({ length, changes }, log) =>
-  length <= log.length &&
-  changes.every((each, index) => each.at + each.count <= (changes[index + 1]?.at ?? length));
-
-/** Whether the match can be played, and so can every match that Undo leads back to. */
-function isSound(match) {
-  let version = match;
-  while (knowsItsPlayers(version) && isPlayable(version.setup, version.entries)) {
-    if (version.corrections.length === 0) return true;
-    if (!liesWithin(version.corrections.at(-1), version.entries)) return false;
-    version = beforeCorrection(version);
-  }
-  return false;
-}
-
-/** Returns `{ match }`, or `{ problem }`: "newer" for a later release's format, else "damaged". */
+/**
+ * Returns `{ match }`, or `{ problem }`: "newer" for a later release's format, else "damaged".
+ * Beside a match, `copyText()` is a quicker `writeCopy` of it.
+ */
 export function readMatch(text) {
   try {
-    const parsed = JSON.parse(text);
-    if (parsed.format > FORMAT) return { problem: "newer" };
-    const stored =
-      parsed.format === 2
-        ? fromFormat2(parsed)
-        : parsed.format === 1
-          ? packMatch(fromFormat1(parsed))
-          : parsed;
+    const stored = upgraded(JSON.parse(text));
+    if (stored.format > FORMAT) return { problem: "newer" };
     const match = storedMatch.parse(stored);
-    return stored.format === FORMAT && isSound(match) ? { match } : { problem: "damaged" };
+    if (stored.format !== FORMAT || !isSound(match)) return { problem: "damaged" };
+    return { match: withSoundUndo(match), copyText: () => travelling(stored) };
   } catch {
     return { problem: "damaged" };
   }

@@ -3,10 +3,11 @@ import { readFileSync } from "node:fs";
 import { test } from "node:test";
 import { generatedMatch } from "../../testing/generatedMatch.js";
 import { playOn, playScript } from "../../tools/script.js";
-import { act, scoreboardOf } from "../cricket/index.js";
+import { act, scoreboardOf, undoTarget } from "../cricket/index.js";
 import { ENTRY_TYPES } from "../cricket/entries.js";
 import { writeMark } from "../cricket/notation.js";
 import { readMatch, writeMatch } from "./matchText.js";
+import { isSound, withSoundUndo } from "./undoHistory.js";
 
 // Holds every kind of entry. Every release must open it, so it is never rewritten.
 const FORMAT_1 = readFileSync(new URL("fixtures/format-1.json", import.meta.url), "utf8");
@@ -95,7 +96,7 @@ test("a 20-over Detailed match with the longest names takes at most 10 KB", () =
   assert.ok(Buffer.byteLength(writeMatch({ ...match, players })) <= 10_000);
 });
 
-test("a damaged Undo history is caught on reading, in either format", () => {
+test("a damaged Undo history costs no ball, in either format", () => {
   const first = JSON.parse(FORMAT_1);
   const [edit, replace] = first.corrections;
   const second = JSON.parse(writeMatch(readMatch(FORMAT_1).match));
@@ -110,8 +111,18 @@ test("a damaged Undo history is caught on reading, in either format", () => {
     { ...second, corrections: [[type, length, [[0, 1, [strayBatter]]]], later] },
     { ...second, corrections: [[type, length, [], { rules: { oneBatter: true } }], later] },
   ];
-  for (const stored of damaged)
-    assert.deepEqual(readMatch(JSON.stringify(stored)), { problem: "damaged" });
+  const { entries } = readMatch(FORMAT_1).match;
+  for (const stored of [...damaged, { ...second, corrections: [7, later] }]) {
+    let { match } = readMatch(JSON.stringify(stored));
+    assert.deepEqual(match.entries, entries);
+    let corrections = 0;
+    while (undoTarget(match)) {
+      corrections += Number(match.corrections.includes(undoTarget(match)));
+      match = withSoundUndo(act(match, { type: "undo" }).match);
+      assert.ok(isSound(match));
+    }
+    assert.ok(corrections < 2);
+  }
 });
 
 test("100 corrections, each moving the strike from the first overs on, add at most 20 KB", () => {

@@ -21,6 +21,7 @@ export const linking = {
       MatchSetup: "match/:id/setup",
       Scorecard: { path: "match/:id/scorecard", screens: tabs },
       Share: "match/:id/share",
+      Versions: "match/:id/versions",
       TakeOver: "score/:code",
       Series: {
         path: "series/:id",

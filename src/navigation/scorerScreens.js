@@ -4,6 +4,7 @@ import MatchScreen from "../screens/scorer/Match.js";
 import MatchSetupScreen from "../screens/scorer/MatchSetup.js";
 import ScorecardScreen from "../screens/scorer/Scorecard.js";
 import ShareScreen from "../screens/scorer/Share.js";
+import VersionsScreen from "../screens/scorer/Versions.js";
 
 export { default as People } from "../screens/home/People.js";
 export { default as Series } from "../screens/organiser/Series.js";
@@ -14,3 +15,4 @@ export const Match = withMatch(MatchScreen);
 export const MatchSetup = withMatch(MatchSetupScreen);
 export const Scorecard = withMatch(ScorecardScreen);
 export const Share = withMatch(ShareScreen);
+export const Versions = withMatch(VersionsScreen);

@@ -1,6 +1,8 @@
 import { createLiveApi } from "../api/liveApi.js";
 import { SERVER_URL } from "../config/serverUrl.js";
 import { createBackup } from "./backup/backup.js";
+import { copiesFromRelease2 } from "./copies/fromRelease2.js";
+import { createInbox } from "./copies/inbox.js";
 import { createDigestStore } from "./digests/digestStore.js";
 import { confirmClosing, onBackground, onWake } from "./hostEvents";
 import { createFollowedMatches } from "./live/followedMatches.js";
@@ -28,8 +30,11 @@ export function createServices({
   const matchDraft = createMatchDraft(saver);
   const digests = createDigestStore({ storage, matches });
   const people = createPeopleStore({ saver, digests });
-  const publisher = createPublisher({ api, matches, outbox });
+  const publisher = createPublisher({ api, saver, matches, outbox });
+  const inbox = createInbox({ storage, matches, outbox });
   const followed = createFollowedMatches({ api, storage });
+  const companions = { ...people.companions };
+  let upgrade;
 
   return {
     api,
@@ -42,8 +47,8 @@ export function createServices({
     matchDraft,
     people,
     publisher,
-    backup: createBackup({ saver, matches, people }),
-    handOver: createHandOver({ api, storage, matches }),
+    backup: createBackup({ matches, inbox, companions, upgraded: () => upgrade }),
+    handOver: createHandOver({ api, storage, matches, inbox, outbox }),
 
     /** A follower whose `run` starts it and returns a function that stops it. */
     follow(code, served) {
@@ -74,7 +79,10 @@ export function createServices({
         storage.onOtherTabWrite(followed.otherTabWrote),
         storage.onOtherTabWrite(matches.otherTabWrote),
       ];
-      outboxFromRelease1({ storage, saver, outbox }).then(publisher.resume, publisher.resume);
+      const listed = outboxFromRelease1({ storage, saver, outbox });
+      listed.then(publisher.resume, publisher.resume);
+      // What cannot be done now is tried again at the next launch.
+      upgrade = listed.then(() => copiesFromRelease2({ storage, matches, inbox })).catch(() => {});
       return () => stops.forEach((each) => each());
     },
   };

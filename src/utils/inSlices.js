@@ -17,3 +17,8 @@ export async function inSlices(items, visit, onProgress) {
   }
   return results;
 }
+
+export const batchesOf = (items, size) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size)
+  );

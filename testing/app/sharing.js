@@ -10,14 +10,15 @@ export async function scoring(faults) {
   const id = phone.create();
   phone.publisher.share(id);
   const match = () => phone.viewOf(id).match;
+  const channel = () => match().device.channel;
   async function enter(script) {
     phone.enter(id, script);
     await wait();
   }
   await enter("start");
-  const published = () => server.snapshotAt(match().code);
+  const published = () => server.snapshotAt(channel().code);
   const status = () => phone.publisher.view.getState()[id]?.state;
-  return { server, phone, id, match, enter, published, status };
+  return { server, phone, id, match, channel, enter, published, status };
 }
 
 export const outboxKeys = async () =>

@@ -6,6 +6,7 @@ import { matchesText } from "../matches/index.js";
 
 const LIMIT = `${MOST_BACKUP_BYTES / 1e6} MB`;
 const MOST_NAMED = 3;
+const NEED_A_LOOK = ["rival", "deleted", "unreadable"];
 
 const refused = (cause) => `${cause} Nothing was changed.`;
 
@@ -24,7 +25,9 @@ const PROBLEMS = {
 const VERDICTS = {
   new: (count) => `Added ${count}.`,
   newer: (count) => `Brought ${count} up to date.`,
-  rival: (count, names) => `Kept both copies of ${count} changed here and in the file: ${names}.`,
+  rival: (count, names) => `Found two versions of ${count}: ${names}. Choose one to keep.`,
+  deleted: (count, names) => `Left out ${count} that you deleted: ${names}.`,
+  unreadable: (count, names) => `Left ${count} as a newer app saved it here: ${names}.`,
   older: (count) => `Kept this device's later version of ${count}.`,
   same: (count) => `Already here: ${count}.`,
 };
@@ -46,7 +49,7 @@ export function noticeFor({ problem, merged = [], packed, unreadable }) {
     ...mergedLines(merged),
     PROBLEMS[problem],
   ];
-  const needsALook = unreadable > 0 || merged.some(({ verdict }) => verdict === "rival");
+  const needsALook = unreadable > 0 || merged.some(({ verdict }) => NEED_A_LOOK.includes(verdict));
   return {
     text: lines.filter(Boolean).join("\n") || "This file holds no matches.",
     tint: problem ? "danger" : needsALook ? "caution" : "good",

@@ -1,13 +1,31 @@
-import { Button, Label, Screen, ScrollBody } from "../../components/index.js";
+import { useState } from "react";
+import { carriedOn } from "../../../core/live/sharing.js";
+import { Button, Confirmation, Label, Screen, ScrollBody, Sheet } from "../../components/index.js";
 import { SaveNotices } from "../../features/matches/index.js";
 import { MatchGlance } from "../../features/sharing/index.js";
 
+const CARRY_ON =
+  "Do this if the other phone has stopped. You go on from the score here, without any balls that it scored. To share it, you get a new code.";
+
 /** In place of the pad, once another phone has taken over. Props: match, saved, navigation. */
 export default function HandedOver({ match, saved, navigation }) {
-  const { id, code } = match;
+  const [isAsking, setAsking] = useState(false);
+  const code = match.device.handedOver.lastCode;
   const follow = () => navigation.navigate("LiveView", { code });
+  const close = () => setAsking(false);
+  const sheet = isAsking && (
+    <Sheet onDismiss={close}>
+      <Confirmation
+        title="Carry on here?"
+        text={CARRY_ON}
+        label="Carry on"
+        onClose={close}
+        onConfirm={() => saved.apply(carriedOn)}
+      />
+    </Sheet>
+  );
   return (
-    <Screen title="Handed Over">
+    <Screen title="Handed Over" sheet={sheet}>
       <ScrollBody footer={code && <Button label="Follow live" onPress={follow} />}>
         <SaveNotices saved={saved} className="" />
         <MatchGlance match={match} />
@@ -17,8 +35,9 @@ export default function HandedOver({ match, saved, navigation }) {
         <Button
           label="Scorecard of this copy"
           variant="outline"
-          onPress={() => navigation.navigate("Scorecard", { id })}
+          onPress={() => navigation.navigate("Scorecard", { id: match.id })}
         />
+        <Button label="Carry on here" variant="outline" onPress={() => setAsking(true)} />
       </ScrollBody>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { awaited, fixtureText, isClosed, scoreboardOf } from "../../../core/cricket/index.js";
+import { isHandedOver } from "../../../core/live/sharing.js";
 import { Announcement, Button, IconButton, Label, Screen } from "../../components/index.js";
 import { SaveNotices } from "../../features/matches/index.js";
 import { ResultBand, ScorecardTabs } from "../../features/scorecard/index.js";
@@ -19,7 +20,7 @@ export default function Scorecard({ match, saved, navigation }) {
   const { flow, sheet, notice } = useScoringFlow(saved, match);
   const board = scoreboardOf(match);
   const closed = isClosed(board.state);
-  const canScore = !match.moved;
+  const canScore = !isHandedOver(match);
 
   const toScoring = () => navigation.popTo("Match", { id });
 

@@ -10,7 +10,7 @@ import {
   MatchOver,
   useScoringFlow,
 } from "../../features/scoring/index.js";
-import { PublishingLabel } from "../../features/sharing/index.js";
+import { PublishingLabel, StoppedNotice } from "../../features/sharing/index.js";
 
 const STAGES = {
   live: { title: "Scoring", Stage: InPlay },
@@ -27,15 +27,12 @@ export default function Scoring({ match, saved, navigation }) {
   const closed = isClosed(board.state);
   const { title, Stage } = STAGES[board.state];
   const toScorecard = () => navigation.navigate("Scorecard", { id });
+  const toShare = () => navigation.navigate("Share", { id });
 
   const actions = (
     <>
       {!closed && <IconButton icon="list" label="Scorecard" onPress={toScorecard} />}
-      <IconButton
-        icon="share-social-outline"
-        label="Share"
-        onPress={() => navigation.navigate("Share", { id })}
-      />
+      <IconButton icon="share-social-outline" label="Share" onPress={toShare} />
       <MenuButton flow={flow} />
     </>
   );
@@ -44,6 +41,7 @@ export default function Scoring({ match, saved, navigation }) {
     <>
       <Screen title={title} subtitle={<PublishingLabel id={id} />} actions={actions} sheet={sheet}>
         <SaveNotices saved={saved} />
+        <StoppedNotice id={id} onNewCode={toShare} />
         <Stage match={match} board={board} flow={flow} notice={notice} onScorecard={toScorecard} />
       </Screen>
       <Announcement text={lastDone && `${notice ?? `${lastDone}.`} ${spokenScore(board)}`} />

@@ -1,6 +1,6 @@
 import { useEffect, useLayoutEffect, useState } from "react";
 import { fixtureText, isClosed, scoreboardOf } from "../../../core/cricket/index.js";
-import { isShared } from "../../../core/record/sharingFields.js";
+import { channelOf, isHandedOver, isShared } from "../../../core/live/sharing.js";
 import { Button, Label, Row, Screen, ScrollBody, raiseTapShield } from "../../components/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { ResultBand, ShareResult } from "../../features/scorecard/index.js";
@@ -11,7 +11,8 @@ import { HandOverSheet, SharePanel, StopSharingSheet } from "../../features/shar
  * have its result posted, so it waits to be asked. Props: match, saved, navigation.
  */
 export default function Share({ match, saved, navigation }) {
-  const { id, moved } = match;
+  const { id } = match;
+  const moved = isHandedOver(match);
   const { api, publisher } = useServices();
   const [sheet, setSheet] = useState(null);
   const board = scoreboardOf(match);
@@ -29,7 +30,7 @@ export default function Share({ match, saved, navigation }) {
     navigation.goBack();
   }
   const close = () => setSheet(null);
-  const sheets = {
+  const sheets = isShared(match) && {
     handOver: <HandOverSheet match={match} onClose={close} />,
     stop: <StopSharingSheet onConfirm={stop} onClose={close} />,
   };
@@ -54,7 +55,7 @@ export default function Share({ match, saved, navigation }) {
           {api && (
             <Row
               label="Hand over scoring"
-              detail={match.handOverKey && "A scorer's link is out."}
+              detail={channelOf(match).handOverKey && "A scorer's link is out."}
               icon="phone-portrait-outline"
               onPress={() => setSheet("handOver")}
             />

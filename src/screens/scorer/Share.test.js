@@ -80,7 +80,7 @@ test("a scorer's link that opens the app leads to its match", async () => {
   const code = first.publisher.share(id);
   first.handOver.offer(id);
   await pause();
-  const address = `livecricket://score/${code}#${first.viewOf(id).match.handOverKey}`;
+  const address = `livecricket://score/${code}#${first.viewOf(id).match.device.channel.handOverKey}`;
   Linking.getInitialURL.mockResolvedValueOnce(address);
   await openApp(server.api);
   await tap("Take over scoring", "6");

@@ -1,135 +1,106 @@
 import pLimit from "p-limit";
+import { z } from "zod";
 import { createStore } from "zustand/vanilla";
-import { compareCopies, contentOf, joinedLineage } from "../../../core/record/backupMerge.js";
 import {
   MOST_BACKUP_BYTES,
-  packCopy,
   readBackup,
-  unpackCopy,
+  readCopy,
   writeBackup,
 } from "../../../core/record/backupText.js";
-import { inSlices } from "../../utils/inSlices.js";
-import { newMatchId } from "../identity.js";
-import { createLineages } from "./lineages.js";
+import { batchesOf, inSlices } from "../../utils/inSlices.js";
+import { createMerger, factsOf } from "./merger.js";
+
+const BATCH = 100;
+
+/** A match's own version, and then any that its user has yet to choose between. */
+const copiesOf = ({ match, copyText }) => (match ? [copyText(), ...match.device.rivals] : null);
 
 /**
- * Makes and opens backup files, one at a time. The work outlasts the screen that began it, so
- * `view` holds its `progress`, `{ stage, done, total }`, and then its `report`, with any of:
+ * Makes and opens backup files, one at a time. `companions` is all else that a whole backup holds,
+ * by name: each has a `schema`, its `value()`, and `adopt(value)` to take in another's.
+ * `upgraded()` resolves once what an earlier release stored is ready.
+ *
+ * The work outlasts the screen that began it, so `view` holds its `progress`,
+ * `{ stage, done, total }`, and then its `report`, with any of:
  * - problem: that of a file that was refused, or "storage" when the device's failed
- * - merged: `{ verdict, teams }` for each match of a file, as far as it was opened
+ * - merged: what merger.js says of each match of a file, as far as it was opened
  * - packed, unreadable: how many matches a backup holds, and how many it had to leave out
  */
-export function createBackup({ saver, matches, people }) {
+export function createBackup({ matches, inbox, companions, upgraded }) {
   const view = createStore(() => ({ progress: null, report: null }));
-  const lineages = createLineages(saver);
+  const mergeAll = createMerger({ matches, inbox });
   const inTurn = pLimit(1);
+  const named = Object.entries(companions);
+  const companionsSchema = z
+    .object(Object.fromEntries(named.map(([name, { schema }]) => [name, schema])))
+    .partial();
 
   const showing = (stage) => (count) => view.setState({ progress: { stage, ...count } });
   const reported = (work) =>
-    inTurn(() => {
+    inTurn(async () => {
       view.setState({ report: null });
+      await upgraded();
       return work().finally(() => view.setState({ progress: null }));
     });
 
-  async function listMatches() {
-    await Promise.all([matches.refresh(), lineages.load()]);
-    const { status, ids } = matches.view.getState();
-    if (status !== "ready") throw new Error("The matches could not be listed.");
-    return ids;
-  }
-
-  /** Null for a match that cannot be read. */
-  async function readCopy(id) {
-    const { match } = await matches.read(id);
-    return match ? { match, ...lineages.of(id) } : null;
-  }
-
-  async function pack(id) {
-    const copy = await readCopy(id).catch(() => null);
-    if (!copy) return null;
-    lineages.note(id, joinedLineage(copy));
-    return packCopy({ ...copy, ...lineages.of(id) });
+  async function readersOfAll() {
+    const readers = [];
+    for (const ids of batchesOf(await matches.allIds(), BATCH)) {
+      // One text that the device cannot give must not cost the others in its batch.
+      const singly = () => ids.map((id) => () => matches.read(id).catch(() => ({})));
+      readers.push(...(await matches.readers(ids).catch(singly)));
+    }
+    return readers;
   }
 
   async function textOfAll() {
-    const ids = await listMatches();
-    const copies = (await inSlices(ids, pack, showing("packing"))).filter(Boolean);
-    const text = writeBackup({ copies, forgotten: people.forgotten() });
+    const pack = async (read) => copiesOf(await read());
+    const all = await inSlices(await readersOfAll(), pack, showing("packing"));
+    const packed = all.filter(Boolean);
+    const values = await Promise.all(named.map(async ([name, each]) => [name, await each.value()]));
+    const text = writeBackup({ copies: packed.flat(), companions: Object.fromEntries(values) });
     if (text.length > MOST_BACKUP_BYTES) {
       view.setState({ report: { problem: "overfull" } });
       throw new RangeError("No device would open this backup.");
     }
-    await lineages.save();
-    view.setState({ report: { packed: copies.length, unreadable: ids.length - copies.length } });
+    view.setState({ report: { packed: packed.length, unreadable: all.length - packed.length } });
     return text;
   }
 
   async function textOfMatch(id) {
-    await lineages.load();
-    const copy = await pack(id);
-    if (!copy) throw new Error("The match could not be read.");
-    await lineages.save();
-    return writeBackup({ copies: [copy] });
+    await upgraded();
+    const copies = copiesOf(await matches.read(id));
+    if (!copies) throw new Error("The match could not be read.");
+    return writeBackup({ copies });
   }
 
-  /** It keeps its code, so its viewers see the change. False if it has just been changed here. */
-  async function replace(held, offered) {
-    const saved = matches.open(held.id);
-    await saved.sync();
-    saved.update(({ updatedAt }) => updatedAt === held.updatedAt && contentOf(offered));
-    await saved.flush();
-    const { match, unsaved } = saved.view.getState();
-    if (unsaved) throw new Error("The match could not be saved.");
-    return match?.updatedAt === offered.updatedAt;
-  }
-
-  /** `kin` lists the ids of the device's matches with the same origin, and gains any that is added. */
-  async function merge(offered, kin) {
-    const held = (await Promise.all(kin.map(readCopy))).filter(Boolean);
-    const { verdict, copy, match = offered.match } = compareCopies(offered, held);
-    if (verdict === "newer" && !(await replace(copy.match, match))) return merge(offered, kin);
-    if (copy) {
-      lineages.note(copy.match.id, joinedLineage(copy, offered));
-    } else {
-      const id = kin.includes(match.id) ? newMatchId(match.createdAt) : match.id;
-      lineages.note(id, joinedLineage(offered));
-      // Only its lineage ties such a copy to its origin, so that has to reach the disk first.
-      if (id !== offered.origin) await lineages.save();
-      kin.push(await matches.add({ ...match, id }));
-      lineages.note(kin.at(-1), joinedLineage(offered));
+  /** Resolves to a report. What is merged before the device's storage fails stays. */
+  async function merge(arrivals, { before = async () => {}, ...options } = {}) {
+    const merged = new Map();
+    try {
+      await before();
+      await mergeAll(arrivals, merged, { ...options, onProgress: showing("merging") });
+      return { merged: [...merged.values()] };
+    } catch {
+      return { merged: [...merged.values()], problem: "storage" };
     }
-    return { verdict, teams: match.setup.teams };
-  }
-
-  async function mergeAll(copies, onMerged) {
-    const ids = await listMatches();
-    await lineages.keepOnly(ids);
-    const kinByOrigin = {};
-    const kinOf = ({ origin }) => (kinByOrigin[origin] ??= []);
-    ids.forEach((id) => kinOf(lineages.of(id)).push(id));
-    const heldBefore = new Set(Object.keys(kinByOrigin));
-    async function mergeOne(packed) {
-      const merged = await merge(unpackCopy(packed), kinOf(packed));
-      // Two rivals in one file are both simply new to a device that had neither.
-      onMerged(heldBefore.has(packed.origin) ? merged : { ...merged, verdict: "new" });
-    }
-    await inSlices(copies, mergeOne, showing("merging")).finally(lineages.save);
   }
 
   async function open({ size, text }) {
     if (size > MOST_BACKUP_BYTES) return { problem: "oversized" };
     const backup = await text().then(readBackup, () => ({ problem: "unopened" }));
     if (backup.problem) return backup;
-    const check = (packed) => unpackCopy(packed).problem;
-    const problem = (await inSlices(backup.copies, check, showing("checking"))).find(Boolean);
-    if (problem) return { problem };
+    const theirs = companionsSchema.safeParse(backup.companions).data;
+    if (!theirs) return { problem: "damaged" };
+    const check = (packed) => factsOf(readCopy(packed));
+    const arrivals = await inSlices(backup.copies, check, showing("checking"));
+    const refused = arrivals.find(({ problem }) => problem);
+    if (refused) return refused;
 
-    const merged = [];
-    await people.adoptForgotten(backup.forgotten);
-    return mergeAll(backup.copies, (one) => merged.push(one)).then(
-      () => ({ merged }),
-      () => ({ merged, problem: "storage" })
-    );
+    async function adoptCompanions() {
+      for (const [name, value] of Object.entries(theirs)) await companions[name].adopt(value);
+    }
+    return merge(arrivals, { before: adoptCompanions });
   }
 
   return {
@@ -139,6 +110,21 @@ export function createBackup({ saver, matches, people }) {
 
     /** Takes `{ size, text() }`, and never rejects. Nothing is stored until all of it is checked. */
     open: (file) => reported(async () => view.setState({ report: await open(file) })),
+
+    /** Adds these matches of the last report, which were left out as they had been deleted here. */
+    bringBack(ids) {
+      const { merged = [] } = view.getState().report ?? {};
+      const wanted = merged.filter(({ id, left }) => left && ids.includes(id));
+      return reported(async () => {
+        const report = await merge(
+          wanted.flatMap(({ left }) => left),
+          { evenIfDeleted: true }
+        );
+        const others = merged.filter(({ id }) => !report.merged.some((each) => each.id === id));
+        view.setState({ report: { ...report, merged: [...others, ...report.merged] } });
+      });
+    },
+
     dismissReport: () => view.setState({ report: null }),
   };
 }

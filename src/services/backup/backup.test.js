@@ -1,76 +1,11 @@
 import { readFileSync } from "node:fs";
+import { following } from "../../../core/live/sharing.js";
 import { filingIn } from "../../../core/series/filing.js";
-import { scoreLine, scoreboardOf } from "../../../core/cricket/index.js";
-import { wait } from "../../../testing/app/phone.js";
-import { readAction } from "../../../tools/script.js";
-import { createServices } from "../createServices.js";
+import { finished, newDevice } from "../../../testing/app/devices.js";
+import { createStandIn } from "../../../testing/standIn.js";
 
 const FIXTURE = readFileSync("core/record/fixtures/backup-1.json", "utf8");
-
-async function finished(work) {
-  await wait(100);
-  return work;
-}
-
-/** A device with a storage of its own, which takes `disk.writes` more writes. */
-async function newDevice(disk = { texts: new Map(), writes: Infinity }) {
-  const { texts } = disk;
-  async function update(key, textFor) {
-    const text = textFor(texts.get(key) ?? null);
-    if (text === null) texts.delete(key);
-    else if (disk.writes-- > 0) texts.set(key, text);
-    else throw new Error("database or disk is full");
-  }
-  const storage = {
-    update,
-    read: async (key) => texts.get(key) ?? null,
-    readMany: async (keys) => keys.map((key) => texts.get(key) ?? null),
-    write: (key, text) => update(key, () => text),
-    remove: (key) => update(key, () => null),
-    namesUnder: async (prefix) =>
-      [...texts.keys()]
-        .filter((key) => key.startsWith(prefix))
-        .map((key) => key.slice(prefix.length)),
-    onOtherTabWrite: () => () => {},
-  };
-  const services = createServices({ storage, api: null });
-  const { matches, backup } = services;
-  services.run();
-  await wait();
-  const device = {
-    ...services,
-    disk,
-    async play(id, ...actions) {
-      await finished(matches.open(id).sync());
-      for (const action of actions) {
-        const { refusal } = matches.open(id).dispatch(action.type ? action : readAction(action));
-        expect(refusal).toBeUndefined();
-      }
-      return finished(id);
-    },
-    begin: (...actions) =>
-      device.play(matches.create({ overs: 5, playersPerSide: 5 }), "start", ...actions),
-    save: () => finished(backup.textOfAll()),
-    /** Resolves to each match's verdict, and then any problem. */
-    async open(text, size = text.length) {
-      await finished(backup.open({ size, text: async () => text }));
-      const { merged = [], problem = [] } = backup.view.getState().report;
-      return merged
-        .map(({ verdict }) => verdict)
-        .sort()
-        .concat(problem)
-        .join();
-    },
-    async scores() {
-      const scores = [];
-      await matches.readEach(({ match, problem }) =>
-        scores.push(problem ?? scoreLine(scoreboardOf(match).innings[0]))
-      );
-      return scores.sort();
-    },
-  };
-  return device;
-}
+const FILING = { type: "series", filing: filingIn({ id: "cup", name: "Cup" }) };
 
 async function twoWithOneMatch() {
   const [one, other] = [await newDevice(), await newDevice()];
@@ -84,8 +19,8 @@ test("a file of format 1 opens whole, and twice adds nothing", async () => {
   const device = await newDevice();
   expect(await device.open(FIXTURE)).toBe("new,new");
   expect(await device.open(FIXTURE)).toBe("same,same");
-  const relaunched = await newDevice(device.disk);
-  expect(await relaunched.scores()).toEqual(["11/1 (0.3)", "2/0 (0.1)"]);
+  const relaunched = await device.restarted();
+  expect(await relaunched.scores()).toEqual(["12/0 (0.2)", "2/0 (0.1)"]);
   const { match } = await relaunched.matches.read(relaunched.matches.view.getState().ids[1]);
   expect(match).toMatchObject({
     filing: { name: "Diwali Cup" },
@@ -121,7 +56,7 @@ test.each([
   ["damaged", withLastMatch({ entries: [[99]] })],
   ["damaged", withLastMatch({ id: "../settings" })],
   ["damaged", withLastMatch({ createdAt: 9e15 })],
-  ["newer", JSON.stringify({ ...JSON.parse(FIXTURE), format: 2 })],
+  ["newer", JSON.stringify({ ...JSON.parse(FIXTURE), format: 3 })],
   ["newer", withLastMatch({ format: 4 })],
   ["oversized", FIXTURE, 50_000_001],
 ])("a file that is %s changes nothing (%#)", async (problem, ...file) => {
@@ -131,14 +66,29 @@ test.each([
   expect(device.disk.texts).toEqual(before);
 });
 
-test("no file holds a code, token, key or device id", async () => {
-  const device = await newDevice();
+test("a file with any one digit changed is refused", async () => {
+  const [one, other] = [await newDevice(), await newDevice()];
+  await one.begin("4", "6", "0 bowled");
+  const file = await one.save();
+  const places = [...file.matchAll(/\d/g)].map(({ index }) => index);
+  expect(places.length).toBeGreaterThan(100);
+  for (const at of places) {
+    const changed = file.slice(0, at) + ((Number(file[at]) + 1) % 10) + file.slice(at + 1);
+    expect(await other.open(changed)).toMatch(/^(damaged|newer)$/);
+  }
+  expect(await other.open(JSON.stringify(JSON.parse(file), null, 2))).toBe("new");
+});
+
+test("no file holds a code, token, key, secret or device id", async () => {
+  const device = await newDevice({ server: createStandIn() });
   const id = await device.begin("4");
-  const secrets = { code: "QWERTY", nextCode: "ZXCVBN", publishToken: "t0ken", handOverKey: "k3y" };
-  device.matches.open(id).update(() => secrets);
+  const { code, key } = await device.offer(id);
+  const { channel, publisher } = (await device.match(id)).device;
   const files = (await device.save()) + (await finished(device.backup.textOfMatch(id)));
   expect(files).toContain(id);
-  for (const secret of [...Object.values(secrets), device.settings.view.getState().deviceId]) {
+  const { deviceId } = device.settings.view.getState();
+  for (const secret of [code, key, channel.publishToken, publisher.secret, deviceId]) {
+    expect(secret).toEqual(expect.any(String));
     expect(files).not.toContain(secret);
   }
 });
@@ -155,30 +105,87 @@ test.each([
   await other.play(id, ...actions);
   expect(await other.open(first)).toBe("older");
   expect(await one.open(await other.save())).toBe("newer");
-  const relaunched = await newDevice(one.disk);
+  const relaunched = await one.restarted();
   expect(await relaunched.open(first)).toBe("older");
   expect([await relaunched.scores(), await other.scores()]).toEqual([[score], [score]]);
 });
 
-test("changes on both sides are both kept, once, however the files go round", async () => {
+test("an untouched backup from a phone whose clock is fast does not reverse an Undo", async () => {
+  const [fast, other] = [await newDevice(), await newDevice()];
+  jest.setSystemTime(Date.now() + 300_000);
+  const id = await fast.begin("4", "6");
+  await other.open(await fast.save());
+  jest.setSystemTime(Date.now() - 300_000);
+  await other.play(id, "undo");
+  expect([await other.open(await fast.save()), await other.scores()]).toEqual([
+    "older",
+    ["4/0 (0.1)"],
+  ]);
+});
+
+test("changes on both sides are two versions of one match, however the files go round", async () => {
   const { one, other, id, first } = await twoWithOneMatch();
   await one.play(id, "undo");
   await other.play(id, "6");
-  const theirs = await other.save();
-  expect(await one.open(theirs)).toBe("rival");
-  const again = await newDevice(one.disk);
-  expect([await again.open(theirs), await again.open(first)]).toEqual(["same", "older"]);
-
+  expect([await one.open(await other.save()), await one.open(first)]).toEqual(["rival", "older"]);
   await other.play(id, "1");
-  expect(await again.open(await other.save())).toBe("newer");
-  expect(await other.open(await again.save())).toBe("rival,same");
-  expect(await again.open(await other.save())).toBe("same,same");
+  const again = await one.restarted();
+  expect(await again.open(await other.save())).toBe("rival");
   const third = await newDevice();
-  expect(await third.open(await again.save())).toBe("new,new");
-  expect(await third.open(await other.save())).toBe("same,same");
-  for (const device of [again, other, third]) {
-    expect(await device.scores()).toEqual(["0/0 (0.0)", "11/0 (0.3)"]);
-  }
+  for (const device of [third, other]) expect(await device.open(await again.save())).toBe("rival");
+  expect([await again.scores(), await third.scores(), await other.scores()]).toEqual([
+    ["0/0 (0.0) or 11/0 (0.3)"],
+    ["0/0 (0.0) or 11/0 (0.3)"],
+    ["11/0 (0.3) or 0/0 (0.0)"],
+  ]);
+});
+
+test.each(["0/0 (0.0)", "10/0 (0.2)"])("choosing %s settles it on every device", async (score) => {
+  const { one, other, id } = await twoWithOneMatch();
+  await one.play(id, "undo");
+  await other.play(id, "6");
+  const files = [await one.save(), await other.save()];
+  await one.open(files[1]);
+  await other.open(files[0]);
+  await one.keep(id, score);
+  for (const file of files) expect(await one.open(file)).toMatch(/^(same|older)$/);
+  await other.open(await one.save());
+  expect([await one.scores(), await other.scores()]).toEqual([[score], [score]]);
+});
+
+test.each([
+  ["a Reopen that is finished", ["reopen", "finish"]],
+  ["filing", [FILING]],
+  ["saying who is who", [{ type: "rename", player: "A1", name: "Player 1", person: "someone" }]],
+])("%s is no change, so a later correction still replaces the match", async (_name, actions) => {
+  const { one, other, id } = await twoWithOneMatch();
+  await one.play(id, "end", "start", "end");
+  await other.open(await one.save());
+  await one.play(id, ...actions);
+  const { filing } = await one.match(id);
+  expect(await other.open(await one.save())).toBe("same");
+  await other.play(id, "reopen", "edit 1 6", "finish");
+  expect(await one.open(await other.save())).toBe("newer");
+  expect(await one.match(id)).toMatchObject({ filing, entries: (await other.match(id)).entries });
+});
+
+test("a later copy stays filed where the old one was", async () => {
+  const { one, other, id } = await twoWithOneMatch();
+  await one.play(id, FILING);
+  await other.play(id, "6", { ...FILING, filing: filingIn({ id: "other", name: "Other" }) });
+  expect(await one.open(await other.save())).toBe("newer");
+  expect((await one.match(id)).filing).toEqual(FILING.filing);
+});
+
+test("a device's own backup changes nothing after Play again has shared the next match", async () => {
+  const device = await newDevice({ server: createStandIn() });
+  const id = await device.begin("4");
+  device.publisher.share(id);
+  const file = await device.save();
+  const next = await device.begin();
+  device.publisher.share(next);
+  device.matches.open(next).apply(following, id, null);
+  expect([await device.open(file), (await device.scores()).length]).toEqual(["same", 2]);
 });
 
 test("a team that another device has forgotten is not taken from this one", async () => {
@@ -190,57 +197,48 @@ test("a team that another device has forgotten is not taken from this one", asyn
   expect(Object.keys(mine.people.forgotten())).toEqual(["team:bears"]);
 });
 
-test("a deleted match comes back from an old file, and is brought up to date by a later one", async () => {
+test("a deleted match is named, and comes back only when the user says so", async () => {
+  const { one, id, first } = await twoWithOneMatch();
+  await finished(one.matches.remove(id));
+  const device = await one.restarted();
+  expect([await device.open(first), await device.scores()]).toEqual(["deleted", []]);
+  expect(device.backup.view.getState().report.merged[0].teams).toEqual({
+    A: "Team A",
+    B: "Team B",
+  });
+  await finished(device.backup.bringBack([id]));
+  expect([await device.scores(), await device.open(first)]).toEqual([["4/0 (0.1)"], "same"]);
+});
+
+test("balls scored after going back to an old file never pass for the ones that came before", async () => {
   const { one, id, first } = await twoWithOneMatch();
   await one.play(id, "6");
   const second = await one.save();
   await finished(one.matches.remove(id));
-  expect([await one.open(first), await one.open(second)]).toEqual(["new", "newer"]);
-  expect(await one.scores()).toEqual(["10/0 (0.2)"]);
-});
-
-test("a match that was handed over comes home to its series", async () => {
-  const [one, other] = [await newDevice(), await newDevice()];
-  const id = await one.begin("4", { type: "series", filing: filingIn({ id: "cup", name: "Cup" }) });
-  await other.matches.add({ ...(await one.matches.read(id)).match, filing: null });
-  one.matches.open(id).update(() => ({ moved: { unsentBalls: 0, unsentChanges: false } }));
-  await other.play(id, "edit 1 2", "6");
-  const file = await finished(other.backup.textOfMatch(id));
-  expect([await one.open(file), await one.open(file)]).toEqual(["newer", "same"]);
-  expect(await one.scores()).toEqual(["8/0 (0.2)"]);
-  expect((await one.matches.read(id)).match.filing.name).toBe("Cup");
-});
-
-test("a correction that never reached the other phone outlasts that phone's file", async () => {
-  const [one, other] = [await newDevice(), await newDevice()];
-  const id = await one.begin("4");
-  await other.matches.add((await one.matches.read(id)).match);
-  await one.play(id, "edit 1 2");
-  one.matches.open(id).update(() => ({ moved: { unsentBalls: 0, unsentChanges: true } }));
-  await other.play(id, "6");
-  expect(await one.open(await other.save())).toBe("rival");
-  expect(await one.scores()).toEqual(["10/0 (0.2)", "2/0 (0.1)"]);
-});
-
-test("a match that was taken over is later than the first phone's file of it", async () => {
-  const [one, other] = [await newDevice(), await newDevice()];
-  const id = await one.begin("4");
-  await other.matches.add((await one.matches.read(id)).match);
-  await other.play(id, "6");
-  expect(await other.open(await one.save())).toBe("older");
+  await one.open(first);
+  await finished(one.backup.bringBack([id]));
+  await one.play(id, "1", "1");
+  expect([await one.open(second), await one.scores()]).toEqual([
+    "rival",
+    ["6/0 (0.3) or 10/0 (0.2)"],
+  ]);
 });
 
 test.each([
-  ["damaged", "{"],
-  ["newer", '{"format":9}'],
-])("a %s match is counted out of a backup, and never written over", async (problem, text) => {
+  ["damaged", "{", ["new", "same"], ["4/0 (0.1)", "damaged"]],
+  ["newer", '{"format":9}', ["unreadable", "unreadable"], ["newer"]],
+])("a %s match is counted out of a backup, and its text is kept", async (_, text, said, scores) => {
   const { one, id, first } = await twoWithOneMatch();
   one.disk.texts.set(`match:${id}`, text);
-  const device = await newDevice(one.disk);
-  expect([await device.open(first), await device.open(first)]).toEqual(["new", "same"]);
-  expect(await device.scores()).toEqual(["4/0 (0.1)", problem]);
+  const device = await one.restarted();
+  expect([await device.open(first), await device.open(first)]).toEqual(said);
+  expect(await device.scores()).toEqual(scores);
+  expect([...device.disk.texts.values()]).toContain(text);
   await device.save();
-  expect(device.backup.view.getState().report).toEqual({ packed: 1, unreadable: 1 });
+  expect(device.backup.view.getState().report).toEqual({
+    packed: scores.length - 1,
+    unreadable: 1,
+  });
 });
 
 test("storage that fills halfway is reported, and the file then adds the rest", async () => {
@@ -249,7 +247,7 @@ test("storage that fills halfway is reported, and the file then adds the rest", 
   one.disk.writes = 0;
   const file = await one.save();
   other.disk.writes = 1;
-  expect(await other.open(file)).toBe("new,storage");
+  expect(await other.open(file)).toBe("storage");
   other.disk.writes = Infinity;
   expect(await other.open(file)).toBe("new,new,same");
 });

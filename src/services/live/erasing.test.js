@@ -4,6 +4,8 @@ import { breakStorage, healStorage, kill, launch, wait } from "../../../testing/
 import { outboxKeys, scoring } from "../../../testing/app/sharing.js";
 import { createStandIn } from "../../../testing/standIn.js";
 
+const CHECK_MS = 15_000;
+
 const publicCodes = ({ records }) =>
   [...records.keys()].filter((code) => !records.get(code).deleted);
 
@@ -44,13 +46,39 @@ describe.each(ENDINGS)("%s erases the server's record", (_name, end) => {
     await wait();
     expect(publicCodes(server)).toHaveLength(2);
     await end(phone, id);
-    await wait();
+    await wait(CHECK_MS);
     expect([publicCodes(server), await outboxKeys()]).toEqual([[], []]);
   });
 
+  test("at once, on a device that is full", async () => {
+    const { server, phone, id } = await scoring();
+    breakStorage("setItem");
+    await end(phone, id);
+    await wait();
+    expect(publicCodes(server)).toEqual([]);
+    kill();
+    await launch(server.api);
+    expect(publicCodes(server)).toEqual([]);
+  });
+
+  test.each([
+    [29, 0],
+    [31, 1],
+  ])("again, if a restored server shows it %i days later", async (days, left) => {
+    const { server, phone, id } = await scoring();
+    const backup = new Map(server.records);
+    await end(phone, id);
+    await wait();
+    kill();
+    jest.setSystemTime(Date.now() + days * 86_400_000);
+    backup.forEach((record, code) => server.records.set(code, record));
+    await launch(server.api);
+    expect(publicCodes(server)).toHaveLength(left);
+  });
+
   test("and tells viewers, when the server had lost it", async () => {
-    const { server, phone, id, match } = await scoring();
-    const { code } = match();
+    const { server, phone, id, channel } = await scoring();
+    const { code } = channel();
     server.records.clear();
     await end(phone, id);
     await wait();
@@ -59,10 +87,10 @@ describe.each(ENDINGS)("%s erases the server's record", (_name, end) => {
 });
 
 test("a new code erases the old one at once", async () => {
-  const { server, phone, id, match } = await scoring();
+  const { server, phone, id, channel } = await scoring();
   phone.publisher.changeCode(id);
   await wait();
-  expect([server.records.size, publicCodes(server)]).toEqual([2, [match().code]]);
+  expect([server.records.size, publicCodes(server)]).toEqual([2, [channel().code]]);
 });
 
 test("after Stop sharing the match goes on in private, and can be shared under a new code", async () => {
@@ -118,7 +146,7 @@ test("of what release 1 published, only a match whose code was shown stays publi
   }
   const phone = await launch(server.api);
   expect(publicCodes(server)).toEqual(["SHARED", "DAMAGE"]);
-  expect((await phone.open("2")).match).toMatchObject({ publishToken: null });
+  expect((await phone.open("2")).match.device.channel).toBeNull();
   await phone.matches.remove("3");
   await wait();
   expect([publicCodes(server), await outboxKeys()]).toEqual([["SHARED"], ["channels:1"]]);

@@ -1,31 +1,40 @@
-import { isShared, UNSHARED } from "../../../core/record/sharingFields.js";
+import {
+  channelOf,
+  isHandedOver,
+  isShared,
+  leadingOn,
+  recoded,
+  shared,
+  stopped,
+} from "../../../core/live/sharing.js";
 import { newChannel } from "../identity.js";
 import { createRecordSync } from "./recordSync.js";
+import { createRetiredChannels } from "./retiredChannels.js";
 import { createSendQueue } from "./sendQueue.js";
 
 // Between balls nothing else would notice a server that has gone, or lost a record.
 const CHECK_MS = 15_000;
 const RECENT_MATCHES = 20;
 const RECENT_MS = 3 * 24 * 60 * 60 * 1000;
-// Unsent changes are still counted, in case another phone turns out to have taken over first.
-const { unsentBallSeqs, lastActionSeq, ...STOPPED } = UNSHARED;
 
 /**
  * Keeps the server up with each shared match, and never holds up a tap. `view` maps a match's id to
  * how its last try went: see recordSync.js and sendQueue.js. `api` is null when there is no server.
  */
-export function createPublisher({ api, matches, outbox }) {
-  const toSendWhole = new Set();
-  const attended = new Set();
+export function createPublisher({ api, saver, matches, outbox }) {
+  const toSendAgain = new Set();
   /** The recent shared matches, with the next to be checked first. */
   let recent = [];
   let recalled;
   let lossNoticed = false;
 
-  const sync = createRecordSync({ api, matches, outbox, onLoss });
+  const retired = createRetiredChannels({ api, saver });
+  const sync = createRecordSync({ api, matches, outbox, retired, onLoss });
+  const attempt = (id) =>
+    retired.isJob(id) ? retired.check(id) : sync(id, { again: toSendAgain.has(id) });
   const queue = createSendQueue(async (id) => {
-    const outcome = api ? await sync(id, { whole: toSendWhole.has(id) }) : {};
-    if (!["offline", "busy"].includes(outcome.state)) toSendWhole.delete(id);
+    const outcome = api ? await attempt(id).catch(() => ({ state: "offline" })) : {};
+    if (!["offline", "busy"].includes(outcome.state)) toSendAgain.delete(id);
     return outcome;
   });
   const matchOf = (id) => matches.open(id).view.getState().match;
@@ -42,8 +51,24 @@ export function createPublisher({ api, matches, outbox }) {
     queue.sendFirst(id);
   }
 
+  /** Keeps the viewers of the match played before this one pointed at its code, or at none. */
+  async function repointPrevious({ match, replaced }) {
+    const [now, was] = [match, replaced].map((each) => {
+      const isOffered = each?.device.follows?.shares === null;
+      return (isOffered && channelOf(each)?.code) || null;
+    });
+    if (now === was || (match && isHandedOver(match))) return;
+    const { follows } = (match ?? replaced).device;
+    const previous = matches.open(follows.id);
+    await previous.sync();
+    previous.apply(leadingOn, now);
+  }
+
   function publishSaved({ id, match, replaced, deleted, inOtherTab }) {
-    if (!inOtherTab && (deleted || isShared(match) || isShared(replaced))) sendFirst(id, match);
+    if (inOtherTab || !(deleted || isShared(match) || isShared(replaced))) return;
+    const isNews = match?.device.seq !== replaced?.device.seq;
+    if (deleted || isNews) sendFirst(id, match);
+    repointPrevious({ match, replaced });
   }
 
   /** Checks the match in play, and one of the others in turn. */
@@ -52,7 +77,7 @@ export function createPublisher({ api, matches, outbox }) {
     const other = recent.find((id) => id !== queue.inPlay());
     const due = recent.filter((id) => id === queue.inPlay() || id === other);
     recent = [...recent.filter((id) => !due.includes(id)), ...due];
-    queue.add(due);
+    queue.add([...due, ...retired.dueJobs()]);
   }
 
   async function recallRecent(sharedIds) {
@@ -68,18 +93,22 @@ export function createPublisher({ api, matches, outbox }) {
   /** Drains the queue that is on disk: on launch, and when the network may be back. */
   async function resume() {
     queue.retryNow();
-    const { deleted = [], unsent = [], shared } = await outbox.list().catch(() => ({}));
-    if (shared) await (recalled ??= recallRecent(shared));
+    const { deleted = [], unsent = [], shared: sharedIds } = await outbox.list().catch(() => ({}));
+    if (sharedIds) await (recalled ??= recallRecent(sharedIds));
     const latest = queue.inPlay() ? null : recent[0];
     if (latest) queue.sendFirst(latest);
     queue.add([...deleted, ...recent, ...unsent].filter((id) => id !== latest));
+    await retired.sync();
+    queue.add(retired.dueJobs());
   }
 
   /** The outbox must know of a channel before its match lets go of it. */
-  function leaveChannel(id, fields) {
+  function leaveChannel(id, ...transition) {
     if (!isShared(matchOf(id))) return;
-    outbox.noteChannel(id, matchOf(id));
-    matches.open(id).update((match) => isShared(match) && fields);
+    outbox.noteChannel(id, channelOf(matchOf(id)));
+    matches.open(id).apply(...transition);
+    // On a full device no save will come to start it.
+    queue.sendFirst(id);
   }
 
   return {
@@ -90,24 +119,19 @@ export function createPublisher({ api, matches, outbox }) {
 
     /** Starts publishing an open match, unless it is shared already. Returns its code. */
     share(id) {
-      const channel = newChannel();
-      matches.open(id).update((match) => !isShared(match) && !match.moved && channel);
-      return matchOf(id).code;
+      matches.open(id).apply(shared, newChannel());
+      return channelOf(matchOf(id))?.code;
     },
 
     /** Erases the server's record and keeps the match. Sharing it again gives a new code. */
-    stopSharing: (id) => leaveChannel(id, STOPPED),
-    changeCode: (id) => leaveChannel(id, newChannel()),
+    stopSharing: (id) => leaveChannel(id, stopped),
+    changeCode: (id) => leaveChannel(id, recoded, newChannel()),
 
-    /** For a shared match that comes on screen. Once a run, its whole snapshot is compared. */
-    attend(id) {
-      if (!attended.has(id)) toSendWhole.add(id);
-      attended.add(id);
-      sendFirst(id, matchOf(id));
-    },
+    /** For a shared match that comes on screen. */
+    attend: (id) => sendFirst(id, matchOf(id)),
 
     sendAgain(id) {
-      toSendWhole.add(id);
+      toSendAgain.add(id);
       queue.sendFirst(id);
     },
 

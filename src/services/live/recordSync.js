@@ -1,150 +1,183 @@
+import {
+  channelOf,
+  isShared,
+  logFor,
+  movedAway,
+  outnumbered,
+  posted,
+  recoded,
+  refused,
+} from "../../../core/live/sharing.js";
 import { snapshotOf } from "../../../core/live/snapshot.js";
-import { isShared } from "../../../core/record/sharingFields.js";
+import { readCopy } from "../../../core/record/backupText.js";
+import { isSameState, latestState } from "../../../core/record/history.js";
+import { receiving } from "../copies/inbox.js";
 import { newChannel } from "../identity.js";
-import { movedFields, offeredText } from "./handOver.js";
 
 const REFUSED = [401, 403, 410];
 const UNACCEPTABLE = [400, 413];
-const OFFER_REFUSED = [...UNACCEPTABLE, 404, 507];
+const NO_ROOM_FOR_LOG = [413, 507];
 
 const busy = ({ retryAfterMs }) => ({ state: "busy", retryAfterMs });
+const tokenOf = (match) => channelOf(match)?.publishToken;
+const hasMoved = ({ body }) => body?.movedAtSeq !== undefined;
+
+/** `{ match }` from a reply's body, with its time by this device's clock, or `{ problem }`. */
+export function matchIn({ body, ageMs = 0 }) {
+  const { match, problem } = readCopy({ text: body?.match });
+  return { match: match && { ...match, updatedAt: Date.now() - ageMs }, problem };
+}
 
 /**
- * Returns `sync(id, { whole })`, one try at making the server agree with a match as it is saved:
- * its record holds the latest snapshot, and its other codes hold nothing. With nothing unsent it
- * only asks for the record's seq, unless `whole` is set. `onLoss` hears of a record that has gone.
+ * Returns `sync(id, { again })`, one try at making the server agree with a match as it is saved:
+ * its record holds the latest snapshot and log, and its other codes hold nothing. With nothing
+ * unsent it only asks what the record holds, unless it is to send `again`. `onLoss` hears of a record
+ * that has gone.
  *
  * It resolves to an outcome for the send queue, whose `state` is "active", "offline", "busy",
- * "unacceptable" (with the server's `cause`), or absent when there is nothing to publish. An active
- * one names the scorer's link that the server took, as `offeredKey`, or would not, as `refusedKey`.
+ * "contested" (the server holds another version), "unacceptable" (with the server's `cause`), or
+ * absent when there is nothing to publish. An active one names the scorer's link that the server
+ * took, as `offeredKey`, or would not, as `refusedKey`.
  */
-export function createRecordSync({ api, matches, outbox, onLoss }) {
-  const unacceptable = new Map();
-  const refusedTokens = new Set();
-  const offers = new Map();
-
-  const active = ({ id }) => ({ state: "active", ...offers.get(id) });
+export function createRecordSync({ api, matches, outbox, retired, onLoss }) {
+  /** Outcomes that stand until the match changes, as `{ seq, outcome }`. */
+  const standing = new Map();
 
   /** Changes nothing if the match has left this channel meanwhile. */
-  function updateOn({ id, publishToken }, fieldsFor) {
-    matches.open(id).update((now) => now.publishToken === publishToken && fieldsFor(now));
+  function applyOn(match, transition, ...more) {
+    const isStillOn = (now) => tokenOf(now) === tokenOf(match);
+    matches.open(match.id).apply((now) => isStillOn(now) && transition(now, ...more));
     return {};
   }
 
-  /** A match with a scorer's link sends its log too. */
-  async function send(match, isLost) {
-    const { code, publishToken, handOverKey: key } = match;
+  function settle(match, outcome) {
+    standing.set(match.id, { seq: match.device.seq, outcome });
+    return outcome;
+  }
+
+  /** Sends the snapshot, and the `log` unless that is undefined. */
+  async function send(match, log, isLost) {
+    const { code, publishToken, posted: wasPosted, handOverKey } = channelOf(match);
+    const { history, device } = match;
+    const key = log && handOverKey;
     const snapshot = snapshotOf(match);
+    const bodyWith = (fields) => ({ ...snapshot, scorer: { history, ...fields } });
     const options = { ageMs: Math.max(Date.now() - match.updatedAt, 0) };
+    const update = () =>
+      key
+        ? api.offer(code, { snapshot: bodyWith(), key, match: log }, publishToken, options)
+        : api.update(code, bodyWith({ match: log }), publishToken, options);
 
-    async function update() {
-      if (key) {
-        const body = { snapshot, key, match: offeredText(match) };
-        const reply = await api.offer(code, body, publishToken, options);
-        // Viewers still get the score from a server that will not take the log.
-        if (!OFFER_REFUSED.includes(reply.status)) return { ...reply, offeredKey: key };
-      }
-      return { ...(await api.update(code, snapshot, publishToken, options)), refusedKey: key };
-    }
-
-    const wasPublished = match.publishedSeq > 0 || outbox.confirmedSeq(match) > 0;
-    if (wasPublished && !isLost) {
+    if (wasPosted && !isLost) {
       const reply = await update();
       if (reply.status !== 404) return reply;
     }
-    if (wasPublished || isLost) onLoss(match.id);
-    const reply = await api.create(snapshot, publishToken, options);
+    if (wasPosted) onLoss(match.id);
+    const first = bodyWith({ match: log, secret: device.publisher.secret ?? undefined });
+    const reply = await api.create(first, publishToken, options);
     return key && reply.status < 300 ? update() : reply;
+  }
+
+  async function retire(id, channel, { status, ...reply }) {
+    await retired.add(channel, { isSettled: hasMoved(reply) || ![401, 403].includes(status) });
+    await outbox.forgetChannel(id, channel);
   }
 
   async function refusal(match, reply) {
     if (!REFUSED.includes(reply.status)) return busy(reply);
-    const { movedAtSeq } = reply.body;
-    if (movedAtSeq === undefined) return updateOn(match, () => ({ publishRefused: true }));
-    // The record is the other phone's now, so this one must never erase it.
-    await outbox.forgetChannel(match.id, match);
-    return updateOn(match, (now) => movedFields(now, movedAtSeq));
+    if (!hasMoved(reply)) return applyOn(match, refused);
+    await retire(match.id, channelOf(match), reply);
+    return applyOn(match, movedAway, channelOf(match).code, matchIn(reply).match);
+  }
+
+  /** The server holds a state that the match has not passed through: it catches up, or it asks. */
+  function meetServer(match, reply) {
+    const { match: theirs } = matchIn(reply);
+    let verdict;
+    if (theirs) applyOn(match, (now) => ({ verdict } = receiving(now, theirs)).match);
+    if (verdict === "newer") matches.open(match.id).noteCaughtUp(true);
+    // Only a state can prove that a later write has passed through the server's.
+    if (!theirs || !reply.body.state) return applyOn(match, refused);
+    return verdict === "rival" ? { state: "contested" } : { state: "active" };
   }
 
   async function publish(match, { isLost = false } = {}) {
-    const reply = await send(match, isLost);
-    const { status, body, seq, stored, offeredKey, refusedKey } = reply;
-    if (status === 409) return { ...updateOn(match, newChannel), counted: true };
-    if (UNACCEPTABLE.includes(status)) {
-      const outcome = { state: "unacceptable", cause: body?.error };
-      unacceptable.set(match.id, { seq: match.seq, outcome });
-      return outcome;
-    }
+    const withLog = await send(match, logFor(match), isLost);
+    // Viewers still get the score from a server that will not take the log.
+    const lacksRoom = NO_ROOM_FOR_LOG.includes(withLog.status);
+    const reply = lacksRoom ? await send(match, undefined, isLost) : withLog;
+    const { status, body, seq, stored } = reply;
+    if (status === 409) return { ...applyOn(match, recoded, newChannel()), counted: true };
+    if (status === 412) return meetServer(match, reply);
+    if (UNACCEPTABLE.includes(status))
+      return settle(match, { state: "unacceptable", cause: body?.error });
     if (status !== 200 && status !== 201) return refusal(match, reply);
-    // The server holds changes that this device has lost, and only a higher seq replaces them.
-    if (stored === false) return updateOn(match, (now) => now.seq === match.seq && { seq });
-    outbox.confirm(match);
-    offers.set(match.id, { offeredKey, refusedKey });
-    return { ...active(match), counted: status === 201 };
+    applyOn(match, posted);
+    // Viewers take only a higher seq, and the server has had one from a clone or a restored phone.
+    if (stored === false)
+      return applyOn(match, (now) => now.device.seq === match.device.seq && outnumbered(now, seq));
+    const key = channelOf(match).handOverKey ?? undefined;
+    const outcome = { state: "active", [lacksRoom ? "refusedKey" : "offeredKey"]: key };
+    return { ...settle(match, outcome), counted: status === 201 };
   }
 
-  async function check(match) {
-    const reply = await api.check(match.code, match.publishToken);
+  async function check(match, outcome) {
+    const { code, publishToken, handOverKey } = channelOf(match);
+    const reply = await api.check(code, publishToken);
     if (reply.status === 404) return publish(match, { isLost: true });
     if (reply.status !== 200) return refusal(match, reply);
-    // A device loses changes only between runs. Later, a higher seq is another tab's news.
-    const isConfirmed = outbox.confirmedSeq(match) > 0;
-    const { seq } = reply.body;
-    const agrees = seq === match.seq || (seq > match.seq && isConfirmed);
-    if (!agrees) return publish(match);
-    outbox.confirm(match);
-    return active(match);
+    const { seq, state } = reply.body;
+    const agrees = state
+      ? isSameState(state, latestState(match.history)) && seq >= match.device.seq
+      : seq === match.device.seq;
+    // After a launch, only sending tells whether the server has the scorer's link.
+    if (!agrees || (handOverKey && !outcome)) return publish(match);
+    return outcome ?? { state: "active" };
   }
 
-  async function keepPublished(match, whole) {
-    if (!isShared(match) || match.publishRefused) return {};
-    const last = unacceptable.get(match.id);
-    if (last?.seq === match.seq && !whole) return last.outcome;
-    unacceptable.delete(match.id);
-    await outbox.noteChannel(match.id, match);
-    return whole || outbox.isUnsent(match.id) ? publish(match) : check(match);
+  async function keepPublished(match, again) {
+    if (channelOf(match).refused) return {};
+    const last = standing.get(match.id);
+    const outcome = last?.seq === match.device.seq && !again ? last.outcome : undefined;
+    if (outcome?.state === "unacceptable") return outcome;
+    await outbox.noteChannel(match.id, channelOf(match));
+    return again || outbox.isUnsent(match.id) ? publish(match) : check(match, outcome);
   }
 
+  /** It goes by the match in memory, so that Stop sharing works on a device that is full. */
   async function eraseOtherChannels(id, saved) {
     let counted = false;
     for (const channel of await outbox.channelsOf(id)) {
       const { code, publishToken } = channel;
-      const versions = [saved.stored(), saved.view.getState().match];
-      if (versions.some((match) => match?.publishToken === publishToken)) continue;
-      // A code that the server will not let go gets a last try when the match's sharing ends.
-      const isLastTry = !versions.some(isShared);
-      if (refusedTokens.has(publishToken) && !isLastTry) continue;
+      if (tokenOf(saved.view.getState().match) === publishToken) continue;
       const reply = await api.remove(code, publishToken);
-      const isRefused = REFUSED.includes(reply.status);
-      if (!isRefused && reply.status !== 204 && reply.status !== 404) return busy(reply);
-      const movedAtSeq = reply.body?.movedAtSeq;
-      if (movedAtSeq !== undefined) {
-        saved.update((now) => !isShared(now) && now.unsentBallSeqs && movedFields(now, movedAtSeq));
-      }
-      if (isRefused && !isLastTry && movedAtSeq === undefined) refusedTokens.add(publishToken);
-      else await outbox.forgetChannel(id, channel);
+      if (![...REFUSED, 204, 404].includes(reply.status)) return busy(reply);
+      // Stop sharing came too late, as another phone had taken over.
+      if (hasMoved(reply))
+        saved.apply((now) => !isShared(now) && movedAway(now, code, matchIn(reply).match));
+      await retire(id, channel, reply);
       counted ||= reply.status !== 204;
     }
     return counted ? { counted } : {};
   }
 
-  async function sync(id, whole) {
+  return async function sync(id, { again }) {
     const saved = matches.open(id);
     // Read afresh, since another tab may have shared the match or given it a new code.
     await saved.sync();
     const match = saved.stored();
-    if (saved.view.getState().status === "failed") return { state: "busy" };
+    const { status, match: shown } = saved.view.getState();
+    if (status === "failed") return { state: "busy" };
     // A match that cannot be read, or is not saved yet, may still be shared.
-    if (!match && saved.view.getState().status !== "missing") return {};
+    if (!match && status !== "missing") return {};
+    const isPublished = isShared(match) && tokenOf(match) === tokenOf(shown);
     const outcome = {
-      ...(await keepPublished(match, whole)),
+      ...(isPublished && (await keepPublished(match, again))),
       ...(await eraseOtherChannels(id, saved)),
     };
     const isDone = !outcome.state || outcome.state === "active";
-    const isUnchanged = !saved.hasUnsavedChanges() && saved.stored() === match;
+    const isUnchanged = saved.view.getState().match?.device.seq === match?.device.seq;
     if (isDone && isUnchanged) await outbox.markSent(id);
     return outcome;
-  }
-
-  return (id, { whole }) => sync(id, whole).catch(() => ({ state: "offline" }));
+  };
 }

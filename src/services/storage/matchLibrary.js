@@ -1,11 +1,14 @@
+import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 import { blankMatch } from "../../../core/cricket/index.js";
-import { readMatch, writeMatch } from "../../../core/record/matchText.js";
-import { channelIn, isShared, UNSHARED } from "../../../core/record/sharingFields.js";
-import { newId, newMatchId } from "../identity.js";
+import { isShared } from "../../../core/live/sharing.js";
+import { NEW_DEVICE_STATE, channelIn } from "../../../core/record/deviceState.js";
+import { readMatch, writeCopy } from "../../../core/record/matchText.js";
+import { newLine, newMatchId } from "../identity.js";
 import { MATCH } from "./keys.js";
 import { noteRelease1Match } from "./outboxFromRelease1.js";
 import { createSavedMatch } from "./savedMatch.js";
+import { versionedJson } from "./versionedJson.js";
 
 const newestFirst = (ids) => [...new Set(ids)].sort().reverse();
 
@@ -17,18 +20,23 @@ export function createMatchLibrary({ storage, saver, outbox }) {
   const view = createStore(() => ({ status: "loading", ids: [] }));
   const opened = new Map();
   const listeners = new Set();
+  const deletions = saver.keep({
+    key: "deleted-matches",
+    ...versionedJson({ format: 1, schema: z.array(z.string()), initial: [] }),
+  });
 
-  const list = (id) => view.setState(({ ids }) => ({ ids: newestFirst([id, ...ids]) }));
+  const list = (added) => view.setState(({ ids }) => ({ ids: newestFirst([...added, ...ids]) }));
   const announce = (news) => listeners.forEach((listener) => listener(news));
+  const matchIn = (id) => opened.get(id)?.view.getState().match;
 
   function handle(id) {
     const saved = createSavedMatch({
       key: MATCH + id,
       saver,
-      revised: outbox.revised,
       async beforeSave(replaced, match, replacedText) {
         await noteRelease1Match(outbox, id, replacedText);
-        if ([replaced, match].some(isShared)) await outbox.markUnsent(id);
+        const isNews = replaced?.device.seq !== match?.device.seq;
+        if (isNews && [replaced, match].some(isShared)) await outbox.markUnsent(id);
       },
       afterSave: (replaced, match) => announce({ id, match, replaced }),
     });
@@ -36,11 +44,10 @@ export function createMatchLibrary({ storage, saver, outbox }) {
     return saved;
   }
 
-  async function allIds() {
-    const storedIds = await storage.namesUnder(MATCH);
-    const inMemory = [...opened.keys()].filter((id) => opened.get(id).hasUnsavedChanges());
-    return newestFirst([...storedIds, ...inMemory]);
-  }
+  const unsavedIds = () => [...opened.keys()].filter((id) => opened.get(id).hasUnsavedChanges());
+
+  /** Every match's id as it is now, newest first. Rejects if storage fails. */
+  const allIds = async () => newestFirst([...(await storage.namesUnder(MATCH)), ...unsavedIds()]);
 
   async function refresh() {
     try {
@@ -55,45 +62,68 @@ export function createMatchLibrary({ storage, saver, outbox }) {
     return opened.get(id);
   }
 
-  /** `{ match }` or `{ problem }`, without keeping the match open. Rejects if storage fails. */
-  async function read(id) {
-    const match = opened.get(id)?.view.getState().match;
-    if (match) return { match };
-    const text = await storage.read(MATCH + id);
+  /** What `readMatch` gives for a match's stored text, unless the match is open. */
+  function readFrom(id, text) {
+    const match = matchIn(id);
+    if (match) return { match, copyText: () => writeCopy(match) };
     return text === null ? { problem: "missing" } : readMatch(text);
   }
 
-  /** Shows a whole match at once and saves it, in place of any with its id. */
-  function put(match) {
-    (opened.get(match.id) ?? handle(match.id)).put(match);
-    list(match.id);
-    return match.id;
+  /** `{ match }` or `{ problem }`, without keeping the match open. Rejects if storage fails. */
+  const read = async (id) => readFrom(id, matchIn(id) ? null : await storage.read(MATCH + id));
+
+  /** Shows `matchFor(match or null)` at once and saves it. A match that is stored must be open. */
+  function put(id, matchFor) {
+    (opened.get(id) ?? handle(id)).put(matchFor);
+    if (!view.getState().ids.includes(id)) list([id]);
+    return id;
+  }
+
+  /** Rejects, and keeps the match, if storage will not let it go. */
+  async function discard(id) {
+    const channel = await storage.read(MATCH + id).then(channelIn, () => null);
+    if (channel) await outbox.noteChannel(id, channel);
+    await open(id).sync();
+    const replaced = matchIn(id);
+    await open(id).erase();
+    view.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+    announce({ id, match: null, replaced, deleted: true });
+    // There may be room now for what could not be saved.
+    saver.flush();
   }
 
   return {
     view,
     refresh,
+    allIds,
     open,
     read,
     put,
+    discard,
 
     /** The open matches whose latest changes are not stored yet. */
-    unsaved: () =>
-      [...opened.values()]
-        .filter((saved) => saved.hasUnsavedChanges())
-        .map((saved) => saved.view.getState().match),
+    unsaved: () => unsavedIds().map(matchIn),
 
-    /** Awaits `visit({ id, match, problem }, index, count)` for each match, newest first. */
-    async readEach(visit) {
-      const ids = await allIds();
-      for (const [index, id] of ids.entries()) {
-        await visit({ id, ...(await read(id)) }, index, ids.length);
-      }
+    /** Fetches many at once. Gives a function for each that returns what `read` would. */
+    async readers(ids) {
+      const texts = await storage.readMany(ids.map((id) => MATCH + id));
+      return ids.map((id, index) => () => readFrom(id, texts[index]));
+    },
+
+    /** Stores `textFor(text or null, index)` for matches that need not be open or be published. */
+    async rewrite(ids, textFor) {
+      await storage.updateMany(
+        ids.map((id) => MATCH + id),
+        textFor
+      );
+      await Promise.all(ids.map((id) => opened.get(id)?.sync()));
+      list(ids);
+      ids.forEach((id) => announce({ id }));
     },
 
     /**
-     * Calls back with `{ id, match }` once a match is saved or deleted, here or in another tab. The
-     * match is null if it is gone or unreadable. Returns a function that stops it.
+     * Calls back with `{ id }` once a match is saved or deleted, here or in another tab. For an open
+     * one, the `match` and the one that it `replaced` come too. Returns a function that stops it.
      */
     onSaved(listener) {
       listeners.add(listener);
@@ -102,42 +132,31 @@ export function createMatchLibrary({ storage, saver, outbox }) {
 
     create(choices) {
       const now = Date.now();
-      return put({
+      const match = {
         id: newMatchId(now),
         createdAt: now,
         updatedAt: now,
-        seq: 0,
-        publisherId: newId(),
-        ...UNSHARED,
+        history: [[newLine(), 1]],
         lineupSet: false,
         ...blankMatch(choices),
-      });
+        device: NEW_DEVICE_STATE,
+      };
+      return put(match.id, () => match);
     },
 
-    /**
-     * Stores a match from elsewhere, unshared, and resolves to its id: a new one if its own is
-     * taken. Rejects, having changed nothing, if it cannot be saved.
-     */
-    async add(given) {
-      const isFree = (await read(given.id)).problem === "missing";
-      const id = isFree ? given.id : newMatchId(given.createdAt);
-      const match = { seq: 0, ...given, id, publisherId: newId(), ...UNSHARED };
-      await storage.update(MATCH + id, (text) => text ?? writeMatch(match));
-      await opened.get(id)?.sync();
-      list(id);
-      announce({ id, match });
-      return id;
-    },
-
-    /** Rejects, and keeps the match, if storage will not let it go. */
+    /** As `discard`, and no file brings the match back unasked. */
     async remove(id) {
-      const channel = await storage.read(MATCH + id).then(channelIn, () => null);
-      if (channel) await outbox.noteChannel(id, channel);
-      await open(id).erase();
-      view.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
-      announce({ id, match: null, deleted: true });
-      // There may be room now for what could not be saved.
-      saver.flush();
+      deletions.change((ids) => !ids.includes(id) && [...ids, id]);
+      await deletions.flush();
+      await discard(id);
+    },
+
+    /** The ids of the matches that were ever deleted here. Rejects if storage fails. */
+    async deletedIds() {
+      await deletions.sync();
+      const { status, value } = deletions.view.getState();
+      if (status === "failed") throw new Error("The deleted matches could not be listed.");
+      return value;
     },
 
     async otherTabWrote(key) {

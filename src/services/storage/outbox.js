@@ -1,5 +1,4 @@
 import { z } from "zod";
-import { positionOf } from "../../../core/cricket/index.js";
 import { CHANNELS, MATCH, UNSENT } from "./keys.js";
 import { versionedJson } from "./versionedJson.js";
 
@@ -9,17 +8,14 @@ const storedChannels = versionedJson({
   initial: [],
 });
 
-const ballCount = (match) => positionOf(match).deliveries.length;
-
 /**
- * What the server has, and what it lacks. On disk, a mark for each match with an unsent change, and
+ * What the server lacks. On disk, a mark for each match with an unsent change, and
  * each match's channels (a code and its token) until they are erased. It holds no snapshots,
  * since the latest one can always be made from the match.
  */
 export function createOutbox({ storage, saver }) {
   const marked = new Set();
   const channelLists = new Map();
-  const publishedSeqs = new Map();
 
   /** Apart from the match, so that they outlast its deletion or damage with no further write. */
   async function channelList(id) {
@@ -88,24 +84,5 @@ export function createOutbox({ storage, saver }) {
       changeChannels(id, (channels) =>
         channels.filter((known) => known.publishToken !== publishToken)
       ),
-
-    /** The seq that the server has confirmed since the app was launched, or 0. */
-    confirmedSeq: ({ publishToken }) => publishedSeqs.get(publishToken) ?? 0,
-
-    /** It is saved with the match's next change: losing it costs nothing but a resend. */
-    confirm({ publishToken, seq }) {
-      publishedSeqs.set(publishToken, Math.max(seq, publishedSeqs.get(publishToken) ?? 0));
-    },
-
-    /** A changed match with its next seq, and with what the server lacks of it brought up to date. */
-    revised(before, after) {
-      const seq = after.seq + 1;
-      const publishedSeq = publishedSeqs.get(after.publishToken) ?? after.publishedSeq;
-      if (!after.unsentBallSeqs) return { ...after, seq, publishedSeq };
-      const unsent = after.unsentBallSeqs.filter((ballSeq) => ballSeq > publishedSeq);
-      const length = unsent.length + ballCount(after) - ballCount(before);
-      const unsentBallSeqs = Array.from({ length }, (_, index) => unsent[index] ?? seq);
-      return { ...after, seq, publishedSeq, unsentBallSeqs };
-    },
   };
 }

@@ -1,4 +1,4 @@
-import { channelIn } from "../../../core/record/sharingFields.js";
+import { channelIn } from "../../../core/record/deviceState.js";
 import { MATCH } from "./keys.js";
 
 const DELETED = "deleted:";
@@ -28,5 +28,8 @@ export async function outboxFromRelease1({ storage, saver, outbox }) {
   for (const id of await storage.namesUnder(MATCH)) {
     await noteRelease1Match(outbox, id, await storage.read(MATCH + id));
   }
-  if (!saver.hasUnsavedChanges()) await storage.write(DONE, "2");
+  // Their texts are written over next, and the channels must be on disk by then.
+  await saver.flush();
+  if (saver.hasUnsavedChanges()) throw new Error("The outbox could not be saved.");
+  await storage.write(DONE, "2");
 }

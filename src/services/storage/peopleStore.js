@@ -27,13 +27,26 @@ export function createPeopleStore({ saver, digests }) {
   const addForgotten = (more) => savedForgotten.change((old) => mergeForgotten(old, more));
   const adoptEdits = (more) => savedEdits.change((old) => mergeEdits(old, more));
 
+  /** Takes on what another device has forgotten, less whatever this one still remembers. */
+  async function adoptForgotten(theirs) {
+    const news = Object.entries(theirs).filter(([key, at]) => !(forgotten()[key] >= at));
+    if (news.length === 0) return;
+    const { status, digests: all } = await digests.load();
+    if (status !== "ready") return;
+    const { teams, people } = rememberedFrom(all, rosterOf(all, { edits: edits() }), forgotten());
+    const own = new Set([
+      ...teams.map(({ key }) => key),
+      ...people.flatMap(({ ids }) => ids.map((id) => `person:${id}`)),
+    ]);
+    addForgotten(Object.fromEntries(news.filter(([key]) => !own.has(key))));
+  }
+
   return {
     view,
     sync: () => Promise.all([savedForgotten.sync(), savedEdits.sync()]),
     newId,
 
     edits,
-    adoptEdits,
     edit: (fields) => adoptEdits([{ ...fields, id: newId(), takenBack: false }]),
     takeBack: ({ id }) => savedEdits.change((old) => withTakenBack(old, id)),
 
@@ -41,18 +54,9 @@ export function createPeopleStore({ saver, digests }) {
     forget: ({ key, at }) => addForgotten({ [key]: Math.max(at, Date.now()) }),
     forgotten,
 
-    /** Takes on what another device has forgotten, less whatever this one still remembers. */
-    async adoptForgotten(theirs) {
-      const news = Object.entries(theirs).filter(([key, at]) => !(forgotten()[key] >= at));
-      if (news.length === 0) return;
-      const { status, digests: all } = await digests.load();
-      if (status !== "ready") return;
-      const { teams, people } = rememberedFrom(all, rosterOf(all, { edits: edits() }), forgotten());
-      const own = new Set([
-        ...teams.map(({ key }) => key),
-        ...people.flatMap(({ ids }) => ids.map((id) => `person:${id}`)),
-      ]);
-      addForgotten(Object.fromEntries(news.filter(([key]) => !own.has(key))));
+    companions: {
+      people: { schema: editsSchema, value: edits, adopt: adoptEdits },
+      forgotten: { schema: forgottenSchema, value: forgotten, adopt: adoptForgotten },
     },
   };
 }

@@ -8,7 +8,7 @@ import { asStored } from "../../../tools/asStored.js";
 
 const imported = asStored(
   blankMatch({ teams: { A: "Reds", B: "Blues" }, overs: 5, playersPerSide: 3 }),
-  { id: "imported" }
+  { id: "imported", code: null }
 );
 
 async function teamsOn(phone) {
@@ -23,19 +23,19 @@ test("teams come and go with stored, imported and deleted matches", async () => 
   await AsyncStorage.setItem("match:damaged", "{");
   const phone = await launch();
   expect(await namesOn(phone)).toEqual(Object.values(release1.setup.teams));
-  phone.matches.add(imported);
+  phone.matches.put(imported.id, () => imported);
   phone.matches.remove(release1.id);
   expect(await namesOn(phone)).toEqual(["Reds", "Blues"]);
 });
 
 test("a forgotten team outlasts a restart and a second import", async () => {
   const phone = await launch();
-  phone.matches.add(imported);
+  phone.matches.put(imported.id, () => imported);
   phone.people.forget((await teamsOn(phone))[0]);
   await wait();
   kill();
   const relaunched = await launch();
-  relaunched.matches.add(imported);
+  relaunched.matches.put(imported.id, () => imported);
   expect(await namesOn(relaunched)).toEqual(["Blues"]);
 });
 

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { awaited } from "../../../core/cricket/index.js";
-import { snapshotOf } from "../../../core/live/snapshot.js";
+import { writeFeed } from "../../../core/live/feed.js";
 import { setAppState } from "../../../testing/app/appState.js";
 import { disk } from "../../../testing/app/asyncStorage.js";
 import { breakStorage, healStorage, kill, launch, wait } from "../../../testing/app/phone.js";
@@ -15,7 +15,8 @@ async function relaunched(id) {
   await phone.open(id);
   return phone;
 }
-const feedOf = (phone, id) => snapshotOf(phone.viewOf(id).match).innings[0].feed.flat().join(", ");
+const feedOf = (phone, id) =>
+  writeFeed(phone.boardOf(id).innings[0].overByOver).feed.flat().join(", ");
 
 test("a restart after every entry resumes at the same state and prompt", async () => {
   let phone = await launch();
@@ -38,7 +39,7 @@ test("slow writes land in order", async () => {
   let delay = 900;
   breakStorage("setItem", async (write, key, text) => {
     await new Promise((resolve) => setTimeout(resolve, (delay = Math.max(delay - 200, 0))));
-    if (key.startsWith("match:")) landed.push(JSON.parse(text).seq);
+    if (key.startsWith("match:")) landed.push(JSON.parse(text).device.seq);
     return write(key, text);
   });
   for (const text of ["start", "1", "2", "3", "4", "6"]) {

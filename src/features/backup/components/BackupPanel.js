@@ -1,10 +1,10 @@
 import { View } from "react-native";
 import { useStore } from "zustand";
-import { Button, Label, Notice, Progress, raiseTapShield } from "../../../components/index.js";
+import { Button, Label, Progress, raiseTapShield } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { SendFileButton } from "../../files/index.js";
 import { backupFile, pickFile } from "../files.js";
-import { noticeFor } from "../report.js";
+import BackupReport from "./BackupReport.js";
 
 const STAGES = {
   packing: "Saving matches",
@@ -15,7 +15,7 @@ const STAGES = {
 function Status({ backup }) {
   const { progress, report } = useStore(backup.view);
   if (progress) return <Progress label={STAGES[progress.stage]} {...progress} />;
-  if (report) return <Notice {...noticeFor(report)} onDismiss={backup.dismissReport} />;
+  if (report) return <BackupReport report={report} />;
   return (
     <Label variant="caption" tone="soft">
       One file holds all your matches, series, teams and people. Opening a file adds what is new.

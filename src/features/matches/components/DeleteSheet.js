@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { scoreboardOf, scoresOf } from "../../../../core/cricket/index.js";
+import { isHandedOver, isShared } from "../../../../core/live/sharing.js";
 import {
   Confirmation,
   Label,
@@ -20,6 +21,13 @@ function description(match) {
   return [...scores, dayAndTime(match.createdAt)].join("\n");
 }
 
+function lossText(match) {
+  if (match && isHandedOver(match))
+    return "This copy will be gone. The other phone and its viewers keep the match.";
+  const viewers = !match || isShared(match) ? " and for its viewers" : "";
+  return `It will be gone from this device${viewers}.`;
+}
+
 /** Offers Delete, then asks. Props: id, match (null if it cannot be read), onClose. */
 export default function DeleteSheet({ id, match, onClose }) {
   const { matches } = useServices();
@@ -34,7 +42,7 @@ export default function DeleteSheet({ id, match, onClose }) {
       {asking ? (
         <Confirmation
           title="Delete this match?"
-          text={`${description(match)}\n\nIt will be gone from this device and for its viewers. This cannot be undone.`}
+          text={`${description(match)}\n\n${lossText(match)} This cannot be undone.`}
           label="Delete"
           error={error}
           onClose={onClose}

@@ -1,6 +1,8 @@
 import { View } from "react-native";
 import { countText, needText, scoreboardOf, scoresOf } from "../../../../core/cricket/index.js";
 import { roundOf } from "../../../../core/series/filing.js";
+import { isHandedOver } from "../../../../core/live/sharing.js";
+import { hasRivals } from "../../../../core/record/copies.js";
 import { Label, Tag } from "../../../components/index.js";
 import { dayAndTime } from "../../../utils/dates.js";
 import TeamScores from "./TeamScores.js";
@@ -25,7 +27,8 @@ export default function MatchSummary({ match, unsaved }) {
           {`${dayAndTime(match.createdAt)} · ${roundOf(match.filing) ?? countText(match.setup.overs, "over")}`}
         </Label>
         {unsaved && <Tag label="Not saved" tint="danger" />}
-        <Tag {...STATE_TAGS[match.moved ? "moved" : board.state]} />
+        {hasRivals(match) && <Tag label="Two versions" tint="caution" />}
+        <Tag {...STATE_TAGS[isHandedOver(match) ? "moved" : board.state]} />
       </View>
       <TeamScores scores={scoresOf(board)} />
       {outcome && (

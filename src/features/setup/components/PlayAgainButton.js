@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { following } from "../../../../core/live/sharing.js";
 import { freshLineupsOf } from "../../../../core/people/index.js";
 import { filingAgain } from "../../../../core/series/filing.js";
 import { Button, raiseTapShield } from "../../../components/index.js";
@@ -22,7 +23,7 @@ export default function PlayAgainButton({ match, ...props }) {
       lineups,
       filing: filingAgain(match.filing),
     });
-    matches.open(id).update(() => ({ lineupSet: true, follows: { id: match.id, shares: true } }));
+    matches.open(id).apply((next) => following({ ...next, lineupSet: true }, match.id, true));
     // On the Scorecard, the nearest navigator is that of its tabs.
     const stack = navigation.getParent() ?? navigation;
     // Back leads to wherever the old match was opened from.

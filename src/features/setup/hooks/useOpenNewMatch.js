@@ -1,7 +1,7 @@
 import { NavigationContainerRefContext } from "@react-navigation/native";
 import { dequal } from "dequal";
 import { use } from "react";
-import { isShared } from "../../../../core/record/sharingFields.js";
+import { following, isShared } from "../../../../core/live/sharing.js";
 import { raiseTapShield } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 
@@ -34,7 +34,7 @@ export function useOpenNewMatch() {
       const match = latest();
       // If storage will not let it go, it stays on Home, where it can be deleted.
       if (match && !isShared(match) && dequal(workIn(match), made))
-        matches.remove(id).catch(() => {});
+        matches.discard(id).catch(() => {});
     });
   }
 
@@ -42,7 +42,7 @@ export function useOpenNewMatch() {
     raiseTapShield();
     const id = matches.create(choices);
     matches.open(id).update(() => ({ lineupSet: !picksSides }));
-    if (follows) matches.open(id).update(() => ({ follows: { id: follows, shares: true } }));
+    if (follows) matches.open(id).apply(following, follows, true);
     const below = container.getRootState().routes.filter(({ name }) => MATCH_LISTS.includes(name));
     container.resetRoot({ routes: [...below, { name: "Match", params: { id } }] });
     dropIfLeftUntouched(id);

@@ -1,25 +1,23 @@
 import { useStore } from "zustand";
-import { isShared } from "../../../../core/record/sharingFields.js";
+import { following, isShared } from "../../../../core/live/sharing.js";
 import { useServices } from "../../../context/ServicesContext.js";
 
 /**
  * For a match that Play again made from a shared one, else null. Nothing leaves the device until
  * `start` is called, which shares it if it `isOn` and offers it to the old match's viewers.
  */
-export function useSharingAgain(saved, { id, follows }) {
+export function useSharingAgain(saved, { id, device: { follows } }) {
   const { matches, publisher } = useServices();
-  const previous = matches.open(follows?.id ?? id);
-  const wasShared = useStore(previous.view, ({ match }) => isShared(match));
-  if (!follows || !wasShared) return null;
+  const wasShared = useStore(matches.open(follows?.id ?? id).view, ({ match }) => isShared(match));
+  if (!follows || follows.shares === null || !wasShared) return null;
   return {
     isOn: follows.shares,
-    turn: (shares) => saved.update(() => ({ follows: { ...follows, shares } })),
+    turn: (shares) => saved.apply(following, follows.id, shares),
     start() {
       if (!follows.shares) return;
-      const nextCode = publisher.share(id);
-      previous.update(() => ({ nextCode }));
+      publisher.share(id);
       // From here on it is shared like any other match, and Share is the place to stop that.
-      saved.update(() => ({ follows: undefined }));
+      saved.apply(following, follows.id, null);
     },
   };
 }

@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import { fixtureText } from "../../../../core/cricket/index.js";
+import { channelOf } from "../../../../core/live/sharing.js";
 import { Button, Label, Notice, SendButton, Sheet, SheetPage } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { usePublishing } from "../hooks/usePublishing.js";
@@ -25,9 +26,9 @@ const NOTICES = {
   },
 };
 
-function noticeFor({ handOverKey, unsentBallSeqs }, { state, offeredKey, refusedKey }) {
+function noticeFor({ handOverKey, wasOffered }, { state, offeredKey, refusedKey }) {
   const isReaching = state === "active" || state === "connecting";
-  if (!handOverKey) return unsentBallSeqs && !isReaching && NOTICES.withdrawing;
+  if (!handOverKey) return wasOffered && !isReaching && NOTICES.withdrawing;
   if (!isReaching) return NOTICES.behind;
   if (refusedKey === handOverKey) return NOTICES.refused;
   return offeredKey === handOverKey ? NOTICES.ready : NOTICES.sending;
@@ -36,8 +37,9 @@ function noticeFor({ handOverKey, unsentBallSeqs }, { state, offeredKey, refused
 /** Makes, shows and withdraws a shared match's scorer's link. Props: match, onClose. */
 export default function HandOverSheet({ match, onClose }) {
   const { api, handOver, publisher } = useServices();
-  const { id, code, handOverKey: key } = match;
-  const notice = noticeFor(match, usePublishing(id));
+  const { id } = match;
+  const { code, handOverKey: key } = channelOf(match);
+  const notice = noticeFor(channelOf(match), usePublishing(id));
   const link = key && api.scorerLinkTo({ code, key });
   useEffect(() => {
     if (!key) return;

@@ -1,7 +1,12 @@
 import { Label } from "../../../components/index.js";
 import { usePublishing } from "../hooks/usePublishing.js";
 
-const TEXTS = { active: "Sharing active", unacceptable: "Sharing failed" };
+const TEXTS = {
+  active: "Sharing active",
+  unacceptable: "Sharing failed",
+  refused: "Sharing stopped",
+  contested: "Sharing stopped",
+};
 
 /** How publishing is going, in two words, or nothing for a match that is not shared. Props: id. */
 export default function PublishingLabel({ id }) {

@@ -1,7 +1,9 @@
+import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { View } from "react-native";
 import { resultMessage, scoreboardOf } from "../../../../core/cricket/index.js";
 import { invitation } from "../../../../core/live/code.js";
+import { channelOf, codeShown } from "../../../../core/live/sharing.js";
 import {
   Button,
   Label,
@@ -24,6 +26,8 @@ const STATUSES = {
 const REASONS = {
   noServer: "This build of the app has no server address, so it cannot share. Scoring still works.",
   refused: "The server refused this code, so publishing has stopped. Get a new code to go on.",
+  contested:
+    "Sharing has stopped, as the server has another version of this match. Choose one to go on.",
   unacceptable:
     "The server does not accept this score, so viewers do not see it. The server or this app may need an update.",
   unsaved: "The match is not saved on this device yet. It is published once it is.",
@@ -40,19 +44,26 @@ const REASONS = {
  */
 export default function SharePanel({ match, saved, hidesQrCode = false, header, children }) {
   const { api, publisher } = useServices();
-  const { id, code, shownCode } = match;
+  const navigation = useNavigation();
+  const { id } = match;
+  const { shownCode } = match.device;
+  const { code } = channelOf(match);
   const { state, cause, codeChanged } = usePublishing(id);
   const link = api?.linkTo(code);
   const board = scoreboardOf(match);
   const result = board.result && resultMessage(board);
 
-  const noteShown = () => saved.update((now) => now.shownCode !== code && { shownCode: code });
+  const noteShown = () => saved.apply(codeShown);
   useEffect(() => {
-    saved.update((now) => now.code && !now.shownCode && { shownCode: now.code });
+    saved.apply((now) => !now.device.shownCode && codeShown(now));
   }, [saved]);
 
   const remedies = {
     refused: { label: "Get a new code", onPress: () => publisher.changeCode(id) },
+    contested: {
+      label: "Choose a version",
+      onPress: () => navigation.navigate("Versions", { id }),
+    },
     unacceptable: { label: "Try again", onPress: () => publisher.sendAgain(id) },
   };
   const footer = remedies[state] ? (

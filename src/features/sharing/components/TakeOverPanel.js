@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { countText } from "../../../../core/cricket/index.js";
 import { Button, Label, Loadable, Notice, ScrollBody } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import MatchGlance from "./MatchGlance.js";
@@ -34,10 +33,7 @@ const PROBLEMS = {
   damaged: { title: "This match cannot be read", hint: "Ask the scorer for a new link." },
 };
 
-function oldCopyText({ unsentBalls }) {
-  const unsent = unsentBalls > 0 ? countText(unsentBalls, "ball") : "a change";
-  return `Your copy has ${unsent} that the other phone never got. It will be kept as a separate match.`;
-}
+const HAS_RIVAL = "This device has another version of this match. You will choose one next.";
 
 /** The match behind a scorer's link. Props: code, linkKey, onScoring(id) once it is this device's. */
 export default function TakeOverPanel({ code, linkKey: key, onScoring }) {
@@ -57,7 +53,7 @@ export default function TakeOverPanel({ code, linkKey: key, onScoring }) {
     };
   }, [handOver, request, code, key]);
 
-  const { match, problem, moved } = answer.request === request ? answer : {};
+  const { match, problem, isRival } = answer.request === request ? answer : {};
   const { canRetry, ...error } = PROBLEMS[problem] ?? {};
   const onRetry = canRetry && (() => setRequest({ ...request }));
   if (!match)
@@ -70,7 +66,7 @@ export default function TakeOverPanel({ code, linkKey: key, onScoring }) {
     <ScrollBody
       footer={<Button label="Take over scoring" onPress={() => setRequest({ call: "takeOver" })} />}
     >
-      {moved?.unsentChanges && <Notice tint="caution" text={oldCopyText(moved)} />}
+      {isRival && <Notice tint="caution" text={HAS_RIVAL} />}
       <MatchGlance match={match} />
       <Label tone="soft">
         You get every ball so far, and the other phone stops scoring. Viewers keep the same code. If

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useStore } from "zustand";
-import { isShared } from "../../../../core/record/sharingFields.js";
+import { channelOf, isShared } from "../../../../core/live/sharing.js";
 import { useServices } from "../../../context/ServicesContext.js";
 
 /**
@@ -14,11 +14,12 @@ export function usePublishing(id) {
   const focused = useIsFocused();
   const lastTry = useStore(publisher.view, (tries) => tries[id]);
   const shared = useStore(view, ({ match }) => isShared(match));
-  const refused = useStore(view, ({ match }) => match?.publishRefused);
+  const refused = useStore(view, ({ match }) => channelOf(match)?.refused);
   const unsaved = useStore(view, (state) => state.unsaved);
   const codeChanged = useStore(
     view,
-    ({ match }) => Boolean(match?.shownCode) && match.shownCode !== match.code
+    ({ match }) =>
+      Boolean(match?.device.shownCode) && match.device.shownCode !== channelOf(match)?.code
   );
 
   useEffect(() => {

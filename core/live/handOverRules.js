@@ -2,16 +2,20 @@
 import { failure, isStrongSecret, weakSecret } from "./replies.js";
 
 const REMEMBERED = 20;
+const LOGS_KEPT = 3;
 
 // The same for an unknown code, so that it tells nothing of which codes exist.
 const NO_OFFER = failure(404, "This link is wrong, or was withdrawn.");
 const USED = failure(410, "This link has been used.");
 
-/** A record's fields while no link is open. */
-export const NOT_OFFERED = { offerKeyHash: null, offeredMatch: null };
-
-/** Each is `{ keyHash, tokenHash, seq }`: the key used, the token that it replaced, and when. */
+/** Newest first, each `{ keyHash, tokenHash, seq, log }`: the key, the old token and what was taken. */
 const handOversOf = (record) => JSON.parse(record?.handOvers ?? "[]");
+
+const keepingLogs = (count, handOvers) =>
+  JSON.stringify(handOvers.map((each, at) => (at < count ? each : { ...each, log: undefined })));
+
+/** A record's `handOvers`, with no name or score left in them. */
+export const withoutLogs = (record) => record.handOvers && keepingLogs(0, handOversOf(record));
 
 /**
  * The registry's calls for hand-over. An offer is a key's hash and the match as its phone stores it,
@@ -21,7 +25,7 @@ const handOversOf = (record) => JSON.parse(record?.handOvers ?? "[]");
 export function createHandOver({ records, hash, ageOf }) {
   const offered = (record) => ({
     status: 200,
-    body: { match: record.offeredMatch },
+    body: { match: record.log },
     ageMs: ageOf(record),
   });
 
@@ -35,13 +39,13 @@ export function createHandOver({ records, hash, ageOf }) {
   return {
     readOffer,
 
-    /** `{ offer }`, the record's fields for a body's key and match, or `{ refusal }`. */
+    /** `{ offer }`, with the hash of a body's key and its match, or `{ refusal }`. */
     offerIn(body, token) {
       const { key, match } = body ?? {};
       if (!isStrongSecret(key)) return { refusal: weakSecret("key") };
       if (key === token) return { refusal: failure(400, "key: must not be the publish token") };
       if (typeof match !== "string") return { refusal: failure(400, "match: must be text") };
-      return { offer: { offerKeyHash: hash(key), offeredMatch: match } };
+      return { offer: { offerKeyHash: hash(key), match } };
     },
 
     takeOver(code, body, key = "") {
@@ -53,17 +57,23 @@ export function createHandOver({ records, hash, ageOf }) {
         return offered(record);
       const reply = readOffer(code, key);
       if (reply.status !== 200) return reply;
-      const latest = { keyHash, tokenHash: record.tokenHash, seq: record.seq };
-      const handOvers = JSON.stringify([latest, ...handOversOf(record)].slice(0, REMEMBERED));
+      const latest = { keyHash, tokenHash: record.tokenHash, seq: record.seq, log: record.log };
+      const handOvers = keepingLogs(
+        LOGS_KEPT,
+        [latest, ...handOversOf(record)].slice(0, REMEMBERED)
+      );
       records.set(code, { ...record, tokenHash, handOvers });
       return reply;
     },
 
-    /** The refusal for a token that was replaced, or undefined for any other. */
+    /** The refusal for a replaced token, with the last log that it wrote, or undefined for any other. */
     movedFrom(record, token) {
       const past = token && handOversOf(record).find(({ tokenHash }) => tokenHash === hash(token));
       if (past)
-        return failure(403, "Scoring has moved to another phone.", { movedAtSeq: past.seq });
+        return failure(403, "Scoring has moved to another phone.", {
+          movedAtSeq: past.seq,
+          match: past.log,
+        });
     },
   };
 }

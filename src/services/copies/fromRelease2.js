@@ -1,0 +1,57 @@
+import { z } from "zod";
+import { isHandedOver, isShared } from "../../../core/live/sharing.js";
+import { areTwins, twinKeyOf, withOldVersions } from "../../../core/record/format2.js";
+import { readMatch, writeMatch } from "../../../core/record/matchText.js";
+import { batchesOf } from "../../utils/inSlices.js";
+import { versionedJson } from "../storage/versionedJson.js";
+
+const DONE = "copies-format";
+const LINEAGES = "lineages";
+const BATCH = 10;
+
+const storedLineages = versionedJson({
+  format: 1,
+  schema: z.record(z.string(), z.object({ versions: z.array(z.int()) })),
+  initial: {},
+});
+
+/** Puts each match's noted versions into its history. Format 1 is written anew, as it reads slowly. */
+async function rewriteOldTexts({ storage, matches }, ids) {
+  const { value: lineages } = storedLineages.read(await storage.read(LINEAGES));
+  for (const batch of batchesOf(ids, BATCH)) {
+    await matches.rewrite(batch, (text, index) => {
+      const versions = lineages[batch[index]]?.versions ?? [];
+      const isDue = versions.length > 0 || text?.startsWith('{"format":1,');
+      const match = isDue && readMatch(text).match;
+      return match ? writeMatch(withOldVersions(match, versions)) : text;
+    });
+  }
+}
+
+/** The one that is being scored stands, and then one that has not been handed over. */
+const claimOf = (match) => (isShared(match) ? 2 : Number(!isHandedOver(match)));
+
+/** Makes one match of the twins among these, with two versions if they differ. */
+async function joinTwins({ matches, inbox }, ids) {
+  const read = await Promise.all(ids.map(matches.read));
+  const all = read.flatMap(({ match }) => match ?? []).sort((a, b) => claimOf(b) - claimOf(a));
+  for (const twin of all) {
+    const standing = all.find((match) => areTwins(match, twin)) ?? twin;
+    if (standing === twin) continue;
+    await inbox.receive(standing.id, twin);
+    await matches.discard(twin.id);
+  }
+}
+
+/** Brings what release 2.0.0 knew of copies into the matches. If cut short, it can start again. */
+export async function copiesFromRelease2(services) {
+  const { storage, matches } = services;
+  if (await storage.read(DONE)) return;
+  const ids = await matches.allIds();
+  await rewriteOldTexts(services, ids);
+  const groups = new Map();
+  for (const id of ids) groups.set(twinKeyOf(id), [...(groups.get(twinKeyOf(id)) ?? []), id]);
+  for (const group of groups.values()) if (group.length > 1) await joinTwins(services, group);
+  await storage.remove(LINEAGES);
+  await storage.write(DONE, "3");
+}
