@@ -1,4 +1,6 @@
-export * from "./identity.js";
 export * from "./lineups.js";
-export * from "./nameList.js";
+export * from "./pastedList.js";
+export * from "./picking.js";
 export { freshLineupsOf, rememberedFrom } from "./remembered.js";
+export * from "./suggestions.js";
+export * from "./whoIsWho.js";

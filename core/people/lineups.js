@@ -1,14 +1,24 @@
 // Changes to the lineups before a match starts. Each gives what the `setup` action takes.
 import { LIMITS } from "../cricket/limits.js";
-import { freshPlace, isNamed, otherTeam } from "../cricket/sides.js";
-import { isCalled, personFor } from "./identity.js";
+import { isNamed, teamOf } from "../cricket/sides.js";
+import { isCalled, typedOver } from "./whoIsWho.js";
 
-const padded = (lineup, size) => [...lineup, ...Array(Math.max(size - lineup.length, 0)).fill({})];
+export const padded = (lineup, size) => [
+  ...lineup,
+  ...Array(Math.max(size - lineup.length, 0)).fill({}),
+];
 
 export const withAdded = (lineups, team, place = {}) => ({
   ...lineups,
   [team]: [...lineups[team], place],
 });
+
+/** Puts a place in, over the one with its id if there is such. */
+export function withPlace(lineups, place) {
+  const team = teamOf(place.id);
+  if (!lineups[team].some(({ id }) => id === place.id)) return withAdded(lineups, team, place);
+  return { ...lineups, [team]: lineups[team].map((each) => (each.id === place.id ? place : each)) };
+}
 
 export const withDropped = (lineups, team, index) => ({
   ...lineups,
@@ -21,11 +31,6 @@ export function withMovedUp(lineups, team, index) {
   return { ...lineups, [team]: lineup };
 }
 
-export function withMovedAcross(lineups, team, index) {
-  const place = freshPlace(lineups[team][index]);
-  return withAdded(withDropped(lineups, team, index), otherTeam(team), place);
-}
-
 /** Unnamed places come and go at the end. Named players go only where they `mayGo`. */
 export function resized(lineup, size, { mayGo }) {
   const kept = [...lineup];
@@ -36,26 +41,23 @@ export function resized(lineup, size, { mayGo }) {
 }
 
 /**
- * Puts a list of names into the company's team (see identity.js). From the top it becomes the whole
- * side. Lower down it takes that place and the unnamed ones after it. Returns `{ lineups }` or
- * `{ error }`.
+ * Puts pasted names into a side. From the top they become the whole of it. Lower down they take
+ * that place and the unnamed ones after it. Returns the `lineups` and the named places that are
+ * `replaced`, or `{ error }`.
  */
-export function withList(company, names, from, newId) {
-  const { lineups, team } = company;
+export function withList(lineups, team, from, names) {
   const later = from === 0 ? [] : lineups[team].slice(from + 1).filter(isNamed);
   const side = lineups[team].slice(0, from);
   let replaced = lineups[team].slice(from).filter((each) => isNamed(each) && !later.includes(each));
   const size = side.length + names.length + later.length;
   if (size > LIMITS.side.max)
-    return { error: `That makes ${size} players, and a side has at most ${LIMITS.side.max}.` };
+    return { error: `That makes ${size} players. The most is ${LIMITS.side.max}.` };
 
   for (const name of names) {
     const held = replaced.find(isCalled(name));
     replaced = replaced.filter((place) => place !== held);
-    const soFar = { ...company, lineups: { ...lineups, [team]: [...side, ...later] } };
-    side.push(
-      !isNamed({ name }) ? {} : { ...held, name, person: personFor(name, soFar, newId(), held) }
-    );
+    side.push(isNamed({ name }) ? { ...held, ...typedOver(held, name) } : {});
   }
-  return { lineups: { ...lineups, [team]: padded([...side, ...later], LIMITS.side.min) } };
+  const lineup = padded([...side, ...later], LIMITS.side.min);
+  return { lineups: { ...lineups, [team]: lineup }, replaced };
 }

@@ -6,9 +6,18 @@ import { useAnnouncement } from "./useAnnouncement.js";
 /**
  * A text field. Other props, and `ref`, go to TextInput.
  * - label: shown above it, and its name for screen readers
+ * - hidesLabel: for a field in a list, whose row shows what it is
  * - error: shown below it, and read out
  */
-export default function Field({ label, error, autoFocus, ref, className = "", ...props }) {
+export default function Field({
+  label,
+  hidesLabel,
+  error,
+  autoFocus,
+  ref,
+  className = "",
+  ...props
+}) {
   const errorId = useId();
   const input = useRef(null);
   useImperativeHandle(ref, () => input.current);
@@ -19,9 +28,11 @@ export default function Field({ label, error, autoFocus, ref, className = "", ..
   }, [autoFocus]);
   return (
     <View className={`gap-1 ${className}`}>
-      <Label variant="label" tone="soft">
-        {label}
-      </Label>
+      {!hidesLabel && (
+        <Label variant="label" tone="soft">
+          {label}
+        </Label>
+      )}
       <TextInput
         ref={input}
         autoFocus={autoFocus}

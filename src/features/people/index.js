@@ -1,4 +1,7 @@
+export { default as NamePage } from "./components/NamePage.js";
 export { default as PersonChoices } from "./components/PersonChoices.js";
 export { default as RememberedList, ForgetSheet } from "./components/RememberedList.js";
-export { useCompany, useRemembered } from "./hooks/useRemembered.js";
-export { lineupText } from "./text.js";
+export { WhoAreTheyPage, WhoIsItPage } from "./components/WhoPages.js";
+export { useRemembered } from "./hooks/useRemembered.js";
+export { useWhoIsWho } from "./hooks/useWhoIsWho.js";
+export { lastPlayedText, lineupText, placeNote } from "./text.js";

@@ -1,4 +1,4 @@
 export { default as RulesPage } from "./components/RulesPage.js";
 export { default as RulesRow } from "./components/RulesRow.js";
-export { readRules } from "./ruleFields.js";
+export { fieldsOf, readRules } from "./ruleFields.js";
 export { rulesName } from "./text.js";

@@ -1,24 +1,32 @@
-import { useStore } from "zustand";
-import { raiseTapShield } from "../../components/index.js";
+import { useState } from "react";
+import { Chip, raiseTapShield } from "../../components/index.js";
 import { useServices } from "../../context/ServicesContext.js";
-import { MatchForm, blankBase } from "../../features/setup/index.js";
+import { MatchForm, blankBase, useMatchDraft } from "../../features/setup/index.js";
 import { useSettings } from "../../hooks/useSettings.js";
 
 export default function NewMatch({ navigation }) {
-  const { matches, matchDraft } = useServices();
-  const draft = useStore(matchDraft.view, ({ value }) => value);
+  const { matches } = useServices();
+  const { draft, change, clear, keepLeftOut } = useMatchDraft();
   const base = blankBase(useSettings());
-  function create(choices) {
+  const [isLeftOver, setIsLeftOver] = useState(() => Object.keys(draft).length > 0);
+  function startAgain() {
+    clear();
+    setIsLeftOver(false);
+  }
+  function create({ choices, leftOut }) {
     raiseTapShield();
-    navigation.replace("Match", { id: matches.create(choices) });
-    matchDraft.change(() => ({}));
+    const id = matches.create(choices);
+    navigation.replace("Match", { id });
+    keepLeftOut(id, leftOut);
+    clear();
   }
   return (
     <MatchForm
       title="New Match"
+      actions={isLeftOver && <Chip label="Start again" className="mr-3" onPress={startAgain} />}
       base={base}
       draft={draft}
-      onChange={(fields) => matchDraft.change((old) => ({ ...old, ...fields }))}
+      onChange={change}
       label="Create"
       onDone={create}
     />

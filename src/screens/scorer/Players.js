@@ -1,12 +1,12 @@
 import { IconButton } from "../../components/index.js";
 import { SaveNotices } from "../../features/matches/index.js";
-import { LineupForm } from "../../features/setup/index.js";
+import { PlayersForm } from "../../features/setup/index.js";
 
 /** Props: match, saved, navigation. */
 export default function Players({ match, saved, navigation }) {
   const toSetup = () => navigation.navigate("MatchSetup", { id: match.id });
   return (
-    <LineupForm
+    <PlayersForm
       title="Players"
       actions={<IconButton icon="options-outline" label="Match setup" onPress={toSetup} />}
       match={match}
@@ -14,6 +14,6 @@ export default function Players({ match, saved, navigation }) {
       onContinue={() => saved.update(() => ({ lineupSet: true }))}
     >
       <SaveNotices saved={saved} />
-    </LineupForm>
+    </PlayersForm>
   );
 }

@@ -1,61 +1,39 @@
-import { isNamed, nameKey } from "../../../../core/cricket/index.js";
+import { isNamed, teamOf } from "../../../../core/cricket/index.js";
 import { isCalled, suggestionsFor } from "../../../../core/people/index.js";
 import { Chip, ChipRow } from "../../../components/index.js";
-import { useServices } from "../../../context/ServicesContext.js";
 import { lastPlayedText } from "../text.js";
 
 const MOST_OFFERED = 16;
 
 /**
  * The people whom a name being typed could mean.
- * - text, company: what is typed so far, and for which place (see core/people/identity.js)
- * - meant: the `{ name, person }` that it is taken for now, if it is a name
- * - held: who had the place before the typing began
+ * - context: see core/people/whoIsWho.js
+ * - id, text, person: the place, what is typed so far, and whom that means if it is settled
  * - onChoose: called with `{ name, person }`
+ * - more: other chips, each `{ label, detail, onPress }`, to go first
  */
-export default function PersonChoices({ text, company, meant, held, onChoose }) {
-  const { people } = useServices();
-  const { lineups, known, teams } = company;
-  const isElsewhere = (one) =>
-    one?.person &&
-    [...lineups.A, ...lineups.B, ...known].some(({ person }) => person === one.person);
-
-  function detailOf({ side, ...one }) {
-    if (side) return `Also in ${teams[side]}`;
-    return known.filter(isCalled(one.name)).length > 1 ? lastPlayedText(one) : undefined;
+export default function PersonChoices({ context, id, text, person, onChoose, more = [] }) {
+  const { known, teams } = context;
+  function detailOf(one) {
+    if (one.id) return `Also in ${teams[teamOf(one.id)]}`;
+    const isShared = known.filter(isCalled(one.name)).length > 1;
+    return isShared || isCalled(text)(one) ? lastPlayedText(one) : undefined;
   }
-  const offered = suggestionsFor(isNamed({ name: text }) ? text : "", company)
-    .filter(({ name, person }) => person !== meant?.person || nameKey(name) !== nameKey(text))
-    .slice(0, MOST_OFFERED);
-  const mayBeRenamed =
-    meant?.person && isElsewhere(held) && held.person !== meant.person && held.name !== meant.name;
-  const choices = [
-    ...offered.map((one) => ({ ...one, key: one.person, label: one.name, detail: detailOf(one) })),
-    mayBeRenamed && {
-      ...meant,
-      person: held.person,
-      key: "renamed",
-      label: `Same person as ${held.name}`,
-    },
-    isElsewhere(meant) && {
-      name: meant.name,
-      key: "new",
-      label: "Someone new",
-      detail: `Also called ${meant.name}`,
-    },
-  ].filter(Boolean);
-
+  const offered = suggestionsFor(context, id, isNamed({ name: text }) ? text : "")
+    .filter((one) => !(person && (one.ids ?? [one.person]).includes(person)))
+    .slice(0, MOST_OFFERED)
+    .map((one) => ({
+      key: one.id ?? one.person,
+      label: one.name,
+      detail: detailOf(one),
+      onPress: () => onChoose({ name: one.name, person: one.person }),
+    }));
+  const chips = [...more.filter(Boolean), ...offered];
   return (
-    choices.length > 0 && (
+    chips.length > 0 && (
       <ChipRow label="Suggestions">
-        {choices.map(({ key, label, detail, name, person }) => (
-          <Chip
-            key={key}
-            label={label}
-            detail={detail}
-            className="max-w-68"
-            onPress={() => onChoose({ name, person: person ?? people.newId() })}
-          />
+        {chips.map(({ key, ...chip }) => (
+          <Chip key={key ?? chip.label} className="max-w-68" {...chip} />
         ))}
       </ChipRow>
     )

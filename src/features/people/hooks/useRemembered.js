@@ -1,8 +1,7 @@
 import { useMemo } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { lineupsOf } from "../../../../core/cricket/index.js";
-import { companyOf, rememberedFrom } from "../../../../core/people/index.js";
+import { rememberedFrom } from "../../../../core/people/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { useDigests } from "../../../hooks/useDigests.js";
 import { useRoster } from "../../../hooks/useRoster.js";
@@ -22,11 +21,4 @@ export function useRemembered(exceptId) {
     [digests, roster, forgotten]
   );
   return { ...known, status, retry };
-}
-
-/** Returns `(team, id) => company`, for a place in this match: see core/people/identity.js. */
-export function useCompany(match) {
-  const { people: known } = useRemembered(match.id);
-  const everyone = { teams: match.setup.teams, lineups: lineupsOf(match), known };
-  return (team, id) => companyOf(everyone, team, id);
 }

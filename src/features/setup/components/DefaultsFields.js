@@ -2,21 +2,26 @@ import { useState } from "react";
 import { LIMITS, readNumber } from "../../../../core/cricket/index.js";
 import { Field, SideBySide } from "../../../components/index.js";
 import { useSettings } from "../../../hooks/useSettings.js";
+import { useMatchDraft } from "../hooks/useMatchDraft.js";
+import { afterEdit } from "../typing.js";
 
-/** Saves as it is typed. Refused text brings back the value from before, so "60" never leaves 6. */
-function SettingField({ name, label, limit }) {
+/** Saves as it is typed. `field` is the one that it fills on New Match. */
+function SettingField({ name, field, label, limit }) {
   const settings = useSettings();
+  const { followDefault } = useMatchDraft();
   const [typing, setTyping] = useState(null);
+  const shown = typing?.text ?? String(settings[name]);
   function type(text) {
-    const before = typing?.before ?? settings[name];
-    const { value, error } = readNumber(text, limit);
-    setTyping({ text, error, before });
-    settings.change({ [name]: value ?? before });
+    const edit = afterEdit(typing, { shown, text, saved: settings[name] });
+    const { value = edit.fallback, error } = readNumber(text, limit);
+    setTyping({ ...edit, text, error });
+    settings.change({ [name]: value });
+    followDefault(field, value);
   }
   return (
     <Field
       label={label}
-      value={typing?.text ?? String(settings[name])}
+      value={shown}
       error={typing?.error}
       inputMode="numeric"
       onChangeText={type}
@@ -29,8 +34,13 @@ function SettingField({ name, label, limit }) {
 export default function DefaultsFields() {
   return (
     <SideBySide className="gap-3">
-      <SettingField name="defaultOvers" label="Default overs" limit={LIMITS.overs} />
-      <SettingField name="defaultPlayers" label="Default players" limit={LIMITS.players} />
+      <SettingField name="defaultOvers" field="overs" label="Default overs" limit={LIMITS.overs} />
+      <SettingField
+        name="defaultPlayers"
+        field="players"
+        label="Default players"
+        limit={LIMITS.players}
+      />
     </SideBySide>
   );
 }

@@ -1,9 +1,10 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { RULES, TEAMS, isNamed, nameKey, otherTeam } from "../../../../core/cricket/index.js";
+import { RULES, TEAMS } from "../../../../core/cricket/index.js";
 import {
   Button,
   Field,
+  Label,
   Notice,
   Screen,
   ScrollBody,
@@ -12,29 +13,36 @@ import {
   SideBySide,
   Toggle,
 } from "../../../components/index.js";
+import { useSeriesList } from "../../../hooks/useSeriesList.js";
+import { firstFew } from "../../../utils/firstFew.js";
 import { useRemembered } from "../../people/index.js";
 import { RulesPage, RulesRow } from "../../rules/index.js";
 import { SeriesField } from "../../series/index.js";
-import { readDraft } from "../draft.js";
+import { useSquadChoice } from "../hooks/useSquadChoice.js";
+import { changesFrom, readDraft } from "../matchForm.js";
+import SquadQuestion from "./SquadQuestion.js";
 import TeamField from "./TeamField.js";
 
 export const MODE_NAMES = { quick: "Quick", detailed: "Detailed" };
 const MODE_HINTS = {
-  quick: "Team totals and every ball, with no player names.",
+  quick: "Only the score. No player names.",
   detailed: "A full scorecard, with every batter and bowler.",
 };
+const MOST_NAMED = 3;
 const SWITCHES = ["lastBatterAlone", "freeHit"];
 
 /**
  * The whole screen of a match's choices. Other props go to Screen, and children above the form.
- * - base, draft, onChange: see draft.js, and a call with the draft's changed fields
+ * - base, draft, onChange: see matchForm.js, and a call with the changes to the draft
+ * - onLeaveField: called as the scorer leaves a text field
  * - matchId: the match being changed, if it is made already
- * - label, onDone: the main button, and a call with the choices
+ * - label, onDone: the main button, and a call with what `readDraft` gives
  */
 export default function MatchForm({
   base,
   draft,
   onChange,
+  onLeaveField,
   matchId,
   label,
   onDone,
@@ -43,61 +51,66 @@ export default function MatchForm({
 }) {
   const [showsRules, setShowsRules] = useState(false);
   const remembered = useRemembered(matchId);
-  const { teams, overs, players, rules, filing, isValid, choices } = readDraft(draft, base);
+  const form = readDraft(draft, base);
+  const { overs, players, rules, filing, problem, leftOut, choices } = form;
+  const squads = useSquadChoice({ form, draft, base, remembered, onChange });
   const hasMoreNames =
     Boolean(draft.players) && TEAMS.some((team) => choices.lineups[team].length > players.value);
+  const leftOutNames = TEAMS.flatMap((team) => leftOut[team].map(({ name }) => name));
 
-  const typeRules = (fields) => onChange({ rules: { ...draft.rules, ...fields } });
+  const typeRules = (fields) => onChange({ rules: fields });
   const rulesProps = { form: rules, lastRules: remembered.lastRules, onType: typeRules };
   const hideRules = () => setShowsRules(false);
-  const sheet = showsRules && (
+  const sheet = showsRules ? (
     <Sheet onDismiss={hideRules}>
       <RulesPage {...rulesProps} label="Done" onDone={hideRules} onClose={hideRules} />
     </Sheet>
+  ) : (
+    squads.question && <SquadQuestion {...squads.question} />
   );
 
-  function teamField(team) {
-    const lineup = choices.lineups[team];
-    const isOwn = draft.picked?.[team] || lineup.some(isNamed) || lineup.length !== players.value;
-    const opponent = nameKey(teams[otherTeam(team)].text);
-    const pick = (picked) =>
-      onChange({
-        teams: { ...draft.teams, [team]: picked?.name ?? base.teams[team] },
-        picked: { ...draft.picked, [team]: picked },
-      });
-    return (
-      <TeamField
-        key={team}
-        team={team}
-        {...teams[team]}
-        onType={(text) => onChange({ teams: { ...draft.teams, [team]: text } })}
-        offered={remembered.teams.filter(({ name }) => nameKey(name) !== opponent)}
-        onPick={pick}
-        onUnpick={draft.picked?.[team] ? () => pick(null) : undefined}
-        lineup={isOwn ? lineup : null}
-      />
-    );
+  // A series fills in the rest, so it comes first. Until there is one it stays out of the way.
+  const [isTypedLast, setIsTypedLast] = useState(false);
+  const seriesLeads = useSeriesList().length > 0 && !isTypedLast;
+  function file(typed, fill) {
+    setIsTypedLast(!seriesLeads);
+    squads.change({ filing: typed, ...(fill && changesFrom(fill)) });
   }
+  const seriesField = <SeriesField filing={filing} teams={choices.teams} onChange={file} />;
+
   const numberProps = (name, { text, error }) => ({
     value: text,
     error,
     inputMode: "numeric",
     onChangeText: (typed) => onChange({ [name]: typed }),
+    onBlur: onLeaveField,
   });
+  const footer = (
+    <>
+      {problem && <Notice text={problem} />}
+      <Button label={label} disabled={Boolean(problem)} onPress={() => onDone(form)} />
+    </>
+  );
 
   return (
     <Screen {...screen} sheet={sheet}>
       {children}
-      <ScrollBody
-        footer={<Button label={label} disabled={!isValid} onPress={() => onDone(choices)} />}
-      >
-        {TEAMS.map(teamField)}
+      <ScrollBody footer={footer}>
+        {seriesLeads && seriesField}
+        {TEAMS.map((team) => (
+          <TeamField key={team} team={team} {...squads.fieldOf(team)} onBlur={onLeaveField} />
+        ))}
         <SideBySide className="gap-3">
           <Field label="Overs" {...numberProps("overs", overs)} />
           <Field label="Players per side" {...numberProps("players", players)} />
         </SideBySide>
         {hasMoreNames && (
-          <Notice tint="caution" text="Named players stay until you drop them on Players." />
+          <Notice tint="caution" text="Players with names stay. Take them out on Players." />
+        )}
+        {leftOutNames.length > 0 && (
+          <Label variant="caption" tone="soft" className="-mt-2">
+            {`Not playing: ${firstFew(leftOutNames, MOST_NAMED)}. They come back in Detailed mode.`}
+          </Label>
         )}
         <Segments
           label="Mode"

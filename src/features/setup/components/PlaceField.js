@@ -1,71 +1,62 @@
 import { View } from "react-native";
-import { LIMITS, otherTeam, teamOf } from "../../../../core/cricket/index.js";
-import { identityText } from "../../../../core/people/index.js";
-import { Field, IconButton, Label, useTextScale } from "../../../components/index.js";
-
-const BUTTON_HEIGHT = 48;
-const LABEL_HEIGHT = 20;
+import { LIMITS, teamOf } from "../../../../core/cricket/index.js";
+import { Field, IconButton, Label } from "../../../components/index.js";
 
 /**
- * One place on the Players screen: its name, with buttons to move or drop it.
+ * One place in a side's list: its number and its name. The one in use can be moved up or dropped.
  * - editor: from `useLineupEditor`
- * - place, index: `{ id, name, person }`, and how far down its side it is
- * - ref, onNext: its text input, and a call to move on. The last name has none
+ * - place, index, note: `{ id, name, person }`, how far down its side it is, and a line below it
+ * - ref, onType, onNext: its text input, a call with its text, and one to move on if it is not last
  */
-export default function PlaceField({ editor, place, index, ref, onNext }) {
+export default function PlaceField({ editor, place, index, note, ref, onType, onNext }) {
   const { id, name } = place;
-  const team = teamOf(id);
-  const { text = name, error } = editor.typing[id] ?? {};
-  const note = !error && identityText(place, editor.companyOf(team, id));
-  const mayLeave = editor.lineups[team].length > LIMITS.side.min;
-  const hasRoomAcross = editor.lineups[otherTeam(team)].length < LIMITS.side.max;
-  // The buttons share the label's line, so that the name has the whole width.
-  const paddingTop = BUTTON_HEIGHT - 4 - LABEL_HEIGHT * useTextScale();
-
+  const { text = name, error } = editor.names.typingAt(id) ?? {};
   return (
-    <View className="gap-1" style={{ paddingTop }}>
-      <Field
-        ref={ref}
-        label={`Player ${index + 1}`}
-        value={text}
-        error={error}
-        // A one-line field would turn a pasted list's line ends into spaces.
-        multiline
-        rows={1}
-        // Phones take the first of these, and browsers the second, to mean that Enter submits.
-        submitBehavior={onNext ? "submit" : "blurAndSubmit"}
-        blurOnSubmit
-        returnKeyType={onNext ? "next" : "done"}
-        onFocus={() => editor.focus(id)}
-        onChangeText={(typed) => editor.type(id, typed)}
-        onSubmitEditing={() => editor.submit(id) || onNext?.()}
-      />
-      <View className="absolute top-0 right-0 flex-row">
-        <IconButton
-          icon="arrow-up"
-          tone="soft"
-          label={`Move ${name} up`}
-          disabled={index === 0}
-          onPress={() => editor.moveUp(place)}
+    <View className="gap-1">
+      <View className="flex-row items-start">
+        <Label aria-hidden variant="key" tone="soft" className="w-7 pt-[15px]">
+          {String(index + 1)}
+        </Label>
+        <Field
+          ref={ref}
+          label={`Player ${index + 1}`}
+          hidesLabel
+          className="flex-1"
+          value={text}
+          error={error}
+          // A one-line field would turn a pasted list's line ends into spaces.
+          multiline
+          rows={1}
+          // Phones take the first of these, and browsers the second, to mean that Enter submits.
+          submitBehavior={onNext ? "submit" : "blurAndSubmit"}
+          blurOnSubmit
+          returnKeyType={onNext ? "next" : "done"}
+          onFocus={() => editor.names.focus(id)}
+          onChangeText={(typed) => onType(typed, text)}
+          onSubmitEditing={() => onNext?.()}
         />
-        <IconButton
-          icon="swap-horizontal"
-          tone="soft"
-          label={`Move ${name} to ${editor.teams[otherTeam(team)]}`}
-          disabled={!mayLeave || !hasRoomAcross}
-          onPress={() => editor.moveAcross(place)}
-        />
-        <IconButton
-          icon="close"
-          tone="soft"
-          label={`Drop ${name}`}
-          disabled={!mayLeave}
-          onPress={() => editor.drop(place)}
-        />
+        {editor.names.active === id && (
+          <View className="-mr-3 flex-row">
+            <IconButton
+              icon="arrow-up"
+              tone="soft"
+              label={`Move ${name} up`}
+              disabled={index === 0}
+              onPress={() => editor.moveUp(place)}
+            />
+            <IconButton
+              icon="close"
+              tone="soft"
+              label={`Drop ${name}`}
+              disabled={editor.lineups[teamOf(id)].length <= LIMITS.side.min}
+              onPress={() => editor.drop(place)}
+            />
+          </View>
+        )}
       </View>
-      {note && (
-        <Label variant="caption" tone="soft">
-          {editor.active === id ? note : `${note}. Tap the name to change that.`}
+      {note && !error && (
+        <Label variant="caption" tone="soft" className="pl-7">
+          {note}
         </Label>
       )}
     </View>

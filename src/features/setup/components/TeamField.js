@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { DEFAULT_SETUP } from "../../../../core/cricket/index.js";
-import { nameMatches } from "../../../../core/people/index.js";
+import { nameMatches } from "../../../../core/people/keys.js";
 import { Chip, ChipRow, Field, IconButton, Label } from "../../../components/index.js";
 import { lineupText } from "../../people/index.js";
 
@@ -8,7 +8,7 @@ const MOST_OFFERED = 12;
 
 /**
  * A team's name, over the remembered teams that it could be or the players that it has.
- * - team, text, error, onType: its letter, and its field
+ * - team, text, error, onType, onBlur: its letter, and its field
  * - offered, onPick: remembered teams, and a call with one of them
  * - onUnpick: takes that back, when one was picked
  * - lineup: its players, when they are more than the plain number
@@ -18,18 +18,23 @@ export default function TeamField({
   text,
   error,
   onType,
+  onBlur,
   offered,
   onPick,
   onUnpick,
   lineup,
 }) {
   const typed = text === DEFAULT_SETUP.teams[team] ? "" : text;
-  const matching = offered.filter(
-    ({ name }) => nameMatches(name, typed) && !(lineup && name === text)
-  );
+  const matching = offered.filter(({ name }) => nameMatches(name, typed));
   return (
     <View className="gap-2">
-      <Field label={`Team ${team}`} value={text} error={error} onChangeText={onType} />
+      <Field
+        label={`Team ${team}`}
+        value={text}
+        error={error}
+        onChangeText={onType}
+        onBlur={onBlur}
+      />
       {matching.length > 0 && (
         <ChipRow label={`Remembered teams for side ${team}`}>
           {matching.slice(0, MOST_OFFERED).map((each) => (
