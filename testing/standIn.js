@@ -48,7 +48,7 @@ export function createStandIn() {
     if (status) return { status, body: { error: "Refused." }, retryAfterMs };
     const { json, body, ...reply } = registry[name](...args.map(copy), { ageMs });
     if (faults.loseReplies) throw new Error("Network request failed");
-    return { ...reply, body: json ? JSON.parse(json) : body };
+    return { ...reply, body: json ? JSON.parse(json) : copy(body) };
   }
 
   /** A call that is given up still reaches the server, as a real one may. */

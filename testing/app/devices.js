@@ -106,11 +106,11 @@ export async function newDevice({ server, texts = [], signal = { lost: false } }
 
     /** Shares the match, and resolves to its scorer's link. */
     async offer(id) {
-      await finished(matches.open(id).sync());
+      await matches.open(id).sync();
       publisher.share(id);
       handOver.offer(id);
+      const { code, handOverKey: key } = matches.open(id).view.getState().match.device.channel ?? {};
       await wait();
-      const { code, handOverKey: key } = (await device.match(id)).device.channel;
       return { code, key };
     },
     takeOver: (link) => finished(handOver.takeOver(link)),

@@ -11,13 +11,12 @@ const BATCH = 10;
 
 const storedLineages = versionedJson({
   format: 1,
-  schema: z.record(z.string(), z.object({ versions: z.array(z.int()) })),
+  schema: z.record(z.string(), z.object({ origin: z.string(), versions: z.array(z.int()) })),
   initial: {},
 });
 
 /** Puts each match's noted versions into its history. Format 1 is written anew, as it reads slowly. */
-async function rewriteOldTexts({ storage, matches }, ids) {
-  const { value: lineages } = storedLineages.read(await storage.read(LINEAGES));
+async function rewriteOldTexts({ matches }, ids, lineages) {
   for (const batch of batchesOf(ids, BATCH)) {
     await matches.rewrite(batch, (text, index) => {
       const versions = lineages[batch[index]]?.versions ?? [];
@@ -28,11 +27,14 @@ async function rewriteOldTexts({ storage, matches }, ids) {
   }
 }
 
-/** The one that is being scored stands, and then one that has not been handed over. */
-const claimOf = (match) => (isShared(match) ? 2 : Number(!isHandedOver(match)));
+/** The one that is being scored stands, then one that is not handed over, then the device's own. */
+const claimsBy = (lineages) => (match) =>
+  4 * isShared(match) +
+  2 * !isHandedOver(match) +
+  ((lineages[match.id]?.origin ?? match.id) === match.id);
 
 /** Makes one match of the twins among these, with two versions if they differ. */
-async function joinTwins({ matches, inbox }, ids) {
+async function joinTwins({ matches, inbox }, ids, claimOf) {
   const read = await Promise.all(ids.map(matches.read));
   const all = read.flatMap(({ match }) => match ?? []).sort((a, b) => claimOf(b) - claimOf(a));
   for (const twin of all) {
@@ -48,10 +50,12 @@ export async function copiesFromRelease2(services) {
   const { storage, matches } = services;
   if (await storage.read(DONE)) return;
   const ids = await matches.allIds();
-  await rewriteOldTexts(services, ids);
+  const { value: lineages } = storedLineages.read(await storage.read(LINEAGES));
+  await rewriteOldTexts(services, ids, lineages);
   const groups = new Map();
   for (const id of ids) groups.set(twinKeyOf(id), [...(groups.get(twinKeyOf(id)) ?? []), id]);
-  for (const group of groups.values()) if (group.length > 1) await joinTwins(services, group);
+  for (const group of groups.values())
+    if (group.length > 1) await joinTwins(services, group, claimsBy(lineages));
   await storage.remove(LINEAGES);
   await storage.write(DONE, "3");
 }
