@@ -86,13 +86,21 @@ for (const [size, scale] of [
   const name = `${size}-${scale}x`;
 
   scenario(`a correction's notice leaves the whole score in sight at ${name}`, async (open) => {
-    const script = `start A1 A2 B1, penalty 99, end, start B1 B2 A1, 0, 4, 2, 0 bowled, batter B3, 4`;
-    const { page, enter } = await resume(open, script, phone);
-    await enter("edit 1 1");
-    await page.getByTestId("correction").waitFor();
-    await settle(page, `${name}-notice`);
-    for (const part of [page.getByTestId("score"), page.getByText(/^Need \d+/), button(page, "0")])
-      assert.ok(await isInSight(part), String(part));
+    const chase = `start A1 A2 B1, penalty 99, end, start B1 B2 A1, 0, 4, 2, 0 bowled, batter B3, 4`;
+    const stages = { notice: chase, reopened: `${chase}, end, reopen` };
+    for (const [stage, script] of Object.entries(stages)) {
+      const { page, tap, enter } = await resume(open, script, phone);
+      await enter("edit 1 1");
+      if (stage === "reopened") await tap("Confirm");
+      await page.getByTestId("correction").waitFor({ state: "attached" });
+      await settle(page, `${name}-${stage}`);
+      for (const part of [
+        page.getByTestId("score"),
+        page.getByText(/^Target/),
+        button(page, "Undo"),
+      ])
+        assert.ok(await isInSight(part), `${stage}: ${part}`);
+    }
   });
 
   scenario(`Start is never in sight without the openers at ${name}`, async (open) => {

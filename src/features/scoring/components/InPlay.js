@@ -14,6 +14,7 @@ const REMINDERS = { batter: "Choose the new batter", bowler: "Choose the next bo
 const MESSAGES = { batter: 1, bowler: 1, finish: 2 };
 const FILLS = { flexGrow: 1, flexBasis: 0 };
 const GIVES_WAY = { flexGrow: 0 };
+const GIVES_WAY_FIRST = { flexGrow: 0, flexShrink: 1000 };
 
 /** The score above the pad. Props: match, board, flow, notice. */
 export default function InPlay({ match, board, flow, notice }) {
@@ -22,7 +23,9 @@ export default function InPlay({ match, board, flow, notice }) {
   const layout = useScoringLayout(match.setup, { isChase: board.target !== null, messages });
   const cramped = layout.score === "cramped";
   const standing = <StandingResult match={match} />;
-  const finish = <Button label="Finish" onPress={() => flow.choose({ type: "finish" })} />;
+  const finish = (
+    <Button label="Finish" className="mt-1" onPress={() => flow.choose({ type: "finish" })} />
+  );
   // A reopened walkover has no score.
   if (board.innings.length === 0) {
     return (
@@ -57,7 +60,7 @@ export default function InPlay({ match, board, flow, notice }) {
           <ScrollView
             testID="names-area"
             tabIndex={0}
-            style={hasNames ? FILLS : GIVES_WAY}
+            style={hasNames ? FILLS : GIVES_WAY_FIRST}
             contentContainerClassName="grow gap-1 px-4"
           >
             {next === "finish" && standing}
@@ -77,7 +80,9 @@ export default function InPlay({ match, board, flow, notice }) {
         )}
       </View>
       <View className="px-4">
-        {REMINDERS[next] && <Button label={REMINDERS[next]} onPress={flow.prompt} />}
+        {REMINDERS[next] && (
+          <Button label={REMINDERS[next]} className="mt-1" onPress={flow.prompt} />
+        )}
         {next === "finish" && finish}
       </View>
       <Pad
