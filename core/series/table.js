@@ -1,26 +1,11 @@
-// These take a series' summaries (summary.js), oldest first.
-import { TEAMS, isClosed, nameKey, otherTeam } from "../cricket/index.js";
-import { firstSpellings } from "./names.js";
-import { PARTS_PER_OVER } from "./summary.js";
+// The points table. A game is `{ digest, teams: { A, B } }`, of a match that has ended and counts.
+import { TEAMS, otherTeam } from "../cricket/sides.js";
+import { netRunRate, ratedInnings } from "./runRate.js";
 
-const POINTS = { won: 2, lost: 0, tied: 1, noResult: 1 };
-
-const blankRow = (team) => ({
-  team,
-  played: 0,
-  won: 0,
-  lost: 0,
-  tied: 0,
-  noResult: 0,
-  points: 0,
-  scored: { runs: 0, parts: 0 },
-  conceded: { runs: 0, parts: 0 },
-});
-
-function columnFor({ state, winner }, team) {
-  if (state === "abandoned") return "noResult";
-  if (!winner) return "tied";
-  return winner === team ? "won" : "lost";
+function columnFor({ result }, side) {
+  if (!result) return "noResult";
+  if (!result.winner) return "tied";
+  return result.winner === side ? "won" : "lost";
 }
 
 function addInnings(total, { runs, parts }) {
@@ -28,50 +13,79 @@ function addInnings(total, { runs, parts }) {
   total.parts += parts;
 }
 
-/** `{ value, text }`. It is rounded in whole numbers, since a float can fall either side of a half. */
-function netRunRate(scored, conceded) {
-  if (scored.parts === 0 || conceded.parts === 0) return { value: 0, text: null };
-  const lead = (scored.runs * conceded.parts - conceded.runs * scored.parts) * PARTS_PER_OVER;
-  const divisor = scored.parts * conceded.parts;
-  const halves = (BigInt(Math.abs(lead)) * BigInt(2000)) / BigInt(divisor);
-  const thousandths = Math.ceil(Number(halves) / 2);
-  const sign = thousandths === 0 ? "" : lead > 0 ? "+" : "-";
-  return { value: lead / divisor, text: sign + (thousandths / 1000).toFixed(3) };
-}
+const blankTally = () => ({
+  won: 0,
+  lost: 0,
+  tied: 0,
+  noResult: 0,
+  scored: { runs: 0, parts: 0 },
+  conceded: { runs: 0, parts: 0 },
+});
 
-/** Rows of `{ team, played, won, lost, tied, noResult, points, netRunRate }`, the leader first. */
-export function tableOf(summaries) {
-  const spelling = firstSpellings(summaries);
-  const rows = new Map();
-  for (const summary of summaries.filter(({ knockout }) => !knockout)) {
-    for (const team of TEAMS) {
-      const name = spelling(summary.teams[team]);
-      if (!rows.has(name)) rows.set(name, blankRow(name));
-      if (!isClosed(summary.state)) continue;
-      const row = rows.get(name);
-      const column = columnFor(summary, team);
-      row.played += 1;
-      row[column] += 1;
-      row.points += POINTS[column];
-      if (!summary.rated) continue;
-      addInnings(row.scored, summary.rated[team]);
-      addInnings(row.conceded, summary.rated[otherTeam(team)]);
+function talliesOf(teams, games) {
+  const tallies = new Map(teams.map((team) => [team, blankTally()]));
+  for (const { digest, teams: playing } of games) {
+    const rated = ratedInnings(digest);
+    for (const side of TEAMS.filter((each) => tallies.has(playing[each]))) {
+      const tally = tallies.get(playing[side]);
+      tally[columnFor(digest, side)] += 1;
+      if (!rated) continue;
+      addInnings(tally.scored, rated[side]);
+      addInnings(tally.conceded, rated[otherTeam(side)]);
     }
   }
-  return [...rows.values()]
-    .map(({ scored, conceded, ...row }) => ({ ...row, rate: netRunRate(scored, conceded) }))
-    .sort(
-      (a, b) =>
-        b.points - a.points ||
-        b.won - a.won ||
-        b.rate.value - a.rate.value ||
-        a.team.localeCompare(b.team)
-    )
-    .map(({ rate, ...row }) => ({ ...row, netRunRate: rate.text }));
+  return tallies;
 }
 
-/** The winner of the latest match labelled Final, or null. */
-export function championOf(summaries) {
-  const final = summaries.findLast(({ knockout }) => knockout && nameKey(knockout) === "final");
-  return final?.winner ? firstSpellings(summaries)(final.teams[final.winner]) : null;
+const pointsFor = ({ won, tied, noResult }, points) =>
+  won * points.win + tied * points.tie + noResult * points.noResult;
+
+/** Sorts, and cuts the list wherever two neighbours are not level. */
+function inLevelSets(rows, compare) {
+  const sets = [];
+  for (const row of [...rows].sort(compare)) {
+    if (sets.length > 0 && compare(sets.at(-1)[0], row) === 0) sets.at(-1).push(row);
+    else sets.push([row]);
+  }
+  return sets;
+}
+
+export const byTeamName = (one, other) => one.team.name.localeCompare(other.team.name, "en");
+
+/** Orders level rows by the matches between them, again among any still level, and then by name. */
+function headToHead(rows, games, points) {
+  if (rows.length === 1) return rows;
+  const level = rows.map(({ team }) => team);
+  const between = games.filter(({ teams }) => level.includes(teams.A) && level.includes(teams.B));
+  const tallies = talliesOf(level, between);
+  const earned = ({ team }) => pointsFor(tallies.get(team), points);
+  const sets = inLevelSets(rows, (one, other) => earned(other) - earned(one));
+  return sets.length === 1
+    ? rows.sort(byTeamName)
+    : sets.flatMap((set) => headToHead(set, between, points));
+}
+
+/**
+ * A row for each team, the leader first: `{ team, played, won, lost, tied, noResult, points,
+ * adjustments }`, with `netRunRate` as text or null, and as the number `rate`.
+ */
+export function tableOf(teams, games, plan) {
+  const rows = [...talliesOf(teams, games)].map(([team, { scored, conceded, ...tally }]) => {
+    const adjustments = plan.adjustments.filter((each) => each.team === team.id);
+    const { value, text } = netRunRate(scored, conceded);
+    return {
+      team,
+      played: tally.won + tally.lost + tally.tied + tally.noResult,
+      ...tally,
+      points: adjustments.reduce((sum, each) => sum + each.points, pointsFor(tally, plan.points)),
+      adjustments,
+      netRunRate: text,
+      rate: value,
+    };
+  });
+  const byMerit = (one, other) =>
+    other.points - one.points ||
+    (plan.tieBreak === "wins" && other.won - one.won) ||
+    other.rate - one.rate;
+  return inLevelSets(rows, byMerit).flatMap((level) => headToHead(level, games, plan.points));
 }

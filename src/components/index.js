@@ -23,5 +23,6 @@ export { default as SideBySide } from "./SideBySide.js";
 export { default as Tag } from "./Tag.js";
 export { default as Tappable } from "./Tappable.js";
 export { default as TapShield, raiseTapShield } from "./TapShield.js";
+export { default as TeamBadge, TEAM_BADGE_SIZE } from "./TeamBadge.js";
 export { default as Toggle } from "./Toggle.js";
 export { useTextScale } from "./useTextScale";

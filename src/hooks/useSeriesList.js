@@ -1,16 +1,36 @@
-import { useMemo } from "react";
-import { groupBySeries } from "../../core/series/names.js";
+import { useEffect, useMemo } from "react";
+import { seriesAmong } from "../../core/series/membership.js";
 import { useServices } from "../context/ServicesContext.js";
 import { useDigests } from "./useDigests.js";
 import { useShownStore } from "./useShownStore.js";
 
-/** This device's series, as `groupBySeries` gives them. */
-export function useSeriesList() {
-  const { matches } = useServices();
-  const { ids } = useShownStore(matches.view);
-  const { digests } = useDigests();
-  return useMemo(
-    () => groupBySeries(ids, new Map(digests.map(({ id, filing }) => [id, filing?.name]))),
-    [ids, digests]
-  );
+/**
+ * This device's series, as `seriesAmong` gives them, with the plans' `states`, and the `status`,
+ * `progress`, `unreadable` and `retry` of plans and digests together. With `settles`, series that
+ * only their matches tell of are stored. A form must not, since its name may be half typed.
+ */
+export function useSeriesList({ settles = false } = {}) {
+  const { plans: store, seriesMatches } = useServices();
+  const { status: planStatus, plans, deleted, states } = useShownStore(store.view);
+  const { status: digestStatus, digests, progress, unreadable, retry } = useDigests();
+  const series = useMemo(() => seriesAmong(plans, digests, deleted), [plans, digests, deleted]);
+  const status = planStatus === "ready" ? digestStatus : planStatus;
+  useEffect(() => {
+    if (settles && status === "ready") seriesMatches.settle(series.list);
+  }, [settles, status, series, seriesMatches]);
+  return {
+    ...series,
+    deleted,
+    states,
+    status,
+    progress,
+    unreadable,
+    retry: () => Promise.all([store.sync(), retry()]),
+  };
+}
+
+/** Whether a match with this filing is in a series whose sides change every match. */
+export function useSidesChange(filing) {
+  const { plans } = useShownStore(useServices().plans.view);
+  return plans.some(({ id, sidesChange }) => sidesChange && id === filing?.series);
 }

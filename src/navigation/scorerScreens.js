@@ -7,7 +7,13 @@ import ShareScreen from "../screens/scorer/Share.js";
 import VersionsScreen from "../screens/scorer/Versions.js";
 
 export { default as People } from "../screens/home/People.js";
+export { default as EditSeries } from "../screens/organiser/EditSeries.js";
+export { default as NewSeries } from "../screens/organiser/NewSeries.js";
 export { default as Series } from "../screens/organiser/Series.js";
+export { default as SeriesList } from "../screens/organiser/SeriesList.js";
+export { default as AllPlayers } from "../screens/players/AllPlayers.js";
+export { default as Player } from "../screens/players/Player.js";
+export { default as WhoIsWho } from "../screens/players/WhoIsWho.js";
 export { default as Settings } from "../screens/home/Settings.js";
 export { default as NewMatch } from "../screens/scorer/NewMatch.js";
 export { default as TakeOver } from "../screens/scorer/TakeOver.js";

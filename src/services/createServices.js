@@ -9,6 +9,9 @@ import { createFollowedMatches } from "./live/followedMatches.js";
 import { createFollower } from "./live/follower.js";
 import { createHandOver } from "./live/handOver.js";
 import { createPublisher } from "./live/publisher.js";
+import { createPlanStore } from "./series/planStore.js";
+import { createSeriesMatches } from "./series/seriesMatches.js";
+import { createSeriesDraft } from "./series/seriesDraft.js";
 import { openDeviceStorage } from "./storage/deviceStorage";
 import { createMatchDraft } from "./storage/matchDraft.js";
 import { createMatchLibrary } from "./storage/matchLibrary.js";
@@ -30,10 +33,12 @@ export function createServices({
   const matchDraft = createMatchDraft(saver);
   const digests = createDigestStore({ storage, matches });
   const people = createPeopleStore({ saver, digests });
+  const plans = createPlanStore({ storage, saver });
+  const seriesDraft = createSeriesDraft(saver);
   const publisher = createPublisher({ api, saver, matches, outbox });
   const inbox = createInbox({ storage, matches, outbox });
   const followed = createFollowedMatches({ api, storage });
-  const companions = { ...people.companions };
+  const companions = { ...people.companions, plans: plans.companion };
   let upgrade;
 
   return {
@@ -46,7 +51,10 @@ export function createServices({
     matches,
     matchDraft,
     people,
+    plans,
     publisher,
+    seriesMatches: createSeriesMatches({ matches, plans }),
+    seriesDraft,
     backup: createBackup({ matches, inbox, companions, upgraded: () => upgrade }),
     handOver: createHandOver({ api, storage, matches, inbox, outbox }),
 
@@ -67,6 +75,8 @@ export function createServices({
       settings.sync();
       matchDraft.sync();
       people.sync();
+      plans.sync();
+      seriesDraft.sync();
       matches.refresh();
       const stops = [
         publisher.run(),
@@ -76,6 +86,7 @@ export function createServices({
         onBackground(publisher.flush),
         confirmClosing(saver.hasUnsavedChanges),
         storage.onOtherTabWrite(saver.otherTabWrote),
+        storage.onOtherTabWrite(plans.otherTabWrote),
         storage.onOtherTabWrite(followed.otherTabWrote),
         storage.onOtherTabWrite(matches.otherTabWrote),
       ];

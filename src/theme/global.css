@@ -74,6 +74,40 @@
   --color-bye: #0369a1;
   --color-legbye: #0f766e;
 
+  /* Teams' badges: 16 under white letters, then 16 under dark ones. */
+  --color-team-1: #1d4ed8;
+  --color-team-2: #c2410c;
+  --color-team-3: #7e22ce;
+  --color-team-4: #047857;
+  --color-team-5: #be123c;
+  --color-team-6: #0e7490;
+  --color-team-7: #854d0e;
+  --color-team-8: #334155;
+  --color-team-9: #a21caf;
+  --color-team-10: #4d7c0f;
+  --color-team-11: #312e81;
+  --color-team-12: #7f1d1d;
+  --color-team-13: #134e4a;
+  --color-team-14: #9d174d;
+  --color-team-15: #57534e;
+  --color-team-16: #075985;
+  --color-team-17: #fde047;
+  --color-team-18: #93c5fd;
+  --color-team-19: #fdba74;
+  --color-team-20: #86efac;
+  --color-team-21: #f9a8d4;
+  --color-team-22: #67e8f9;
+  --color-team-23: #d8b4fe;
+  --color-team-24: #bef264;
+  --color-team-25: #fca5a5;
+  --color-team-26: #5eead4;
+  --color-team-27: #cbd5e1;
+  --color-team-28: #fbbf24;
+  --color-team-29: #a5b4fc;
+  --color-team-30: #e7d3b1;
+  --color-team-31: #f0abfc;
+  --color-team-32: #d1fae5;
+
   --font-heading: "Montserrat_700Bold";
   --font-label: "Montserrat_600SemiBold";
   --font-body: "Poppins_400Regular";

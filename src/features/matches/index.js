@@ -2,5 +2,5 @@ export { default as DeleteSheet } from "./components/DeleteSheet.js";
 export { withMatch } from "./components/withMatch.js";
 export { default as MatchList } from "./components/MatchList.js";
 export { default as SaveNotices } from "./components/SaveNotices.js";
-export { default as TeamScores } from "./components/TeamScores.js";
-export { matchesText } from "./text.js";
+export { default as TeamScores, TeamLine } from "./components/TeamScores.js";
+export { matchesText, seriesSizeText } from "./text.js";

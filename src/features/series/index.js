@@ -1,4 +1,11 @@
+export { default as NextInSeries } from "./components/NextInSeries.js";
+export { default as SeriesChoices } from "./components/SeriesChoices.js";
 export { default as SeriesField } from "./components/SeriesField.js";
+export { default as SeriesLoadable } from "./components/SeriesLoadable.js";
+export { default as SeriesNotices } from "./components/SeriesNotices.js";
 export { default as SeriesTabs } from "./components/SeriesTabs.js";
-export { default as ShareSeriesSheet } from "./components/ShareSeriesSheet.js";
+export { usePlanSheet } from "./hooks/usePlanSheet.js";
 export { useSeries } from "./hooks/useSeries.js";
+export { useStarting } from "./hooks/useStarting.js";
+export { default as NewSeriesForm } from "./organising/NewSeriesForm.js";
+export { default as PlanRows } from "./organising/PlanRows.js";

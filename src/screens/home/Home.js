@@ -40,11 +40,18 @@ export default function Home({ navigation }) {
       title="Live Cricket Scoring"
       isHome
       actions={
-        <IconButton
-          icon="settings-outline"
-          label="Settings"
-          onPress={() => navigation.navigate("Settings")}
-        />
+        <>
+          <IconButton
+            icon="trophy-outline"
+            label="Series and players"
+            onPress={() => navigation.navigate("SeriesList")}
+          />
+          <IconButton
+            icon="settings-outline"
+            label="Settings"
+            onPress={() => navigation.navigate("Settings")}
+          />
+        </>
       }
       sheet={held && <DeleteSheet {...held} onClose={() => setHeld(null)} />}
     >

@@ -1,62 +1,70 @@
-import { useState } from "react";
+import { getFocusedRouteNameFromRoute } from "@react-navigation/native";
 import { isClosed } from "../../../core/cricket/index.js";
-import { IconButton, Loadable, Notice, Progress, Screen } from "../../components/index.js";
-import { matchesText } from "../../features/matches/index.js";
-import { SeriesTabs, ShareSeriesSheet, useSeries } from "../../features/series/index.js";
+import { mixedStartOf } from "../../../core/series/starting.js";
+import { IconButton, Screen } from "../../components/index.js";
+import {
+  SeriesLoadable,
+  SeriesNotices,
+  SeriesTabs,
+  usePlanSheet,
+  useSeries,
+  useStarting,
+} from "../../features/series/index.js";
+import { useOpenNewMatch } from "../../features/setup/index.js";
 
-const FAILED = {
-  title: "Could not read this series",
-  hint: "Its matches are still on this device.",
-};
-const MISSING = {
-  icon: "trophy-outline",
-  title: "This series is not on this device",
-  hint: "A match joins a series in New Match, or from its menu.",
-};
-
-/** Its address holds the id of one of its matches, so that no name goes to the server. */
 export default function Series({ route, navigation }) {
-  const { name, summaries, progress, unreadable, missing, failed, retry } = useSeries(
-    route.params.id
+  const series = useSeries(route.params.id);
+  const { plan, digests, standings, format } = series;
+  const openNewMatch = useOpenNewMatch();
+  const start = useStarting(series, openNewMatch);
+  const { sheet, ask } = usePlanSheet(series, { start });
+
+  function startNew() {
+    if (!plan.sidesChange) return navigation.navigate("NewMatch", { series: plan.id });
+    const { choices, picksSides } = mixedStartOf(standings, format);
+    openNewMatch(choices, { picksSides });
+  }
+  const actions = {
+    start,
+    startNew,
+    open(id) {
+      const { state } = digests.find((digest) => digest.id === id);
+      navigation.navigate(isClosed(state) ? "Scorecard" : "Match", { id });
+    },
+    manage: ({ fixture, match }) =>
+      ask(
+        fixture
+          ? { name: "fixture", fixture: fixture.id }
+          : { name: "stray", match: match.digest.id }
+      ),
+    share: (part) => ask({ name: "share", part }),
+    chooseAward: (award) => ask({ name: "award", award }),
+  };
+  const buttons = standings && (
+    <>
+      <IconButton
+        icon="share-social-outline"
+        label="Share"
+        onPress={() => actions.share(getFocusedRouteNameFromRoute(route) ?? "Matches")}
+      />
+      <IconButton
+        icon="create-outline"
+        label="Edit series"
+        onPress={() => navigation.navigate("EditSeries", { id: plan.id })}
+      />
+    </>
   );
-  const [part, setPart] = useState("Table");
-  const [sharing, setSharing] = useState(false);
-  const isShown = summaries && !missing && !failed;
-  const open = ({ id, state }) =>
-    navigation.navigate(isClosed(state) ? "Scorecard" : "Match", { id });
   return (
-    <Screen
-      title="Series"
-      subtitle={name}
-      actions={
-        isShown && (
-          <IconButton icon="share-social-outline" label="Share" onPress={() => setSharing(true)} />
-        )
-      }
-      sheet={
-        isShown &&
-        sharing && (
-          <ShareSeriesSheet {...{ name, summaries, part }} onClose={() => setSharing(false)} />
-        )
-      }
-    >
-      <Loadable
-        error={failed && { ...FAILED, onRetry: retry }}
-        loading={!progress && !missing}
-        empty={missing && MISSING}
-      >
-        {unreadable > 0 && (
-          <Notice
-            text={`This leaves out ${matchesText(unreadable)} that cannot be read.`}
-            className="mx-4 mb-2"
+    <Screen title={plan?.name ?? "Series"} actions={buttons} sheet={sheet}>
+      <SeriesLoadable series={series}>
+        {standings && (
+          <SeriesTabs
+            standings={standings}
+            actions={actions}
+            notices={<SeriesNotices series={series} onAsk={ask} />}
           />
         )}
-        {summaries ? (
-          <SeriesTabs summaries={summaries} onOpen={open} onShow={setPart} />
-        ) : (
-          <Progress label="Adding up matches" {...progress} className="p-4" />
-        )}
-      </Loadable>
+      </SeriesLoadable>
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { teamsIn } from "../../../../core/series/teams.js";
 import {
   Button,
   Icon,
@@ -8,10 +9,11 @@ import {
   useTextScale,
 } from "../../../components/index.js";
 import { LARGE_TEXT } from "../../../theme/text.js";
-import { matchesText } from "../text.js";
+import { seriesSizeText } from "../text.js";
+import { SeriesTeams } from "./TeamScores.js";
 
-/** Heads a series' matches. Props: name, count, onPress. */
-export function SeriesHeading({ name, count, onPress }) {
+/** Heads a series' matches. Props: series, `{ plan, digests }`, and onPress. */
+export function SeriesHeading({ series, onPress }) {
   const hasIcons = useTextScale() < LARGE_TEXT;
   return (
     <Tappable
@@ -22,9 +24,11 @@ export function SeriesHeading({ name, count, onPress }) {
       {hasIcons && <Icon name="trophy-outline" tone="onFill" />}
       <View className="flex-1">
         <Label variant="heading" tone="onFill">
-          {name}
+          {series.plan.name}
         </Label>
-        <Label variant="caption" tone="onFill">{`${matchesText(count)} · Table and leaders`}</Label>
+        <Label variant="caption" tone="onFill">
+          {seriesSizeText(series)}
+        </Label>
       </View>
       {hasIcons && <Icon name="chevron-forward" tone="onFill" />}
     </Tappable>
@@ -32,8 +36,10 @@ export function SeriesHeading({ name, count, onPress }) {
 }
 
 /** Ties its children to the heading above, by a line that runs on across the list's gap. */
-export const InSeries = ({ children }) => (
-  <View className="-mt-3 ml-2 border-l-2 border-primary pt-3 pl-2">{children}</View>
+export const InSeries = ({ series: { plan, digests }, children }) => (
+  <View className="-mt-3 ml-2 border-l-2 border-primary pt-3 pl-2">
+    <SeriesTeams value={teamsIn(plan, digests).named}>{children}</SeriesTeams>
+  </View>
 );
 
 /** Props: count, of the matches not yet shown, and onPress. */

@@ -1,17 +1,37 @@
+import { createContext, use } from "react";
 import { View } from "react-native";
-import { Label } from "../../../components/index.js";
+import { Label, TeamBadge } from "../../../components/index.js";
+
+/** Among a series' matches, a function from a team's name in a match to that series' team. */
+export const SeriesTeams = createContext(null);
 
 /**
- * Both teams with their totals. A name wraps and is never cut, since two can differ only at the end.
- * Props: scores (from `scoresOf`), and the text's variant.
+ * A team with its total. A name wraps and is never cut, since two can differ only at the end.
+ * Props: name, score, Label's variant and tone, and `badge`, TeamBadge's team, if it shows one.
  */
-export default function TeamScores({ scores, variant = "heading" }) {
-  return scores.map(({ team, name, score }) => (
-    <View key={team} className="flex-row flex-wrap justify-end gap-x-3">
-      <Label variant={variant} className="min-w-[55%] flex-1">
-        {name}
-      </Label>
-      {score && <Label variant={variant}>{score}</Label>}
+export function TeamLine({ name, score, badge, variant = "heading", tone }) {
+  return (
+    <View className="flex-row items-center gap-2">
+      {badge !== undefined && <TeamBadge team={badge} />}
+      <View className="flex-1 flex-row flex-wrap justify-end gap-x-3">
+        <Label variant={variant} tone={tone} className="min-w-[55%] flex-1">
+          {name}
+        </Label>
+        {score && (
+          <Label variant={variant} tone={tone}>
+            {score}
+          </Label>
+        )}
+      </View>
     </View>
-  ));
+  );
+}
+
+/** Both teams with their totals. Props: scores (from `scoresOf`), and the text's variant. */
+export default function TeamScores({ scores, variant }) {
+  const teamNamed = use(SeriesTeams);
+  return scores.map(({ team, name, score }) => {
+    const own = teamNamed?.(name);
+    return <TeamLine key={team} name={own?.name ?? name} badge={own} {...{ score, variant }} />;
+  });
 }

@@ -11,6 +11,8 @@ const EVEN_COLUMN = 34;
 const NAME_WIDTH = 116;
 // The screen's gutters, and the card's border and padding.
 const MARGINS = 58;
+const PADDING = 12;
+const BADGED_ROW = 48;
 
 /** A table's `room` in a screen, or a column of one, that is this wide. */
 export const roomIn = (width) => width - MARGINS;
@@ -34,16 +36,24 @@ const longestWord = (name) => Math.max(...name.split(" ").map((word) => word.len
  * takes a line of its own, and where the columns alone do not fit, each figure carries its heading.
  * - heading, columns (their headings), and `lead`, the column that stands out
  * - lines: `{ id, name, note, figures }`, with `press`, props for Tappable, if it can be tapped
+ *   One can have a `badge` before it, in `badgeWidth`, and stand out for the reason in its `mark`
  * - room: the width inside its padding, where that is not the screen's
  */
-export default function FiguresTable({ heading, columns, lead = columns[0], lines, room }) {
+export default function FiguresTable({
+  heading,
+  columns,
+  lead = columns[0],
+  lines,
+  room,
+  badgeWidth = 0,
+}) {
   const scale = useTextScale();
   const screen = useWindowDimensions();
   const least = columns.map((column, index) => {
     const texts = [column, ...lines.map(({ figures }) => figures[index])];
     return Math.ceil((Math.max(...texts.map(widthOf)) + COLUMN_GAP) * scale);
   });
-  const whole = room ?? roomIn(screen.width);
+  const whole = (room ?? roomIn(screen.width)) - badgeWidth;
   const wordWidth = (name = "") => longestWord(name) * WIDEST_LETTER * scale;
   const forNames = Math.max(NAME_WIDTH * scale, ...lines.map(({ name }) => wordWidth(name)));
   const widths = evenedOut(least, EVEN_COLUMN * scale, whole - sum(least) - forNames);
@@ -86,12 +96,23 @@ export default function FiguresTable({ heading, columns, lead = columns[0], line
           </View>
         )}
       </View>
-      {lines.map(({ id, name = "", note, figures, press }) => (
+      {lines.map(({ id, name = "", note, figures, press, badge, mark }) => (
         <View
           key={id}
           role="row"
-          className={`flex-row flex-wrap content-center border-t border-line px-3 py-2 ${press ? "min-h-12" : ""}`}
+          className={`flex-row flex-wrap content-center border-t border-line px-3 py-2 ${press ? "min-h-12" : ""} ${badge ? "items-center" : ""} ${mark ? "bg-tint" : ""}`}
+          style={badge && { paddingLeft: PADDING + badgeWidth, minHeight: BADGED_ROW }}
         >
+          {badge && (
+            <View
+              role="cell"
+              accessible={Boolean(mark)}
+              aria-label={mark}
+              className={`absolute inset-y-0 left-0 justify-center border-l-4 pl-2 ${mark ? "border-primary" : "border-transparent"}`}
+            >
+              {badge}
+            </View>
+          )}
           <Label
             role="cell"
             variant="label"

@@ -1,8 +1,20 @@
+import { useEffect, useEffectEvent, useState } from "react";
 import { View } from "react-native";
-import { nameKey } from "../../../../core/cricket/index.js";
-import { filingFromFormat2, readFiling } from "../../../../core/series/filing.js";
-import { Chip, ChipRow, Field } from "../../../components/index.js";
+import { fixtureText, nameKey } from "../../../../core/cricket/index.js";
+import { FINAL, filingIn, readFiling } from "../../../../core/series/filing.js";
+import {
+  canStart,
+  needsFixtures,
+  openFixturesFor,
+  standingsOf,
+} from "../../../../core/series/standings.js";
+import { filingFor, formatOf, mixedStartOf, startOf } from "../../../../core/series/starting.js";
+import { teamsIn } from "../../../../core/series/teams.js";
+import { Chip, ChipRow, Field, Label, Toggle } from "../../../components/index.js";
+import { useServices } from "../../../context/ServicesContext.js";
 import { useSeriesList } from "../../../hooks/useSeriesList.js";
+import { useUsualFormat } from "../hooks/useUsualFormat.js";
+import { latestFirst } from "../order.js";
 
 const MOST_OFFERED = 8;
 const KNOCKOUTS = ["Semi-final", "Final"];
@@ -16,7 +28,7 @@ function FieldWithOffers({ names, value, onChangeText, ...field }) {
       <Field value={value} onChangeText={onChangeText} {...field} />
       {offers.length > 0 && (
         <ChipRow label="Suggestions">
-          {offers.slice(0, MOST_OFFERED).map((name) => (
+          {[...new Set(offers)].slice(0, MOST_OFFERED).map((name) => (
             <Chip key={name} label={name} className="max-w-68" onPress={() => onChangeText(name)} />
           ))}
         </ChipRow>
@@ -25,28 +37,127 @@ function FieldWithOffers({ names, value, onChangeText, ...field }) {
   );
 }
 
-/** A match's series. Props: filing, as typed or null, and onChange(filing). */
-export default function SeriesField({ filing, onChange: onFiled }) {
-  const known = useSeriesList().map(({ name }) => name);
-  const { name: series, label: knockout } = filing ?? {};
-  const errors = { series: readFiling(filing).error };
-  const onChange = (typed) => onFiled(filingFromFormat2(typed).filing);
+/** A label for a match with no fixture. Where no final is planned, it can be the final. */
+function RoundFields({ filing, mayBeFinal, onChange }) {
+  const label = filing.label ?? "";
+  function type(text) {
+    const isFinal = nameKey(text) === "final" || (filing.fixture && nameKey(label) !== "final");
+    const fixture = mayBeFinal && isFinal && text.trim() ? FINAL : null;
+    onChange({ ...filing, label: text, fixture });
+  }
   return (
-    <View className="gap-4">
+    <View className="gap-1">
+      <FieldWithOffers
+        label="Knockout round (optional)"
+        names={mayBeFinal ? KNOCKOUTS : []}
+        value={label}
+        error={readFiling({ name: label }).error}
+        onChangeText={type}
+      />
+      {mayBeFinal && Boolean(label.trim()) && (
+        <Toggle
+          label="The winner is the champion"
+          value={filing.fixture === FINAL}
+          onChange={(isFinal) => onChange({ ...filing, fixture: isFinal ? FINAL : null })}
+        />
+      )}
+    </View>
+  );
+}
+
+const pairIn = ({ plan }, teams) => [teams.A, teams.B].map(teamsIn(plan, []).named);
+
+/**
+ * A match's series, and then its fixture or its label.
+ * - filing: as typed, or null. `readFiling` gives what the match takes
+ * - teams: the match's two names
+ * - matchId: of a match that has started, which is offered only its own teams' fixtures
+ * - choose: the id of a series to choose as the form opens
+ * - onChange(filing, fill): `fill` is what a newly chosen series or fixture gives a new match
+ */
+export default function SeriesField({ filing, teams, matchId, choose, onChange }) {
+  const { newId } = useServices().people;
+  const { list, byId, deleted } = useSeriesList();
+  const usual = useUsualFormat();
+  const [ownId] = useState(newId);
+  // The series of this match alone is being named here, and is not one to choose.
+  const known = latestFirst(list).filter(({ plan }) => plan.id !== ownId);
+  const standingsIn = ({ plan, digests }) =>
+    standingsOf(
+      plan,
+      digests.filter(({ id, state }) => id !== matchId && state !== "setup")
+    );
+  const chosen = known.find((series) => series === byId.get(filing?.series));
+  const standings = chosen && standingsIn(chosen);
+  const isShown = filing && !deleted.includes(filing.series);
+
+  function pick(from, fixture) {
+    const format = formatOf(from) ?? usual;
+    onChange(filingFor(from, fixture), { ...format, ...startOf(from, fixture, format).choices });
+  }
+
+  function typeName(name) {
+    const series = known.find(({ plan }) => nameKey(plan.name) === nameKey(name));
+    const round = chosen ? {} : { label: filing?.label ?? null, fixture: filing?.fixture ?? null };
+    if (!series) return onChange(name ? filingIn({ id: ownId, name }, round) : null);
+    if (series === chosen) return onChange({ ...filing, name });
+    const joined = standingsIn(series);
+    const format = formatOf(joined);
+    const [fixture] = openFixturesFor(joined, pairIn(joined, teams));
+    if (fixture) return pick(joined, fixture);
+    const hasSides = series.plan.sidesChange && joined.matches.length > 0;
+    const sides = hasSides && mixedStartOf(joined, format).choices;
+    onChange(filingIn({ id: series.plan.id, name }), format ? { ...format, ...sides } : undefined);
+  }
+
+  const wanted = byId.get(choose)?.plan.name;
+  const chooseWanted = useEffectEvent(() => wanted && typeName(wanted));
+  useEffect(() => void chooseWanted(), [wanted]);
+
+  const planned = standings?.fixtures.slice(0, standings.plan.fixtures.length);
+  const fixture = planned?.find(({ id }) => id === filing.fixture);
+  const theirs = standings ? openFixturesFor(standings, pairIn(standings, teams)) : [];
+  const others = matchId || !planned ? [] : planned.filter(canStart);
+  const offered = [...new Set([fixture, ...theirs, ...others])].filter((each) =>
+    planned?.includes(each)
+  );
+  const earnsNothing = standings && needsFixtures(standings.plan) && !fixture && !filing.label;
+  return (
+    <View className="gap-3">
       <FieldWithOffers
         label="Series (optional)"
-        names={known}
-        value={series ?? ""}
-        error={errors?.series}
-        onChangeText={(text) => onChange({ series: text, knockout })}
+        names={known.map(({ plan }) => plan.name)}
+        value={isShown ? filing.name : ""}
+        error={readFiling({ name: filing?.name }).error}
+        onChangeText={typeName}
       />
-      {Boolean(series?.trim()) && (
-        <FieldWithOffers
-          label="Knockout round (optional)"
-          names={KNOCKOUTS}
-          value={knockout ?? ""}
-          error={errors?.knockout}
-          onChangeText={(text) => onChange({ series, knockout: text })}
+      {offered.length > 0 && (
+        <ChipRow label="Fixtures">
+          {offered.slice(0, MOST_OFFERED).map((each) => (
+            <Chip
+              key={each.id}
+              label={each.name}
+              detail={fixtureText({ A: each.teams[0]?.name ?? "?", B: each.teams[1]?.name ?? "?" })}
+              chosen={each === fixture}
+              aria-pressed={each === fixture}
+              className="max-w-68"
+              onPress={() =>
+                each === fixture ? onChange(filingIn(chosen.plan)) : pick(standings, each)
+              }
+            />
+          ))}
+        </ChipRow>
+      )}
+      {earnsNothing && (
+        <Label variant="caption" tone="caution">
+          With no fixture, this match earns no points.
+        </Label>
+      )}
+      {isShown && Boolean(filing.name.trim()) && !fixture && (
+        <RoundFields
+          filing={filing}
+          mayBeFinal={!chosen?.plan.final && !chosen?.plan.qualifiers}
+          onChange={onChange}
         />
       )}
     </View>

@@ -1,0 +1,49 @@
+import { View } from "react-native";
+import { championsText } from "../../../../core/series/wording.js";
+import { isolateRtl } from "../../../../core/text/bidi.js";
+import { Label, SendButton, SheetPage, useTextScale } from "../../../components/index.js";
+import { SendImageButton } from "../../files/index.js";
+import { PARTS } from "../parts.js";
+import Champions from "./Champions.js";
+
+const IMAGE_WIDTH = 440;
+// The image's padding, and the card's border and padding.
+const IMAGE_MARGINS = 58;
+
+/** A sheet's page that sends one part of a series. Props: series, part (of PARTS), page. */
+export default function SharePart({ series: { standings }, part, page }) {
+  const { noun, Picture, useText } = PARTS[part];
+  const { plan, champions } = standings;
+  const room = IMAGE_WIDTH * useTextScale() - IMAGE_MARGINS;
+  const title = `${plan.name}: ${noun}`;
+  const body = useText(standings);
+  const heading = champions.length > 0 ? `${title}\n${championsText(champions)}` : title;
+  const isEmpty = !body && champions.length === 0;
+  return (
+    <SheetPage
+      title={`Share the ${noun}`}
+      subtitle={isEmpty ? "There is nothing here yet." : plan.name}
+      {...page}
+    >
+      <SendButton
+        label="Share as text"
+        icon="chatbubble-outline"
+        variant="outline"
+        disabled={isEmpty}
+        message={isolateRtl(`${heading}\n\n${body}`.trim())}
+      />
+      <SendImageButton
+        label="Share as an image"
+        name={`${plan.name} ${noun}`}
+        width={IMAGE_WIDTH}
+        disabled={isEmpty}
+      >
+        <View className="gap-3 p-4">
+          <Label variant="title">{plan.name}</Label>
+          <Champions champions={champions} />
+          <Picture standings={standings} room={room} />
+        </View>
+      </SendImageButton>
+    </SheetPage>
+  );
+}

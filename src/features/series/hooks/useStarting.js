@@ -1,0 +1,21 @@
+import { useNavigation } from "@react-navigation/native";
+import { hasStarted } from "../../../../core/series/fixtures.js";
+import { startOf } from "../../../../core/series/starting.js";
+import { useServices } from "../../../context/ServicesContext.js";
+
+/**
+ * Returns `start(fixture, follows)` for a series of `useSeries`. It makes the fixture's match with
+ * `openNewMatch`, or opens the one that is already set up.
+ */
+export function useStarting({ standings, format }, openNewMatch) {
+  const { seriesMatches } = useServices();
+  const navigation = useNavigation();
+  return function start(fixture, follows = null) {
+    const { choices, picksSides } = startOf(standings, fixture, format);
+    const waiting = fixture.games.find((game) => !hasStarted(game));
+    if (!waiting) return openNewMatch(choices, { follows, picksSides });
+    // A correction may have changed the seeds since it was set up.
+    seriesMatches.refile(waiting.digest.id, () => choices.filing);
+    navigation.navigate("Match", { id: waiting.digest.id });
+  };
+}

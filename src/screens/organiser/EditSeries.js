@@ -1,0 +1,14 @@
+import { Screen } from "../../components/index.js";
+import { PlanRows, SeriesLoadable, usePlanSheet, useSeries } from "../../features/series/index.js";
+
+export default function EditSeries({ route }) {
+  const series = useSeries(route.params.id);
+  const { sheet, ask } = usePlanSheet(series);
+  return (
+    <Screen title="Edit series" sheet={sheet}>
+      <SeriesLoadable series={series}>
+        {series.standings && <PlanRows series={series} ask={ask} />}
+      </SeriesLoadable>
+    </Screen>
+  );
+}

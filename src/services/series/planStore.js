@@ -1,0 +1,128 @@
+import { z } from "zod";
+import { createStore } from "zustand/vanilla";
+import { createStepper } from "../../../core/record/history.js";
+import { isSameName } from "../../../core/series/membership.js";
+import {
+  copySchema,
+  firstKept,
+  keeping,
+  meetPlan,
+  readKept,
+  writeKept,
+} from "../../../core/series/planCopies.js";
+import { newLine } from "../identity.js";
+
+const PLAN = "plan:";
+
+/**
+ * The plans of this device's series, each under a key of its own. `view` holds `status` ("loading",
+ * "ready" or "failed"), the `plans`, the ids of `deleted` ones, and `states`, a Map from each id to
+ * `{ rivals, unsaved, problem }`.
+ */
+export function createPlanStore({ storage, saver }) {
+  const view = createStore(() => ({
+    status: "loading",
+    plans: [],
+    deleted: [],
+    states: new Map(),
+  }));
+  const held = new Map();
+
+  function show(status = view.getState().status) {
+    const all = [...held].sort(([one], [other]) => (one < other ? -1 : 1));
+    const shown = all.map(([id, { saved }]) => ({ id, ...saved.view.getState() }));
+    const stateOf = ({ value, unsaved, status: how }) => ({
+      rivals: value?.rivals.map(({ plan }) => plan) ?? [],
+      unsaved,
+      problem: ["damaged", "newer", "failed"].includes(how) ? how : null,
+    });
+    view.setState({
+      status,
+      plans: shown.flatMap(({ value }) => value?.plan ?? []),
+      deleted: shown.filter(({ value }) => value && !value.plan).map(({ id }) => id),
+      states: new Map(shown.map((each) => [each.id, stateOf(each)])),
+    });
+  }
+
+  function open(id) {
+    if (!held.has(id)) {
+      const saved = saver.keep({ key: PLAN + id, read: readKept, write: writeKept });
+      held.set(id, { saved, step: createStepper(newLine) });
+      saved.view.subscribe(() => show());
+    }
+    return held.get(id);
+  }
+
+  async function sync() {
+    try {
+      const ids = await storage.namesUnder(PLAN);
+      await Promise.all(ids.map((id) => open(id).saved.sync()));
+      show("ready");
+    } catch {
+      show("failed");
+    }
+  }
+
+  /** `keptFor(kept)` gives what to keep as a new state, or nothing. It may be called again. */
+  function advance(id, keptFor) {
+    const { saved, step } = open(id);
+    saved.change((old) => {
+      const kept = keptFor(old);
+      return kept && { ...kept, history: step(kept.history) };
+    });
+  }
+
+  const isDamaged = (id) => view.getState().states.get(id)?.problem === "damaged";
+
+  async function adopt(copies) {
+    await sync();
+    const { plans } = view.getState();
+    for (const copy of copies) {
+      const { id, seq } = copy.plan;
+      // A series that is only a name is this device's series of that name.
+      const isNamesake = (plan) => plan.id !== id && isSameName(plan, copy.plan);
+      if (seq === 0 && plans.some(isNamesake)) continue;
+      const { saved } = open(id);
+      if (isDamaged(id)) await saved.erase();
+      saved.change((own) => meetPlan(own, copy));
+      await saved.flush();
+    }
+  }
+
+  return {
+    view,
+    sync,
+    otherTabWrote: (key) => key.startsWith(PLAN) && sync(),
+
+    /** Stores a series that so far only its matches tell of. */
+    keepBlank: (plan) => open(plan.id).saved.change((own) => (own ? null : firstKept(plan))),
+
+    /** `planFor(plan)` gives the changed plan, or nothing. It may be called again on a newer one. */
+    change(plan, planFor) {
+      advance(plan.id, (own) => {
+        const kept = own ?? firstKept(plan);
+        const changed = kept.plan && planFor(kept.plan);
+        return changed && { ...kept, plan: changed };
+      });
+    },
+
+    /** Settles on one of a series' versions, or with null on none, which deletes it. */
+    async choose(id, plan) {
+      if (isDamaged(id)) await open(id).saved.erase();
+      advance(id, (own) => keeping(own ?? firstKept(null), plan));
+    },
+
+    /** How plans travel in a backup. Versions that are still to be chosen between go too. */
+    companion: {
+      schema: z.array(copySchema),
+      async value() {
+        await sync();
+        const kept = [...held.values()].map(({ saved }) => saved.view.getState().value);
+        return kept
+          .filter((each) => each?.plan)
+          .flatMap(({ plan, history, rivals }) => [{ plan, history }, ...rivals]);
+      },
+      adopt,
+    },
+  };
+}
