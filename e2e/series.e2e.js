@@ -148,7 +148,9 @@ scenario(
     await tap(visible(page, "result-row").first(), "Play again", "Start", "Back");
     await sees(page, "In play");
     await sees(page, "Match 3");
-    await tap("New match");
+    await tap("New match", "Lions", "Shivaji Park Residency Wing A");
+    await sees(page, /^Detailed · 6 overs · 11 v 11 · .*Diwali Cup$/);
+    await tap("Back", "New match", "Other teams");
     await page.waitForFunction(
       () => document.querySelector("input[aria-label=Overs]")?.value === "6"
     );

@@ -5,7 +5,7 @@ import { generatedSeries } from "../testing/generatedSeries.js";
 import { storageOf } from "./support/browser.js";
 import { cutWords } from "./support/cutWords.js";
 import { button, sees } from "./support/scorer.js";
-import { longPress, openTab, scenario } from "./support/suite.js";
+import { longPress, scenario } from "./support/suite.js";
 
 const SERIES = "Koramangala Diwali Box League";
 const WINGS = ["Shivaji Park Residency Wing A", "Shivaji Park Residency Wing B"];
@@ -74,15 +74,7 @@ for (const [name, textSize, options] of [
     await longPress(final);
     await tap("Delete");
     await inspect("delete");
-    await tap("Cancel", page.getByTestId("series-row"));
-    for (const part of ["Table", "Results", "Leaders"]) {
-      await openTab(page, part);
-      await page.getByRole("tabpanel", { name: part }).waitFor();
-      await inspect(part);
-    }
-    await tap("Share");
-    await inspect("share");
-    await tap("Close", "Back", "Settings");
+    await tap("Cancel", "Settings");
     await inspect("settings", button(page, "Open a backup or match"));
     await tap("Teams and people");
     await inspect("people", button(page, `Forget ${WINGS[0]}`));

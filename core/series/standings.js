@@ -191,6 +191,9 @@ export function nextFixture({ fixtures }) {
   return ready.find(({ teams }) => !teams.some((team) => busy.includes(team))) ?? ready[0] ?? null;
 }
 
+export const isPlayedOut = ({ fixtures }) =>
+  fixtures.length > 0 && fixtures.every(({ state }) => state === "over");
+
 /** An abandoned fixture can be played again. */
 export const canStart = ({ state, counted }) =>
   state === "ready" || (state === "over" && !counted.digest.result);

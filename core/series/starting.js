@@ -61,8 +61,8 @@ export const filingFor = ({ plan, seeds }, fixture) =>
   });
 
 /**
- * The `choices` that make a fixture's match in this `format`, and whether the scorer first
- * `picksSides`.
+ * The `choices` that make a match in this `format`, and whether the scorer first `picksSides`. It
+ * takes a fixture, or just the two `{ teams }`.
  */
 export function startOf(standings, fixture, format) {
   const teams = byTeam((side) => fixture.teams[TEAMS.indexOf(side)]);
@@ -75,7 +75,7 @@ export function startOf(standings, fixture, format) {
       rules,
       teams: byTeam((side) => teams[side].name),
       lineups: byTeam((side) => sides[side].lineup),
-      filing: filingFor(standings, fixture),
+      filing: fixture.id ? filingFor(standings, fixture) : filingIn(standings.plan),
     },
     picksSides: mode === "detailed" && !(sides.A.isKnown && sides.B.isKnown),
   };

@@ -2,13 +2,18 @@
 import { dequal } from "dequal";
 import { countText } from "../cricket/figures.js";
 import { groupName } from "./filing.js";
+import { isPlayedOut } from "./standings.js";
 
 const joined = (parts, between) => parts.filter(Boolean).join(between);
 const signed = (number) => (number > 0 ? `+${number}` : String(number));
 
-export function championsText(champions) {
+/** Who won the series, or null. A league with no final is won at the top of its table. */
+export function championsText({ champions, final, fixtures, tables }) {
   const [first, second] = champions.map(({ name }) => name);
-  return second ? `${first} and ${second} share the cup` : `${first} are the champions`;
+  if (first) return second ? `${first} and ${second} share the cup` : `${first} are the champions`;
+  return !final && tables.length === 1 && isPlayedOut({ fixtures })
+    ? `${tables[0].rows[0].team.name} top the table`
+    : null;
 }
 
 /** "Lions v Winner of Group B", for a fixture of the standings. */

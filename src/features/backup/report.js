@@ -32,6 +32,13 @@ const VERDICTS = {
   same: (count) => `Already here: ${count}.`,
 };
 
+const PLAN_VERDICTS = {
+  new: (name) => `Added the series ${name}.`,
+  newer: (name) => `Brought the series ${name} up to date.`,
+  rival: (name) => `Found two plans for ${name}. Open that series to choose one.`,
+  deleted: (name) => `You deleted ${name}. To bring it back, open Series and players.`,
+};
+
 function mergedLines(merged) {
   return Object.entries(VERDICTS).flatMap(([verdict, say]) => {
     const names = merged
@@ -42,14 +49,22 @@ function mergedLines(merged) {
 }
 
 /** A Notice's `text` and `tint` for the backup service's report. */
-export function noticeFor({ problem, merged = [], packed, unreadable }) {
+export function noticeFor({
+  problem,
+  merged = [],
+  adopted: { plans = [] } = {},
+  packed,
+  unreadable,
+}) {
   const lines = [
     packed !== undefined && `The backup holds ${matchesText(packed)}.`,
     unreadable > 0 && `It leaves out ${matchesText(unreadable)} that this app cannot read.`,
     ...mergedLines(merged),
+    ...plans.map(({ name, verdict }) => PLAN_VERDICTS[verdict](name)),
     PROBLEMS[problem],
   ];
-  const needsALook = unreadable > 0 || merged.some(({ verdict }) => NEED_A_LOOK.includes(verdict));
+  const needsALook =
+    unreadable > 0 || [...merged, ...plans].some(({ verdict }) => NEED_A_LOOK.includes(verdict));
   return {
     text: lines.filter(Boolean).join("\n") || "This file holds no matches.",
     tint: problem ? "danger" : needsALook ? "caution" : "good",

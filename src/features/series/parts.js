@@ -22,14 +22,14 @@ const leaderListsOf = ({ plan }) =>
 function TableTab({ standings }) {
   return (
     <ScrollBody>
-      <Champions champions={standings.champions} />
+      <Champions standings={standings} />
       <PointsTables standings={standings} />
     </ScrollBody>
   );
 }
 
 function KnockoutsTab({ standings, actions }) {
-  const header = <Champions champions={standings.champions} />;
+  const header = <Champions standings={standings} />;
   return <ScheduleList sections={knockoutsOf(standings)} actions={actions} header={header} />;
 }
 

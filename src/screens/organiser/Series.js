@@ -17,10 +17,11 @@ export default function Series({ route, navigation }) {
   const { plan, digests, standings, format } = series;
   const openNewMatch = useOpenNewMatch();
   const start = useStarting(series, openNewMatch);
-  const { sheet, ask } = usePlanSheet(series, { start });
+  const setUp = () => navigation.navigate("NewMatch", { series: route.params.id });
+  const { sheet, ask } = usePlanSheet(series, { start, setUp });
 
   function startNew() {
-    if (!plan.sidesChange) return navigation.navigate("NewMatch", { series: plan.id });
+    if (!plan.sidesChange) return standings.teams.length > 1 ? ask({ name: "pair" }) : setUp();
     const { choices, picksSides } = mixedStartOf(standings, format);
     openNewMatch(choices, { picksSides });
   }

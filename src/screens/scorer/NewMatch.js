@@ -4,7 +4,7 @@ import { useServices } from "../../context/ServicesContext.js";
 import { MatchForm, blankBase, useMatchDraft } from "../../features/setup/index.js";
 import { useSettings } from "../../hooks/useSettings.js";
 
-export default function NewMatch({ navigation }) {
+export default function NewMatch({ route, navigation }) {
   const { matches } = useServices();
   const { draft, change, clear, keepLeftOut } = useMatchDraft();
   const base = blankBase(useSettings());
@@ -24,6 +24,7 @@ export default function NewMatch({ navigation }) {
     <MatchForm
       title="New Match"
       actions={isLeftOver && <Chip label="Start again" className="mr-3" onPress={startAgain} />}
+      series={route.params?.series}
       base={base}
       draft={draft}
       onChange={change}

@@ -24,6 +24,7 @@ const copiesOf = ({ match, copyText }) => (match ? [copyText(), ...match.device.
  * `{ stage, done, total }`, and then its `report`, with any of:
  * - problem: that of a file that was refused, or "storage" when the device's failed
  * - merged: what merger.js says of each match of a file, as far as it was opened
+ * - adopted: what each companion's `adopt` resolved to
  * - packed, unreadable: how many matches a backup holds, and how many it had to leave out
  */
 export function createBackup({ matches, inbox, companions, upgraded }) {
@@ -97,10 +98,12 @@ export function createBackup({ matches, inbox, companions, upgraded }) {
     const refused = arrivals.find(({ problem }) => problem);
     if (refused) return refused;
 
+    const adopted = {};
     async function adoptCompanions() {
-      for (const [name, value] of Object.entries(theirs)) await companions[name].adopt(value);
+      for (const [name, value] of Object.entries(theirs))
+        adopted[name] = await companions[name].adopt(value);
     }
-    return merge(arrivals, { before: adoptCompanions });
+    return { ...(await merge(arrivals, { before: adoptCompanions })), adopted };
   }
 
   return {

@@ -14,6 +14,12 @@ import { newLine } from "../identity.js";
 
 const PLAN = "plan:";
 
+function verdictOn(before, after) {
+  if (after.rivals.length > 0) return after.plan ? "rival" : "deleted";
+  if (!before) return "new";
+  return after.plan === before.plan ? null : "newer";
+}
+
 /**
  * The plans of this device's series, each under a key of its own. `view` holds `status` ("loading",
  * "ready" or "failed"), the `plans`, the ids of `deleted` ones, and `states`, a Map from each id to
@@ -72,21 +78,28 @@ export function createPlanStore({ storage, saver }) {
     });
   }
 
-  const isDamaged = (id) => view.getState().states.get(id)?.problem === "damaged";
+  const problemOf = (id) => view.getState().states.get(id)?.problem;
 
+  /** Resolves to `{ name, verdict }` for each plan that was news. Rejects if it cannot be saved. */
   async function adopt(copies) {
     await sync();
     const { plans } = view.getState();
+    const news = new Map();
     for (const copy of copies) {
-      const { id, seq } = copy.plan;
+      const { id, seq, name } = copy.plan;
       // A series that is only a name is this device's series of that name.
       const isNamesake = (plan) => plan.id !== id && isSameName(plan, copy.plan);
-      if (seq === 0 && plans.some(isNamesake)) continue;
+      if ((seq === 0 && plans.some(isNamesake)) || problemOf(id) === "newer") continue;
       const { saved } = open(id);
-      if (isDamaged(id)) await saved.erase();
+      if (problemOf(id) === "damaged") await saved.erase();
+      const before = saved.view.getState().value;
       saved.change((own) => meetPlan(own, copy));
       await saved.flush();
+      if (saved.hasUnsavedChanges()) throw new Error("The plan could not be saved.");
+      const verdict = verdictOn(before, saved.view.getState().value);
+      if (verdict && (seq > 0 || verdict === "deleted")) news.set(id, { name, verdict });
     }
+    return [...news.values()];
   }
 
   return {
@@ -108,7 +121,7 @@ export function createPlanStore({ storage, saver }) {
 
     /** Settles on one of a series' versions, or with null on none, which deletes it. */
     async choose(id, plan) {
-      if (isDamaged(id)) await open(id).saved.erase();
+      if (problemOf(id)) await open(id).saved.erase();
       advance(id, (own) => keeping(own ?? firstKept(null), plan));
     },
 

@@ -2,6 +2,7 @@ import { lineupsOf } from "../../../../core/cricket/index.js";
 import { tellingApart } from "../../../../core/people/edits.js";
 import { meaningOf, placesIn, settled, withPlace } from "../../../../core/people/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
+import { useSidesChange } from "../../../hooks/useSeriesList.js";
 import { useRemembered } from "./useRemembered.js";
 
 /**
@@ -13,7 +14,7 @@ import { useRemembered } from "./useRemembered.js";
 export function useWhoIsWho(match) {
   const { people } = useServices();
   const { people: known, status } = useRemembered(match.id);
-  const mixedSeries = null;
+  const mixedSeries = useSidesChange(match.filing) ? match.filing.series : null;
   const context = { teams: match.setup.teams, lineups: lineupsOf(match), known, mixedSeries };
 
   function settleIn(some, meanings, answers) {

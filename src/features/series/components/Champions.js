@@ -3,10 +3,11 @@ import { championsText } from "../../../../core/series/wording.js";
 import { Icon, Label, useTextScale } from "../../../components/index.js";
 import { LARGE_TEXT } from "../../../theme/text.js";
 
-/** Heads a series whose final is over. Props: champions, the standings' teams. */
-export default function Champions({ champions }) {
+/** Heads a series that has been won. Props: standings. */
+export default function Champions({ standings }) {
   const hasIcon = useTextScale() < LARGE_TEXT;
-  if (champions.length === 0) return null;
+  const text = championsText(standings);
+  if (!text) return null;
   return (
     <View className="flex-row items-center gap-3 rounded-2xl bg-band px-4 py-3">
       {hasIcon && (
@@ -15,7 +16,7 @@ export default function Champions({ champions }) {
         </View>
       )}
       <Label variant="heading" tone="onFill" className="min-w-0 flex-1">
-        {championsText(champions)}
+        {text}
       </Label>
     </View>
   );

@@ -1,23 +1,23 @@
 import { View } from "react-native";
 import { scheduleOf } from "../../../../core/series/schedule.js";
+import { needsFixtures } from "../../../../core/series/standings.js";
 import { Button, Placeholder } from "../../../components/index.js";
 import Champions from "./Champions.js";
 import { ScheduleList } from "./Schedule.js";
 
 /** What is in play, what is next and the results. Props: those of SeriesTabs. */
 export default function MatchesTab({ standings, actions, notices }) {
-  const { plan, fixtures, champions } = standings;
-  const hasFixturesLeft = fixtures.some(({ state }) => state !== "over");
-  const startsFreely = actions.startNew && !hasFixturesLeft && plan.qualifiers === 0;
+  const { plan, champions } = standings;
+  const startsFreely = actions.startNew && !needsFixtures(plan);
   const header = (
     <View className="gap-3">
       {notices}
-      <Champions champions={champions} />
+      <Champions standings={standings} />
       {startsFreely && (
         <Button
           label={plan.sidesChange ? "Next match" : "New match"}
           icon="play"
-          variant={champions.length > 0 ? "outline" : "primary"}
+          variant={champions.length > 0 || plan.fixtures.length > 0 ? "outline" : "primary"}
           onPress={actions.startNew}
         />
       )}

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { nextFixture } from "../../../../core/series/standings.js";
+import { isPlayedOut, nextFixture } from "../../../../core/series/standings.js";
 import { pairText } from "../../../../core/series/wording.js";
 import { Button, Label } from "../../../components/index.js";
 import { useSeries } from "../hooks/useSeries.js";
@@ -22,7 +22,8 @@ export default function NextInSeries({ match, openNewMatch, again, ...button }) 
   const { final, champions } = standings;
   const isFinal = final?.games.some(({ digest }) => digest.id === match.id);
   const next = nextFixture(standings);
-  if (champions.length > 0 && (isFinal || (!next && plan.fixtures.length > 0)))
+  const isLast = plan.fixtures.length > 0 && isPlayedOut(standings);
+  if ((champions.length > 0 && isFinal) || isLast)
     return <Button label="Awards" icon="trophy" onPress={() => toSeries("Awards")} {...button} />;
   if (plan.fixtures.length === 0) return again(plan);
   if (!next)

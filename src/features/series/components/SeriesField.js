@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { View } from "react-native";
-import { fixtureText, nameKey } from "../../../../core/cricket/index.js";
+import { nameKey } from "../../../../core/cricket/index.js";
 import { FINAL, filingIn, readFiling } from "../../../../core/series/filing.js";
 import {
   canStart,
@@ -10,6 +10,7 @@ import {
 } from "../../../../core/series/standings.js";
 import { filingFor, formatOf, mixedStartOf, startOf } from "../../../../core/series/starting.js";
 import { teamsIn } from "../../../../core/series/teams.js";
+import { pairText } from "../../../../core/series/wording.js";
 import { Chip, ChipRow, Field, Label, Toggle } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { useSeriesList } from "../../../hooks/useSeriesList.js";
@@ -122,6 +123,9 @@ export default function SeriesField({ filing, teams, matchId, choose, onChange }
     planned?.includes(each)
   );
   const earnsNothing = standings && needsFixtures(standings.plan) && !fixture && !filing.label;
+  const hasOtherTeams =
+    fixture?.state === "ready" &&
+    pairIn(standings, teams).some((team) => team && !fixture.teams.includes(team));
   return (
     <View className="gap-3">
       <FieldWithOffers
@@ -137,7 +141,7 @@ export default function SeriesField({ filing, teams, matchId, choose, onChange }
             <Chip
               key={each.id}
               label={each.name}
-              detail={fixtureText({ A: each.teams[0]?.name ?? "?", B: each.teams[1]?.name ?? "?" })}
+              detail={pairText(each)}
               chosen={each === fixture}
               aria-pressed={each === fixture}
               className="max-w-68"
@@ -147,6 +151,11 @@ export default function SeriesField({ filing, teams, matchId, choose, onChange }
             />
           ))}
         </ChipRow>
+      )}
+      {hasOtherTeams && (
+        <Label variant="caption" tone="caution">
+          {`${fixture.name} is ${pairText(fixture)}. These are other teams.`}
+        </Label>
       )}
       {earnsNothing && (
         <Label variant="caption" tone="caution">

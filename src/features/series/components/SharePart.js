@@ -13,12 +13,13 @@ const IMAGE_MARGINS = 58;
 /** A sheet's page that sends one part of a series. Props: series, part (of PARTS), page. */
 export default function SharePart({ series: { standings }, part, page }) {
   const { noun, Picture, useText } = PARTS[part];
-  const { plan, champions } = standings;
+  const { plan } = standings;
   const room = IMAGE_WIDTH * useTextScale() - IMAGE_MARGINS;
   const title = `${plan.name}: ${noun}`;
   const body = useText(standings);
-  const heading = champions.length > 0 ? `${title}\n${championsText(champions)}` : title;
-  const isEmpty = !body && champions.length === 0;
+  const won = championsText(standings);
+  const heading = won ? `${title}\n${won}` : title;
+  const isEmpty = !body && !won;
   return (
     <SheetPage
       title={`Share the ${noun}`}
@@ -40,7 +41,7 @@ export default function SharePart({ series: { standings }, part, page }) {
       >
         <View className="gap-3 p-4">
           <Label variant="title">{plan.name}</Label>
-          <Champions champions={champions} />
+          <Champions standings={standings} />
           <Picture standings={standings} room={room} />
         </View>
       </SendImageButton>

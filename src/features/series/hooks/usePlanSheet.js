@@ -9,6 +9,7 @@ import * as teamPages from "../organising/TeamPages.js";
 const PAGES = {
   share: SharePart,
   fixture: fixturePages.FixturePage,
+  pair: fixturePages.PairPage,
   details: fixturePages.DetailsPage,
   place: fixturePages.PlacePage,
   addFixture: fixturePages.AddFixturePage,

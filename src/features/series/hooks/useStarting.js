@@ -12,7 +12,7 @@ export function useStarting({ standings, format }, openNewMatch) {
   const navigation = useNavigation();
   return function start(fixture, follows = null) {
     const { choices, picksSides } = startOf(standings, fixture, format);
-    const waiting = fixture.games.find((game) => !hasStarted(game));
+    const waiting = fixture.games?.find((game) => !hasStarted(game));
     if (!waiting) return openNewMatch(choices, { follows, picksSides });
     // A correction may have changed the seeds since it was set up.
     seriesMatches.refile(waiting.digest.id, () => choices.filing);

@@ -65,6 +65,36 @@ export function FixturePage({ series: { standings }, fixture, actions, page, pus
   );
 }
 
+/** For a series with no fixtures. */
+export function PairPage({ series: { standings }, first, actions, page, push }) {
+  const { teams } = standings;
+  const leaveFor = (go) => (choice) => {
+    page.onClose();
+    go(choice);
+  };
+  const start = leaveFor((pair) => actions.start({ teams: pair }));
+  const one = teams.find(({ id }) => id === first);
+  if (one)
+    return (
+      <SheetPage {...page} title={`Who plays ${one.name}?`}>
+        <TeamChoices
+          teams={teams.filter((team) => team !== one)}
+          onChoose={(other) => start([one, other])}
+        />
+      </SheetPage>
+    );
+  return (
+    <SheetPage {...page} title="Who is playing?">
+      <Row label="Other teams" icon="add" onPress={leaveFor(actions.setUp)} />
+      {teams.length === 2 ? (
+        <Button label={pairText({ teams })} icon="play" onPress={() => start(teams)} />
+      ) : (
+        <TeamChoices teams={teams} onChoose={({ id }) => push({ name: "pair", first: id })} />
+      )}
+    </SheetPage>
+  );
+}
+
 export function DetailsPage({ series: { plan }, fixture, page, apply }) {
   const [note, setNote] = useState(fixture.note ?? "");
   const [typed, setTyped] = useState(String(fixture.number));

@@ -36,6 +36,7 @@ const SWITCHES = ["lastBatterAlone", "freeHit"];
  * - base, draft, onChange: see matchForm.js, and a call with the changes to the draft
  * - onLeaveField: called as the scorer leaves a text field
  * - matchId: the match being changed, if it is made already
+ * - series: the id of one to choose as the form opens
  * - label, onDone: the main button, and a call with what `readDraft` gives
  */
 export default function MatchForm({
@@ -44,6 +45,7 @@ export default function MatchForm({
   onChange,
   onLeaveField,
   matchId,
+  series,
   label,
   onDone,
   children,
@@ -71,12 +73,14 @@ export default function MatchForm({
 
   // A series fills in the rest, so it comes first. Until there is one it stays out of the way.
   const [isTypedLast, setIsTypedLast] = useState(false);
-  const seriesLeads = useSeriesList().length > 0 && !isTypedLast;
+  const seriesLeads = useSeriesList().list.length > 0 && !isTypedLast;
   function file(typed, fill) {
     setIsTypedLast(!seriesLeads);
     squads.change({ filing: typed, ...(fill && changesFrom(fill)) });
   }
-  const seriesField = <SeriesField filing={filing} teams={choices.teams} onChange={file} />;
+  const seriesField = (
+    <SeriesField filing={filing} teams={choices.teams} choose={series} onChange={file} />
+  );
 
   const numberProps = (name, { text, error }) => ({
     value: text,
@@ -130,11 +134,7 @@ export default function MatchForm({
           ))}
         </View>
         <RulesRow {...rulesProps} onOpen={() => setShowsRules(true)} />
-        <SeriesField
-          filing={filing}
-          teams={choices.teams}
-          onChange={(to) => onChange({ filing: to })}
-        />
+        {!seriesLeads && seriesField}
       </ScrollBody>
     </Screen>
   );
