@@ -8,7 +8,9 @@ import {
   headlineOf,
   latestCard,
   needText,
+  occasionText,
   oversText,
+  playerOfTheMatchText,
   revisionText,
   scoreLine,
   scoreText,
@@ -72,7 +74,10 @@ function scoreMarkup(board) {
     return [
       text("title result", board.result),
       ...totals,
-      revision ? text("caption", revision) : "",
+      // The app adds the day, since only the reader's phone knows its time zone.
+      ...[revision, occasionText(board), playerOfTheMatchText(board)]
+        .filter(Boolean)
+        .map((note) => text("caption", note)),
     ];
   }
   if (!card) return [text("side", "At the toss")];

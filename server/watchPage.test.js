@@ -4,7 +4,8 @@ import { join } from "node:path";
 import { test } from "node:test";
 import { gunzipSync } from "node:zlib";
 import { snapshotOf } from "../core/live/snapshot.js";
-import { playedMatch } from "../testing/cardMatches.js";
+import { filingIn } from "../core/series/filing.js";
+import { defended, playedMatch } from "../testing/cardMatches.js";
 import { CODE, SNAPSHOT, TOKEN, codeNumber, serveFor } from "../testing/liveServer.js";
 import { scratchFolder } from "../testing/serverProcess.js";
 import { openRecordStore } from "./recordStore.js";
@@ -28,6 +29,14 @@ test("a record of release 1.0.0 gets its score and preview, however the link is 
     assert.match(reply.body, /<title>Park Rangers 5\/2.*>5\/2<.*<div id="root">/s);
     assert.equal(reply.headers["cache-control"], "no-store");
   }
+});
+
+test("a result names its series, its round and the player of the match, as text", async (t) => {
+  const { app, api } = await serveFor(t);
+  const filing = filingIn({ id: "cup", name: "<b>Cup" }, { label: "Final" });
+  await api.create({ ...snapshotOf({ ...defended(), filing }), code: CODE }, TOKEN);
+  const { body } = await app.inject(PATH);
+  assert.match(body, />&lt;b&gt;Cup · Final<.*>Player of the match: Ravi, 16\* \(5\)/);
 });
 
 test("a result says that its target was revised, and only then", async (t) => {

@@ -8,7 +8,6 @@ import {
   scoreboardOf,
   targetInForce,
 } from "../core/cricket/index.js";
-import { digestOf } from "../core/digest/digest.js";
 
 function inningsAnswer(card, names) {
   const { team, runs, wickets, legalBalls, ballsPerOver, extras, deducted, bonus, fall } = card;
@@ -55,6 +54,6 @@ export function answerOf({ match, refused }) {
     ballsLeft: chase?.ballsLeft ?? null,
     innings: board.innings.map((card) => inningsAnswer(card, board.players)),
     superOvers: board.superOvers.map((card) => inningsAnswer(card, board.players)),
-    playerOfTheMatch: board.state === "completed" ? nameOf(digestOf(match).playerOfTheMatch) : null,
+    playerOfTheMatch: board.playerOfTheMatch?.name ?? null,
   };
 }

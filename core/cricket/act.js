@@ -91,7 +91,7 @@ const ACTIONS = {
 };
 
 /** These change no score, so a finished match takes them as it is. */
-const HARMLESS = ["reopen", "rename", "teams", "series", "fielder"];
+const HARMLESS = ["reopen", "rename", "teams", "series", "fielder", "playerOfTheMatch"];
 
 function needsReopening(match, { type }) {
   if (!isClosed(stateOf(match)) || HARMLESS.includes(type)) return false;

@@ -106,6 +106,13 @@ function series(match, action) {
   return error ? refuse("bad-name", error) : { match: { ...match, filing } };
 }
 
+/** A null `player` goes back to the suggestion. */
+function playerOfTheMatch(match, { player = null }) {
+  const { A, B } = positionOf(match).sides;
+  if (player !== null && ![...A, ...B].includes(player)) return refuse("not-in-side");
+  return { match: { ...match, playerOfTheMatch: player } };
+}
+
 /** Any of `teams`, `mode`, `overs`, `rules`, `lineups` and the toss, before the match starts. */
 function setup(match, action) {
   if (positionOf(match).current) return refuse("match-started");
@@ -145,4 +152,4 @@ function setup(match, action) {
   );
 }
 
-export const DETAILS = { opener, rename, teams, series, setup };
+export const DETAILS = { opener, rename, teams, series, playerOfTheMatch, setup };

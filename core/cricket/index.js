@@ -2,6 +2,7 @@ export { act, isAddition, refusalOf } from "./act.js";
 export * from "./charts.js";
 export { commentaryOf } from "./commentary.js";
 export { consequencesText, fallenText } from "./consequences.js";
+export { contributionsOf, suggestedPlayer } from "./contributions.js";
 export { positionFor } from "./corrections.js";
 export {
   availableBatters,

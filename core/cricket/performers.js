@@ -1,6 +1,6 @@
 // Who did best in a match, from its Scoreboard. Super Overs count towards nobody's figures.
 import { DISMISSALS } from "./dismissals.js";
-import { oversText } from "./figures.js";
+import { countText, oversText } from "./figures.js";
 import { otherTeam } from "./sides.js";
 
 const BEST_COUNT = 2;
@@ -25,6 +25,28 @@ const battingFigures = (line) => `${line.runs}${isNotOut(line) ? "*" : ""} (${li
 /** "3/12 (2.0)" */
 const bowlingFigures = ({ wickets, runs, legalBalls }, ballsPerOver) =>
   `${wickets}/${runs} (${oversText(legalBalls, ballsPerOver)})`;
+
+export const PLAYER_OF_THE_MATCH = "Player of the match";
+
+/** "1 catch, 2 run outs" */
+export const fieldingText = ({ catches, stumpings, runOuts }) =>
+  [
+    catches > 0 && `${catches} ${catches === 1 ? "catch" : "catches"}`,
+    stumpings > 0 && countText(stumpings, "stumping"),
+    runOuts > 0 && countText(runOuts, "run out"),
+  ]
+    .filter(Boolean)
+    .join(", ");
+
+/** "34* (20), 3/12 (2.0), 1 catch": a place's lines (contributions.js) in its board or digest. */
+export const contributionText = ({ batting, bowling, fielding }, { innings }) =>
+  [
+    batting && battingFigures(batting),
+    bowling && bowlingFigures(bowling, innings[0].ballsPerOver),
+    fielding && fieldingText(fielding),
+  ]
+    .filter(Boolean)
+    .join(", ");
 
 /**
  * `{ team, batters, bowlers }` for each side that has any, in batting order. Each is a list of

@@ -1,6 +1,6 @@
 // What a scorecard says beyond its tables, from a Scoreboard.
 import { cardsOf, oversText } from "./figures.js";
-import { performersOf } from "./performers.js";
+import { PLAYER_OF_THE_MATCH, performersOf } from "./performers.js";
 import { isSuperOver } from "./rules.js";
 import { otherTeam } from "./sides.js";
 import { fixtureText, headlineOf, inningsName, scoreLine } from "./wording.js";
@@ -81,8 +81,15 @@ export function totalsOf(board) {
     }));
 }
 
+/** "Diwali Cup · Final · 8 Nov 2026". The `day` comes in the reader's own words and time zone. */
+export const occasionText = ({ series, round }, day) =>
+  [series, round, day].filter(Boolean).join(" · ");
+
+export const playerOfTheMatchText = ({ playerOfTheMatch: player }) =>
+  player && `${PLAYER_OF_THE_MATCH}: ${[player.name, player.figures].filter(Boolean).join(", ")}`;
+
 /** The result, the totals and the best performers, for a chat. */
-export function resultMessage(board) {
+export function resultMessage(board, day) {
   const { teams } = board;
   const totals = totalsOf(board).flatMap(({ title, sides }) => {
     const lines = sides.map(
@@ -94,5 +101,8 @@ export function resultMessage(board) {
     const lines = [...batters, ...bowlers].map(({ name, figures }) => `${name} ${figures}`);
     return `Best for ${teams[team]}: ${lines.join(", ")}`;
   });
-  return [headlineOf(board), totals.join("\n") || fixtureText(teams), ...best].join("\n\n");
+  const heading = [headlineOf(board), occasionText(board, day)].filter(Boolean).join("\n");
+  return [heading, totals.join("\n") || fixtureText(teams), playerOfTheMatchText(board), ...best]
+    .filter(Boolean)
+    .join("\n\n");
 }

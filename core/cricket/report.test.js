@@ -9,6 +9,8 @@ import {
   walkover,
   withPenalties,
 } from "../../testing/cardMatches.js";
+import { filingIn } from "../series/filing.js";
+import { act } from "./act.js";
 import {
   extrasText,
   fallTexts,
@@ -76,6 +78,7 @@ const MESSAGES = {
     defended(),
     "Lions won by 15 runs",
     "Lions 31/2 (2.0)\nTigers 16/2 (2.0)",
+    "Player of the match: Ravi, 16* (5), 1/8 (1.0), 1 catch",
     "Best for Lions: Ravi 16* (5), Asha 6 (2), Zoya 1/7 (1.0), Ravi 1/8 (1.0)",
     "Best for Tigers: Meena 10 (5), Sam 4* (3), Amit 1/14 (1.0), Meena 0/17 (1.0)",
   ],
@@ -84,6 +87,7 @@ const MESSAGES = {
     bySuperOver(),
     "Match tied (Tigers won the Super Over)",
     "Lions 4/0 (0.1)\nTigers 4/0 (0.1)\nSuper Over: Tigers 12/0 (0.2), Lions 1/0 (0.1)",
+    "Player of the match: Amit, 4* (1), 0/4 (0.1)",
     "Best for Lions: Ravi 4* (1), Ravi 0/4 (0.1)",
     "Best for Tigers: Amit 4* (1), Amit 0/4 (0.1)",
   ],
@@ -104,4 +108,19 @@ test("a result on a revised target says so", () => {
   const match = playedMatch("start, 6, 6, end, target 4, start, 4", { mode: "quick" });
   const totals = (board) => resultMessage(board).split("\n\n")[1];
   bothRead(match, totals, "Target revised to 4: Lions 12/0 (0.2), Tigers 4/0 (0.1)");
+});
+
+test("the message names the series, the round and the day", () => {
+  const filing = filingIn({ id: "cup", name: "Diwali Cup" }, { label: "Final" });
+  const heading = (board) => resultMessage(board, "8 Nov").split("\n\n")[0];
+  bothRead({ ...defended(), filing }, heading, "Lions won by 15 runs\nDiwali Cup · Final · 8 Nov");
+});
+
+test("the scorer names another player of the match with no Reopen, and can go back", () => {
+  const naming = (match, player) => act(match, { type: "playerOfTheMatch", player });
+  const nameOf = ({ state, playerOfTheMatch }) => `${state} ${playerOfTheMatch.name}`;
+  const { match } = naming(defended(), "B1");
+  bothRead(match, nameOf, "completed Amit");
+  bothRead(naming(match, null).match, nameOf, "completed Ravi");
+  assert.equal(naming(match, "B9").refusal.code, "not-in-side");
 });

@@ -1,6 +1,9 @@
+import { roundOf } from "../series/filing.js";
+import { awardedPlayer, contributionsOf } from "./contributions.js";
 import { nonStrikerOf, strikerOf } from "./crease.js";
 import { comingInnings } from "./effects.js";
 import { bowlingLine } from "./inningsState.js";
+import { contributionText } from "./performers.js";
 import { awaitedAt, positionOf, stateOf } from "./replay.js";
 import { resultOf } from "./result.js";
 import { resultText } from "./wording.js";
@@ -51,6 +54,13 @@ function namesOf({ players, setup }) {
   return names.get(players);
 }
 
+function playerOfTheMatchIn(board, chosen) {
+  const places = contributionsOf(board);
+  const id = awardedPlayer(places, board.winner, chosen);
+  const place = places.find((each) => each.id === id);
+  return place ? { id, name: board.players[id], figures: contributionText(place, board) } : null;
+}
+
 /** All that the score header and the Scorecard show, as plain data. Viewers get the same. */
 export function scoreboardOf(match) {
   const { teams, mode, overs, rules, tossWinner, tossChoice } = match.setup;
@@ -60,7 +70,10 @@ export function scoreboardOf(match) {
   const inPlay = state === "live" && cards.at(-1)?.closed === false ? position.current : null;
   const coming = awaitedAt(position) === "start" ? comingInnings(position) : null;
   const result = state === "completed" ? resultOf(position) : null;
-  return {
+  const board = {
+    createdAt: match.createdAt ?? null,
+    series: match.filing?.name ?? null,
+    round: roundOf(match.filing),
     state,
     mode,
     teams,
@@ -81,5 +94,9 @@ export function scoreboardOf(match) {
     double: inPlay && doubleOf(inPlay),
     innings: cards.slice(0, 2),
     superOvers: cards.slice(2),
+    playerOfTheMatch: null,
   };
+  if (result && mode === "detailed")
+    board.playerOfTheMatch = playerOfTheMatchIn(board, match.playerOfTheMatch);
+  return board;
 }

@@ -60,6 +60,8 @@
  * Scoreboard: what the screens draw, for scorer and viewer alike (scoreboard.js).
  * - state, mode, teams, rules, tossWinner, tossChoice, overs, sides, and `players`, id to name
  * - result in words and its `winner`, once completed
+ * - playerOfTheMatch: `{ id, name, figures }` once a Detailed match is completed, or null
+ * - createdAt, and the names of its `series` and `round`, or null
  * - striker, nonStriker, bowler, freeHit: for the next ball
  * - target: the 2nd innings', from the break on
  * - coming: `{ number, team, overs, target }` of the innings that is awaited, or null

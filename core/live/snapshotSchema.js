@@ -8,6 +8,9 @@ import { cutShort, isDrawable } from "./drawable.js";
 import { readFeed } from "./feed.js";
 import { SNAPSHOT_FORMAT } from "./snapshot.js";
 
+// A later time is no date, and would throw when shown.
+const LAST_DATE = 8.64e15;
+
 const count = z.int().min(0);
 const runs = z.int();
 const id = z.string().min(1).max(64);
@@ -82,6 +85,10 @@ const snapshot = z.object({
     .optional(),
   result: z.string().max(1000).nullable(),
   winner: team.nullable().default(null),
+  playerOfTheMatch: z.object({ id: player, name: text, figures: text }).nullable().catch(null),
+  createdAt: count.max(LAST_DATE).nullable().catch(null),
+  series: text.nullable().catch(null),
+  round: text.nullable().catch(null),
   striker: anyone,
   nonStriker: anyone,
   bowler: anyone,

@@ -1,6 +1,19 @@
-import { doubleText, latestCard, oversText } from "../../../core/cricket/index.js";
+import {
+  doubleText,
+  latestCard,
+  occasionText,
+  oversText,
+  resultMessage,
+} from "../../../core/cricket/index.js";
+import { dayOf } from "../../utils/dates.js";
 
 export const orDash = (rate) => rate ?? "–";
+
+// A scorer on release 2.0.0 or earlier sends no date.
+const dayIn = ({ createdAt }) => createdAt && dayOf(createdAt);
+
+export const occasionOf = (board) => occasionText(board, dayIn(board));
+export const resultPost = (board) => resultMessage(board, dayIn(board));
 
 export const bowlingText = ({ legalBalls, maidens, runs, wickets }, ballsPerOver) =>
   [oversText(legalBalls, ballsPerOver), maidens, runs, wickets].join("-");

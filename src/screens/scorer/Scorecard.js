@@ -3,7 +3,7 @@ import { awaited, fixtureText, isClosed, scoreboardOf } from "../../../core/cric
 import { isHandedOver } from "../../../core/live/sharing.js";
 import { Announcement, Button, IconButton, Label, Screen } from "../../components/index.js";
 import { SaveNotices } from "../../features/matches/index.js";
-import { ResultBand, ScorecardTabs } from "../../features/scorecard/index.js";
+import { PlayerOfTheMatch, ResultBand, ScorecardTabs } from "../../features/scorecard/index.js";
 import {
   CorrectionNotice,
   MenuButton,
@@ -40,6 +40,10 @@ export default function Scorecard({ match, saved, navigation }) {
   const header = closed && (
     <View className="gap-2">
       <ResultBand board={board} />
+      <PlayerOfTheMatch
+        board={board}
+        onChange={canScore && (() => flow.open({ name: "playerOfTheMatch" }))}
+      />
       {canScore && isTied(match) ? (
         <TieOffer match={match} flow={flow} onSuperOver={toScoring} />
       ) : (
@@ -55,10 +59,14 @@ export default function Scorecard({ match, saved, navigation }) {
       <PublishingLabel id={id} />
     </View>
   );
+  function openPlayer(place, innings) {
+    if (closed && match.players[place].person) navigation.push("Player", { match: id, place });
+    else flow.openPlayer(place, innings);
+  }
   const corrections = canScore && {
     onMarkPress: flow.openMark,
     onBowlerPress: flow.openBowlerOf,
-    onPlayerPress: flow.openPlayer,
+    onPlayerPress: openPlayer,
   };
   return (
     <Screen title="Scorecard" subtitle={subtitle} actions={actions} sheet={sheet}>

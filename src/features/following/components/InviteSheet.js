@@ -1,8 +1,7 @@
-import { resultMessage } from "../../../../core/cricket/index.js";
 import { invitation } from "../../../../core/live/code.js";
 import { Label, SendButton, Sheet, SheetPage } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
-import { ShareResult } from "../../scorecard/index.js";
+import { ShareResult, resultPost } from "../../scorecard/index.js";
 
 /**
  * Lets a viewer pass the match on, and post its result.
@@ -11,7 +10,7 @@ import { ShareResult } from "../../scorecard/index.js";
  */
 export default function InviteSheet({ board, onClose }) {
   const { code, teams } = board;
-  const result = board.result && resultMessage(board);
+  const result = board.result && resultPost(board);
   const link = useServices().api.linkTo(code);
   const send = (
     <SendButton label="Share link" message={invitation({ teams, code, link, result })} />

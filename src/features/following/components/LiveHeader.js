@@ -9,12 +9,18 @@ import {
 import { sideText } from "../../../../core/live/totals.js";
 import { Label, Panel, Placeholder, useTextScale } from "../../../components/index.js";
 import { LARGE_TEXT } from "../../../theme/text.js";
-import { BestPerformers, NextBallBanners, ScoreHeader } from "../../scorecard/index.js";
+import {
+  BestPerformers,
+  PlayerOfTheMatch,
+  occasionOf,
+  NextBallBanners,
+  ScoreHeader,
+} from "../../scorecard/index.js";
 import { contextTexts, lastWicketText } from "../text.js";
 
 function FinalScore({ board }) {
   const isLarge = useTextScale() >= LARGE_TEXT;
-  const revision = revisionText(board);
+  const notes = [revisionText(board), occasionOf(board)].filter(Boolean);
   return (
     <Panel className="gap-1 px-3 py-2">
       {/* Room for two lines each, so the totals stay put when the served page's font gives way. */}
@@ -36,18 +42,18 @@ function FinalScore({ board }) {
           </Label>
         </View>
       ))}
-      {revision && (
-        <Label variant="caption" tone="soft">
-          {revision}
+      {notes.map((note) => (
+        <Label key={note} variant="caption" tone="soft">
+          {note}
         </Label>
-      )}
+      ))}
     </Panel>
   );
 }
 
 function ScoreSoFar({ board }) {
   const coming = board.coming && taskText(board);
-  const notes = [...contextTexts(board), lastWicketText(board)].filter(Boolean);
+  const notes = [...contextTexts(board), lastWicketText(board), occasionOf(board)].filter(Boolean);
   return (
     <View className="gap-2">
       <ScoreHeader board={board} />
@@ -77,6 +83,7 @@ export default function LiveHeader({ board }) {
     return (
       <View className="gap-2">
         <FinalScore board={board} />
+        <PlayerOfTheMatch board={board} />
         <BestPerformers board={board} />
       </View>
     );

@@ -3,19 +3,24 @@ import { performersOf } from "../../../../core/cricket/index.js";
 import { Label, Panel, useTextScale } from "../../../components/index.js";
 
 const COLUMN_WIDTH = 140;
+const LETTER_WIDTH = 9;
 
 function Performances({ title, lines }) {
-  const flexBasis = COLUMN_WIDTH * useTextScale();
+  // A word too long for half the card gives its column the whole width.
+  const letters = lines.flatMap(({ name = "" }) => name.split(" ").map(({ length }) => length));
+  const flexBasis = Math.max(COLUMN_WIDTH, Math.max(...letters) * LETTER_WIDTH) * useTextScale();
   if (lines.length === 0) return null;
   return (
-    <View className="shrink grow gap-0.5" style={{ flexBasis }}>
+    <View className="min-w-0 shrink grow gap-0.5" style={{ flexBasis }}>
       <Label variant="small" tone="soft">
         {title}
       </Label>
       {lines.map(({ id, name, figures }) => (
         <View key={id} accessible className="flex-row flex-wrap justify-between gap-x-2">
-          <Label className="shrink">{name}</Label>
-          <Label variant="label">{figures}</Label>
+          <Label className="max-w-full shrink">{name}</Label>
+          <Label variant="label" className="ml-auto">
+            {figures}
+          </Label>
         </View>
       ))}
     </View>

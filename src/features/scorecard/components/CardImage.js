@@ -2,11 +2,13 @@ import { View } from "react-native";
 import { fallTexts, fixtureText, totalsOf } from "../../../../core/cricket/index.js";
 import { Label, Panel, useTextScale } from "../../../components/index.js";
 import Worm from "../charts/Worm.js";
+import { occasionOf } from "../text.js";
 import BestPerformers from "./BestPerformers.js";
 import Fact from "./Fact.js";
 import InningsBand from "./InningsBand.js";
 import { Batting, Bowling, ExtrasAndLosses } from "./InningsFigures.js";
 import MatchTerms from "./MatchTerms.js";
+import PlayerOfTheMatch from "./PlayerOfTheMatch.js";
 import ResultPanel from "./ResultPanel.js";
 
 const COLUMN_WIDTH = 440;
@@ -45,10 +47,14 @@ export default function CardImage({ board }) {
     columnsOf(board) === 2 ? ["flex-row gap-4", "flex-1 gap-4"] : ["gap-4", "gap-4"];
   return (
     <View className="gap-4 p-4">
-      <Label variant="title">{fixtureText(board.teams)}</Label>
+      <View>
+        <Label variant="title">{fixtureText(board.teams)}</Label>
+        <Label tone="soft">{occasionOf(board)}</Label>
+      </View>
       <View className={row}>
         <View className={cell}>
           <ResultPanel board={board} />
+          <PlayerOfTheMatch board={board} />
           <BestPerformers board={board} />
         </View>
         <View className={cell}>

@@ -5,6 +5,7 @@ import {
   countText,
   dismissalText,
   extrasText,
+  isClosed,
   isInPairs,
   notBattedOf,
   oversText,
@@ -22,7 +23,7 @@ const playerLine = (id, { card, board, onPlayerPress }) => ({
   name: board.players[id],
   press: onPlayerPress && {
     testID: `line-${card.number}-${id}`,
-    label: `Correct ${board.players[id]}`,
+    label: isClosed(board.state) ? board.players[id] : `Correct ${board.players[id]}`,
     onPress: () => onPlayerPress(id, card.number),
   },
 });

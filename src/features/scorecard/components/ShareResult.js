@@ -1,8 +1,9 @@
 import { View } from "react-native";
-import { fixtureText, resultMessage } from "../../../../core/cricket/index.js";
+import { fixtureText } from "../../../../core/cricket/index.js";
 import { isolateRtl } from "../../../../core/text/bidi.js";
 import { SendButton } from "../../../components/index.js";
 import { SendImageButton } from "../../files/index.js";
+import { resultPost } from "../text.js";
 import CardImage, { imageWidthOf } from "./CardImage.js";
 
 /** Sends a finished match as an image or as text. Neither needs the server. Props: board. */
@@ -24,7 +25,7 @@ export default function ShareResult({ board }) {
           label="As text"
           icon="chatbubble-outline"
           variant="outline"
-          message={isolateRtl(resultMessage(board))}
+          message={isolateRtl(resultPost(board))}
         />
       </View>
     </View>

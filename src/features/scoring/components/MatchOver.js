@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { Button, ScrollBody, useTextScale } from "../../../components/index.js";
 import { LARGE_TEXT } from "../../../theme/text.js";
-import { BestPerformers, ResultPanel, Worm } from "../../scorecard/index.js";
+import { BestPerformers, PlayerOfTheMatch, ResultPanel, Worm } from "../../scorecard/index.js";
 import CorrectionNotice from "./CorrectionNotice.js";
 import FielderChips from "./FielderChips.js";
 import NextMatchButton from "./NextMatchButton.js";
@@ -34,6 +34,7 @@ export default function MatchOver({ match, board, flow, notice, onScorecard }) {
       <CorrectionNotice text={notice} onUndo={flow.undoCorrection} />
       <TieOffer match={match} flow={flow} />
       <FielderChips match={match} flow={flow} />
+      <PlayerOfTheMatch board={board} onChange={() => flow.open({ name: "playerOfTheMatch" })} />
       <BestPerformers board={board} />
       {isLarge && lesserActions}
       <Worm board={board} />

@@ -12,6 +12,7 @@ import MoreStep from "./MoreStep.js";
 import { AddPlayerStep, RenameStep } from "./NameSteps.js";
 import OpenerStep from "./OpenerStep.js";
 import PenaltyStep from "./PenaltyStep.js";
+import PlayerOfTheMatchStep from "./PlayerOfTheMatchStep.js";
 import { PlayerStep, WrongBatterStep, WrongBowlerStep } from "./PlayerSteps.js";
 import { IncomingStep, OversStep, PickStep } from "./QuestionSteps.js";
 import RetireOfferStep from "./RetireOfferStep.js";
@@ -53,6 +54,7 @@ export const STEPS = {
   penalty: PenaltyStep,
   pick: PickStep,
   player: PlayerStep,
+  playerOfTheMatch: PlayerOfTheMatchStep,
   rareBall: RareBallStep,
   rareWicket: RareWicketStep,
   rename: RenameStep,

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { View } from "react-native";
-import { resultMessage, scoreboardOf } from "../../../../core/cricket/index.js";
+import { scoreboardOf } from "../../../../core/cricket/index.js";
 import { invitation } from "../../../../core/live/code.js";
 import { channelOf, codeShown } from "../../../../core/live/sharing.js";
 import {
@@ -14,6 +14,7 @@ import {
   Tag,
 } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
+import { resultPost } from "../../scorecard/index.js";
 import { usePublishing } from "../hooks/usePublishing.js";
 import QrCode from "./QrCode.js";
 
@@ -51,7 +52,7 @@ export default function SharePanel({ match, saved, hidesQrCode = false, header, 
   const { state, cause, codeChanged } = usePublishing(id);
   const link = api?.linkTo(code);
   const board = scoreboardOf(match);
-  const result = board.result && resultMessage(board);
+  const result = board.result && resultPost(board);
 
   const noteShown = () => saved.apply(codeShown);
   useEffect(() => {
