@@ -102,6 +102,7 @@ scenario("a bad file is named as such and changes nothing", async (open) => {
   const { page } = phone;
   await page.addStyleTag({ content: "html { font-size: 200% }" });
   await sees(page, "Backup");
+  while (!(await storedTexts(page))["copies-format"]) await page.waitForTimeout(50);
   const before = await storedTexts(page);
   for (const [content, message] of [
     [good.slice(0, 900), /^This file is damaged/],

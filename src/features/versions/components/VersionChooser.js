@@ -24,18 +24,19 @@ export default function VersionChooser({ match, saved }) {
   const lead = difference?.after ? "Then: " : "";
 
   const close = () => setPicked(null);
-  function keep() {
+  function keep(index) {
     close();
-    saved.choose(match, picked.index);
+    saved.choose(match, index);
   }
-  const sheet = picked?.match === match && (
+  const asked = picked?.match === match ? picked.index : null;
+  const sheet = asked !== null && (
     <Sheet onDismiss={close}>
       <Confirmation
         title="Keep this one?"
-        text={`${headlineOf(scoreboardOf(versions[picked.index]))}\n\nThe other score will be gone from this device. This cannot be undone.`}
+        text={`${headlineOf(scoreboardOf(versions[asked]))}\n\nThe other score will be gone from this device. This cannot be undone.`}
         label="Keep"
         onClose={close}
-        onConfirm={keep}
+        onConfirm={() => keep(asked)}
       />
     </Sheet>
   );
