@@ -1,6 +1,6 @@
 export * from "./lineups.js";
 export * from "./pastedList.js";
 export * from "./picking.js";
-export { freshLineupsOf, rememberedFrom } from "./remembered.js";
+export { rememberedFrom } from "./remembered.js";
 export * from "./suggestions.js";
 export * from "./whoIsWho.js";

@@ -1,12 +1,28 @@
 // Changes to the lineups before a match starts. Each gives what the `setup` action takes.
+import { lineupsOf } from "../cricket/details.js";
 import { LIMITS } from "../cricket/limits.js";
-import { isNamed, teamOf } from "../cricket/sides.js";
+import { byTeam, freshPlace, isNamed, teamOf } from "../cricket/sides.js";
+import { digestOf } from "../digest/digest.js";
+import { rosterOf } from "./roster.js";
 import { isCalled, typedOver } from "./whoIsWho.js";
 
 export const padded = (lineup, size) => [
   ...lineup,
   ...Array(Math.max(size - lineup.length, 0)).fill({}),
 ];
+
+/** A match's sides for the next one, with whoever the `edits` (edits.js) say had each place. */
+export function lineupsAgain(match, edits) {
+  const digest = digestOf(match);
+  const roster = rosterOf([digest], { edits });
+  const holder = (place) => {
+    const { name, id: person } = roster.personAt(digest, place) ?? { name: place.name, id: null };
+    return freshPlace({ name, person });
+  };
+  const lineups = lineupsOf(match);
+  const isIn = (team) => (place) => lineups[team].some(({ id }) => id === place.id);
+  return byTeam((team) => digest.places.filter(isIn(team)).map(holder));
+}
 
 export const withAdded = (lineups, team, place = {}) => ({
   ...lineups,

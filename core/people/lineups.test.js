@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { side, sideText } from "../../testing/people.js";
-import { resized, withList } from "./index.js";
+import { choicesFor, side, sideText } from "../../testing/people.js";
+import { blankMatch } from "../cricket/index.js";
+import { lineupsAgain, resized, withList } from "./index.js";
 
 const pasted = (lineup, from, names) => withList({ A: side(lineup) }, "A", from, names.split(" "));
 
@@ -20,4 +21,22 @@ test("a smaller side loses its unnamed places first", () => {
   assert.equal(sideText(resized(lineup, 2, { mayGo: false })), "Ravi Amit Dev");
   assert.equal(sideText(resized(lineup, 2, { mayGo: true })), "Ravi Amit");
   assert.equal(sideText(resized(lineup, 5, { mayGo: false })), "Ravi - Amit Dev -");
+});
+
+test("the next match has the person whom a place was split off to", () => {
+  const match = {
+    id: "m",
+    createdAt: 1,
+    ...blankMatch(choicesFor({ X: "Rahul -", Y: "Zed? Dev" })),
+  };
+  const split = {
+    kind: "split",
+    names: ["Rahul", "Rahul"],
+    kept: ["Rahul"],
+    to: "other",
+    places: [["m", "A1", "Rahul"]],
+  };
+  const again = (edits) => Object.values(lineupsAgain(match, edits)).map(sideText);
+  assert.deepEqual(again([]), ["Rahul -", "Zed? Dev"]);
+  assert.deepEqual(again([split]), ["other -", "Zed? Dev"]);
 });

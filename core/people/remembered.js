@@ -1,10 +1,9 @@
 // The teams, people and last rules that a device knows. They are worked out from its matches, so a
 // corrected, deleted or imported match changes them. Only what was forgotten is stored.
 import { z } from "zod";
-import { lineupsOf } from "../cricket/details.js";
 import { nameKey } from "../cricket/fields.js";
 import { DEFAULT_RULES } from "../cricket/rules.js";
-import { TEAMS, byTeam, freshPlace, teamOf } from "../cricket/sides.js";
+import { TEAMS, teamOf } from "../cricket/sides.js";
 import { teamKey } from "./keys.js";
 
 /** When each was forgotten, by its `key`. A match made after that brings it back. */
@@ -16,12 +15,6 @@ export const mergeForgotten = (one, other) => ({
     Object.entries(other).map(([key, at]) => [key, Math.max(at, one[key] ?? 0)])
   ),
 });
-
-/** Each side as a new match takes it. */
-export function freshLineupsOf(match) {
-  const lineups = lineupsOf(match);
-  return byTeam((team) => lineups[team].map(freshPlace));
-}
 
 function rememberedPerson({ id, ids, name, team, appearances }) {
   const { digest, place } = appearances.at(-1);

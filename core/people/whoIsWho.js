@@ -11,6 +11,7 @@ import { personKey, teamKey } from "./keys.js";
 export const SOMEONE_NEW = "new";
 
 export const isUnsettled = (place) => isNamed(place) && !place.person;
+export const isSettled = (match) => !Object.values(match.players).some(isUnsettled);
 export const isCalled = (name) => (other) =>
   isNamed(other) && personKey(other.name) === personKey(name);
 export const placesIn = (lineups) => TEAMS.flatMap((team) => lineups[team]);

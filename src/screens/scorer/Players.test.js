@@ -97,6 +97,17 @@ describe("whom a name means", () => {
     expect(people.filter(({ name }) => name === "Rahul")).toHaveLength(2);
   });
 
+  test("names typed before a spell in Quick mode are still settled", async () => {
+    await createLastWeeks();
+    await tap("Edit names");
+    typeAt(place(1), "Zed");
+    await tap("Match setup");
+    await tap(radio("Quick"), "Done", "Start", "Menu", "Abandon", "Abandon");
+    await tap("Play again", "Match setup");
+    await tap(radio("Detailed"), "Done", "Continue");
+    expect(sides()).toBe("new Amit Rahul Sunil v Dev Gita Joe");
+  });
+
   async function renameStriker(name) {
     await tap(screen.getByTestId("Striker"), "Rename");
     type("Name", name);

@@ -2,6 +2,7 @@ import { NavigationContainerRefContext } from "@react-navigation/native";
 import { dequal } from "dequal";
 import { use } from "react";
 import { following, isShared } from "../../../../core/live/sharing.js";
+import { isSettled } from "../../../../core/people/index.js";
 import { raiseTapShield } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 
@@ -41,7 +42,7 @@ export function useOpenNewMatch() {
   return function open(choices, { follows = null, picksSides = false } = {}) {
     raiseTapShield();
     const id = matches.create(choices);
-    matches.open(id).update(() => ({ lineupSet: !picksSides }));
+    matches.open(id).update((made) => ({ lineupSet: !picksSides && isSettled(made) }));
     if (follows) matches.open(id).apply(following, follows, true);
     const below = container.getRootState().routes.filter(({ name }) => MATCH_LISTS.includes(name));
     container.resetRoot({ routes: [...below, { name: "Match", params: { id } }] });

@@ -1,5 +1,6 @@
 import { dequal } from "dequal";
 import { useState } from "react";
+import { isSettled } from "../../../../core/people/index.js";
 import { baseOf, readDraft, withChanges } from "../matchForm.js";
 import { afterEdit } from "../typing.js";
 import { useMatchDraft } from "./useMatchDraft.js";
@@ -52,6 +53,8 @@ export function useSetupChanges(saved, match) {
     const { filing, ...setup } = choices;
     keepLeftOut(match.id, leftOut);
     saved.dispatch({ type: "setup", ...setup });
+    // Names that were typed and never settled still have to pass Continue on Players.
+    saved.update((now) => (now.lineupSet && !isSettled(now) ? { lineupSet: false } : null));
     if (!dequal(filing, read(accepted).choices.filing)) saved.dispatch({ type: "series", filing });
   }
 
