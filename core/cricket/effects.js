@@ -118,6 +118,7 @@ const EFFECTS = {
   },
   bowler({ current }, { player }) {
     current.bowler = player;
+    current.bowlerLine = null;
   },
   alone({ current }) {
     current.choseAlone = true;

@@ -172,7 +172,7 @@ function countBall(innings, mark, worth) {
   innings.legalBalls += counted;
   if (bowler === null) return;
 
-  const line = lineIn(innings.bowling, bowler, bowlingLine);
+  const line = innings.bowlerLine ??= lineIn(innings.bowling, bowler, bowlingLine);
   const charged = mark.byes === null ? worth + mark.runs : worth;
   line.legalBalls += counted;
   line.runs += charged;
@@ -273,6 +273,7 @@ export function endOver(innings, byHand) {
   over.byHand = byHand;
   innings.over = null;
   innings.bowler = null;
+  innings.bowlerLine = null;
   innings.doubleOver = false;
   if (!innings.strikeHeld) innings.onStrike = 1 - innings.onStrike;
   if (pairOvers > 0 && over.number % pairOvers === 0) {

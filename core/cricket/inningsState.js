@@ -79,6 +79,8 @@ export const blankInnings = ({ number, team, overs, target, rules, named }) => (
   strikeHeld: false,
   choseAlone: false,
   bowler: null,
+  // The bowler's line once a ball has looked it up, which spares the others that.
+  bowlerLine: null,
   freeHit: false,
   // Runs are doubled up to the next legal ball, and to the end of the over.
   doubleBall: false,
@@ -109,10 +111,12 @@ const withLast = (list, last) => (last ? [...list.slice(0, -1), last] : list.sli
 export function copyInnings(innings) {
   const over = innings.over && copyOver(innings.over);
   const partnership = innings.partnership && copyPartnership(innings.partnership);
+  const bowling = copyLines(innings.bowling, bowlingLine);
   return Object.assign(blankInnings(innings), innings, {
     extras: Object.assign(blankExtras(), innings.extras),
     batting: copyLines(innings.batting, battingLine),
-    bowling: copyLines(innings.bowling, bowlingLine),
+    bowling,
+    bowlerLine: innings.bowlerLine && bowling.get(innings.bowler),
     fall: innings.fall.slice(),
     crease: innings.crease.slice(),
     over,
