@@ -15,7 +15,7 @@ scenario("a backup brings matches, series and teams to another device, once", as
   await old.tap("Teams and people", "Forget Lions", "Forget", "Back");
   const { name, buffer } = await savedFile(old);
   assert.match(name, /^Cricket-backup-\d{4}-\d\d-\d\d-\d{4}\.json$/);
-  await sees(old.page, "The backup holds 3 matches.");
+  await sees(old.page, /^The backup holds 3 matches/);
 
   const fresh = await open({ path: "/settings", colorScheme: "dark" });
   await sees(fresh.page, "Backup");

@@ -15,6 +15,7 @@ export const linking = {
       Home: "",
       NewMatch: "new",
       Join: { path: "join", alias: ["watch"] },
+      KeepSafe: "settings/keep-safe",
       Settings: "settings",
       People: "settings/people",
       Match: "match/:id",

@@ -16,6 +16,7 @@ export { default as Player } from "../screens/players/Player.js";
 export { default as WhoIsWho } from "../screens/players/WhoIsWho.js";
 export { default as Settings } from "../screens/home/Settings.js";
 export { default as NewMatch } from "../screens/scorer/NewMatch.js";
+export { default as KeepSafe } from "../screens/home/KeepSafe.js";
 export { default as TakeOver } from "../screens/scorer/TakeOver.js";
 export const Match = withMatch(MatchScreen);
 export const MatchSetup = withMatch(MatchSetupScreen);

@@ -20,6 +20,7 @@ import { outboxFromRelease1 } from "./storage/outboxFromRelease1.js";
 import { createPeopleStore } from "./storage/peopleStore.js";
 import { createSaver } from "./storage/saver.js";
 import { createSettingsStore } from "./storage/settingsStore.js";
+import { createStorageRisk } from "./storage/storageRisk.js";
 
 /** All of the app that runs outside React. `api` is null when there is no server. */
 export function createServices({
@@ -30,6 +31,7 @@ export function createServices({
   const outbox = createOutbox({ storage, saver });
   const settings = createSettingsStore(saver);
   const matches = createMatchLibrary({ storage, saver, outbox });
+  const storageRisk = createStorageRisk({ storage, matches });
   const matchDraft = createMatchDraft(saver);
   const digests = createDigestStore({ storage, matches });
   const people = createPeopleStore({ saver, digests });
@@ -46,6 +48,7 @@ export function createServices({
     digests,
     followed,
     storage,
+    storageRisk,
     saver,
     settings,
     matches,
@@ -82,6 +85,7 @@ export function createServices({
         publisher.run(),
         onWake(saver.flush),
         onWake(publisher.resume),
+        storageRisk.run(),
         onBackground(saver.flush),
         onBackground(publisher.flush),
         confirmClosing(saver.hasUnsavedChanges),

@@ -13,7 +13,11 @@ export async function sendFile({ name, type, text, base64 }) {
   try {
     await navigator.share({ files: [file] });
   } catch (error) {
+    if (error.name === "AbortError") return "cancelled";
     // Many browsers have no share sheet, and the rest take only some kinds of file.
-    if (error.name !== "AbortError") download(file);
+    download(file);
+    // The browser may still ask the user, and tells the page nothing.
+    return "downloading";
   }
+  return "sent";
 }

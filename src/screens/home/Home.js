@@ -2,7 +2,7 @@ import { useState } from "react";
 import { isClosed, stateOf } from "../../../core/cricket/index.js";
 import { IconButton, Screen, SideBySide } from "../../components/index.js";
 import { FollowedList } from "../../features/following/index.js";
-import { DeleteSheet, MatchList } from "../../features/matches/index.js";
+import { DeleteSheet, MatchList, StorageNotice } from "../../features/matches/index.js";
 import ActionTile from "./ActionTile.js";
 
 export default function Home({ navigation }) {
@@ -29,6 +29,7 @@ export default function Home({ navigation }) {
   const header = (
     <>
       {tiles}
+      <StorageNotice onOpen={() => navigation.navigate("KeepSafe")} />
       <FollowedList
         nextHeading="Your matches"
         onOpen={(code) => navigation.navigate("LiveView", { code })}

@@ -1,4 +1,6 @@
+import { useStore } from "zustand";
 import { ScrollBody, Label, Notice, Row, Screen, Segments } from "../../components/index.js";
+import { useServices } from "../../context/ServicesContext.js";
 import { BackupPanel } from "../../features/backup/index.js";
 import { DefaultsFields } from "../../features/setup/index.js";
 import { useSettings } from "../../hooks/useSettings.js";
@@ -7,6 +9,7 @@ const THEMES = { system: "System", light: "Light", dark: "Dark" };
 
 export default function Settings({ navigation }) {
   const { theme, unsaved, change } = useSettings();
+  const atRisk = useStore(useServices().storageRisk.view, (view) => view.atRisk);
   return (
     <Screen title="Settings">
       <ScrollBody>
@@ -30,6 +33,14 @@ export default function Settings({ navigation }) {
           onPress={() => navigation.navigate("People")}
         />
         <BackupPanel />
+        {atRisk && (
+          <Row
+            label="Keep matches safe"
+            icon="shield-checkmark-outline"
+            detail="This browser may delete them"
+            onPress={() => navigation.navigate("KeepSafe")}
+          />
+        )}
       </ScrollBody>
     </Screen>
   );

@@ -65,6 +65,9 @@ export function openDeviceStorage() {
         .map((key) => key.slice(prefix.length));
     },
 
+    /** Resolves to whether the system will keep all this until the user deletes it. Never rejects. */
+    askToKeep: async () => true,
+
     /** Calls back with each key that another browser tab changes. Returns a function that stops it. */
     onOtherTabWrite: (_callback) => () => {},
   };

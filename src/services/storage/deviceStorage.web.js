@@ -86,8 +86,6 @@ export function openDeviceStorage() {
     for (const [key, text] of changed) {
       otherTabs.postMessage(key);
       if (key === COPIED_KEY) keepCopy(text);
-      // Some browsers put the question to the user, so only those who score are asked.
-      if (key.startsWith("match:")) persistence ??= navigator.storage?.persist();
     }
   }
 
@@ -106,6 +104,10 @@ export function openDeviceStorage() {
       const keys = await withDatabase((db) => db.getAllKeys(TEXTS, range));
       return keys.map((key) => key.slice(prefix.length));
     },
+
+    // Plain http and older browsers have no way to ask.
+    askToKeep: async () =>
+      (persistence ??= navigator.storage?.persist?.().catch(() => false)) ?? false,
 
     onOtherTabWrite(callback) {
       const listener = ({ data }) => callback(data);

@@ -2,9 +2,9 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 import { Button, Label, Progress, raiseTapShield } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
-import { SendFileButton } from "../../files/index.js";
-import { backupFile, pickFile } from "../files.js";
+import { pickFile } from "../files.js";
 import BackupReport from "./BackupReport.js";
+import SaveBackupButton from "./SaveBackupButton.js";
 
 const STAGES = {
   packing: "Saving matches",
@@ -25,9 +25,10 @@ function Status({ backup }) {
 
 /** Saves everything to a file, and opens such a file. */
 export default function BackupPanel() {
-  const { backup, matches } = useServices();
+  const { backup, matches, plans } = useServices();
   const busy = useStore(backup.view, ({ progress }) => progress !== null);
-  const isEmpty = useStore(matches.view, ({ status, ids }) => status === "ready" && !ids.length);
+  const noMatches = useStore(matches.view, ({ status, ids }) => status === "ready" && !ids.length);
+  const noSeries = useStore(plans.view, (view) => view.plans.length === 0);
 
   async function open() {
     raiseTapShield();
@@ -41,14 +42,7 @@ export default function BackupPanel() {
         Backup
       </Label>
       <Status backup={backup} />
-      <SendFileButton
-        label="Save a backup"
-        icon="download-outline"
-        variant="outline"
-        disabled={busy || isEmpty}
-        failure="The backup could not be saved."
-        makeFile={async () => backupFile("Cricket backup", Date.now(), await backup.textOfAll())}
-      />
+      <SaveBackupButton variant="outline" disabled={busy || (noMatches && noSeries)} />
       <Button
         label="Open a backup or match"
         icon="folder-open-outline"

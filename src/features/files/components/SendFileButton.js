@@ -13,8 +13,9 @@ const safeName = (name) => name.replace(NOT_IN_A_NAME, "-").replace(TOO_LONG, "$
  * Shares a file, or in a browser that cannot, downloads it. Props: those of Button, and
  * - makeFile: resolves to `{ name, type, text }` or `{ name, type, base64 }`
  * - failure: what to say if it cannot be made or sent
+ * - onOutcome: gets what sendFile resolves to, or "failed"
  */
-export default function SendFileButton({ makeFile, failure, ...button }) {
+export default function SendFileButton({ makeFile, failure, onOutcome, ...button }) {
   const [busy, setBusy] = useState(false);
   const [failed, setFailed] = useState(false);
 
@@ -22,9 +23,11 @@ export default function SendFileButton({ makeFile, failure, ...button }) {
     raiseTapShield();
     setFailed(false);
     setBusy(true);
-    await makeFile()
+    const outcome = await makeFile()
       .then((file) => sendFile({ ...file, name: safeName(file.name) }))
-      .catch(() => setFailed(true));
+      .catch(() => "failed");
+    setFailed(outcome === "failed");
+    onOutcome?.(outcome);
     setBusy(false);
   }
 
