@@ -49,6 +49,16 @@ export function setups(fewest, most) {
   });
 }
 
+const dice = fc.noBias(fc.nat());
+const rolls = fc.array(dice, { minLength: 70, maxLength: 70 });
+
+/** Runs `claim(setup, rolls, place, delay)`: a roll for each tap, where to slip, and when to mend. */
+export const forRandomSlips = (someSetups, claim) =>
+  fc.assert(fc.property(someSetups, rolls, dice, fc.nat(50), claim), {
+    ...RUNS,
+    endOnFailure: true,
+  });
+
 /** BATTER stands for a batter who is in. */
 export const BALLS = [
   ..."0,0,0,1,1,1,1d,2,3,4,4r,6,7,1b,2lb,wd,wd+1,nb,nb+4,nb+1b".split(","),

@@ -27,6 +27,10 @@
  * - penalty: `runs`, `team`
  * - revise: `overs`, `target`, and `chase` when it is the chase's alone
  * - award: `team`, `tieBreak`
+ * - doubleBall: `on`. It doubles each delivery up to the next legal one. A ball can also be
+ *   `doubled` by itself
+ * - doubleOver: comes before the first ball of its over
+ * - batOn: declines the offer to retire
  * - alone, noFreeHit, end, superOver
  * A ball or retirement that is `joined` is undone together with the entry before it.
  */
@@ -36,6 +40,7 @@
  * - An addition to the log (entries.js) has its entry's fields, less those that the position gives.
  * - A correction (corrections.js) rewrites the log. Its `number` counts the match's deliveries, or
  *   its events, from 1. An event is a retirement, a penalty, a timed out or an early run out.
+ *   It carries the answers to its questions: `incoming`, `along`, `batters` and `bowlers`.
  * - A detail (details.js) changes what is outside the log, and Undo passes over it.
  * - undo, abandon, reopen, finish and retoss are in act.js.
  */
@@ -62,11 +67,11 @@
  * - result in words and its `winner`, once completed
  * - playerOfTheMatch: `{ id, name, figures }` once a Detailed match is completed, or null
  * - createdAt, and the names of its `series` and `round`, or null
- * - striker, nonStriker, bowler, freeHit: for the next ball
+ * - striker, nonStriker, bowler, freeHit, and double ("ball", "over" or null): for the next ball
  * - target: the 2nd innings', from the break on
  * - coming: `{ number, team, overs, target }` of the innings that is awaited, or null
  * - innings, superOvers: a card for each, with `number`, `team`, `overs` (the limit),
- *   `ballsPerOver`, `target`, `closed`, `runs`, `wickets`, `legalBalls`, `deducted`, `extras`,
- *   `fall`, `batting`, `bowling`, `partnerships` and `overByOver`
+ *   `ballsPerOver`, `target`, `closed`, `runs`, `wickets`, `legalBalls`, `deducted`, `bonus`,
+ *   `extras`, `fall`, `batting`, `bowling`, `partnerships` and `overByOver`
  * An over is `{ number, marks, runs, total, wickets }`, the last two being the score after it.
  */

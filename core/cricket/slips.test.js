@@ -4,7 +4,7 @@ import { test } from "node:test";
 import * as fc from "fast-check";
 import {
   BALLS,
-  RUNS,
+  forRandomSlips,
   answersTo,
   meansTheSame,
   setups,
@@ -165,24 +165,13 @@ function plant(slipAt, taps, dice, delay) {
   return canBeMended ? { clean, slipped, mend } : null;
 }
 
-const dice = fc.noBias(fc.nat());
-const rolls = fc.array(dice, { minLength: 60, maxLength: 60 });
-
 for (const [name, slipAt] of Object.entries(SLIPS)) {
-  test(`${name}, mended later, gives the clean match's card`, () => {
-    const mended = fc.property(
-      setups(9, 12),
-      rolls,
-      dice,
-      fc.nat(30),
-      (setup, list, place, delay) => {
-        const planted = plant(slipAt, cleanTaps(setup, list), place, delay);
-        fc.pre(planted !== null);
-        const { match, refusal } = act(planted.slipped, planted.mend, { pickSoleBowler: false });
-        assert.equal(refusal, undefined);
-        assert.deepEqual(cardOf(match), cardOf(planted.clean));
-      }
-    );
-    fc.assert(mended, { ...RUNS, endOnFailure: true });
-  });
+  test(`${name}, mended later, gives the clean match's card`, () =>
+    forRandomSlips(setups(9, 12), (setup, rolls, place, delay) => {
+      const planted = plant(slipAt, cleanTaps(setup, rolls), place, delay);
+      fc.pre(planted !== null);
+      const { match, refusal } = act(planted.slipped, planted.mend, { pickSoleBowler: false });
+      assert.equal(refusal, undefined);
+      assert.deepEqual(cardOf(match), cardOf(planted.clean));
+    }));
 }

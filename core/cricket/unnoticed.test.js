@@ -3,7 +3,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import * as fc from "fast-check";
-import { BALLS, RUNS, meansTheSame, setups, withBatter } from "../../testing/randomMatches.js";
+import {
+  BALLS,
+  forRandomSlips,
+  meansTheSame,
+  setups,
+  withBatter,
+} from "../../testing/randomMatches.js";
 import { answerOf } from "../../tools/answer.js";
 import { readAction, scriptedMatch } from "../../tools/script.js";
 import {
@@ -150,12 +156,8 @@ function mended(match, action) {
 }
 
 /** A ball that moves into an over which the scorer never reached is in no power over yet. */
-function withPowerOvers(match) {
-  const missed = positionOf(match).deliveries.find(
-    ({ over, doubled }) => over % 3 === 2 && !doubled
-  );
-  return missed ? null : match;
-}
+const hasItsPowerOvers = (match) =>
+  positionOf(match).deliveries.every(({ over, doubled }) => doubled || over % 3 !== 2);
 
 const cardOf = (match) => ({
   ...answerOf({ match, refused: new Map() }),
@@ -164,24 +166,13 @@ const cardOf = (match) => ({
   ),
 });
 
-const dice = fc.noBias(fc.nat());
-const rolls = fc.array(dice, { minLength: 70, maxLength: 70 });
-
 for (const [name, slipAt] of Object.entries(SLIPS)) {
-  test(`${name} goes unnoticed, and moving the balls along gives the clean match's card`, () => {
-    const property = fc.property(
-      setups(12, 16),
-      rolls,
-      dice,
-      fc.nat(50),
-      (setup, list, place, delay) => {
-        const planted = plant(slipAt, cleanTaps(setup, list), place, delay);
-        fc.pre(planted !== null);
-        const match = withPowerOvers(mended(planted.slipped, { ...planted.mend, along: true }));
-        fc.pre(match !== null);
-        assert.deepEqual(cardOf(match), cardOf(planted.clean));
-      }
-    );
-    fc.assert(property, { ...RUNS, endOnFailure: true });
-  });
+  test(`${name} goes unnoticed, and moving the balls along gives the clean match's card`, () =>
+    forRandomSlips(setups(12, 16), (setup, rolls, place, delay) => {
+      const planted = plant(slipAt, cleanTaps(setup, rolls), place, delay);
+      fc.pre(planted !== null);
+      const match = mended(planted.slipped, { ...planted.mend, along: true });
+      fc.pre(hasItsPowerOvers(match));
+      assert.deepEqual(cardOf(match), cardOf(planted.clean));
+    }));
 }

@@ -32,6 +32,7 @@ function ballOf(ball, matchCreatedAt) {
     end: ball.end,
     ...(ball.fielder && { fielderId: ball.fielder }),
     ...(ball.declared && { declared: true }),
+    ...(ball.doubled && { doubled: true }),
     freeHit,
     createdAt: new Date(matchCreatedAt + ball.at * 1000).toISOString(),
   };
