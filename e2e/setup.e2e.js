@@ -107,7 +107,7 @@ scenario("playing again from a shared match shares at Start, unless switched off
     });
     await tap("Play again");
     await restart(page);
-    await sees(page, "The last match's viewers will be offered it.");
+    await sees(page, "Friends who watched the last match can watch this one.");
     assert.equal((await matchesOn(page))[0].device.channel, null);
     if (!shares) await tap(page.getByRole("switch", { name: "Share this match too" }));
     await tap("Start");

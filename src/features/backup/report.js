@@ -18,8 +18,7 @@ const PROBLEMS = {
   oversized: refused(`This file is over ${LIMIT}, which is too large to be a backup.`),
   unopened: refused("This file could not be read. Save it to this device and try again."),
   overfull: `These matches come to over ${LIMIT}, the most that a backup holds. Delete some.`,
-  storage:
-    "This device's storage is full or failing. Free some space, then open the file again for the rest.",
+  storage: "This device is full, or cannot save. Free some space, then open the file again.",
 };
 
 const VERDICTS = {

@@ -102,3 +102,8 @@ test("Settings set the theme and fill New Match", async () => {
   expect(Uniwind.setTheme).toHaveBeenLastCalledWith("dark");
   expect(screen.getByLabelText("Overs")).toHaveDisplayValue("6");
 });
+
+test("Home with no matches shows stumps", async () => {
+  await openApp();
+  expect(screen.getByTestId("stumps", { includeHiddenElements: true })).toBeTruthy();
+});

@@ -5,7 +5,7 @@ import { SaveNotices } from "../../features/matches/index.js";
 import { MatchGlance } from "../../features/sharing/index.js";
 
 const CARRY_ON =
-  "Do this if the other phone has stopped. You go on from the score here, without any balls that it scored. To share it, you get a new code.";
+  "Do this only if the other phone has stopped. What it scored will not come here. The match gets a new code.";
 
 /** In place of the pad, once another phone has taken over. Props: match, saved, navigation. */
 export default function HandedOver({ match, saved, navigation }) {

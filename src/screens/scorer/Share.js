@@ -55,7 +55,7 @@ export default function Share({ match, saved, navigation }) {
           {api && (
             <Row
               label="Hand over scoring"
-              detail={channelOf(match).handOverKey && "A scorer's link is out."}
+              detail={channelOf(match).handOverKey && "You made a scorer's link."}
               icon="phone-portrait-outline"
               onPress={() => setSheet("handOver")}
             />
@@ -76,8 +76,7 @@ export default function Share({ match, saved, navigation }) {
           {result}
           {offersLink && (
             <Label tone="soft">
-              This match is only on this device. A link publishes it, so that friends can read every
-              ball.
+              This match is only on this device. Make a link, and friends can see every ball.
             </Label>
           )}
         </ScrollBody>

@@ -28,7 +28,9 @@ export default function Toss({ match, saved, navigation }) {
     <>
       <Toggle label="Share this match too" value={sharing.isOn} onChange={sharing.turn} />
       <Label variant="caption" tone="soft" className="-mt-2">
-        {sharing.isOn ? "The last match's viewers will be offered it." : "It stays on this device."}
+        {sharing.isOn
+          ? "Friends who watched the last match can watch this one."
+          : "It stays on this device."}
       </Label>
     </>
   );

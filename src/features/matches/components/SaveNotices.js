@@ -5,7 +5,7 @@ import { Notice } from "../../../components/index.js";
 import VersionsNotice from "./VersionsNotice.js";
 
 const UNSAVED =
-  "Not saved: this device's storage is full or failing. Keep the app open and free some space. Trying again…";
+  "Not saved: this device is full, or cannot save. Keep the app open and free some space. Trying again…";
 const CAUGHT_UP = "The server had a later score for this match. You have it now.";
 
 function clashText({ lost }) {

@@ -4,7 +4,7 @@ const FAILED = { title: "Could not read your series", hint: "They are still on t
 const MISSING = {
   icon: "trophy-outline",
   title: "This series is not on this device",
-  hint: "It may have been deleted. Go back to see your matches.",
+  hint: "Maybe it was deleted. Go back to see your matches.",
 };
 
 /** Shows its children once all is read. Props: series, from `useSeries` or `useSeriesList`. */

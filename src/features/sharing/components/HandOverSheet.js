@@ -10,7 +10,7 @@ import QrCode from "./QrCode.js";
 const CHECK_MS = 2000;
 
 const ABOUT =
-  "A private link lets one other phone carry on this match under the same code, now or later, even if this phone is off. You go on scoring until it is used.";
+  "A private link lets one other phone score this match, even if yours is off. The code stays the same. Keep scoring until they use it.";
 
 const NOTICES = {
   ready: { tint: "good", text: "Ready. Keep this link private." },
@@ -22,7 +22,7 @@ const NOTICES = {
   refused: { text: "This server cannot hand the match over. Viewers still get the score." },
   withdrawing: {
     tint: "caution",
-    text: "An earlier link may work until this device reaches the server.",
+    text: "An old link may still work until you are online.",
   },
 };
 

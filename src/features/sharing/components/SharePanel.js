@@ -25,17 +25,16 @@ const STATUSES = {
 
 // "connecting" has none: a line that goes a moment later would move the rows under a thumb.
 const REASONS = {
-  noServer: "This build of the app has no server address, so it cannot share. Scoring still works.",
-  refused: "The server refused this code, so publishing has stopped. Get a new code to go on.",
+  noServer: "This app has no server address, so it cannot share. You can still score.",
+  refused: "This code stopped working. Get a new code to share again.",
   contested:
     "Sharing has stopped, as the server has another version of this match. Choose one to go on.",
   unacceptable:
-    "The server does not accept this score, so viewers do not see it. The server or this app may need an update.",
-  unsaved: "The match is not saved on this device yet. It is published once it is.",
-  offline:
-    "This device is offline, or cannot reach the server. The score is sent as soon as it can.",
-  slow: "The server is slow to answer, so viewers may be behind.",
-  busy: "The server is not taking the score right now. It is sent as soon as it does.",
+    "The server will not take this score, so friends cannot see it. The app or the server may need an update.",
+  unsaved: "The match is not saved yet. It will be shared once it is saved.",
+  offline: "This device is offline, or the server is down. The score will be sent later.",
+  slow: "The server is slow, so friends may see the score late.",
+  busy: "The server is busy. The score will be sent soon.",
 };
 
 /**

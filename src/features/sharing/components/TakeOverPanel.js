@@ -6,10 +6,10 @@ import MatchGlance from "./MatchGlance.js";
 const PROBLEMS = {
   unknown: {
     title: "This link does not work",
-    hint: "It is wrong or was withdrawn, or the scorer's phone has not reached the server yet.",
+    hint: "It is wrong or was cancelled, or the scorer has no internet yet.",
     canRetry: true,
   },
-  used: { title: "This link has been used", hint: "Ask whoever is scoring now for a new one." },
+  used: { title: "This link has been used", hint: "Ask the scorer for a new one." },
   own: { title: "This device is scoring the match", hint: "Open the link on the other phone." },
   limited: {
     title: "Too many wrong codes from this network",
@@ -18,7 +18,7 @@ const PROBLEMS = {
   },
   unreachable: {
     title: "Could not reach the server",
-    hint: "Check your connection and try again.",
+    hint: "Check your internet and try again.",
     canRetry: true,
   },
   storage: {
@@ -69,8 +69,8 @@ export default function TakeOverPanel({ code, linkKey: key, onScoring }) {
       {isRival && <Notice tint="caution" text={HAS_RIVAL} />}
       <MatchGlance match={match} />
       <Label tone="soft">
-        You get every ball so far, and the other phone stops scoring. Viewers keep the same code. If
-        it is not your turn yet, open this link again when it is.
+        You get every ball, and the other phone stops scoring. The code stays the same. If it is not
+        your turn yet, open this link again when it is.
       </Label>
     </ScrollBody>
   );
