@@ -1,18 +1,30 @@
 import { useStore } from "zustand";
+import { mergeEdits } from "../../core/people/edits.js";
 import { rosterOf } from "../../core/people/roster.js";
+import { seriesAmong } from "../../core/series/membership.js";
 import { useServices } from "../context/ServicesContext.js";
+import { keepingLatest } from "../utils/keepingLatest.js";
+import { useShownStore } from "./useShownStore.js";
 
-// By list of digests, so that one screen's work serves the next.
-const latest = new WeakMap();
+const rosterFor = keepingLatest((digests, ownEdits, planOrPlans) => {
+  const plans = [planOrPlans].flat();
+  const { byMatch } = seriesAmong(plans, digests);
+  return rosterOf(digests, {
+    edits: mergeEdits(
+      plans.flatMap(({ edits }) => edits),
+      ownEdits
+    ),
+    mixedSeriesOf({ id }) {
+      const plan = byMatch.get(id)?.plan;
+      return plan?.sidesChange ? plan.id : null;
+    },
+  });
+});
 
-function rosterFor(digests, edits) {
-  if (latest.get(digests)?.edits !== edits)
-    latest.set(digests, { edits, roster: rosterOf(digests, { edits }) });
-  return latest.get(digests).roster;
-}
-
-/** Who is who in these digests, with all that this device has been told by hand. */
-export function useRoster(digests) {
-  const edits = useStore(useServices().people.view, (state) => state.edits);
-  return rosterFor(digests, edits);
+/** Who is who in these digests: those of the series with this `plan`, or else any of the device's. */
+export function useRoster(digests, plan) {
+  const services = useServices();
+  const edits = useStore(services.people.view, (state) => state.edits);
+  const { plans } = useShownStore(services.plans.view);
+  return rosterFor(digests, edits, plan ?? plans);
 }

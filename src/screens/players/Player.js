@@ -21,8 +21,8 @@ export default function Player({ route, navigation }) {
   const [isEditing, setIsEditing] = useState(false);
   const scope = useScope();
   const roster = useRoster(scope.digests);
-  const inSeries = useScope(series).digests;
-  const seriesRoster = useRoster(inSeries);
+  const inSeries = useScope(series);
+  const seriesRoster = useRoster(inSeries.digests, inSeries.plan);
 
   const digest = scope.byId.get(match);
   const place = digest?.places.find(({ id }) => id === placeId);
@@ -41,7 +41,7 @@ export default function Player({ route, navigation }) {
     <EditPlayerSheet
       person={person}
       others={roster.people.filter((other) => other !== person)}
-      onEdited={(kept) => kept.some((one) => one.place === place) || show(kept, series)}
+      onEdited={(kept) => kept.some((one) => one.place === place) || show(kept, inSeries.plan?.id)}
       onClose={() => setIsEditing(false)}
     />
   );
@@ -55,7 +55,7 @@ export default function Player({ route, navigation }) {
           <PlayerPage
             person={person}
             shown={shown ?? person}
-            seriesId={shown && series}
+            seriesId={shown && inSeries.plan?.id}
             header={<UnsavedEdits />}
             onSeries={(chosen) => show(chosen?.appearances ?? person.appearances, chosen?.id)}
             onMatch={({ id, state }) =>

@@ -19,7 +19,7 @@ const MOST_ASKED = 5;
 export default function WhoIsWho({ route }) {
   const series = route.params?.series;
   const scope = useScope(series);
-  const { doubles } = useRoster(scope.digests);
+  const { doubles } = useRoster(scope.digests, scope.plan);
   const edits = standing(useStore(useServices().people.view, (state) => state.edits));
   const open = useOpenPlayer(series);
   return (

@@ -45,7 +45,7 @@ function SortChips({ list, onChange }) {
  */
 export default function PlayerList({ digests, plan, header }) {
   const navigation = useNavigation();
-  const { players, doubles } = usePlayers(digests);
+  const { players, doubles } = usePlayers(digests, plan);
   const changes = useStore(useServices().people.view, ({ edits }) => standing(edits).length);
   const open = useOpenPlayer(plan?.id);
   const [list, setList] = useState(plan?.sidesChange ? "wins" : "batting");
