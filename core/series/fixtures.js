@@ -27,7 +27,8 @@ export function claimsOn(fixtures, games, plan) {
   const joined = new Map(plan.joined);
   for (const game of games) {
     const { id, filing } = game.digest;
-    (claims.get(filing.fixture) ?? claims.get(joined.get(id)))?.push(game);
+    const given = filing.label === null && claims.get(joined.get(id));
+    (claims.get(filing.fixture) || given || []).push(game);
   }
   claims.forEach((list) => list.sort((one, other) => (one.digest.id < other.digest.id ? -1 : 1)));
   return claims;

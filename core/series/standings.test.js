@@ -132,6 +132,8 @@ test("a match with no fixture earns nothing until it is given one", () => {
   );
   cup.change({ type: "join", match, fixture: cup.fixture("Match 1").id });
   assert.deepEqual(cup.points(), ["Bats 2, Ants 0"]);
+  cup.digests[0].filing.label = "Friendly";
+  assert.deepEqual(cup.points(), ["Ants 0, Bats 0"]);
 });
 
 test("a name respelt in the match keeps its fixture, and another of the teams does not", () => {

@@ -32,6 +32,14 @@ export default function TeamScores({ scores, variant }) {
   const teamNamed = use(SeriesTeams);
   return scores.map(({ team, name, score }) => {
     const own = teamNamed?.(name);
-    return <TeamLine key={team} name={own?.name ?? name} badge={own} {...{ score, variant }} />;
+    return (
+      <TeamLine
+        key={team}
+        name={own?.name ?? name}
+        badge={own}
+        score={score}
+        variant={own ? "label" : variant}
+      />
+    );
   });
 }

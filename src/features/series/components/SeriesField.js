@@ -116,7 +116,8 @@ export default function SeriesField({ filing, teams, matchId, choose, onChange }
   useEffect(() => void chooseWanted(), [wanted]);
 
   const planned = standings?.fixtures.slice(0, standings.plan.fixtures.length);
-  const fixture = planned?.find(({ id }) => id === filing.fixture);
+  const given = chosen && !filing.label && new Map(chosen.plan.joined).get(matchId);
+  const fixture = planned?.find(({ id }) => id === (filing.fixture ?? given));
   const theirs = standings ? openFixturesFor(standings, pairIn(standings, teams)) : [];
   const others = matchId || !planned ? [] : planned.filter(canStart);
   const offered = [...new Set([fixture, ...theirs, ...others])].filter((each) =>

@@ -17,7 +17,7 @@ import { useServices } from "../../../context/ServicesContext.js";
 import TeamChoices from "./TeamChoices.js";
 
 const SIDES = [0, 1];
-const NOTE_HINT = "Like: Pitch 2, 10:30";
+const NOTE = "Note, like pitch and time";
 
 export function FixturePage({ series: { standings }, fixture, actions, page, push }) {
   const { id, name, games, teams, places, state, counted } = fixture;
@@ -104,7 +104,7 @@ export function DetailsPage({ series: { plan }, fixture, page, apply }) {
   const footer = <Button label="Save" disabled={Boolean(number.error)} onPress={save} />;
   return (
     <SheetPage {...page} title="Note and order" subtitle={pairText(fixture)} footer={footer}>
-      <Field label="Note" placeholder={NOTE_HINT} value={note} onChangeText={setNote} />
+      <Field label={NOTE} value={note} onChangeText={setNote} />
       <Field
         label="Play it as match number"
         value={typed}
@@ -184,24 +184,18 @@ export function AddFixturePage({ series: { standings }, page, save }) {
       ))}
       <Field
         label="Label (optional)"
-        placeholder="Like: Eliminator"
         value={fields.label}
         onChangeText={(label) => change({ label })}
       />
       <Label variant="caption" tone="soft">
-        A match with a label earns no points in the table.
+        Like Eliminator. A match with a label earns no points.
       </Label>
       <Toggle
         label="This is the final"
         value={fields.isFinal}
         onChange={(isFinal) => change({ isFinal })}
       />
-      <Field
-        label="Note (optional)"
-        placeholder={NOTE_HINT}
-        value={fields.note}
-        onChangeText={(note) => change({ note })}
-      />
+      <Field label={NOTE} value={fields.note} onChangeText={(note) => change({ note })} />
     </SheetPage>
   );
 }

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { countText } from "../../../../core/cricket/index.js";
 import { needsFixtures } from "../../../../core/series/standings.js";
-import { drawText, pointsText } from "../../../../core/series/wording.js";
+import { drawText } from "../../../../core/series/wording.js";
 import { Notice, Row, ScrollBody, Toggle } from "../../../components/index.js";
 import { rulesName } from "../../rules/index.js";
 import SectionTitle from "../components/SectionTitle.js";
@@ -39,7 +39,7 @@ export default function PlanRows({ series, ask }) {
           <>
             <Row
               label="Points"
-              detail={pointsText(plan)}
+              detail={`Win ${plan.points.win} · Tie ${plan.points.tie} · Abandoned ${plan.points.noResult}`}
               icon="calculator-outline"
               {...opening("points")}
             />

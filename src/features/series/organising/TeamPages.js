@@ -256,8 +256,7 @@ export function AdjustPage({ series: { plan }, team, page, apply }) {
         onChangeText={(text) => change({ text })}
       />
       <Field
-        label="Why"
-        placeholder="Like: Came late"
+        label="Why? The table will show it"
         autoCapitalize="sentences"
         value={form.reason}
         onChangeText={(reason) => change({ reason })}
