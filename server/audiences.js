@@ -4,20 +4,26 @@ import { PING, deflatedFrame, plainFrame } from "./frames.js";
 // A viewer takes a new snapshot as fresh unless it is told otherwise.
 const FRESH_MS = 2000;
 
-/** What a read returned, with room for its frames, each made when a viewer first needs it. */
+/** What a read returned, with room for its text and frames, each made when a viewer first needs it. */
 const newsOf = (reply, last) => ({
   id: Symbol("news"),
-  text: messageFor(reply),
-  changedAt: reply.json ? Date.now() - reply.ageMs : null,
-  previous: last && { id: last.id, text: last.text },
+  reply,
+  changedAt: reply.status === 200 ? Date.now() - reply.ageMs : null,
+  previous: last && { id: last.id, text: last.reply.isSeries ? null : last.text },
   frames: {},
 });
 
-/** A snapshot is mostly the one before it, so those who had that one get a far smaller frame. */
-function frameFor({ deflates, remembers, lastNewsId }, { text, previous, frames }) {
-  if (remembers && previous && lastNewsId === previous.id) {
+/**
+ * A snapshot is mostly the one before it, and a series differs in one row, so those who had the news
+ * before get a far smaller frame.
+ */
+function frameFor({ deflates, remembers, lastNewsId }, news) {
+  const { reply, previous, frames } = news;
+  const isNext = previous && lastNewsId === previous.id;
+  if (isNext && reply.patch) return (frames.patch ??= plainFrame(reply.patch));
+  const text = (news.text ??= messageFor(reply));
+  if (isNext && remembers && previous.text)
     return (frames.following ??= deflatedFrame(text, previous.text));
-  }
   return deflates ? (frames.deflated ??= deflatedFrame(text)) : (frames.plain ??= plainFrame(text));
 }
 
@@ -77,7 +83,7 @@ export function createAudiences() {
       if (!audiences.has(code)) audiences.set(code, { code, viewers: new Set(), news: null });
       const audience = audiences.get(code);
       // A record expires unannounced.
-      if (!audience.news || !reply.json) audience.news = newsOf(reply);
+      if (!audience.news || reply.status !== 200) audience.news = newsOf(reply);
       audience.viewers.add(viewer);
       viewer.audience = audience;
       deliver(viewer);

@@ -3,7 +3,7 @@ import cors from "@fastify/cors";
 import Fastify from "fastify";
 import { MAX_SNAPSHOT_BYTES } from "../core/live/envelope.js";
 import { HEADER_NAMES } from "../core/live/headers.js";
-import { createRegistry } from "../core/live/registry.js";
+import { createSeriesRegistry } from "../core/live/seriesRegistry.js";
 import { createAddressReader, limitConnections } from "./addresses.js";
 import { createAudiences } from "./audiences.js";
 import { createHealthCheck } from "./health.js";
@@ -46,9 +46,12 @@ export function buildServer({
   const isFull = () => records.bytes() >= limits.storageMb * MEGABYTE;
   const audiences = createAudiences();
   const registry = limitRegistry(
-    createRegistry({
+    createSeriesRegistry({
       records,
       deletions: records.deletions,
+      series: records.series,
+      members: records.members,
+      atomically: records.atomically,
       hash: (token) => hash("sha256", token),
       makeToken: () => randomBytes(16).toString("hex"),
       now: Date.now,

@@ -26,7 +26,33 @@ const MIGRATIONS = [
      PRIMARY KEY (code, tokenHash)
    ) STRICT, WITHOUT ROWID;`,
   `ALTER TABLE records RENAME COLUMN offeredMatch TO log;
-   ALTER TABLE records ADD COLUMN state TEXT;`,
+   ALTER TABLE records ADD COLUMN state TEXT;
+   ALTER TABLE records ADD COLUMN keptLogs TEXT;
+   CREATE TABLE series (
+     code TEXT PRIMARY KEY,
+     keyHash TEXT NOT NULL,
+     link INTEGER NOT NULL,
+     rev INTEGER NOT NULL,
+     settled INTEGER NOT NULL,
+     takenOut TEXT NOT NULL
+   ) STRICT;
+   CREATE TABLE members (
+     code TEXT PRIMARY KEY,
+     series TEXT NOT NULL,
+     id TEXT NOT NULL,
+     link INTEGER,
+     rev INTEGER NOT NULL,
+     changedAt INTEGER NOT NULL,
+     ended INTEGER NOT NULL,
+     hasBall INTEGER NOT NULL,
+     isSpare INTEGER NOT NULL,
+     isDropped INTEGER NOT NULL,
+     wasTaken INTEGER NOT NULL,
+     history TEXT NOT NULL,
+     digest TEXT NOT NULL,
+     figures TEXT
+   ) STRICT;
+   CREATE UNIQUE INDEX members_by_series ON members (series, id);`,
 ];
 
 function migrate(db) {

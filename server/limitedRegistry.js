@@ -8,6 +8,9 @@ const BYTES_A_WRITE = 16 * 1024;
 // So that one runaway match leaves room for the others at its ground.
 const MATCH_SHARE = 1 / 5;
 
+// A ground of 200 viewers who poll a series of 300 matches reads about 400.
+const SERIES_MB_A_MINUTE = 600;
+
 const FULL = {
   status: 507,
   retryAfterMs: 10 * MINUTE,
@@ -50,6 +53,12 @@ export function limitRegistry(registry, { records, isFull, ...limits }) {
     windowMs: 24 * 60 * MINUTE,
   });
 
+  const seriesReads = createAllowance({
+    what: "reads of series from this address",
+    limit: SERIES_MB_A_MINUTE * MEGABYTE,
+    windowMs: MINUTE,
+  });
+
   const noRoomFor = (address) => (isFull() ? FULL : uploads.refusal(address));
 
   function chargingGrowth(address, call) {
@@ -83,18 +92,54 @@ export function limitRegistry(registry, { records, isFull, ...limits }) {
     return chargingGrowth(address, call);
   }
 
-  function claim(address, code, call) {
-    const refusal = creations.refusal(address, code) ?? noRoomFor(address);
+  /** A series has room for only so many matches, so those that it admits are not counted again. */
+  function claim(address, code, call, { isAdmitted }) {
+    const refusal = (!isAdmitted && creations.refusal(address, code)) || noRoomFor(address);
     const reply = refusal ?? chargingGrowth(address, call);
-    if ([201, 409].includes(reply.status)) creations.note(address, code, { charged: true });
+    const isCounted =
+      reply.status === 201 ? reply.body.membership !== "joined" : reply.status === 409;
+    if (isCounted) creations.note(address, code, { charged: true });
     if (reply.status !== 409) return reply;
     const outOfGuesses = guesses.refusal(address, code);
     if (!outOfGuesses) guesses.note(address, code, { charged: true });
     return outOfGuesses ?? reply;
   }
 
+  const seriesNamedIn = (snapshot) => snapshot?.scorer?.member ?? {};
+
+  function hasSeriesKey(snapshot) {
+    const { series, key } = seriesNamedIn(snapshot);
+    return couldExist(series) && registry.roleIn(series, key) !== null;
+  }
+
+  /** A write that asks to join a series with a wrong key learns whether that series exists. */
+  function joining(address, snapshot, call) {
+    const { series } = seriesNamedIn(snapshot);
+    const asks =
+      couldExist(series) && couldExist(snapshot.code) && !registry.isMember(snapshot.code);
+    if (!asks || hasSeriesKey(snapshot)) return call;
+    return () => {
+      const refusal = guesses.refusal(address, series);
+      if (!refusal) guesses.note(address, series, { charged: true });
+      return refusal ?? call();
+    };
+  }
+
+  /** A series can be long, and is put together for each reply. */
+  function reading(address, code, call) {
+    const reply = guess(address, code, call);
+    if (!reply.isSeries) return reply;
+    const refusal = seriesReads.refusal(address);
+    if (refusal) return refusal;
+    const whole = { ...reply };
+    seriesReads.spend(address, whole.json.length);
+    return whole;
+  }
+
   return {
-    read: (address, code) => guess(address, code, () => registry.read(code)),
+    read: (address, code) => reading(address, code, () => registry.read(code)),
+    figures: (address, code, since) => reading(address, code, () => registry.figures(code, since)),
+    members: (address, code, token) => reading(address, code, () => registry.members(code, token)),
 
     check(address, code, token) {
       const call = () => registry.check(code, token);
@@ -102,22 +147,24 @@ export function limitRegistry(registry, { records, isFull, ...limits }) {
     },
 
     create(address, body, token, options) {
-      const call = () => registry.create(body, token, options);
+      const call = joining(address, body, () => registry.create(body, token, options));
       if (!couldExist(body?.code)) return call();
       return registry.isPublisher(body.code, token)
         ? revise(address, body.code, body, options, call)
-        : claim(address, body.code, call);
+        : claim(address, body.code, call, { isAdmitted: hasSeriesKey(body) });
     },
 
     update(address, code, body, token, options) {
-      const call = () => registry.update(code, body, token, options);
+      const call = joining(address, body, () => registry.update(code, body, token, options));
       return registry.isPublisher(code, token)
         ? revise(address, code, body, options, call)
         : guess(address, code, call);
     },
 
     offer(address, code, body, token, options) {
-      const call = () => registry.offer(code, body, token, options);
+      const call = joining(address, body?.snapshot, () =>
+        registry.offer(code, body, token, options)
+      );
       return registry.isPublisher(code, token)
         ? revise(address, code, body?.snapshot, { ...options, match: body?.match }, call)
         : guess(address, code, call);

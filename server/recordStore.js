@@ -1,6 +1,11 @@
 import { openDatabase } from "./database.js";
+import { seriesTables } from "./seriesTables.js";
 
-const RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+const DAY_MS = 24 * 60 * 60 * 1000;
+const RETENTION_MS = 30 * DAY_MS;
+// Long enough for an off-season. A series' revision is the time of the last write to any part of it.
+const SERIES_RETENTION_MS = 400 * DAY_MS;
+const IN_A_SERIES = "(code IN (SELECT code FROM series) OR code IN (SELECT code FROM members))";
 const SCRUB_RETRY_MS = 1000;
 
 export const MEGABYTE = 1024 * 1024;
@@ -10,7 +15,7 @@ const DELETED_BYTES = 1024;
 
 const TEXT_BYTES = "octet_length(json) + ifnull(octet_length(log), 0)";
 const ROOM = `iif(deleted, ${DELETED_BYTES}, max(${TEXT_BYTES}, ${ORDINARY_BYTES}))
-  + ifnull(octet_length(handOvers), 0)`;
+  + ifnull(octet_length(handOvers), 0) + ifnull(octet_length(keptLogs), 0)`;
 
 /** Every column, with what it holds when a record leaves it out. */
 const BLANK = {
@@ -26,13 +31,16 @@ const BLANK = {
   log: null,
   state: null,
   handOvers: null,
+  keptLogs: null,
 };
 const COLUMNS = Object.keys(BLANK);
 
 /** The live records, in SQLite. A `set` that has returned is on disk. */
 export function openRecordStore(dataDir, now = Date.now) {
   const { db, close } = openDatabase(dataDir);
-  const select = db.prepare("SELECT * FROM records WHERE code = ? AND writtenAt > ?");
+  const select = db.prepare(
+    `SELECT * FROM records WHERE code = ? AND (writtenAt > ? OR ${IN_A_SERIES})`
+  );
   const upsert = db.prepare(
     `REPLACE INTO records (${COLUMNS}) VALUES (${COLUMNS.map((column) => `@${column}`)})`
   );
@@ -47,6 +55,7 @@ export function openRecordStore(dataDir, now = Date.now) {
     .pluck();
   let bytes = 0;
   let scrubRetry;
+  let isScrubDue = false;
 
   /** Moves the write-ahead log into the database. Returns false if a reader is in the way. */
   const emptyLog = () => !db.pragma("wal_checkpoint(TRUNCATE)", { simple: true });
@@ -62,8 +71,30 @@ export function openRecordStore(dataDir, now = Date.now) {
     scrubRetry = setTimeout(scrub, SCRUB_RETRY_MS).unref();
   }
 
+  function scrubIfDue() {
+    if (!isScrubDue || db.inTransaction) return;
+    isScrubDue = false;
+    scrub();
+  }
+
+  const inTransaction = db.transaction((work) => work());
+
+  function forgetOldSeries() {
+    const old = "SELECT code FROM series WHERE rev <= @before";
+    const before = now() - SERIES_RETENTION_MS;
+    db.prepare(`DELETE FROM members WHERE series IN (${old})`).run({ before });
+    db.prepare(`DELETE FROM series WHERE code IN (${old})`).run({ before });
+  }
+
   return {
+    ...seriesTables(db),
     file: db.name,
+
+    atomically(work) {
+      const result = inTransaction(work);
+      scrubIfDue();
+      return result;
+    },
 
     /** The room taken, as counted at the last sweep and kept up since. */
     bytes: () => bytes,
@@ -74,7 +105,8 @@ export function openRecordStore(dataDir, now = Date.now) {
       const before = roomOf.get(code);
       upsert.run({ ...BLANK, ...record, code, deleted: Number(record.deleted), writtenAt: now() });
       bytes += roomOf.get(code) - before;
-      if (record.deleted) scrub();
+      isScrubDue ||= Boolean(record.deleted);
+      scrubIfDue();
     },
 
     deletions: {
@@ -88,8 +120,9 @@ export function openRecordStore(dataDir, now = Date.now) {
 
     /** Erases what has expired, and returns how many records that was. */
     sweep() {
-      const [expired] = ["records", "deletions"].map((table) =>
-        db.prepare(`DELETE FROM ${table} WHERE writtenAt <= ?`).run(now() - RETENTION_MS)
+      inTransaction(forgetOldSeries);
+      const [expired] = [`records WHERE NOT ${IN_A_SERIES} AND`, "deletions WHERE"].map((rows) =>
+        db.prepare(`DELETE FROM ${rows} writtenAt <= ?`).run(now() - RETENTION_MS)
       );
       bytes = roomOfAll.get();
       scrub();

@@ -1,5 +1,5 @@
 import { heartbeatMessage, messageFor } from "../core/live/messages.js";
-import { createRegistry } from "../core/live/registry.js";
+import { createSeriesRegistry } from "../core/live/seriesRegistry.js";
 import { scorerPath } from "../core/live/scorerLink.js";
 
 const copy = (value) => value && JSON.parse(JSON.stringify(value));
@@ -15,6 +15,8 @@ const copy = (value) => value && JSON.parse(JSON.stringify(value));
  */
 export function createStandIn() {
   const records = new Map();
+  const [series, members] = [new Map(), new Map()];
+  const membersOf = (code) => [...members.values()].filter((member) => member.series === code);
   const deletions = new Set();
   const sockets = new Set();
   const calls = [];
@@ -22,13 +24,23 @@ export function createStandIn() {
   let tokens = 0;
 
   function tell(socket, reply) {
-    socket.receive(messageFor(reply));
-    if (socket.wantsAge && reply.json) socket.receive(heartbeatMessage(reply.ageMs));
+    socket.receive(reply.patch ?? messageFor(reply));
+    if (socket.wantsAge && reply.status === 200) socket.receive(heartbeatMessage(reply.ageMs));
   }
   const push = (code, text) =>
     sockets.forEach((socket) => socket.code === code && socket.receive(text));
-  const registry = createRegistry({
+  const registry = createSeriesRegistry({
     records,
+    series,
+    members: {
+      get: (code) => members.get(code),
+      set: (code, member) => members.set(code, { ...member, code, replaces: undefined }),
+      delete: (code) => members.delete(code),
+      of: membersOf,
+      figuresOf: (code, since) =>
+        membersOf(code).filter(({ rev, figures }) => figures && rev > since),
+    },
+    atomically: (work) => work(),
     deletions: {
       add: (code, tokenHash) => deletions.add(code).add(`${code} ${tokenHash}`),
       has: (code, tokenHash) => deletions.has(tokenHash ? `${code} ${tokenHash}` : code),
@@ -46,7 +58,7 @@ export function createStandIn() {
     if (faults.offline) throw new Error("Network request failed");
     const { refuseWith: status, retryAfterMs } = faults;
     if (status) return { status, body: { error: "Refused." }, retryAfterMs };
-    const { json, body, ...reply } = registry[name](...args.map(copy), { ageMs });
+    const { json, body, isSeries, patch, ...reply } = registry[name](...args.map(copy), { ageMs });
     if (faults.loseReplies) throw new Error("Network request failed");
     return { ...reply, body: json ? JSON.parse(json) : copy(body) };
   }
@@ -97,6 +109,8 @@ export function createStandIn() {
       remove: (code, token) => call("remove", [code, token]),
       check: (code, token) => call("check", [code, token]),
       read: (code, options) => call("read", [code], options),
+      figures: (code, since) => call("figures", [code, since]),
+      members: (code, token) => call("members", [code, token]),
       offer: (code, body, token, options) => call("offer", [code, body, token], options),
       readOffer: (code, key) => call("readOffer", [code, key]),
       takeOver: (code, body, key) => call("takeOver", [code, body, key]),
@@ -109,6 +123,9 @@ export function createStandIn() {
     records,
     sockets,
     push,
+    loseData: () => [records, series, members, deletions].forEach((table) => table.clear()),
+    /** Every stored text, to look for names in. */
+    allText: () => JSON.stringify([records, series, members].map((table) => [...table])),
     snapshotAt: (code) => records.has(code) && JSON.parse(records.get(code).json),
     dropSockets: () => sockets.forEach((socket) => socket.close()),
   };

@@ -35,9 +35,9 @@ export function packDigests(digests) {
     return [id, numberOf([name, person]), points, ...lines];
   }
   const rows = digests.map(({ id, createdAt, filing, teams, innings, places, ...rest }) => {
-    const { result, playerOfTheMatch, ...terms } = rest;
+    const { result, playerOfTheMatch, copy, ...terms } = rest;
     return [
-      [id, createdAt, result, playerOfTheMatch],
+      [id, createdAt, result, playerOfTheMatch, ...(copy ? [copy] : [])],
       [filing, teams, terms].map(numberOf),
       innings.map(INNINGS.pack),
       places.map(packPlace),
@@ -56,11 +56,12 @@ export function unpackDigests({ shared, rows }) {
     bowling: BOWLING.unpack(row[4]),
     fielding: FIELDING.unpack(row[5]),
   });
-  return rows.map(([[id, createdAt, result, playerOfTheMatch], numbers, innings, places]) => {
+  return rows.map(([[id, createdAt, result, playerOfTheMatch, copy], numbers, innings, places]) => {
     const [filing, teams, terms] = numbers.map((number) => shared[number]);
     return {
       ...terms,
       ...{ id, createdAt, result, playerOfTheMatch, filing, teams },
+      ...(copy && { copy }),
       innings: innings.map(INNINGS.unpack),
       places: places.map(unpackPlace),
     };

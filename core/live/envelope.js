@@ -15,7 +15,7 @@ const identity = z.object({
   publisherId: id,
 });
 
-function isDeeperThan(levels, value) {
+export function isDeeperThan(levels, value) {
   if (typeof value !== "object" || value === null) return false;
   const items = Array.isArray(value) ? value : Object.values(value);
   return levels === 0 || items.some((item) => isDeeperThan(levels - 1, item));

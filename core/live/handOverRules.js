@@ -36,8 +36,15 @@ export function createHandOver({ records, hash, ageOf }) {
     return record?.offerKeyHash === keyHash ? offered(record) : NO_OFFER;
   }
 
+  function transfer(code, record, publishToken, keyHash) {
+    const latest = { keyHash, tokenHash: record.tokenHash, seq: record.seq, log: record.log };
+    const handOvers = keepingLogs(LOGS_KEPT, [latest, ...handOversOf(record)].slice(0, REMEMBERED));
+    records.set(code, { ...record, tokenHash: hash(publishToken), handOvers });
+  }
+
   return {
     readOffer,
+    transfer,
 
     /** `{ offer }`, with the hash of a body's key and its match, or `{ refusal }`. */
     offerIn(body, token) {
@@ -57,12 +64,7 @@ export function createHandOver({ records, hash, ageOf }) {
         return offered(record);
       const reply = readOffer(code, key);
       if (reply.status !== 200) return reply;
-      const latest = { keyHash, tokenHash: record.tokenHash, seq: record.seq, log: record.log };
-      const handOvers = keepingLogs(
-        LOGS_KEPT,
-        [latest, ...handOversOf(record)].slice(0, REMEMBERED)
-      );
-      records.set(code, { ...record, tokenHash, handOvers });
+      transfer(code, record, body.publishToken, keyHash);
       return reply;
     },
 

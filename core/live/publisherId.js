@@ -6,8 +6,10 @@ import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 const PREFIX = "sha256-";
 const HEX_DIGITS = 32;
 
-export const publisherIdOf = (secret) =>
-  PREFIX + bytesToHex(sha256(utf8ToBytes(secret))).slice(0, HEX_DIGITS);
+/** 128 bits that tell nothing of the text. */
+export const hashOf = (text) => bytesToHex(sha256(utf8ToBytes(text))).slice(0, HEX_DIGITS);
+
+export const publisherIdOf = (secret) => PREFIX + hashOf(secret);
 
 /** Any other id is taken on trust. */
 export const needsSecret = (publisherId) => publisherId.startsWith(PREFIX);

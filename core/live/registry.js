@@ -5,7 +5,7 @@ import { CODE_PATTERN } from "./code.js";
 import { MAX_SNAPSHOT_BYTES, envelopeFault } from "./envelope.js";
 import { createHandOver, withoutLogs } from "./handOverRules.js";
 import { needsSecret, publisherIdOf } from "./publisherId.js";
-import { failure, isStrongSecret, weakSecret } from "./replies.js";
+import { failure, isStrongSecret, malformed, weakSecret } from "./replies.js";
 import { erased } from "./snapshot.js";
 
 const NO_TOKEN = failure(401, "Send the publish token as a Bearer token.");
@@ -27,10 +27,7 @@ function readBody(body) {
   if (fault) return { refusal: failure(400, fault) };
   const { scorer: given = {}, ...snapshot } = body;
   const { data: scorer, error } = scorerPart.safeParse(given);
-  if (error) {
-    const [{ path, message }] = error.issues;
-    return { refusal: failure(400, `${["scorer", ...path].join(".")}: ${message}`) };
-  }
+  if (error) return { refusal: malformed("scorer", error) };
   // A body within the limit can grow when written out again, as 1e20 does.
   const isTooLarge = JSON.stringify(snapshot).length > MAX_SNAPSHOT_BYTES;
   return isTooLarge ? { refusal: TOO_LARGE } : { snapshot, scorer };
@@ -46,6 +43,15 @@ function isBehind(record, { snapshot, scorer: { history } }) {
   return state ? !hasPassed(history, state) : snapshot.seq < record.seq;
 }
 
+/** The refusal of such a write, with the log that its phone must meet first. */
+export const behind = (record, now) => ({
+  ...failure(412, "The server holds changes that this copy lacks.", {
+    match: record.log ?? undefined,
+    ...heldState(record),
+  }),
+  ageMs: Math.max(now - record.changedAt, 0),
+});
+
 const scorerFields = ({ history, match = null }, offerKeyHash = null) => ({
   state: history ? JSON.stringify(latestState(history)) : null,
   log: match,
@@ -54,7 +60,8 @@ const scorerFields = ({ history, match = null }, offerKeyHash = null) => ({
 
 /**
  * - records: `get(code)` and `set(code, record)`, where a record is
- *   `{ tokenHash, publisherId, seq, deleted, changedAt, json, state, log }` and the fields of handOverRules.js
+ *   `{ tokenHash, publisherId, seq, deleted, changedAt, json, state, log }` and the fields of
+ *   handOverRules.js
  * - deletions: the DELETEs that found no record, by `add(code, tokenHash)` and
  *   `has(code, tokenHash)`. Without a hash, `has` asks after any
  * - hash(token), makeToken(), now()
@@ -68,7 +75,11 @@ export function createRegistry({ records, deletions, hash, makeToken, now, onCha
   const holds = (record, token) => Boolean(token) && record.tokenHash === hash(token);
   const ageOf = ({ changedAt }) => Math.max(now() - changedAt, 0);
   const found = (record) => ({ status: 200, json: record.json, ageMs: ageOf(record) });
-  const { offerIn, readOffer, takeOver, movedFrom } = createHandOver({ records, hash, ageOf });
+  const { offerIn, readOffer, takeOver, transfer, movedFrom } = createHandOver({
+    records,
+    hash,
+    ageOf,
+  });
 
   function store(snapshot, fields, ageMs = 0) {
     const { code, publisherId, seq } = snapshot;
@@ -82,11 +93,7 @@ export function createRegistry({ records, deletions, hash, makeToken, now, onCha
     const { snapshot, scorer } = write;
     if (record.deleted) return DELETED;
     if (snapshot.publisherId !== record.publisherId) return NOT_YOURS;
-    if (isBehind(record, write)) {
-      const held = { match: record.log ?? undefined, ...heldState(record) };
-      const refusal = failure(412, "The server holds changes that this copy lacks.", held);
-      return { ...refusal, ageMs: ageOf(record) };
-    }
+    if (isBehind(record, write)) return behind(record, now());
     const isNewer = snapshot.seq > record.seq;
     const fields = { ...record, ...scorerFields(scorer, offerKeyHash) };
     if (isNewer) store(snapshot, fields, ageMs);
@@ -119,7 +126,18 @@ export function createRegistry({ records, deletions, hash, makeToken, now, onCha
     onChange(code, UNKNOWN_AND_DELETED);
   }
 
+  function erase(code) {
+    const record = records.get(code);
+    const left = { tokenHash: record.tokenHash, handOvers: withoutLogs(record), deleted: true };
+    if (!record.deleted) store(erased(JSON.parse(record.json)), left);
+    return { status: 204 };
+  }
+
   return {
+    // These two ask for no token, and are for seriesRegistry.js alone.
+    erase,
+    transfer,
+
     isPublisher(code, token) {
       const record = token && records.get(code);
       return Boolean(record) && holds(record, token);
@@ -172,11 +190,7 @@ export function createRegistry({ records, deletions, hash, makeToken, now, onCha
     takeOver,
 
     remove(code, token) {
-      const reply = asPublisher(code, token, (record) => {
-        const left = { tokenHash: record.tokenHash, handOvers: withoutLogs(record), deleted: true };
-        if (!record.deleted) store(erased(JSON.parse(record.json)), left);
-        return { status: 204 };
-      });
+      const reply = asPublisher(code, token, () => erase(code));
       if (reply === UNKNOWN) removeUnknown(code, token);
       return reply;
     },

@@ -7,3 +7,7 @@ export const isStrongSecret = (secret) =>
 
 export const weakSecret = (name) =>
   failure(400, `${name}: use 22 to 256 characters that hold 128 random bits`);
+
+/** For a schema's `error` about one field of a body. */
+export const malformed = (field, { issues: [{ path, message }] }) =>
+  failure(400, `${[field, ...path].join(".")}: ${message}`);

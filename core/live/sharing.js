@@ -4,6 +4,7 @@ import { isClosed, stateOf } from "../cricket/replay.js";
 import { isSameScore } from "../record/copies.js";
 import { NEW_DEVICE_STATE, blankChannel } from "../record/deviceState.js";
 import { unsentSince } from "../record/difference.js";
+import { isSameState, latestState } from "../record/history.js";
 import { writeCopy } from "../record/matchText.js";
 
 const NOTHING_UNSENT = { balls: 0, undone: 0, others: false };
@@ -48,6 +49,25 @@ const onChannel = (match, fresh) =>
 export const shared = (match, fresh) =>
   isShared(match) || isHandedOver(match) ? null : onChannel(match, fresh);
 
+/** For a copy that stands in for its match in a shared series, until it is scored on here. */
+export function sharedAsSpare(match, fresh) {
+  const published = shared(match, fresh);
+  return published && withChannel(published, { spareAt: latestState(match.history) });
+}
+
+export function isSpare(match) {
+  const { spareAt } = channelOf(match);
+  return spareAt !== null && isSameState(spareAt, latestState(match.history));
+}
+
+/** A shared series has taken it in, so its record goes when the series lets go of it. */
+export const enrolled = (match) =>
+  channelOf(match)?.isMember ? null : withChannel(match, { isMember: true });
+
+/** Its series has the match already, from another phone and under `code`. */
+export const heldElsewhere = (match, code) =>
+  isFinished(match) ? stopped(match) : movedAway(match, code);
+
 export const recoded = (match, fresh) => (isShared(match) ? onChannel(match, fresh) : null);
 
 export const stopped = (match) => (isShared(match) ? withoutChannel(match) : null);
@@ -74,12 +94,17 @@ export const offered = (match, handOverKey) =>
 export const withdrawn = (match) =>
   channelOf(match)?.handOverKey ? withChannel(match, { handOverKey: null }) : null;
 
-/** The match as the server keeps it. With a link out, that includes what the next scorer needs. */
-export function logFor(match) {
-  const { seq, publisher, nextCode, channel } = match.device;
-  const passedOn = { ...NEW_DEVICE_STATE, seq, publisher, nextCode };
-  return writeCopy(match, channel.handOverKey ? passedOn : undefined);
-}
+/** What whoever publishes next must know of this device's state. */
+export const passedOnOf = ({ device: { seq, publisher, nextCode } }) => ({
+  ...NEW_DEVICE_STATE,
+  seq,
+  publisher,
+  nextCode,
+});
+
+/** The match as the server keeps it. One in a series, or with a link out, can be taken over. */
+export const logFor = (match, { isInSeries }) =>
+  writeCopy(match, isInSeries || channelOf(match).handOverKey ? passedOnOf(match) : undefined);
 
 /** `passedOn` is the device's state that came in the log. */
 export const takenOver = (match, { code, publishToken }, passedOn) =>

@@ -69,6 +69,7 @@ const snapshot = z.object({
   format: z.literal(SNAPSHOT_FORMAT).optional(),
   updatedAt: z.iso.datetime(),
   nextCode: code.optional(),
+  seriesCode: code.optional(),
   state: z.enum(["setup", "live", "break", "completed", "abandoned"]),
   mode: z.enum(MODES),
   teams: z.object(byTeam(() => text)),

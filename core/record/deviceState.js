@@ -1,5 +1,6 @@
 // The part of a stored match that is this device's alone, and never travels. See docs/storage.md.
 import { z } from "zod";
+import { historySchema } from "./history.js";
 
 const count = z.int().min(0);
 const textOrNull = z.string().nullable();
@@ -12,6 +13,8 @@ const channel = z.object({
   handOverKey: textOrNull,
   wasOffered: z.boolean(),
   cameBack: z.boolean(),
+  isMember: z.boolean(),
+  spareAt: historySchema.element.nullable(),
 });
 
 const unsent = z.object({ balls: count, undone: count, others: z.boolean() });
@@ -48,6 +51,8 @@ export const blankChannel = ({ code, publishToken }) => ({
   handOverKey: null,
   wasOffered: false,
   cameBack: false,
+  isMember: false,
+  spareAt: null,
 });
 
 /** The `{ code, publishToken }` in a match's stored text, however damaged the rest, or null. */

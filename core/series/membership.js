@@ -17,6 +17,7 @@ export const blankPlan = (id, name) => ({
   final: null,
   joined: [],
   chosen: [],
+  takenOut: [],
   points: { win: 2, tie: 1, noResult: 1 },
   tieBreak: isFromRelease2(id) ? "wins" : "runRate",
   adjustments: [],

@@ -67,6 +67,7 @@ const format = z.object({
  * - final: the id of the fixture that makes the champion
  * - joined: `[match, fixture]` for matches that started without a fixture and were given one
  * - chosen: the matches that the organiser picked, where a fixture has several
+ * - takenOut: the matches that the organiser took out while it was shared
  * - points, tieBreak, adjustments: for the table
  * - edits, awards: who is who (people/edits.js), and the people named for awards
  */
@@ -84,6 +85,7 @@ export const planSchema = z.object({
   final: textOrNull,
   joined: z.array(z.tuple([z.string(), z.string()])),
   chosen: z.array(z.string()),
+  takenOut: z.array(z.string()),
   points: z.object({
     win: within(PLAN_LIMITS.points),
     tie: within(PLAN_LIMITS.points),

@@ -54,6 +54,8 @@ export function createLiveApi(serverUrl) {
     remove: (code, token) => call("DELETE", `/${code}`, { token }),
     check: (code, token) => call("GET", `/${code}/seq`, { token }),
     read: (code, options) => call("GET", `/${code}`, options),
+    figures: (code, since) => call("GET", `/${code}/figures?since=${since}`),
+    members: (code, token) => call("GET", `/${code}/members`, { token }),
     offer: (code, sent, token, options) =>
       call("PUT", `/${code}/handover`, { ...options, sent, token }),
     readOffer: (code, key) => call("GET", `/${code}/handover`, { token: key }),

@@ -1,23 +1,26 @@
 import { useEffect, useMemo } from "react";
 import { seriesAmong } from "../../core/series/membership.js";
+import { withSharedMatches } from "../../core/series/sharedView.js";
 import { useServices } from "../context/ServicesContext.js";
 import { useDigests } from "./useDigests.js";
 import { useShownStore } from "./useShownStore.js";
 
 /**
- * This device's series, as `seriesAmong` gives them, with the plans' `states`, and the `status`,
+ * This device's series, as `withSharedMatches` gives them, with the plans' `states`, and the `status`,
  * `progress`, `unreadable` and `retry` of plans and digests together. With `settles`, series that
  * only their matches tell of are stored. A form must not, since its name may be half typed.
  */
 export function useSeriesList({ settles = false } = {}) {
-  const { plans: store, seriesMatches } = useServices();
+  const { plans: store, seriesMatches, sharedSeries } = useServices();
+  const views = useShownStore(sharedSeries.view);
   const { status: planStatus, plans, deleted, states } = useShownStore(store.view);
   const { status: digestStatus, digests, progress, unreadable, retry } = useDigests();
-  const series = useMemo(() => seriesAmong(plans, digests, deleted), [plans, digests, deleted]);
+  const own = useMemo(() => seriesAmong(plans, digests, deleted), [plans, digests, deleted]);
+  const series = useMemo(() => withSharedMatches(own, views, states), [own, views, states]);
   const status = planStatus === "ready" ? digestStatus : planStatus;
   useEffect(() => {
-    if (settles && status === "ready") seriesMatches.settle(series.list);
-  }, [settles, status, series, seriesMatches]);
+    if (settles && status === "ready") seriesMatches.settle(own.list);
+  }, [settles, status, own, seriesMatches]);
   return {
     ...series,
     deleted,

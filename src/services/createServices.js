@@ -12,6 +12,7 @@ import { createPublisher } from "./live/publisher.js";
 import { createPlanStore } from "./series/planStore.js";
 import { createSeriesMatches } from "./series/seriesMatches.js";
 import { createSeriesDraft } from "./series/seriesDraft.js";
+import { createSharedSeries } from "./series/sharedSeries.js";
 import { openDeviceStorage } from "./storage/deviceStorage";
 import { createMatchDraft } from "./storage/matchDraft.js";
 import { createMatchLibrary } from "./storage/matchLibrary.js";
@@ -35,13 +36,33 @@ export function createServices({
   const matchDraft = createMatchDraft(saver);
   const digests = createDigestStore({ storage, matches });
   const people = createPeopleStore({ saver, digests });
-  const plans = createPlanStore({ storage, saver });
+  const plans = createPlanStore({ storage, saver, outbox });
   const seriesDraft = createSeriesDraft(saver);
-  const publisher = createPublisher({ api, saver, matches, outbox });
+  const publisher = createPublisher({ api, saver, matches, plans, outbox });
   const inbox = createInbox({ storage, matches, outbox });
   const followed = createFollowedMatches({ api, storage });
   const companions = { ...people.companions, plans: plans.companion };
+  const handOver = createHandOver({ api, storage, matches, inbox, outbox });
+  const seriesMatches = createSeriesMatches({ matches, plans });
+  const sharedSeries = createSharedSeries({
+    ...{ api, storage, matches, digests, plans, seriesMatches },
+    ...{ inbox, handOver, publisher },
+    follow: (code) => follow(code, undefined, { isListed: false }),
+  });
   let upgrade;
+
+  /** A follower whose `run` starts it and returns a function that stops it. */
+  function follow(code, served, { isListed = true } = {}) {
+    const { view, start, stop, reconnect } = createFollower({ api, code, served });
+    const list = (now) => isListed && followed.note(code, now);
+    function run() {
+      start();
+      list(view.getState());
+      const stops = [stop, onWake(reconnect), view.subscribe(list)];
+      return () => stops.forEach((each) => each());
+    }
+    return { view, reconnect, run };
+  }
 
   return {
     api,
@@ -56,33 +77,25 @@ export function createServices({
     people,
     plans,
     publisher,
-    seriesMatches: createSeriesMatches({ matches, plans }),
+    seriesMatches,
+    sharedSeries,
     seriesDraft,
     backup: createBackup({ matches, inbox, companions, upgraded: () => upgrade }),
-    handOver: createHandOver({ api, storage, matches, inbox, outbox }),
+    handOver,
 
-    /** A follower whose `run` starts it and returns a function that stops it. */
-    follow(code, served) {
-      const { view, start, stop, reconnect } = createFollower({ api, code, served });
-      function run() {
-        start();
-        followed.note(code, view.getState());
-        const stops = [stop, onWake(reconnect), view.subscribe((now) => followed.note(code, now))];
-        return () => stops.forEach((each) => each());
-      }
-      return { view, reconnect, run };
-    },
+    follow,
 
     /** Loads what is stored and starts publishing. Returns a function that stops it. */
     run() {
       settings.sync();
       matchDraft.sync();
       people.sync();
-      plans.sync();
+      plans.loaded();
       seriesDraft.sync();
       matches.refresh();
       const stops = [
         publisher.run(),
+        sharedSeries.run(),
         onWake(saver.flush),
         onWake(publisher.resume),
         storageRisk.run(),

@@ -5,7 +5,7 @@ const LATEST_SHOWN = 3;
 
 function seriesRows(series, isUnfolded) {
   const { id } = series.plan;
-  const all = [...series.digests].reverse();
+  const all = [...series.own].reverse();
   const ended = all.filter(({ state }) => isClosed(state));
   const inPlay = all.filter(({ state }) => !isClosed(state));
   const shown = [...inPlay, ...(isUnfolded ? ended : ended.slice(0, LATEST_SHOWN))];
@@ -23,13 +23,13 @@ function seriesRows(series, isUnfolded) {
  */
 export function homeRowsOf(ids, { list, byMatch }, unfolded) {
   const rowsOf = (series) => seriesRows(series, unfolded.includes(series.plan.id));
-  const waiting = list.filter(({ plan, digests }) => digests.length === 0 && plan.seq > 0);
+  const waiting = list.filter(({ plan, own, view }) => own.length === 0 && (plan.seq > 0 || view));
   return [
     ...waiting.flatMap(rowsOf),
     ...ids.flatMap((id) => {
       const series = byMatch.get(id);
       if (!series) return { kind: "match", key: id };
-      return id === series.digests.at(-1).id ? rowsOf(series) : [];
+      return id === series.own.at(-1).id ? rowsOf(series) : [];
     }),
   ];
 }

@@ -1,6 +1,7 @@
 import { dequal } from "dequal";
 import pLimit from "p-limit";
 import { digestOf } from "../../../core/digest/digest.js";
+import { channelOf, isHandedOver } from "../../../core/live/sharing.js";
 import { readMatch } from "../../../core/record/matchText.js";
 import { inSlices } from "../../utils/inSlices.js";
 import { MATCH } from "../storage/keys.js";
@@ -8,6 +9,16 @@ import { createDigestPages, stampOf } from "./digestPages.js";
 
 const BATCH_SIZE = 100;
 const PROGRESS_EVERY_MS = 400;
+
+/** With `copy`, which tells a shared series how this device holds the match, and never travels. */
+const keptDigestOf = (match) => ({
+  ...digestOf(match),
+  copy: {
+    history: match.history,
+    code: channelOf(match)?.code ?? null,
+    isHandedOver: isHandedOver(match),
+  },
+});
 
 const NOTHING = { status: "loading", digests: [], byId: new Map(), unreadable: [], progress: null };
 
@@ -40,7 +51,7 @@ export function createDigestStore({ storage, matches }) {
   /** A digest that says the same stays the same object, so that nothing is added up again. */
   function digestNow(id) {
     const held = inMemory.get(id);
-    const digest = held ? (held.digest ??= digestOf(held.match)) : entries.get(id)?.digest;
+    const digest = held ? (held.digest ??= keptDigestOf(held.match)) : entries.get(id)?.digest;
     return dequal(digest, shown.byId.get(id)) ? shown.byId.get(id) : digest;
   }
 
@@ -97,7 +108,7 @@ export function createDigestStore({ storage, matches }) {
   function makeAgain({ id, text, stamp }) {
     if (!isWanted()) return;
     const { match } = readMatch(text);
-    entries.set(id, { stamp, digest: match && { ...digestOf(match), id } });
+    entries.set(id, { stamp, digest: match && { ...keptDigestOf(match), id } });
     passed(id);
   }
 

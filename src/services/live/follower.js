@@ -14,6 +14,8 @@ const AGE_SLACK_MS = 5000;
 const CONNECTION_BY_REASON = { "unknown-code": "unknown", "rate-limited": "limited" };
 const CONNECTION_BY_STATUS = { 404: "unknown", 429: "limited" };
 
+const isSeries = (data) => data?.kind === "series" && Array.isArray(data.rows);
+
 /** Null for one that was cut off, or is no message at all. */
 function messageIn(text) {
   try {
@@ -29,6 +31,7 @@ function messageIn(text) {
  * Follows one code, from `served`, the `{ data, ageMs }` that came with the page, if there is one.
  * `view` holds:
  * - snapshot: the last that could be read, or null
+ * - series: in its place if the code is a shared series', as it came (core/series/sharedView.js reads it)
  * - changedAt: when its score changed, by this device's clock
  * - unreadable: the server has a later one, which this release cannot read
  * - deleted: the server has no record, and was told to delete it
@@ -37,6 +40,7 @@ function messageIn(text) {
 export function createFollower({ api, code, served }) {
   const view = createStore(() => ({
     snapshot: null,
+    series: null,
     changedAt: 0,
     unreadable: false,
     deleted: false,
@@ -59,14 +63,26 @@ export function createFollower({ api, code, served }) {
     if (envelopeFault(data) || data.code !== code) return false;
     if (supersedes(data, latest)) {
       latest = data;
-      const snapshot = receivedSnapshot.safeParse(data).data;
       const changedAt = Date.now() - (ageMs ?? 0);
-      view.setState({ unreadable: !snapshot, ...(snapshot && { snapshot, changedAt }) });
+      const snapshot = !isSeries(data) && receivedSnapshot.safeParse(data).data;
+      const read = isSeries(data) ? { series: data } : snapshot && { snapshot, series: null };
+      view.setState({ unreadable: !read, ...(read && { ...read, changedAt }) });
     }
     if (data.publisherId !== latest.publisherId || data.seq !== latest.seq) return false;
     if (view.getState().deleted) view.setState({ deleted: false });
     if (ageMs !== undefined) learnAge(ageMs);
     return true;
+  }
+
+  /** One row of a series has changed. A follower that has missed anything asks for all of it. */
+  function acceptRow({ after, seq, settled, row }) {
+    if (!isSeries(latest) || seq <= latest.seq) return;
+    if (after !== latest.seq) return subscribe();
+    const old = latest.rows.find((each) => each?.code === row?.code);
+    const changed = { ...row, digest: { ...old?.digest, ...row?.digest } };
+    const rows = [...latest.rows.filter((each) => each !== old), changed];
+    latest = { ...latest, seq, settled, rows };
+    view.setState({ series: latest, changedAt: Date.now() });
   }
 
   function subscribe() {
@@ -106,6 +122,7 @@ export function createFollower({ api, code, served }) {
     const { type, data, reason, deleted = false, ageMs } = message;
     const isLive = view.getState().connection === "live";
     if (type === "snapshot" && accept(data) && !isLive) view.setState({ connection: "live" });
+    if (type === "row") acceptRow(message);
     if (type === "heartbeat" && isLive && ageMs !== undefined) learnAge(ageMs);
     if (type === "error")
       view.setState({ connection: CONNECTION_BY_REASON[reason] ?? "down", deleted });

@@ -2,12 +2,15 @@ import {
   channelOf,
   isHandedOver,
   isShared,
+  isSpare,
   leadingOn,
   recoded,
   shared,
+  sharedAsSpare,
   stopped,
 } from "../../../core/live/sharing.js";
 import { newChannel } from "../identity.js";
+import { matchRecords } from "./matchRecords.js";
 import { createRecordSync } from "./recordSync.js";
 import { createRetiredChannels } from "./retiredChannels.js";
 import { createSendQueue } from "./sendQueue.js";
@@ -21,7 +24,7 @@ const RECENT_MS = 3 * 24 * 60 * 60 * 1000;
  * Keeps the server up with each shared match, and never holds up a tap. `view` maps a match's id to
  * how its last try went: see recordSync.js and sendQueue.js. `api` is null when there is no server.
  */
-export function createPublisher({ api, saver, matches, outbox }) {
+export function createPublisher({ api, saver, matches, plans, outbox }) {
   const toSendAgain = new Set();
   /** The recent shared matches, with the next to be checked first. */
   let recent = [];
@@ -29,9 +32,15 @@ export function createPublisher({ api, saver, matches, outbox }) {
   let lossNoticed = false;
 
   const retired = createRetiredChannels({ api, saver });
-  const sync = createRecordSync({ api, matches, outbox, retired, onLoss });
+  const syncOf = (subject) => createRecordSync({ api, outbox, retired, onLoss, subject });
+  const syncMatch = syncOf(matchRecords({ matches, plans }));
+  /** The queue's other work, each `{ isJob(name), attempt(name), due({ isWaking }) }`. */
+  const sources = [retired];
+  const dueJobs = (isWaking) => sources.flatMap(({ due }) => due({ isWaking }));
   const attempt = (id) =>
-    retired.isJob(id) ? retired.check(id) : sync(id, { again: toSendAgain.has(id) });
+    (sources.find(({ isJob }) => isJob(id))?.attempt ?? syncMatch)(id, {
+      again: toSendAgain.has(id),
+    });
   const queue = createSendQueue(async (id) => {
     const outcome = api ? await attempt(id).catch(() => ({ state: "offline" })) : {};
     if (!["offline", "busy"].includes(outcome.state)) toSendAgain.delete(id);
@@ -67,7 +76,9 @@ export function createPublisher({ api, saver, matches, outbox }) {
   function publishSaved({ id, match, replaced, deleted, inOtherTab }) {
     if (inOtherTab || !(deleted || isShared(match) || isShared(replaced))) return;
     const isNews = match?.device.seq !== replaced?.device.seq;
-    if (deleted || isNews) sendFirst(id, match);
+    // Hundreds of spares may be on their way, and the match in play must not wait for them.
+    if (isShared(match) && isSpare(match)) queue.add(isNews ? [id] : []);
+    else if (deleted || isNews) sendFirst(id, match);
     repointPrevious({ match, replaced });
   }
 
@@ -77,7 +88,7 @@ export function createPublisher({ api, saver, matches, outbox }) {
     const other = recent.find((id) => id !== queue.inPlay());
     const due = recent.filter((id) => id === queue.inPlay() || id === other);
     recent = [...recent.filter((id) => !due.includes(id)), ...due];
-    queue.add([...due, ...retired.dueJobs()]);
+    queue.add([...due, ...dueJobs(false)]);
   }
 
   async function recallRecent(sharedIds) {
@@ -98,8 +109,8 @@ export function createPublisher({ api, saver, matches, outbox }) {
     const latest = queue.inPlay() ? null : recent[0];
     if (latest) queue.sendFirst(latest);
     queue.add([...deleted, ...recent, ...unsent].filter((id) => id !== latest));
-    await retired.sync();
-    queue.add(retired.dueJobs());
+    await Promise.all([retired.sync(), plans.loaded()]);
+    queue.add(dueJobs(true));
   }
 
   /** The outbox must know of a channel before its match lets go of it. */
@@ -116,12 +127,17 @@ export function createPublisher({ api, saver, matches, outbox }) {
     resume,
     flush: queue.retryNow,
     check: (id) => queue.add([id]),
+    syncOf,
+    serve: (source) => sources.unshift(source),
 
     /** Starts publishing an open match, unless it is shared already. Returns its code. */
     share(id) {
       matches.open(id).apply(shared, newChannel());
       return channelOf(matchOf(id))?.code;
     },
+
+    /** The same for a copy that a shared series lacks, and that was not just scored on. */
+    shareSpare: (id) => matches.open(id).apply(sharedAsSpare, newChannel()),
 
     /** Erases the server's record and keeps the match. Sharing it again gives a new code. */
     stopSharing: (id) => leaveChannel(id, stopped),
@@ -132,7 +148,8 @@ export function createPublisher({ api, saver, matches, outbox }) {
 
     sendAgain(id) {
       toSendAgain.add(id);
-      queue.sendFirst(id);
+      if (id === queue.inPlay()) queue.sendFirst(id);
+      else queue.add([id]);
     },
 
     /** Publishes until the function that it returns is called. */

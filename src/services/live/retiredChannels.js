@@ -40,7 +40,7 @@ export function createRetiredChannels({ api, saver }) {
     },
 
     /** A job for the send queue for each channel that is due a check. */
-    dueJobs: () =>
+    due: () =>
       channels()
         .filter(isKept)
         .map(jobOf)
@@ -49,7 +49,7 @@ export function createRetiredChannels({ api, saver }) {
     isJob: (id) => id.startsWith(JOB),
 
     /** Resolves to an outcome for the send queue. */
-    async check(job) {
+    async attempt(job) {
       const channel = channels().find((each) => jobOf(each) === job);
       if (!channel) return {};
       const { code, publishToken } = channel;

@@ -1,6 +1,8 @@
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
+import { isShared, revised } from "../../../core/live/sharing.js";
 import { createStepper } from "../../../core/record/history.js";
+import { accessOf } from "../../../core/series/links.js";
 import { isSameName } from "../../../core/series/membership.js";
 import {
   copySchema,
@@ -13,6 +15,12 @@ import {
 import { newLine } from "../identity.js";
 
 const PLAN = "plan:";
+const JOB = "series:";
+
+/** A series' name in the outbox and the send queue, beside the matches' ids. */
+export const jobOf = (id) => JOB + id;
+export const idOfJob = (job) => job.slice(JOB.length);
+export const isSeriesJob = (name) => name.startsWith(JOB);
 
 function verdictOn(before, after) {
   if (after.rivals.length > 0) return after.plan ? "rival" : "deleted";
@@ -23,9 +31,9 @@ function verdictOn(before, after) {
 /**
  * The plans of this device's series, each under a key of its own. `view` holds `status` ("loading",
  * "ready" or "failed"), the `plans`, the ids of `deleted` ones, and `states`, a Map from each id to
- * `{ rivals, unsaved, problem }`.
+ * `{ rivals, unsaved, problem, access }`, the last being its part in a shared series, or null.
  */
-export function createPlanStore({ storage, saver }) {
+export function createPlanStore({ storage, saver, outbox }) {
   const view = createStore(() => ({
     status: "loading",
     plans: [],
@@ -33,6 +41,16 @@ export function createPlanStore({ storage, saver }) {
     states: new Map(),
   }));
   const held = new Map();
+  const listeners = new Set();
+  const accesses = new WeakMap();
+  let firstSync;
+
+  /** The same object for as long as the plan is, since it takes a hash to make. */
+  function accessIn(kept) {
+    if (!kept) return null;
+    if (!accesses.has(kept)) accesses.set(kept, accessOf(kept));
+    return accesses.get(kept);
+  }
 
   function show(status = view.getState().status) {
     const all = [...held].sort(([one], [other]) => (one < other ? -1 : 1));
@@ -40,6 +58,7 @@ export function createPlanStore({ storage, saver }) {
     const stateOf = ({ value, unsaved, status: how }) => ({
       rivals: value?.rivals.map(({ plan }) => plan) ?? [],
       unsaved,
+      access: accessIn(value),
       problem: ["damaged", "newer", "failed"].includes(how) ? how : null,
     });
     view.setState({
@@ -52,7 +71,25 @@ export function createPlanStore({ storage, saver }) {
 
   function open(id) {
     if (!held.has(id)) {
-      const saved = saver.keep({ key: PLAN + id, read: readKept, write: writeKept });
+      const isNews = (replaced, kept) => replaced?.device.seq !== kept.device.seq;
+      const { change, ...value } = saver.keep({
+        key: PLAN + id,
+        read: readKept,
+        write: writeKept,
+        beforeSave: (replaced, kept) =>
+          isNews(replaced, kept) && [replaced, kept].some(isShared) && outbox.markUnsent(jobOf(id)),
+        afterSave(replaced, kept) {
+          const isLinked = replaced?.link || kept.link;
+          if (isLinked && isNews(replaced, kept)) listeners.forEach((listener) => listener(id));
+        },
+      });
+      const revise = (keptFor) =>
+        change((old) => {
+          const kept = keptFor(old);
+          return kept && kept !== old && (old ? revised(old, kept) : kept);
+        });
+      const apply = (transition, ...more) => revise((kept) => kept && transition(kept, ...more));
+      const saved = { ...value, change: revise, apply };
       held.set(id, { saved, step: createStepper(newLine) });
       saved.view.subscribe(() => show());
     }
@@ -102,9 +139,47 @@ export function createPlanStore({ storage, saver }) {
     return [...news.values()];
   }
 
+  /** Takes in the server's copy of a plan. Returns whether the device now has two versions. */
+  function meet({ plan, history }) {
+    const { saved } = open(plan.id);
+    saved.change((own) => meetPlan(own, { plan, history }));
+    return saved.current().rivals.length > 0;
+  }
+
+  async function choose(id, plan) {
+    if (problemOf(id)) await open(id).saved.erase();
+    advance(id, (own) => keeping(own ?? firstKept(null), plan));
+  }
+
   return {
     view,
     sync,
+    meet,
+    loaded: () => (firstSync ??= sync()),
+    saved: (id) => open(id).saved,
+
+    /** A series' `plan`, and the device's `access` to it if it is shared (core/series/links.js). */
+    sharingOf(id) {
+      const kept = held.get(id)?.saved.current();
+      return { plan: kept?.plan, access: accessIn(kept) };
+    },
+    sharedIds: () => [...held.keys()].filter((id) => held.get(id).saved.current()?.link),
+
+    /** Calls back with a series' id once a change to it is saved, while it is shared. */
+    onSharedChange(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    /** As `meet` for a series that the user joins, even one deleted here. False if it cannot be kept. */
+    async welcome({ plan, history }) {
+      const { saved } = open(plan.id);
+      if (["newer", "failed"].includes(problemOf(plan.id))) return false;
+      if (problemOf(plan.id)) await saved.erase();
+      saved.change((own) => meetPlan(own?.plan ? own : null, { plan, history }));
+      return true;
+    },
+
     otherTabWrote: (key) => key.startsWith(PLAN) && sync(),
 
     /** Stores a series that so far only its matches tell of. */
@@ -120,10 +195,7 @@ export function createPlanStore({ storage, saver }) {
     },
 
     /** Settles on one of a series' versions, or with null on none, which deletes it. */
-    async choose(id, plan) {
-      if (problemOf(id)) await open(id).saved.erase();
-      advance(id, (own) => keeping(own ?? firstKept(null), plan));
-    },
+    choose,
 
     /** How plans travel in a backup. Versions that are still to be chosen between go too. */
     companion: {

@@ -87,6 +87,8 @@ export function createSavedValue({ storage, key, read, write, initial = null, ..
     sync: () => sync(),
     flush,
 
+    current: () => view.getState().value,
+
     /** The value as storage holds it, or null. */
     stored: () => stored.value,
     hasUnsavedChanges: () => pending.length > 0,

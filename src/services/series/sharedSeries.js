@@ -1,0 +1,146 @@
+import { channelOf, recoded } from "../../../core/live/sharing.js";
+import { deviceStateSchema } from "../../../core/record/deviceState.js";
+import {
+  joinedAsOrganiser,
+  joinedAsScorer,
+  organisersLinkReplaced,
+  scorersLinkReplaced,
+  seriesShared,
+  stopping,
+} from "../../../core/series/links.js";
+import { readRow, readSeriesView } from "../../../core/series/sharedView.js";
+import { newChannel, newSecret } from "../identity.js";
+import { matchIn } from "../live/matchRecords.js";
+import { jobOf } from "./planStore.js";
+import { createSeriesCopies } from "./seriesCopies.js";
+import { createSeriesSync } from "./seriesSync.js";
+import { createSeriesViews } from "./seriesViews.js";
+
+const PROBLEMS = { 404: "unknown", 429: "limited" };
+
+const problemIn = ({ status }) => ({ problem: PROBLEMS[status] ?? "unreachable" });
+const orUnreachable =
+  (call) =>
+  (...args) =>
+    call(...args).catch(() => ({ problem: "unreachable" }));
+
+const passedOnIn = (text) => deviceStateSchema.parse(JSON.parse(text));
+
+/**
+ * All that a user can do with a shared series. A device's part in one is the `access` of its plan's
+ * state (planStore.js), `view` is what the server last showed (seriesViews.js), and the publisher's
+ * view says how its `jobOf(id)` is going. A call that needs the server can resolve to `{ problem }`:
+ * "unknown", "limited", "unreachable", "newer" or "storage".
+ */
+export function createSharedSeries(services) {
+  const { api, plans, publisher, seriesMatches, follow } = services;
+  const views = createSeriesViews(services);
+  const copies = createSeriesCopies(services);
+  const sync = createSeriesSync({ ...services, views, copies });
+  publisher.serve(sync.jobs);
+  const apply = (id, ...transition) => plans.saved(id).apply(...transition);
+
+  /** What a link leads to: its `role`, the series' `view`, and how many `own` matches would join it. */
+  async function look({ code, key }) {
+    const [offer, read] = await Promise.all([api.readOffer(code, key), api.read(code)]);
+    const failed = [offer, read].find(({ status }) => status !== 200);
+    if (failed || !offer.body.role) return failed ? problemIn(failed) : { problem: "unknown" };
+    const view = readSeriesView(read.body);
+    if (!view) return { problem: "newer" };
+    await plans.loaded();
+    const listed = new Set(view.rows.map(({ id }) => id));
+    const own = (await copies.ownIn(view.plan.id)).filter(({ id }) => !listed.has(id));
+    const { access } = plans.sharingOf(view.plan.id);
+    const isOrganiserHere = access?.role === "organiser" && !access.isOld;
+    const isJoined = isOrganiserHere || (access?.code === code && access.key === key);
+    return { ...offer.body, view, raw: read.body, own: own.length, isJoined };
+  }
+
+  /** Resolves to the series' `id`, and whether all that a fixture needs `isSaved` for offline use. */
+  async function join(link) {
+    const { problem, role, view, raw, isJoined, ...told } = await look(link);
+    if (problem) return { problem };
+    const { id } = view.plan;
+    const saved = plans.saved(id);
+    await Promise.all([saved.sync(), views.load(id)]);
+    if (!isJoined) {
+      if (!(await plans.welcome(view))) return { problem: "storage" };
+      views.receive(id, raw);
+      if (role === "scorer") apply(id, joinedAsScorer, link);
+      else apply(id, joinedAsOrganiser, link, { ...passedOnIn(told.match), number: told.link });
+      await views.fetchFigures(api, id).catch(() => {});
+    }
+    await saved.flush();
+    return { id, isSaved: (await views.flush(id)) && !saved.hasUnsavedChanges() };
+  }
+
+  /**
+   * For the organiser: each match as a row, with the scorers' `link` that started or took it (null
+   * for the organiser's), whether it `wasTaken` over, and whether its scorer deleted it: `isDropped`.
+   * A row that cannot be read has no `digest`.
+   */
+  async function review(id) {
+    const { code, key } = plans.sharingOf(id).access;
+    const reply = await api.members(code, key);
+    if (reply.status !== 200) return problemIn(reply);
+    return { rows: reply.body.map((row) => ({ ...row, digest: readRow(row)?.digest })) };
+  }
+
+  /** For the organiser: `{ versions }` of a row's match to put back, oldest first, each `{ match, log }`. */
+  async function keptOf(id, row) {
+    const reply = await api.readOffer(row.code, plans.sharingOf(id).access.key);
+    if (reply.status !== 200) return problemIn(reply);
+    const { kept, match: latest } = reply.body;
+    const logs = [...kept.map(({ log }) => log), ...(row.isDropped ? [latest] : [])];
+    const read = logs.map((log) => ({ log, match: matchIn({ body: { match: log } }).match }));
+    return { versions: read.filter(({ match }) => match?.device.publisher) };
+  }
+
+  return {
+    view: views.view,
+    jobOf,
+    run: sync.run,
+    look: orUnreachable(look),
+    join: orUnreachable(join),
+    review: orUnreachable(review),
+    keptOf: orUnreachable(keptOf),
+
+    /** These two resolve as hand-over's `takeOver` does. */
+    takeOver: (id, row) => copies.takeOver(id, row),
+    putBack: (id, row, { log }) => copies.putBack(id, row, log),
+
+    /** Starts publishing the series and all its matches. */
+    share(plan) {
+      plans.keepBlank(plan);
+      apply(plan.id, seriesShared, newChannel());
+    },
+
+    /** Collects every match, and then erases them and the plan from the server. */
+    stop: (id) => apply(id, stopping),
+
+    /** For an organiser whose code the server refuses. */
+    changeCode: (id) =>
+      apply(id, (kept) => channelOf(kept)?.refused && recoded(kept, newChannel())),
+    replaceScorersLink: (id) => apply(id, scorersLinkReplaced),
+    replaceOrganisersLink: (id) => apply(id, organisersLinkReplaced, newSecret()),
+
+    /** Erases the match from the server for good. A copy on this device stays, in no series. */
+    async takeOut(id, matchId) {
+      sync.takeOut(id, matchId);
+      await seriesMatches.refile(matchId, (filing) => (filing.series === id ? null : filing));
+    },
+
+    /** Keeps `view` live, ball by ball, until the function that it returns is called. */
+    follow(id, code) {
+      const follower = follow(code);
+      const stopListening = follower.view.subscribe(({ series: raw, snapshot }) => {
+        const { settled } = views.rawOf(id) ?? {};
+        if (!plans.sharingOf(id).access) return;
+        if (raw) views.receive(id, raw);
+        if (raw ? raw.settled !== settled : snapshot) sync.nudge(id);
+      });
+      const stop = follower.run();
+      return () => [stopListening, stop].forEach((each) => each());
+    },
+  };
+}
