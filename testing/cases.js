@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { positionOf } from "../core/cricket/index.js";
+import { writeMark } from "../core/cricket/notation.js";
 import { answerOf } from "../tools/answer.js";
 import { playScript } from "../tools/script.js";
 
@@ -18,6 +20,12 @@ export function play(script, setup) {
   );
   return played;
 }
+
+/** A match's figures, with the balls of each over. */
+export const cardOf = (match) => ({
+  ...answerOf({ match, refused: new Map() }),
+  balls: positionOf(match).deliveries.map((ball) => `${ball.over} ${writeMark(ball)}`),
+});
 
 const valueAt = (answer, path) => path.split(".").reduce((value, key) => value?.[key], answer);
 

@@ -2,6 +2,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import * as fc from "fast-check";
+import { cardOf } from "../../testing/cases.js";
 import {
   BALLS,
   forRandomSlips,
@@ -10,7 +11,6 @@ import {
   setups,
   withBatter,
 } from "../../testing/randomMatches.js";
-import { answerOf } from "../../tools/answer.js";
 import { readAction, scriptedMatch } from "../../tools/script.js";
 import { act, awaited, battersIn, isPairs, positionOf, refusalOf } from "./index.js";
 
@@ -19,7 +19,6 @@ const DOT = readAction("0");
 
 const perform = (match, action) => match && act(match, action, { pickSoleBowler: false }).match;
 const inningsOf = (match) => positionOf(match).current;
-const cardOf = (match) => answerOf({ match, refused: new Map() });
 const lastBatter = (match) => inningsOf(match).batters.at(-1);
 
 /** A faultless match, as `{ before, action, after }` for each tap. Batters come in in order. */
