@@ -86,7 +86,7 @@ for (const [reader, as] of Object.entries({ scorer: asScorer, viewer: asViewer }
     await sees(page, /^Copied/);
     assert.match(
       await page.evaluate(() => navigator.clipboard.readText()),
-      /^Lions won by 15 runs\n\nLions 31\/2 \(2.0\)\nTigers 16\/2 \(2.0\)\n\nBest for Lions: Ravi 16\*/
+      /^Lions won by 15 runs\n.*202[67]\n\nLions 31\/2 \(2.0\)\nTigers 16\/2 \(2.0\)\n\nPlayer of the match: Ravi.*\n\nBest for Lions: Ravi 16\*/
     );
   });
 
