@@ -164,6 +164,7 @@ scenario("the image draws each word of a name whole, so that its letters join", 
       fillText.call(this, text, ...place);
     };
   });
+  await phone.tap("Share");
   const { fileName } = await sharedImage(phone, "image-scripts");
   assert.match(fileName, /^திருவல்லிக்கேணி.*\.png$/);
   const drawn = await phone.page.evaluate(() => window.drawn);
