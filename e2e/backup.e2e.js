@@ -75,7 +75,7 @@ scenario(
     await sees(page, /^Found two versions of 1 match: Lions v Tigers/);
     await tap("Back");
     const row = page.getByTestId("match-row");
-    assert.match(await row.innerText(), /Two versions[^]*11\/0/);
+    assert.match(await row.innerText(), /11\/0[^]*Two versions/);
     await picture(page, "versions-home");
     await tap(row);
     await sees(page, "This match has two versions.");

@@ -134,7 +134,7 @@ scenario("unsent balls stay in the first phone's copy, through a hand back too",
   await viewerSaw(7, 10);
   assert.deepEqual(await marksOn(viewer.page), ["4", "1", "2", "3"]);
   await first.tap("Back");
-  assert.match(await first.page.getByTestId("match-row").innerText(), /Two versions[^]*10\/0/);
+  assert.match(await first.page.getByTestId("match-row").innerText(), /10\/0[^]*Two versions/);
 });
 
 scenario("when the other phone dies, the first carries on under a new code", async (open) => {

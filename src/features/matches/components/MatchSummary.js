@@ -27,13 +27,17 @@ export default function MatchSummary({ match, unsaved }) {
           {`${dayAndTime(match.createdAt)} · ${roundOf(match.filing) ?? countText(match.setup.overs, "over")}`}
         </Label>
         {unsaved && <Tag label="Not saved" tint="danger" />}
-        {hasRivals(match) && <Tag label="Two versions" tint="caution" />}
         <Tag {...STATE_TAGS[isHandedOver(match) ? "moved" : board.state]} />
       </View>
       <TeamScores scores={scoresOf(board)} />
       {outcome && (
         <Label variant="label" tone={board.result ? "primary" : "chase"}>
           {outcome}
+        </Label>
+      )}
+      {hasRivals(match) && (
+        <Label variant="label" tone="caution">
+          Two versions. Open it to choose.
         </Label>
       )}
     </>
