@@ -81,23 +81,17 @@ function cleanTaps(setup, rolls) {
   });
 }
 
-const isPlain = ({ type, dismissal }) => type === "ball" && !dismissal;
-
-/** Each gives what is `entered` for a tap, and the `mend`, where the slip can happen there. */
+/** Each gives what is `entered` for a ball, and the `mend`, where the slip can happen there. */
 const SLIPS = {
-  "a missed ball": (action, number, next) =>
-    next?.type === "ball" && { entered: [], mend: { type: "insert", number, outcome: action } },
-  "a ball entered twice": (action, number) => ({
-    entered: [action, action],
-    mend: { type: "remove", number: number + (action.runs % 2) },
-  }),
-  "a fair ball taken for a wide": (action, number) =>
-    !action.call && {
-      entered: [readAction("wd")],
-      mend: { type: "edit", number, outcome: action },
-    },
-  "a wide or no-ball taken for a single": (action, number) =>
-    action.call && { entered: [readAction("1")], mend: { type: "edit", number, outcome: action } },
+  "a missed ball": (ball, next) =>
+    !ball.dismissal && next?.type === "ball" && { entered: [], mend: "insert" },
+  "a missed ball that took a wicket": (ball, next) =>
+    ball.dismissal && next?.type === "ball" && { entered: [], mend: "insert" },
+  "a ball entered twice": (ball) => !ball.dismissal && { entered: [ball, ball], mend: "remove" },
+  "a fair ball taken for a wide": (ball) =>
+    !ball.call && { entered: [readAction("wd")], mend: "edit" },
+  "a wide or no-ball taken for a single": (ball) =>
+    ball.call && { entered: [readAction("1")], mend: "edit" },
 };
 
 /** The scorer's version of a real tap, or nothing once the two can no longer mean the same. */
@@ -117,22 +111,27 @@ function tapped(slipped, real) {
 function plant(slipAt, taps, dice, delay) {
   const slips = taps.map(
     ({ action, before }, at) =>
-      isPlain(action) &&
+      action.type === "ball" &&
       !inningsOf(before).doubleBall &&
-      slipAt(action, positionOf(before).deliveries.length + 1, taps[at + 1]?.action)
+      slipAt(action, taps[at + 1]?.action)
   );
   const places = [...slips.keys()].filter((at) => slips[at]);
   if (places.length === 0) return null;
   const at = places[dice % places.length];
-  const { entered, mend } = slips[at];
-  let clean = taps[at].after;
-  let slipped = entered.reduce(tap, taps[at].before);
+  const { entered, mend: type } = slips[at];
+  const { before, action: outcome, after } = taps[at];
+  // A wicket that ended the innings cannot have gone unnoticed.
+  if (outcome.dismissal && inningsOf(after).closed) return null;
+  const number = positionOf(before).deliveries.length + 1;
+  const mend = { type, number, outcome, incoming: yetToBat(inningsOf(before)).at(-1) };
+  let clean = after;
+  let slipped = entered.reduce(tap, before);
   for (const real of slipped ? taps.slice(at + 1, at + 1 + delay) : []) {
     const next = tapped(slipped, real);
     if (!next) break;
     [clean, slipped] = [real.after, next];
   }
-  if (!slipped || mend.number > positionOf(slipped).deliveries.length) return null;
+  if (!slipped || number > positionOf(slipped).deliveries.length) return null;
   return { clean, slipped: perform(slipped, { type: "reopen" }) ?? slipped, mend };
 }
 
@@ -145,10 +144,8 @@ function mended(match, action) {
   }
   const { ask } = refusal;
   const innings = positionOf(match).innings[ask.innings - 1];
-  const player =
-    ask.list === "bowlers"
-      ? bowlerFor(innings, ask.over)
-      : pairFor(innings, ask.over, Boolean(ask.partner));
+  const batter = ask.instead ? ask.ids.at(-1) : pairFor(innings, ask.over, Boolean(ask.partner));
+  const player = ask.list === "bowlers" ? bowlerFor(innings, ask.over) : batter;
   return mended(match, withPick(action, ask, player));
 }
 
