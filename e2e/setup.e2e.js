@@ -21,7 +21,7 @@ function lastWeek() {
   return asStored(match, {
     code: null,
     createdAt: 1e12,
-    ...filingFromFormat2({ series: "Sunday Cup", knockout: "Final" }),
+    ...filingFromFormat2({ series: "Sunday Cup", knockout: "Semi-final" }),
   });
 }
 const LAST_WEEK = lastWeek();

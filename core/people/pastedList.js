@@ -9,12 +9,16 @@ const BETWEEN = /[,;|\t،؛、，；]/;
 const NEXT_NUMBER = /\s(?=\p{Nd}{1,2}[.)]\s*\p{L})/u;
 // Chat apps wrap mentions and numbers in direction marks. Joiners belong to words, and stay.
 const UNSEEN = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
-const NAME_COLUMN = /^[\s"]*(?:(?:player|team|full)[ _]?)?(?:player|team|name)s?[\s"]*$/i;
+const NAME_COLUMN = {
+  people: /^[\s"]*(?:players?|(?:(?:player|full)[ _]?)?names?)[\s"]*$/i,
+  teams: /^[\s"]*(?:teams?|(?:team[ _]?)?names?)[\s"]*$/i,
+};
 const NOT_PLAYING =
   /^(?:outs?|reserves?|wait(?:ing)?(?: ?list)?|stand ?by|maybe|not (?:playing|coming|available))(?: players)?$/i;
 const HEADING_WORDS = {
-  people: /\b(?:team|xi|11|squad|side|playing|players|list|in|batters|bowlers|subs|match)\b/gi,
-  teams: /^(?:group|pool)\b|^teams$/gi,
+  people:
+    /\b(?:team|xi|11|squad|side|playing|players|list|in|batters|bowlers|subs|match|total)\b/gi,
+  teams: /^(?:group|pool)\b/gi,
 };
 const MOST_WORDS = 5;
 const MOST_CHARACTERS = 4000;
@@ -31,12 +35,18 @@ export function gainedList(before, after) {
 }
 
 /** Of a spreadsheet, only the column headed Name, or else the first with words. */
-function rowsOf(text) {
+function rowsOf(text, of) {
   const rows = text.replace(UNSEEN, "").split(LINE_END);
   for (const [at, row] of rows.entries()) {
-    const between = BETWEEN.exec(row)?.[0];
-    const column = between ? row.split(between).findIndex((cell) => NAME_COLUMN.test(cell)) : -1;
-    if (column >= 0) return rows.slice(at + 1).map((each) => each.split(between)[column] ?? "");
+    const cellsOf = (each) => each.split(BETWEEN.exec(row)?.[0] ?? "\t");
+    const column = cellsOf(row).findIndex((cell) => NAME_COLUMN[of].test(cell));
+    const below = rows
+      .slice(at + 1)
+      .filter(hasLetter)
+      .map(cellsOf);
+    // "Players" over a chat's list is only a heading, and "Players, be on time" only chat.
+    const isTable = BETWEEN.test(row) ? below[0]?.length > 1 : /name/i.test(row);
+    if (column >= 0 && isTable) return below.map((cells) => cells[column] ?? "");
   }
   const filled = rows.filter(hasLetter);
   if (filled.length > 1 && filled.every((row) => row.trim().includes("\t")))
@@ -45,8 +55,8 @@ function rowsOf(text) {
 }
 
 /** Each line with words, and whether it `isItem`: numbered, or bulleted where none is numbered. */
-function linesOf(text) {
-  const all = rowsOf(text).map(readLine);
+function linesOf(text, of) {
+  const all = rowsOf(text, of).map(readLine);
   const isCounted = ({ isNumbered, isLoose, number }) =>
     isNumbered && (!isLoose || all.some((other) => Math.abs(other.number - number) === 1));
   const hasNumbers = all.some(isCounted);
@@ -82,7 +92,7 @@ function headingOf(line, next, { teams, of }) {
   const isNamedSo =
     title.search(HEADING_WORDS[of]) >= 0 ||
     NOT_PLAYING.test(title) ||
-    NAME_COLUMN.test(title) ||
+    NAME_COLUMN[of].test(title) ||
     Object.values(teams).some((name) => nameKey(name) === nameKey(title));
   if (label !== line.text) return isNamedSo || !hasLetter(rest) ? [title, rest] : null;
   const standsOver = next?.isItem
@@ -152,7 +162,7 @@ function looksLikeName(name, line, { of }) {
 export function readList(text, { of = "people", team, teams = {} } = {}) {
   if (text.length > MOST_CHARACTERS) return { error: "That is too long. Paste only the names." };
   const reading = { of, teams };
-  const all = linesOf(text);
+  const all = linesOf(text, of);
   const hasItems = all.some(({ isItem }) => isItem);
   const isListed = (line) => line.isItem || !hasItems;
   const lists = listsOf(all, reading);

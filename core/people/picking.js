@@ -22,8 +22,9 @@ const isRegular = ({ teams, mixedSeries }, { teamKeys, seriesIds }) =>
 export function namesToPick(context, { putAway = [], asks = 0 } = {}) {
   const playing = placesIn(context.lineups).filter(isNamed);
   const regulars = context.known.filter((one) => isRegular(context, one));
-  const latestFirst = [...new Set([...regulars, ...context.known])];
-  const atFirst = Math.min(regulars.length || Infinity, AT_A_TIME);
+  const squads = regulars.filter(({ isInSquad }) => isInSquad);
+  const latestFirst = [...new Set([...squads, ...regulars, ...context.known])];
+  const atFirst = Math.max(squads.length, Math.min(regulars.length || Infinity, AT_A_TIME));
   const shown = [...playing, ...putAway];
   // A typed name stands for its namesakes until it is settled.
   const isHidden = ({ name }) => shown.filter(isUnsettled).some(isCalled(name));

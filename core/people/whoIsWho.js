@@ -3,7 +3,7 @@
 // A typed name is unsettled, with no person, until these rules or the scorer give it one. Each
 // function takes a match's `context`:
 // - teams, lineups: the teams' names, and their places, each `{ id, name, person }`
-// - known: the people remembered from other matches (remembered.js)
+// - known: the people remembered from other matches (remembered.js), and `withSquads`
 // - mixedSeries: the id of its series if that one's sides change every match, else null
 import { TEAMS, byTeam, isNamed, teamOf } from "../cricket/sides.js";
 import { personKey, teamKey } from "./keys.js";
@@ -12,8 +12,10 @@ export const SOMEONE_NEW = "new";
 
 export const isUnsettled = (place) => isNamed(place) && !place.person;
 export const isSettled = (match) => !Object.values(match.players).some(isUnsettled);
-export const isCalled = (name) => (other) =>
-  isNamed(other) && personKey(other.name) === personKey(name);
+export function isCalled(name) {
+  const key = personKey(name);
+  return (other) => isNamed(other) && personKey(other.name) === key;
+}
 export const placesIn = (lineups) => TEAMS.flatMap((team) => lineups[team]);
 
 /** The remembered person who has this id, or who was joined with it. */
@@ -22,6 +24,43 @@ export const rememberedAs = ({ known }, person) => known.find(({ ids }) => ids.i
 export function playedFor({ teams }, team, { teamKeys }) {
   const key = teamKey(teams[team]);
   return key !== null && teamKeys.has(key);
+}
+
+/**
+ * The `known` people with those in the squads of a series' `teams`, each `{ name, squad }`. One who
+ * has yet to play counts as having played for that team, and has no `at`.
+ */
+export function withSquads(known, teams) {
+  const all = [...known];
+  for (const { name: team, squad } of teams) {
+    const key = teamKey(team);
+    const inSquad = ({ ids }) => squad.some(({ person }) => ids.includes(person));
+    for (const { name, person } of squad) {
+      // Adding up will join them to the team's one player of that name.
+      const twins = all.filter(
+        (one) => one.teamKeys.has(key) && !inSquad(one) && isCalled(name)(one)
+      );
+      const none = {
+        person,
+        name,
+        team,
+        ids: [],
+        teamKeys: [],
+        seriesIds: new Set(),
+        matchIds: new Set(),
+      };
+      const one =
+        all.find(({ ids }) => ids.includes(person)) ?? (twins.length === 1 ? twins[0] : none);
+      const member = {
+        ...one,
+        ids: [...new Set([...one.ids, person])],
+        teamKeys: new Set([...one.teamKeys, key]),
+        isInSquad: true,
+      };
+      all[one === none ? all.length : all.indexOf(one)] = member;
+    }
+  }
+  return all;
 }
 
 /** Whether one match of theirs also had most of the others in this side. */

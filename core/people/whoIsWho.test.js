@@ -2,7 +2,15 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { choicesFor, contextAfter, side, sideText } from "../../testing/people.js";
 import { filingIn } from "../series/filing.js";
-import { SOMEONE_NEW, meaningsIn, settled, suggestionsFor, typedOver } from "./index.js";
+import {
+  SOMEONE_NEW,
+  namesToPick,
+  withSquads,
+  meaningsIn,
+  settled,
+  suggestionsFor,
+  typedOver,
+} from "./index.js";
 
 const EARLIER = [
   choicesFor({ Tigers: "Imran Amit Rahul K.José", Lions: "Rahul#2 Dev" }),
@@ -55,6 +63,14 @@ test("a series counts only if its sides change", () => {
   const sides = { Greens: "Mona? - -", Golds: "- -" };
   assert.equal(meanings(sides, "sundays"), "Mona");
   assert.equal(meanings(sides, null), "(Mona)");
+});
+
+test("a series' squad is known before it has played, and none of it twice", () => {
+  const plain = contextAfter(EARLIER, { Tigers: "zed? Imran#9", X: "- -" });
+  const known = withSquads(plain.known, [{ name: "Tigers", squad: side("Zed Imran#9 Zoe Dev") }]);
+  const context = { ...plain, known };
+  assert.equal(meaningsIn(context)[0].answer, "Zed");
+  assert.equal(sideText(namesToPick(context).names), "Amit Dev Imran#9 K.José Rahul zed? Zoe");
 });
 
 test("the answers settle the whole line-up, and a namesake is told apart", () => {

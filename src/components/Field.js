@@ -1,6 +1,7 @@
 import { useId, useImperativeHandle, useLayoutEffect, useRef } from "react";
 import { Platform, TextInput, View } from "react-native";
 import Label from "./Label.js";
+import { useTypingNoted } from "./typedFields.js";
 import { useAnnouncement } from "./useAnnouncement.js";
 
 /**
@@ -22,6 +23,7 @@ export default function Field({
   const input = useRef(null);
   useImperativeHandle(ref, () => input.current);
   useAnnouncement(error);
+  const onChangeText = useTypingNoted(errorId, props.onChangeText);
   useLayoutEffect(() => {
     // On iOS, autoFocus skips selectTextOnFocus, whereas focus() honours it.
     if (autoFocus && Platform.OS === "ios") input.current.focus();
@@ -45,6 +47,7 @@ export default function Field({
         selectTextOnFocus
         className={`min-h-12 rounded-xl border bg-card px-3 font-body text-base text-ink ${props.multiline ? "py-3 web:field-sizing-content web:resize-none" : "py-2"} ${error ? "border-danger" : "border-edge"}`}
         {...props}
+        onChangeText={onChangeText}
       />
       {error && (
         <Label id={errorId} role="alert" variant="small" tone="danger">

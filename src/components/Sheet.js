@@ -1,8 +1,17 @@
-import { KeyboardAvoidingView, LogBox, Pressable, useWindowDimensions, View } from "react-native";
+import { useState } from "react";
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  LogBox,
+  Pressable,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Modal from "react-native-modal";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useShieldedPress } from "./TapShield.js";
+import { TypedFields } from "./typedFields.js";
 import { useBrowserBack } from "./useBrowserBack";
 
 // react-native-modal still calls it, and in development the warning's toast would cover the pad.
@@ -25,7 +34,11 @@ const takeFocus = (node) =>
 export default function Sheet({ onDismiss, children }) {
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
-  const pressScrim = useShieldedPress("scrim", onDismiss);
+  const [typed] = useState(() => new Set());
+  // After typing, a tap above is meant to put the keyboard away, and must not lose the text.
+  const pressScrim = useShieldedPress("scrim", () =>
+    typed.size > 0 ? Keyboard.dismiss() : onDismiss()
+  );
   useBrowserBack(onDismiss);
   const swipeDown = Gesture.Pan()
     .runOnJS(true)
@@ -72,7 +85,7 @@ export default function Sheet({ onDismiss, children }) {
               <View className="h-1 w-10 rounded-full bg-key-line" />
             </View>
           </GestureDetector>
-          {children}
+          <TypedFields value={typed}>{children}</TypedFields>
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -31,9 +31,3 @@ export function useSeriesList({ settles = false } = {}) {
     retry: () => Promise.all([store.sync(), retry()]),
   };
 }
-
-/** Whether a match with this filing is in a series whose sides change every match. */
-export function useSidesChange(filing) {
-  const { plans } = useShownStore(useServices().plans.view);
-  return plans.some(({ id, sidesChange }) => sidesChange && id === filing?.series);
-}

@@ -24,6 +24,7 @@
       --color-on-wicket-key: #ffffff;
       --color-chase: #b45309;
       --color-second-side: #4f46e5;
+      --color-second-tint: #eef2ff;
       --color-caution: #92400e;
       --color-caution-tint: #fef3c7;
       --color-danger: #b91c1c;
@@ -47,6 +48,7 @@
       --color-on-wicket-key: #fecaca;
       --color-chase: #fde047;
       --color-second-side: #818cf8;
+      --color-second-tint: #1e1b4b;
       --color-caution: #fde047;
       --color-caution-tint: #3a2e08;
       --color-danger: #fca5a5;

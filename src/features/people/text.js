@@ -6,7 +6,8 @@ const MOST_NAMED = 4;
 const DAY = new Intl.DateTimeFormat(undefined, { day: "numeric", month: "short" });
 
 /** Enough of a remembered person's last match to tell two of one name apart. */
-export const lastPlayedText = ({ team, order, at }) => `${team}, no. ${order} · ${DAY.format(at)}`;
+export const lastPlayedText = ({ team, order, at }) =>
+  at === undefined ? team : `${team}, no. ${order} · ${DAY.format(at)}`;
 
 export function lineupText(lineup) {
   const names = lineup.filter(isNamed).map(({ name }) => name);

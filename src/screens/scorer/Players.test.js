@@ -20,6 +20,7 @@ const place = (number, side = 0) => screen.getAllByLabelText(`Player ${number}`)
 const chip = (side, name) =>
   within(screen.getByLabelText(`Remembered teams for side ${side}`)).getByLabelText(name);
 const typeAt = (field, ...texts) => texts.forEach((text) => fireEvent.changeText(field, text));
+const scrim = () => screen.getByTestId("scrim", { includeHiddenElements: true });
 const shows = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 
 beforeEach(async () => {
@@ -162,11 +163,11 @@ describe("a pasted list", () => {
     expect(sides()).toBe("Smith, J? - - v - - -");
   });
 
-  test("a tap above its sheet asks before the text is thrown away", async () => {
+  test("a tap above its sheet keeps its text, and closing it asks first", async () => {
     await createBlank();
     await tap(screen.getAllByLabelText("Paste a list")[0]);
     type("List", MESSAGE);
-    await tap("Zed", screen.getByTestId("scrim", { includeHiddenElements: true }), "Cancel");
+    await tap("Zed", scrim(), "Close", "Cancel");
     expect(button("List")).toHaveDisplayValue(MESSAGE);
     expect(button("Zed")).not.toBeChecked();
     await tap("Close", "Throw away");
@@ -185,6 +186,17 @@ describe("no name is lost without a word", () => {
     expect(sides()).toBe("Asha? - - v - - -");
     await tap(chip("A", "Tigers"), "Change the players", "Done");
     expect(place(1)).toHaveDisplayValue("Imran");
+  });
+
+  test("a tap above any sheet keeps what was typed in it, and closes one with nothing", async () => {
+    await createBlank();
+    await tap("Continue", "Start", "Wicket", "Bowled", "Add a player");
+    type("Name", "Zed");
+    await tap(scrim());
+    expect(button("Name")).toHaveDisplayValue("Zed");
+    await tap("Add", "Wide");
+    await tap(scrim());
+    expect(screen.queryByLabelText("Close")).toBeNull();
   });
 
   test("going to a smaller Quick match and back", async () => {

@@ -1,8 +1,15 @@
-import { lineupsOf } from "../../../../core/cricket/index.js";
+import { TEAMS, lineupsOf } from "../../../../core/cricket/index.js";
 import { tellingApart } from "../../../../core/people/edits.js";
-import { meaningOf, placesIn, settled, withPlace } from "../../../../core/people/index.js";
+import {
+  meaningOf,
+  placesIn,
+  settled,
+  withPlace,
+  withSquads,
+} from "../../../../core/people/index.js";
+import { teamsIn } from "../../../../core/series/teams.js";
 import { useServices } from "../../../context/ServicesContext.js";
-import { useSidesChange } from "../../../hooks/useSeriesList.js";
+import { useShownStore } from "../../../hooks/useShownStore.js";
 import { useRemembered } from "./useRemembered.js";
 
 /**
@@ -12,9 +19,16 @@ import { useRemembered } from "./useRemembered.js";
  * - meaningOf(id, name), playerFor(id, name, answer): the same for one name put in one place
  */
 export function useWhoIsWho(match) {
-  const { people } = useServices();
-  const { people: known, status } = useRemembered(match.id);
-  const mixedSeries = useSidesChange(match.filing) ? match.filing.series : null;
+  const { people, plans } = useServices();
+  const { people: remembered, status } = useRemembered(match.id);
+  const plan = useShownStore(plans.view).plans.find(({ id }) => id === match.filing?.series);
+  const mixedSeries = plan?.sidesChange ? plan.id : null;
+  const squads = TEAMS.flatMap((side) => {
+    const name = match.setup.teams[side];
+    const team = plan && teamsIn(plan, []).named(name);
+    return team ? { name, squad: team.squad } : [];
+  });
+  const known = withSquads(remembered, squads);
   const context = { teams: match.setup.teams, lineups: lineupsOf(match), known, mixedSeries };
 
   function settleIn(some, meanings, answers) {

@@ -8,7 +8,7 @@ import SideBadge from "./SideBadge.js";
 
 const TILES = {
   A: "border-primary bg-tint",
-  B: "border-second-side bg-card",
+  B: "border-second-side bg-second-tint",
   away: "border-dashed border-edge",
 };
 
@@ -73,12 +73,18 @@ export default function SidePicker({ context, picking, footer, onNewName }) {
   function nameTile(pick) {
     const team = pick.id && teamOf(pick.id);
     const remembered = rememberedAs(context, pick.person);
-    const hasNamesake = names.some((one) => one.person !== pick.person && isCalled(pick.name)(one));
+    // Namesakes of two teams need only those to tell them apart.
+    const namesakes = names.filter(isCalled(pick.name)).filter((one) => one.person !== pick.person);
+    const isTeammate = ({ person }) => rememberedAs(context, person)?.team === remembered.team;
+    const detail =
+      remembered &&
+      namesakes.length > 0 &&
+      (namesakes.some(isTeammate) ? lastPlayedText(remembered) : remembered.team);
     return (
       <Tile
         key={pick.key}
         label={pick.name}
-        detail={hasNamesake && remembered && lastPlayedText(remembered)}
+        detail={detail}
         hint={teams[team] ?? "Away"}
         aria-describedby={`side-${team ?? "away"}`}
         look={TILES[team ?? "away"]}
