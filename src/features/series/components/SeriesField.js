@@ -124,6 +124,8 @@ export default function SeriesField({ filing, teams, matchId, choose, onChange }
     planned?.includes(each)
   );
   const earnsNothing = standings && needsFixtures(standings.plan) && !fixture && !filing.label;
+  // A new match in a cup is nearly always one of its fixtures.
+  const asksRound = Boolean(matchId) || offered.length === 0 || filing.label !== null;
   const hasOtherTeams =
     fixture?.state === "ready" &&
     pairIn(standings, teams).some((team) => team && !fixture.teams.includes(team));
@@ -163,7 +165,7 @@ export default function SeriesField({ filing, teams, matchId, choose, onChange }
           With no fixture, this match earns no points.
         </Label>
       )}
-      {isShown && Boolean(filing.name.trim()) && !fixture && (
+      {isShown && Boolean(filing.name.trim()) && !fixture && asksRound && (
         <RoundFields
           filing={filing}
           mayBeFinal={!chosen?.plan.final && !chosen?.plan.qualifiers}

@@ -1,12 +1,6 @@
 import { LIMITS, readNumber } from "../../../../core/cricket/index.js";
-import { Field, Segments, SideBySide } from "../../../components/index.js";
-import { RulesRow, readRules } from "../../rules/index.js";
-
-export const MODE_NAMES = { quick: "Quick", detailed: "Detailed" };
-const MODE_HINTS = {
-  quick: "Team totals only.",
-  detailed: "With each player's runs and wickets, and awards.",
-};
+import { Field, SideBySide } from "../../../components/index.js";
+import { ModeField, RulesRow, readRules } from "../../rules/index.js";
 
 /** Reads what was `typed` over a format. Gives each field, and the `format` if all are right. */
 export function readFormat(base, typed = {}) {
@@ -40,13 +34,7 @@ export default function FormatFields({ form, onType, rulesProps, onOpenRules }) 
         <Field label="Overs" {...numberProps("overs")} />
         <Field label="Players per side" {...numberProps("players")} />
       </SideBySide>
-      <Segments
-        label="Mode"
-        options={MODE_NAMES}
-        hint={MODE_HINTS[form.mode]}
-        value={form.mode}
-        onChange={(mode) => onType({ mode })}
-      />
+      <ModeField value={form.mode} onChange={(mode) => onType({ mode })} />
       <RulesRow {...rulesProps} onOpen={onOpenRules} />
     </>
   );

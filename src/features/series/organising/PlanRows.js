@@ -3,10 +3,9 @@ import { countText } from "../../../../core/cricket/index.js";
 import { needsFixtures } from "../../../../core/series/standings.js";
 import { drawText } from "../../../../core/series/wording.js";
 import { Notice, Row, ScrollBody, Toggle } from "../../../components/index.js";
-import { rulesName } from "../../rules/index.js";
+import { MODE_NAMES, rulesName } from "../../rules/index.js";
 import SectionTitle from "../components/SectionTitle.js";
 import { UNSAVED } from "../components/SeriesNotices.js";
-import { MODE_NAMES } from "./FormatFields.js";
 import TeamList from "./TeamList.js";
 
 const TOO_FEW = { message: "Add two teams first." };

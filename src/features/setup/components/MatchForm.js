@@ -8,7 +8,6 @@ import {
   Notice,
   Screen,
   ScrollBody,
-  Segments,
   Sheet,
   SideBySide,
   Toggle,
@@ -16,18 +15,13 @@ import {
 import { useSeriesList } from "../../../hooks/useSeriesList.js";
 import { firstFew } from "../../../utils/firstFew.js";
 import { useRemembered } from "../../people/index.js";
-import { RulesPage, RulesRow } from "../../rules/index.js";
+import { ModeField, RulesPage, RulesRow } from "../../rules/index.js";
 import { SeriesField } from "../../series/index.js";
 import { useSquadChoice } from "../hooks/useSquadChoice.js";
 import { changesFrom, readDraft } from "../matchForm.js";
 import SquadQuestion from "./SquadQuestion.js";
 import TeamField from "./TeamField.js";
 
-export const MODE_NAMES = { quick: "Quick", detailed: "Detailed" };
-const MODE_HINTS = {
-  quick: "Only the score. No player names.",
-  detailed: "A full scorecard, with every batter and bowler.",
-};
 const MOST_NAMED = 3;
 const SWITCHES = ["lastBatterAlone", "freeHit"];
 
@@ -116,13 +110,7 @@ export default function MatchForm({
             {`Not playing: ${firstFew(leftOutNames, MOST_NAMED)}. They come back in Detailed mode.`}
           </Label>
         )}
-        <Segments
-          label="Mode"
-          options={MODE_NAMES}
-          hint={MODE_HINTS[choices.mode]}
-          value={choices.mode}
-          onChange={(mode) => onChange({ mode })}
-        />
+        <ModeField value={choices.mode} onChange={(mode) => onChange({ mode })} />
         <View className="-my-2">
           {SWITCHES.map((name) => (
             <Toggle

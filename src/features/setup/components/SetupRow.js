@@ -1,8 +1,7 @@
 import { countText, positionOf } from "../../../../core/cricket/index.js";
 import { filingText } from "../../../../core/series/filing.js";
 import { Row } from "../../../components/index.js";
-import { rulesName } from "../../rules/index.js";
-import { MODE_NAMES } from "./MatchForm.js";
+import { MODE_NAMES, rulesName } from "../../rules/index.js";
 
 /** What was chosen on New Match, in a line. Props: match, onPress. */
 export default function SetupRow({ match, onPress }) {
