@@ -24,9 +24,18 @@ export function deflatedFrame(text, previous) {
   return textFrame(payload.subarray(0, -4), true);
 }
 
-/** Which frames a client can read. One that asks for a small window gets only plain ones. */
+/** Safari, and every browser on an iPhone. Chrome elsewhere names WebKit too, but also itself. */
+const isApples = (agent = "") => agent.includes("AppleWebKit/") && !agent.includes("Chrome/");
+
+/**
+ * Which frames a client can read. One that asks for a small window gets only plain ones, and so do
+ * Apple's browsers, which are known to cut deflated messages short.
+ */
 export function abilitiesOf(socket, request) {
   const asked = request.headers["sec-websocket-extensions"];
-  const deflates = socket.extensions !== "" && !/server_max_window_bits(?!=15)/.test(asked);
+  const deflates =
+    socket.extensions !== "" &&
+    !/server_max_window_bits(?!=15)/.test(asked) &&
+    !isApples(request.headers["user-agent"]);
   return { deflates, remembers: deflates && !asked.includes("server_no_context_takeover") };
 }
