@@ -25,6 +25,7 @@ const CONNECTIONS_A_SOCKET = 3;
 export function buildServer({
   records,
   webRoot,
+  site,
   trustProxy,
   heartbeatMs = 15_000,
   patienceMs = 10_000,
@@ -75,7 +76,7 @@ export function buildServer({
     maxAge: 86_400,
   });
   app.register(matchRoutes, { registry, checkHealth: createHealthCheck({ records, isFull, log }) });
-  app.register(webApp, { root: webRoot, registry });
+  app.register(webApp, { root: webRoot, registry, site });
 
   const stopSockets = serveLiveSocket(app.server, {
     registry,

@@ -14,10 +14,41 @@ const whole = (min, max) => {
   return z.coerce.number(error).int(error).min(min, error).max(max, error);
 };
 
-const proxies = z
+const list = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
+
+const proxies = list.refine(
+  isProxyList,
+  "must list addresses, ranges such as 10.0.0.0/8, or loopback"
+);
+
+/** A scheme, a host and perhaps a port, with nothing that could end an attribute or add a path. */
+export const ORIGIN = /^https?:\/\/([a-z\d.-]+|\[[a-f\d:.]+\])(:\d{1,5})?$/i;
+
+const origin = z
   .string()
-  .transform((text) => text.split(/[\s,]+/).filter(Boolean))
-  .refine(isProxyList, "must list addresses, ranges such as 10.0.0.0/8, or loopback");
+  .transform((text) => text.replace(/\/+$/, ""))
+  .refine(
+    (text) => !text || ORIGIN.test(text),
+    "must be an address with no path, such as https://cricket.example.com"
+  );
+
+const appId = z
+  .string()
+  .regex(/^[a-z]\w*(\.[a-z]\w*)+$/i, "must be the app's id, such as com.example.cricket");
+
+// keytool writes a fingerprint with colons, and apksigner without.
+const fingerprints = list
+  .transform((each) => each.map((text) => text.replaceAll(":", "").toUpperCase()))
+  .refine(
+    (each) => each.every((digits) => /^[\dA-F]{64}$/.test(digits)),
+    "must list SHA-256 fingerprints, of 32 pairs such as 14:6D:E9"
+  )
+  .transform((each) => each.map((digits) => digits.match(/../g).join(":")));
+
+const teamId = z
+  .string()
+  .toUpperCase()
+  .regex(/^([A-Z\d]{10})?$/, "must be 10 letters and digits");
 
 const SETTINGS = {
   port: ["PORT", whole(0, 65535), "3000", "Port to listen on"],
@@ -32,16 +63,31 @@ const SETTINGS = {
   storageMb: ["STORAGE_MB", whole(1, 1e6), "2048", "Megabytes of matches in all"],
 };
 
-export const settingsHelp = Object.values(SETTINGS)
-  .map(([name, , fallback, about]) => `  ${name.padEnd(14)}${about} (${fallback || "none"})`)
+/** What the server says of itself to chat apps and to phones. */
+const SITE = {
+  publicUrl: ["PUBLIC_URL", origin, "", "Address for chat previews, in place of the request's"],
+  appId: [
+    "APP_ID",
+    appId,
+    "app.livecricketscoring",
+    "Id of the app that opens this server's links",
+  ],
+  androidCerts: ["ANDROID_CERT", fingerprints, "", "SHA-256 of each key that signs that app"],
+  appleTeamId: ["APPLE_TEAM_ID", teamId, "", "Apple team that signs that app"],
+};
+
+export const settingsHelp = Object.values({ ...SETTINGS, ...SITE })
+  .map(([name, , fallback, about]) => `  ${name.padEnd(15)}${about} (${fallback || "none"})`)
   .join("\n");
 
-/** Reads the settings from environment variables, or throws with the one that is wrong. */
-export function readSettings(env) {
-  const values = Object.entries(SETTINGS).map(([key, [name, schema, fallback]]) => {
+function read(settings, env) {
+  const values = Object.entries(settings).map(([key, [name, schema, fallback]]) => {
     const { data, error } = schema.safeParse(env[name]?.trim() || fallback);
     if (error) throw new Error(`${name} ${error.issues[0].message}, not "${env[name]}".`);
     return [key, data];
   });
   return Object.fromEntries(values);
 }
+
+/** Reads the settings from environment variables, or throws with the one that is wrong. */
+export const readSettings = (env) => ({ ...read(SETTINGS, env), site: read(SITE, env) });

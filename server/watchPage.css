@@ -116,6 +116,24 @@
 #served-score .result ~ .caption {
   margin-top: 4px;
 }
+/* In a browser too old for the app, this is all there is. See public/index.html. */
+.too-old #served-score {
+  position: static;
+}
+.too-old #served-score .status,
+#served-score .renew {
+  display: none;
+}
+.too-old #served-score header {
+  padding: 16px 16px 0;
+}
+.too-old #served-score .panel,
+.too-old #served-score a {
+  border: 1px solid;
+}
+.too-old #served-score .renew {
+  display: grid;
+}
 @media (min-width: 35em) {
   #served-score section {
     width: 47%;

@@ -96,9 +96,18 @@ const coverMarkup = (board) => `<div id="served-score"><main>
 <header><h1>Live View</h1>${text("caption", `Code ${board.code}`)}</header>
 <section>${text("status", "Connecting…")}
 ${board.nextCode ? `<a href="${watchPath(board.nextCode)}">Watch the next match</a>` : ""}
-<div class="panel">${scoreMarkup(board).join("")}</div></section></main></div>`;
+<div class="panel">${scoreMarkup(board).join("")}</div>
+<a class="renew" href="">Get the latest score</a></section></main></div>`;
 
-function previewTags(board) {
+// WhatsApp wants a whole address, and an image at least 300 px wide and under 600 KB.
+const linkTags = (origin, code) => ({
+  url: origin + watchPath(code),
+  image: `${origin}/icons/512.png`,
+  "image:width": "512",
+  "image:height": "512",
+});
+
+function previewTags(board, origin) {
   const about = board.result
     ? totalsText(board)
     : `Follow ${fixtureText(board.teams)} ball by ball.`;
@@ -107,6 +116,7 @@ function previewTags(board) {
     description: about,
     type: "website",
     site_name: "Live Cricket Scoring",
+    ...(origin && linkTags(origin, board.code)),
   };
   return Object.entries(tags)
     .map(([name, content]) => `<meta property="og:${name}" content="${asText(content)}">`)
@@ -114,13 +124,13 @@ function previewTags(board) {
     .join("");
 }
 
-/** Takes the app's page and what a read of the code returned. */
-export function watchPage(page, { json, ageMs }) {
+/** Takes the app's page, what a read of the code returned, and the server's address if known. */
+export function watchPage(page, { json, ageMs }, origin) {
   const board = json && totalsIn(json);
   if (!board) return page;
   // With no "<" in it, nothing in a snapshot can end the script.
   const served = `{"ageMs":${ageMs},"data":${json.replaceAll("<", "\\u003c")}}`;
-  const head = `<title>${asText(headlineOf(board))}</title>${previewTags(board)}<style>${STYLE}</style>`;
+  const head = `<title>${asText(headlineOf(board))}</title>${previewTags(board, origin)}<style>${STYLE}</style>`;
   // Outside #root, which React empties long before it has anything to show.
   const body = `${coverMarkup(board)}<script type="application/json" id="served-snapshot">${served}</script>`;
   // Functions, so that a "$&" in a name is not a pattern.

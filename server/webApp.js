@@ -1,12 +1,13 @@
 import { hash } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
-import { promisify } from "node:util";
-import { gzip } from "node:zlib";
 import helmet from "@fastify/helmet";
 import fastifyStatic from "@fastify/static";
 import { readCode } from "../core/live/code.js";
 import { toHeaders } from "../core/live/headers.js";
+import { appLinks } from "./appLinks.js";
+import { gzippedFor } from "./gzip.js";
+import { ORIGIN } from "./settings.js";
 import { watchPage } from "./watchPage.js";
 
 const HASHED_NAME = /[.-][0-9a-f]{32}\b/;
@@ -44,8 +45,15 @@ function headersFor(page) {
   };
 }
 
+/** Where the request was sent, or null. The page is never cached, so a lie reaches only its teller. */
+function originOf(headers) {
+  const scheme = /^https\b/i.test(headers["x-forwarded-proto"]) ? "https" : "http";
+  const origin = `${scheme}://${headers.host ?? ""}`;
+  return ORIGIN.test(origin) ? origin : null;
+}
+
 /** The web build. The app's own addresses all get its one page. */
-export async function webApp(app, { root, registry }) {
+export async function webApp(app, { root, registry, site }) {
   const readPage = () => readFile(join(root, "index.html"), "utf8");
   await app.register(helmet, headersFor(await readPage()));
   await app.register(fastifyStatic, { root, preCompressed: true, cacheControl: false });
@@ -56,6 +64,7 @@ export async function webApp(app, { root, registry }) {
     const lasting = !isPage && reply.statusCode < 400 && HASHED_NAME.test(path);
     reply.header("cache-control", lasting ? "public, max-age=31536000, immutable" : "no-cache");
   });
+  app.register(appLinks, site);
   for (const path of APP_ROUTES.flatMap((start) => [start, `${start}/*`]).concat("/watch")) {
     app.get(path, (_request, reply) => reply.sendFile("index.html"));
   }
@@ -63,13 +72,11 @@ export async function webApp(app, { root, registry }) {
   app.get("/watch/*", async ({ address, params, headers }, reply) => {
     const { value: code } = readCode(params["*"].split("/")[0]);
     const found = code ? registry.read(address, code) : {};
-    const page = watchPage(await readPage(), found);
+    const page = watchPage(await readPage(), found, site.publicUrl || originOf(headers));
     if (found.status === 429) reply.code(429).headers(toHeaders(found));
     reply
       .type("text/html; charset=utf-8")
       .headers({ "cache-control": "no-store", "x-robots-tag": "noindex" });
-    if (!/\bgzip\b(?!;q=0(?!\.0*[1-9]))/.test(headers["accept-encoding"])) return page;
-    reply.header("content-encoding", "gzip");
-    return promisify(gzip)(page);
+    return gzippedFor(reply, page);
   });
 }
