@@ -1,11 +1,12 @@
 import { getPathFromState } from "@react-navigation/native";
 import { createURL } from "expo-linking";
+import { SERVER_URL } from "../config/serverUrl.js";
 
 const tabs = { Batting: "batting", Bowling: "bowling", Summary: "summary", Balls: "balls" };
 
 /** Each screen's address. server/webApp.js answers the same ones with the app's page. */
 export const linking = {
-  prefixes: [createURL("/")],
+  prefixes: [createURL("/"), SERVER_URL].filter(Boolean),
   // A hand-over key rides in the fragment, so that a reload never sends it to the server.
   getPathFromState: (...route) =>
     getPathFromState(...route).replace(/^(\/score\/\w+)\?key=/, "$1#"),
