@@ -2,7 +2,7 @@ import "./src/theme/global.css";
 import { Platform } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { Boundary, TapShield } from "./src/components/index.js";
+import { Boundary, TapShield, useAboveKeyboard } from "./src/components/index.js";
 import { ServicesProvider } from "./src/context/ServicesContext.js";
 import RootStack from "./src/navigation/RootStack.js";
 
@@ -11,6 +11,7 @@ const ROOT = { flex: 1, ...Platform.select({ native: { direction: "ltr" } }) };
 
 /** Props: services, to stand in for the real ones in tests. */
 export default function App({ services }) {
+  useAboveKeyboard();
   return (
     <GestureHandlerRootView style={ROOT}>
       <SafeAreaProvider>

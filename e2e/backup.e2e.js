@@ -14,7 +14,7 @@ scenario("a backup brings matches, series and teams to another device, once", as
   const old = await open({ path: "/settings", stored });
   await old.tap("Teams and people", "Forget Lions", "Forget", "Back");
   const { name, buffer } = await savedFile(old);
-  assert.match(name, /^Cricket-backup-\d{4}-\d\d-\d\d-\d{4}\.json$/);
+  assert.match(name, /^Cricket-backup-\d{4}-\d\d-\d\d-\d{4}\.txt$/);
   await sees(old.page, /^The backup holds 3 matches/);
 
   const fresh = await open({ path: "/settings", colorScheme: "dark" });

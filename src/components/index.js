@@ -25,4 +25,5 @@ export { default as Tappable } from "./Tappable.js";
 export { default as TapShield, raiseTapShield } from "./TapShield.js";
 export { default as TeamBadge, TEAM_BADGE_SIZE } from "./TeamBadge.js";
 export { default as Toggle } from "./Toggle.js";
+export { useAboveKeyboard } from "./useAboveKeyboard";
 export { useTextScale } from "./useTextScale";

@@ -1,27 +1,43 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 
-const entryIndex = () => window.navigation?.currentEntry.index;
+// Each entry of the history says how many of the app's lie under it. Only the newest Safari has the
+// Navigation API, which could tell, and the navigator overwrites an entry's state with its own.
+const depth = () => history.state?.depth ?? 0;
+const { pushState, replaceState, go } = History.prototype;
 
+/** The depth that the app is at, or has asked to go to. */
+let intended = depth();
 let claim = null;
-let returningTo = null;
+let isReturning = false;
+
+function write(method, newDepth, state, ...rest) {
+  method.call(history, { ...state, depth: newDepth }, ...rest);
+  intended = newDepth;
+}
+history.pushState = (...entry) => write(pushState, depth() + 1, ...entry);
+history.replaceState = (...entry) => write(replaceState, depth(), ...entry);
+history.go = (steps = 0) => {
+  intended += steps;
+  go.call(history, steps);
+};
 
 // Added as the app loads, so that it runs before the navigator's listener and can silence it.
 window.addEventListener("popstate", (event) => {
-  const returned = returningTo === location.href;
-  returningTo = null;
-  if (returned) event.stopImmediatePropagation();
-  else if (claim) {
-    event.stopImmediatePropagation();
-    returningTo = claim.address;
-    history.go(claim.index - entryIndex() || 1);
+  const hasReturned = isReturning && depth() === intended;
+  isReturning = Boolean(claim) && depth() !== intended;
+  if (hasReturned || isReturning) event.stopImmediatePropagation();
+  if (isReturning) {
+    go.call(history, intended - depth());
     claim.onBack();
+  } else {
+    intended = depth();
   }
 });
 
 /** From the page that a visit began on, Back would leave the app unheard. This puts Home under it. */
 function ensureEntryBelow() {
-  if (!window.navigation || window.navigation.entries()[entryIndex() - 1]?.sameDocument) return;
+  if (intended > 0) return;
   const [state, address] = [history.state, location.href];
   history.replaceState(null, "", "/");
   history.pushState(state, "", address);
@@ -34,7 +50,7 @@ export function useBrowserBack(onBack) {
   useEffect(() => {
     if (!focused) return;
     ensureEntryBelow();
-    const own = { address: location.href, index: entryIndex(), onBack: () => goBack() };
+    const own = { onBack: () => goBack() };
     claim = own;
     return () => {
       if (claim === own) claim = null;

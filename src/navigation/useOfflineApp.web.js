@@ -20,6 +20,9 @@ async function keepUpToDate(mayReload) {
   registration.waiting.postMessage("activate-if-alone");
 }
 
+/** Plain http has no worker to keep these, and they must be here before the network goes. */
+const loadLibraries = () => Promise.allSettled([import("fflate"), import("html2canvas")]);
+
 /**
  * Returns a function to call with each screen's name as it is reached. It fetches the rest of the
  * app for use offline, unless the visitor only watches, and takes up a new release on Home.
@@ -33,7 +36,7 @@ export function useOfflineApp() {
 function reach(screen, mayReload) {
   currentScreen = screen;
   if (screen === "LiveView") return;
-  loadScorerScreens();
+  loadScorerScreens().then(loadLibraries);
   // It fails with no network, and the next screen tries again.
   if (workers) keepUpToDate(mayReload).catch(() => {});
 }
