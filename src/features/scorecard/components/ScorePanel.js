@@ -17,6 +17,8 @@ const ACROSS = {
   besideScore: 112,
   teams: "",
   line: "flex-row flex-wrap items-center justify-between gap-x-2",
+  // Where the served page puts it, which cannot know how tall the rest of the line is.
+  score: "self-start",
   aside: "grow items-end",
   chase: "justify-between",
 };
@@ -82,7 +84,7 @@ export default function ScorePanel({ board, size = "usual", namesRival = false, 
         )}
       </View>
       <View className={at.line}>
-        <Label testID="score" variant={variantFor(score, text.score, room)}>
+        <Label testID="score" variant={variantFor(score, text.score, room)} className={at.score}>
           {score}
         </Label>
         <View className={at.aside}>
