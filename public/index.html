@@ -16,6 +16,11 @@
         if (theme === "light" || theme === "dark") document.documentElement.classList.add(theme);
       } catch {}
     </script>
+    <script>
+      // Written for any browser. These two came with the oldest browsers that the app serves.
+      if (!window.CSSLayerBlockRule || ![].findLast)
+        document.documentElement.className += " too-old";
+    </script>
     <style>
       html,
       body,
@@ -40,10 +45,34 @@
       #root {
         display: flex;
       }
+      /* An old browser has none of the app's styles, and so only its own colours. */
+      #too-old,
+      .too-old #root {
+        display: none;
+      }
+      .too-old body {
+        height: auto;
+        margin: 0;
+        overflow: auto;
+      }
+      .too-old #too-old {
+        display: block;
+        max-width: 30em;
+        padding: 0 16px;
+        font: 1rem/1.4 sans-serif;
+      }
+      #too-old h1 {
+        font-size: 1.25rem;
+      }
     </style>
   </head>
   <body>
     <noscript>Live Cricket Scoring needs JavaScript.</noscript>
     <div id="root"></div>
+    <div id="too-old" role="alert">
+      <h1>This browser is too old</h1>
+      <p>To score or follow live, update it or use another phone.</p>
+      <p>You need Chrome 99, Firefox 104, iOS 15.4 or newer.</p>
+    </div>
   </body>
 </html>

@@ -1,15 +1,11 @@
-import { existsSync } from "node:fs";
-import { delimiter, join } from "node:path";
 import { chromium } from "playwright-core";
 import { writeMatch } from "../../core/record/matchText.js";
+import { findProgram } from "./programs.js";
 
 const NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 function findChromium() {
-  const onPath = process.env.PATH.split(delimiter).flatMap((dir) =>
-    NAMES.map((name) => join(dir, name))
-  );
-  const found = process.env.CHROMIUM ?? onPath.find(existsSync);
+  const found = process.env.CHROMIUM ?? findProgram(...NAMES);
   if (!found) throw new Error("Install Chromium, or set CHROMIUM to its path.");
   return found;
 }

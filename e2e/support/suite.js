@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
 import { startServer } from "../../testing/serverProcess.js";
 import { launchBrowser, newPhone } from "./browser.js";
+import { ageBrowser } from "./oldestBrowsers.js";
 import { scorerOn } from "./scorer.js";
 
 // The browser's own reports of a request that failed, which tests of being offline cause on purpose.
@@ -18,7 +19,7 @@ after(() => Promise.all([browser?.close(), sharedServer?.stop()]));
 
 /**
  * A test that gets `open({ path, server, …context options })`, which opens the app on a new phone.
- * Any warning or error in a console fails it.
+ * Any warning or error in a console fails it. Pages have only the JavaScript of the oldest browsers.
  */
 export function scenario(name, run) {
   test(name, { timeout: 300_000 }, async (t) => {
@@ -26,6 +27,7 @@ export function scenario(name, run) {
     async function open({ path = "/", server = sharedServer, ...options } = {}) {
       const context = await newPhone(browser, server.url, options);
       t.after(() => context.close());
+      await ageBrowser(context);
       context.on("weberror", (error) => complaints.push(error.error().stack));
       context.on("console", (message) => {
         const loud = ["warning", "error"].includes(message.type());

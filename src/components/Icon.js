@@ -2,6 +2,9 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import { Text, View } from "react-native";
 import { TEXT_TONES } from "../theme/text.js";
 
+// Not a class, whose `rotate` property the oldest browsers lack.
+const SEAM = { transform: [{ rotate: "-45deg" }] };
+
 function Glyph({ name, size, tone }) {
   return (
     <Text
@@ -27,7 +30,7 @@ export default function Icon({ name, size = 22, tone = "ink" }) {
   return (
     <View>
       <Glyph name="ellipse-outline" size={size} tone={tone} />
-      <View className="absolute inset-0 -rotate-45 items-center justify-center">
+      <View className="absolute inset-0 items-center justify-center" style={SEAM}>
         <Glyph name="reorder-two-outline" size={size} tone={tone} />
       </View>
     </View>
