@@ -90,7 +90,7 @@ module.exports = [
         {
           patterns: [
             {
-              regex: "^(?!\\.|zod$|crc-32$|@noble/hashes/|dequal$|diff/|unicode-segmenter/)",
+              regex: "^(?!\\.|valibot$|crc-32$|@noble/hashes/|dequal$|diff/|unicode-segmenter/)",
               message: "The core is plain JavaScript.",
             },
           ],

@@ -5,7 +5,6 @@ const { withUniwindConfig } = require("uniwind/metro");
 
 // Metro bundles all that a library's index names. A viewer need not download these unused parts.
 const LEFT_OUT_ON_THE_WEB = [
-  /\/zod\/v4\/(locales\/index|core\/(compile|serialize)|classic\/(deserialize|from-json-schema))\.js$/,
   /\/react-native-gesture-handler\/.*\/web_hammer\//,
   /\/react-native-gesture-handler\/.*\/components\/(DrawerLayout|Pressable|Swipeable|touchables)\b/,
 ];

@@ -1,5 +1,5 @@
 import { WebSocket, WebSocketServer } from "ws";
-import { z } from "zod";
+import * as v from "valibot";
 import { CODE_PATTERN } from "../core/live/code.js";
 import { messageFor } from "../core/live/messages.js";
 import { createOpenLimit } from "./allowance.js";
@@ -10,13 +10,13 @@ const MESSAGES_A_HEARTBEAT = 200;
 // Reading a pong costs the server more than sending a ball, and a dead socket costs it little.
 const HEARTBEATS_A_PING = 3;
 
-const subscription = z.object({ type: z.literal("subscribe"), code: z.string() });
+const subscription = v.object({ type: v.literal("subscribe"), code: v.string() });
 
 const MALFORMED = plainFrame(messageFor({ status: 400 }));
 
 function codeIn(message) {
   try {
-    return subscription.parse(JSON.parse(message)).code;
+    return v.parse(subscription, JSON.parse(message)).code;
   } catch {
     return null;
   }

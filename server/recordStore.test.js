@@ -3,7 +3,7 @@ import { copyFileSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
 import Database from "better-sqlite3";
-import { receivedSnapshot } from "../core/live/snapshotSchema.js";
+import { readSnapshot } from "../core/live/snapshotSchema.js";
 import { readMatch } from "../core/record/matchText.js";
 import { TOKEN, onDisk, serveFor } from "../testing/liveServer.js";
 import { scratchFolder } from "../testing/serverProcess.js";
@@ -26,7 +26,7 @@ test("a database of schema 1 opens whole", () => {
   const { json, changedAt } = openRecordStore(folderWithSchema(1), () => WRITTEN).get("ABC234");
   assert.equal(changedAt, WRITTEN);
   assert.deepEqual(
-    receivedSnapshot.parse(JSON.parse(json)).innings.map(({ runs }) => runs),
+    readSnapshot(JSON.parse(json)).innings.map(({ runs }) => runs),
     [26, 5]
   );
 });

@@ -1,5 +1,6 @@
 import proxyAddr from "@fastify/proxy-addr";
-import { z } from "zod";
+import * as v from "valibot";
+import { checked } from "../core/schemas.js";
 
 function isProxyList(list) {
   try {
@@ -11,49 +12,58 @@ function isProxyList(list) {
 
 const whole = (min, max) => {
   const error = `must be a whole number from ${min} to ${max}`;
-  return z.coerce.number(error).int(error).min(min, error).max(max, error);
+  const isInRange = (value) => Number.isInteger(value) && value >= min && value <= max;
+  return v.pipe(v.string(), v.transform(Number), v.check(isInRange, error));
 };
 
-const list = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
+const list = v.pipe(
+  v.string(),
+  v.transform((text) => text.split(/[\s,]+/).filter(Boolean))
+);
 
-const proxies = list.refine(
-  isProxyList,
-  "must list addresses, ranges such as 10.0.0.0/8, or loopback"
+const proxies = v.pipe(
+  list,
+  v.check(isProxyList, "must list addresses, ranges such as 10.0.0.0/8, or loopback")
 );
 
 /** A scheme, a host and perhaps a port, with nothing that could end an attribute or add a path. */
 export const ORIGIN = /^https?:\/\/([a-z\d.-]+|\[[a-f\d:.]+\])(:\d{1,5})?$/i;
 
-const origin = z
-  .string()
-  .transform((text) => text.replace(/\/+$/, ""))
-  .refine(
+const origin = v.pipe(
+  v.string(),
+  v.transform((text) => text.replace(/\/+$/, "")),
+  v.check(
     (text) => !text || ORIGIN.test(text),
     "must be an address with no path, such as https://cricket.example.com"
-  );
+  )
+);
 
-const appId = z
-  .string()
-  .regex(/^[a-z]\w*(\.[a-z]\w*)+$/i, "must be the app's id, such as com.example.cricket");
+const appId = v.pipe(
+  v.string(),
+  v.regex(/^[a-z]\w*(\.[a-z]\w*)+$/i, "must be the app's id, such as com.example.cricket")
+);
 
 // keytool writes a fingerprint with colons, and apksigner without.
-const fingerprints = list
-  .transform((each) => each.map((text) => text.replaceAll(":", "").toUpperCase()))
-  .refine(
+const fingerprints = v.pipe(
+  list,
+  v.transform((each) => each.map((text) => text.replaceAll(":", "").toUpperCase())),
+  v.check(
     (each) => each.every((digits) => /^[\dA-F]{64}$/.test(digits)),
     "must list SHA-256 fingerprints, of 32 pairs such as 14:6D:E9"
-  )
-  .transform((each) => each.map((digits) => digits.match(/../g).join(":")));
+  ),
+  v.transform((each) => each.map((digits) => digits.match(/../g).join(":")))
+);
 
-const teamId = z
-  .string()
-  .toUpperCase()
-  .regex(/^([A-Z\d]{10})?$/, "must be 10 letters and digits");
+const teamId = v.pipe(
+  v.string(),
+  v.toUpperCase(),
+  v.regex(/^([A-Z\d]{10})?$/, "must be 10 letters and digits")
+);
 
 const SETTINGS = {
   port: ["PORT", whole(0, 65535), "3000", "Port to listen on"],
-  host: ["HOST", z.string(), "0.0.0.0", "Address to listen on"],
-  dataDir: ["DATA_DIR", z.string(), "./data", "Folder for the database"],
+  host: ["HOST", v.string(), "0.0.0.0", "Address to listen on"],
+  dataDir: ["DATA_DIR", v.string(), "./data", "Folder for the database"],
   trustProxy: ["TRUST_PROXY", proxies, "", "Proxies whose X-Forwarded-For is believed"],
   createLimit: ["CREATE_LIMIT", whole(1, 1e6), "300", "New matches an hour from one address"],
   guessLimit: ["GUESS_LIMIT", whole(1, 1e6), "120", "Unknown codes in 10 minutes from one address"],
@@ -82,9 +92,9 @@ export const settingsHelp = Object.values({ ...SETTINGS, ...SITE })
 
 function read(settings, env) {
   const values = Object.entries(settings).map(([key, [name, schema, fallback]]) => {
-    const { data, error } = schema.safeParse(env[name]?.trim() || fallback);
-    if (error) throw new Error(`${name} ${error.issues[0].message}, not "${env[name]}".`);
-    return [key, data];
+    const { value, issue } = checked(schema, env[name]?.trim() || fallback);
+    if (issue) throw new Error(`${name} ${issue.message}, not "${env[name]}".`);
+    return [key, value];
   });
   return Object.fromEntries(values);
 }

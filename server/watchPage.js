@@ -17,7 +17,7 @@ import {
   targetInForce,
 } from "../core/cricket/index.js";
 import { watchPath } from "../core/live/code.js";
-import { receivedSnapshot } from "../core/live/snapshotSchema.js";
+import { readSnapshot } from "../core/live/snapshotSchema.js";
 import { sideText, totalsText } from "../core/live/totals.js";
 import { isolateRtl } from "../core/text/bidi.js";
 
@@ -51,7 +51,7 @@ function totalsIn(json) {
   };
   const checked = [totals.innings, totals.superOvers, totals.rules];
   if (JSON.stringify(checked).length > MAX_TOTALS_LENGTH) return null;
-  const board = receivedSnapshot.safeParse(totals).data;
+  const board = readSnapshot(totals);
   return board?.state === "abandoned" ? null : board;
 }
 

@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import { scoreboardOf } from "../core/cricket/index.js";
 import { snapshotOf } from "../core/live/snapshot.js";
-import { receivedSnapshot } from "../core/live/snapshotSchema.js";
+import { readSnapshot } from "../core/live/snapshotSchema.js";
 import { NEW_DEVICE_STATE } from "../core/record/deviceState.js";
 import { asStored } from "../tools/asStored.js";
 import { playScript } from "../tools/script.js";
@@ -70,5 +70,5 @@ export const neverShared = (match) => ({ ...match, device: NEW_DEVICE_STATE });
 /** The match's Scoreboard as its scorer has it, and as a viewer receives it. */
 export const bothBoards = (match) => [
   scoreboardOf(match),
-  receivedSnapshot.parse(JSON.parse(JSON.stringify(snapshotOf(match)))),
+  readSnapshot(JSON.parse(JSON.stringify(snapshotOf(match)))),
 ];

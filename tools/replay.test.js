@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { spawnSync } from "node:child_process";
 import { join } from "node:path";
 import { test } from "node:test";
-import { receivedSnapshot } from "../core/live/snapshotSchema.js";
+import { readSnapshot } from "../core/live/snapshotSchema.js";
 
 const CASE = JSON.stringify({
   id: 7,
@@ -23,8 +23,5 @@ test("it answers each line, and names one that it cannot read", () => {
 });
 
 test("--snapshot prints what a viewer takes", () => {
-  assert.equal(
-    receivedSnapshot.parse(JSON.parse(run(CASE, "--snapshot").stdout)).innings[0].runs,
-    4
-  );
+  assert.equal(readSnapshot(JSON.parse(run(CASE, "--snapshot").stdout)).innings[0].runs, 4);
 });

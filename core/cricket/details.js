@@ -1,5 +1,6 @@
 // What a match holds outside its log. Each action returns `{ match }` or `{ refusal }`.
-import { filingSchema, readFiling } from "../series/filing.js";
+import { filingFields, readFiling } from "../series/filing.js";
+import { checked } from "../schemas.js";
 import { comingInnings } from "./effects.js";
 import { readName, readTeamNames } from "./fields.js";
 import { LIMITS, isWithin } from "./limits.js";
@@ -100,9 +101,9 @@ function teams(match, action) {
 
 /** A null `filing` takes the match out of its series. */
 function series(match, action) {
-  const typed = filingSchema.nullable().safeParse(action.filing);
-  if (!typed.success) return refuse("unknown-value");
-  const { value: filing, error } = readFiling(typed.data);
+  const typed = checked(filingFields.filing, action.filing);
+  if (typed.issue) return refuse("unknown-value");
+  const { value: filing, error } = readFiling(typed.value);
   return error ? refuse("bad-name", error) : { match: { ...match, filing } };
 }
 

@@ -172,7 +172,7 @@ function countBall(innings, mark, worth) {
   innings.legalBalls += counted;
   if (bowler === null) return;
 
-  const line = innings.bowlerLine ??= lineIn(innings.bowling, bowler, bowlingLine);
+  const line = (innings.bowlerLine ??= lineIn(innings.bowling, bowler, bowlingLine));
   const charged = mark.byes === null ? worth + mark.runs : worth;
   line.legalBalls += counted;
   line.runs += charged;

@@ -7,7 +7,7 @@ import { cardOf } from "../../testing/cases.js";
 import { asStored } from "../../tools/asStored.js";
 import { readAction, scriptedMatch } from "../../tools/script.js";
 import { snapshotOf } from "../live/snapshot.js";
-import { receivedSnapshot } from "../live/snapshotSchema.js";
+import { readSnapshot } from "../live/snapshotSchema.js";
 import { readMatch, writeMatch } from "../record/matchText.js";
 import {
   act,
@@ -235,5 +235,5 @@ test("saving and loading gives the same match", () =>
 test("a viewer reads the scorer's board from every snapshot", () =>
   afterEveryAction(({ match }) => {
     const sent = JSON.parse(JSON.stringify(snapshotOf(asStored(match))));
-    assert.deepEqual(shownOf(receivedSnapshot.parse(sent)), shownOf(scoreboardOf(match)));
+    assert.deepEqual(shownOf(readSnapshot(sent)), shownOf(scoreboardOf(match)));
   }));

@@ -5,12 +5,12 @@ import { generatedMatch } from "../../testing/generatedMatch.js";
 import { ticksFor, wormOf } from "../cricket/index.js";
 import { isDrawable } from "./drawable.js";
 import { snapshotOf } from "./snapshot.js";
-import { receivedSnapshot } from "./snapshotSchema.js";
+import { readSnapshot } from "./snapshotSchema.js";
 
 const snapshot = snapshotOf(generatedMatch({ overs: 2 }));
 const [card] = snapshot.innings;
 const withCard = (fields) => ({ ...snapshot, innings: [{ ...card, ...fields }] });
-const cardRead = (fields) => receivedSnapshot.parse(withCard(fields)).innings[0];
+const cardRead = (fields) => readSnapshot(withCard(fields)).innings[0];
 const many = (length, item) => Array(length).fill(item);
 const keyed = (length, keyOf, value) =>
   Object.fromEntries(many(length).map((_, index) => [keyOf(index + 1), value]));
@@ -32,7 +32,7 @@ test("a list that no match could fill is not read", () => {
     withCard({ feed: many(100, many(100, "1")), feedDetail: undefined }),
   ];
   assert.deepEqual(
-    tooLong.map((data) => receivedSnapshot.safeParse(data).success),
+    tooLong.map((data) => Boolean(readSnapshot(data))),
     many(tooLong.length, false)
   );
 });
@@ -46,7 +46,7 @@ test("the longest matches are read", () => {
 
 test("a text too long to lay out is cut, but no name that people write", () => {
   const [long, real] = ["ش1 ".repeat(300), "श्री ".repeat(15)];
-  const board = receivedSnapshot.parse({
+  const board = readSnapshot({
     ...withCard({ feed: [[long]], feedDetail: undefined }),
     players: { A1: long, A2: real },
     teams: { A: long, B: real },

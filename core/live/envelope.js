@@ -1,17 +1,21 @@
 // All that the server asks of a snapshot. It relays the rest, so a newer phone works with it.
-import { z } from "zod";
+import * as v from "valibot";
+import { checked, integer } from "../schemas.js";
 import { CODE_PATTERN } from "./code.js";
 
 export const MAX_SNAPSHOT_BYTES = 256 * 1024;
 const MAX_DEPTH = 16;
 
-const id = z.string().min(1).max(64);
+const id = v.pipe(v.string(), v.minLength(1), v.maxLength(64));
 
-const identity = z.object({
+const identity = v.object({
   matchId: id,
-  code: z.string().regex(CODE_PATTERN, "use six characters from A–Z and 2–9, without O and I"),
+  code: v.pipe(
+    v.string(),
+    v.regex(CODE_PATTERN, "use six characters from A–Z and 2–9, without O and I")
+  ),
   // Deleting raises it once more.
-  seq: z.int().min(0).lt(Number.MAX_SAFE_INTEGER),
+  seq: integer({ min: 0, max: Number.MAX_SAFE_INTEGER - 1 }),
   publisherId: id,
 });
 
@@ -23,7 +27,7 @@ export function isDeeperThan(levels, value) {
 
 /** Why the body cannot be relayed as a snapshot, or null if it can. */
 export function envelopeFault(body) {
-  const issue = identity.safeParse(body).error?.issues[0];
-  if (issue) return `${issue.path[0] ?? "body"}: ${issue.message}`;
+  const issue = checked(identity, body).issue;
+  if (issue) return `${issue.path ?? "body"}: ${issue.message}`;
   return isDeeperThan(MAX_DEPTH, body) ? `body: nested more than ${MAX_DEPTH} levels deep` : null;
 }

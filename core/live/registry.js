@@ -1,6 +1,7 @@
 // Who may change a live record, and how. The server and the tests' stand-in both run this.
-import { z } from "zod";
+import * as v from "valibot";
 import { hasPassed, historySchema, latestState } from "../record/history.js";
+import { checked } from "../schemas.js";
 import { CODE_PATTERN } from "./code.js";
 import { MAX_SNAPSHOT_BYTES, envelopeFault } from "./envelope.js";
 import { createHandOver, withoutLogs } from "./handOverRules.js";
@@ -17,17 +18,21 @@ const DELETED = failure(410, "This match was deleted.");
 const TOO_LARGE = failure(413, "The snapshot is too large.");
 
 // What a write can bring beside its snapshot. No viewer ever gets it.
-const scorerPart = z
-  .object({ history: historySchema, match: z.string(), secret: z.string().max(256) })
-  .partial();
+const scorerPart = v.partial(
+  v.object({
+    history: historySchema,
+    match: v.string(),
+    secret: v.pipe(v.string(), v.maxLength(256)),
+  })
+);
 
 /** Splits a body into `{ snapshot, scorer }`, or gives `{ refusal }`. */
 function readBody(body) {
   const fault = envelopeFault(body);
   if (fault) return { refusal: failure(400, fault) };
   const { scorer: given = {}, ...snapshot } = body;
-  const { data: scorer, error } = scorerPart.safeParse(given);
-  if (error) return { refusal: malformed("scorer", error) };
+  const { value: scorer, issue } = checked(scorerPart, given);
+  if (issue) return { refusal: malformed("scorer", issue) };
   // A body within the limit can grow when written out again, as 1e20 does.
   const isTooLarge = JSON.stringify(snapshot).length > MAX_SNAPSHOT_BYTES;
   return isTooLarge ? { refusal: TOO_LARGE } : { snapshot, scorer };

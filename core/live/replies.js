@@ -8,6 +8,6 @@ export const isStrongSecret = (secret) =>
 export const weakSecret = (name) =>
   failure(400, `${name}: use 22 to 256 characters that hold 128 random bits`);
 
-/** For a schema's `error` about one field of a body. */
-export const malformed = (field, { issues: [{ path, message }] }) =>
-  failure(400, `${[field, ...path].join(".")}: ${message}`);
+/** For a schema's `issue` with one field of a body. */
+export const malformed = (field, { path, message }) =>
+  failure(400, `${path ? `${field}.${path}` : field}: ${message}`);

@@ -7,7 +7,7 @@ import { asStored } from "../../tools/asStored.js";
 import { describe, headlineOf } from "../cricket/index.js";
 import { readMatch } from "../record/matchText.js";
 import { erased, snapshotOf } from "./snapshot.js";
-import { receivedSnapshot } from "./snapshotSchema.js";
+import { readSnapshot } from "./snapshotSchema.js";
 
 const match = generatedMatch({ overs: 20 });
 const snapshot = snapshotOf(match);
@@ -52,7 +52,7 @@ test("a Ball record tells the delivery in full", () => {
 });
 
 test("a viewer takes a deleted match and a later release's fields, but nothing malformed", () => {
-  const takes = (data) => receivedSnapshot.safeParse(data).success;
+  const takes = (data) => Boolean(readSnapshot(data));
   assert.ok(takes(erased(snapshot)));
   assert.ok(takes({ ...snapshot, weather: "fine" }));
   const [first] = snapshot.innings;
@@ -91,7 +91,7 @@ test("every field of release 1.0.0 keeps its value", () => {
 
 test("a snapshot of release 1.0.0 still shows, with its overs' scores", () => {
   const shown = (data) => {
-    const board = receivedSnapshot.parse(data);
+    const board = readSnapshot(data);
     const overs = board.innings.flatMap(({ overByOver }) => overByOver);
     return [
       headlineOf(board),
@@ -105,7 +105,7 @@ test("a snapshot of release 1.0.0 still shows, with its overs' scores", () => {
 test("a later release's marks and rules reach the viewer as plain text", () => {
   const [first] = snapshot.innings;
   const innings = [{ ...first, feed: [["drinks"]], feedDetail: [[0, 0, 0, "", "more"]] }];
-  const board = receivedSnapshot.parse({ ...snapshot, innings, rules: { powerplay: 2 } });
+  const board = readSnapshot({ ...snapshot, innings, rules: { powerplay: 2 } });
   assert.deepEqual(
     [describe(board.innings[0].overByOver[0].marks[0]), board.unknownRules],
     ["drinks", ["powerplay: 2"]]

@@ -1,8 +1,9 @@
 // What a viewer makes of a snapshot, from this release, an earlier one or a later one.
-import { z } from "zod";
+import * as v from "valibot";
 import { DEFAULT_RULES, takesRule } from "../cricket/rules.js";
 import { MODES, TOSS_CHOICES } from "../cricket/setup.js";
 import { PLACE_ID, TEAMS, byTeam, otherTeam, teamOf } from "../cricket/sides.js";
+import { checked, count, integer } from "../schemas.js";
 import { CODE_PATTERN } from "./code.js";
 import { cutShort, isDrawable } from "./drawable.js";
 import { readFeed } from "./feed.js";
@@ -11,92 +12,96 @@ import { SNAPSHOT_FORMAT } from "./snapshot.js";
 // A later time is no date, and would throw when shown.
 const LAST_DATE = 8.64e15;
 
-const count = z.int().min(0);
-const runs = z.int();
-const id = z.string().min(1).max(64);
-const code = z.string().regex(CODE_PATTERN);
-const team = z.enum(TEAMS);
-const player = z.string().regex(PLACE_ID);
-const anyone = player.nullable();
-const text = z.string().transform(cutShort);
+const runs = integer();
+const id = v.pipe(v.string(), v.minLength(1), v.maxLength(64));
+const code = v.pipe(v.string(), v.regex(CODE_PATTERN));
+const team = v.picklist(TEAMS);
+const player = v.pipe(v.string(), v.regex(PLACE_ID));
+const anyone = v.nullable(player);
+const text = v.pipe(v.string(), v.transform(cutShort));
 
 const identity = { matchId: id, code, seq: count, publisherId: id };
 
 // Whatever is optional, or has a default, is missing from the snapshots of release 1.0.0.
-const card = z
-  .object({
+const card = v.pipe(
+  v.object({
     team,
     overs: count,
-    ballsPerOver: z.int().min(1).default(6),
-    target: runs.nullable().optional(),
-    closed: z.boolean(),
+    ballsPerOver: v.optional(integer({ min: 1 }), 6),
+    target: v.optional(v.nullable(runs)),
+    closed: v.boolean(),
     runs,
     wickets: count,
     legalBalls: count,
-    deducted: count.default(0),
-    bonus: count.default(0),
-    extras: z
-      .object({ wides: count, noBalls: count, byes: count, legByes: count, penalty: runs })
-      .catchall(runs),
-    fall: z.array(z.object({ id: anyone, runs, legalBalls: count })),
-    batting: z.array(
-      z.object({
+    deducted: v.optional(count, 0),
+    bonus: v.optional(count, 0),
+    extras: v.objectWithRest(
+      { wides: count, noBalls: count, byes: count, legByes: count, penalty: runs },
+      runs
+    ),
+    fall: v.array(v.object({ id: anyone, runs, legalBalls: count })),
+    batting: v.array(
+      v.object({
         id: player,
         runs: count,
         balls: count,
         fours: count,
         sixes: count,
-        out: text.nullable(),
+        out: v.nullable(text),
         by: anyone,
-        fielder: anyone.or(z.literal("sub")).default(null),
-        outs: count.default(0),
-        retired: text.nullable().default(null),
+        fielder: v.optional(v.union([anyone, v.literal("sub")]), null),
+        outs: v.optional(count, 0),
+        retired: v.optional(v.nullable(text), null),
       })
     ),
-    bowling: z.array(
-      z.object({ id: player, legalBalls: count, maidens: count, runs: count, wickets: count })
+    bowling: v.array(
+      v.object({ id: player, legalBalls: count, maidens: count, runs: count, wickets: count })
     ),
-    partnerships: z
-      .array(z.object({ batters: z.array(player), runs, balls: count, wickets: count }))
-      .default([]),
-    feed: z.array(z.array(text)),
-    feedDetail: z.array(z.tuple([runs, runs, count, z.string()], z.unknown())).optional(),
-  })
-  .refine(({ feed, feedDetail = feed }) => feed.length === feedDetail.length);
+    partnerships: v.optional(
+      v.array(v.object({ batters: v.array(player), runs, balls: count, wickets: count })),
+      []
+    ),
+    feed: v.array(v.array(text)),
+    feedDetail: v.optional(v.array(v.tupleWithRest([runs, runs, count, v.string()], v.unknown()))),
+  }),
+  v.check(({ feed, feedDetail = feed }) => feed.length === feedDetail.length)
+);
 
-const snapshot = z.object({
+const snapshot = v.object({
   ...identity,
-  format: z.literal(SNAPSHOT_FORMAT).optional(),
-  updatedAt: z.iso.datetime(),
-  nextCode: code.optional(),
-  seriesCode: code.optional(),
-  state: z.enum(["setup", "live", "break", "completed", "abandoned"]),
-  mode: z.enum(MODES),
-  teams: z.object(byTeam(() => text)),
-  rules: z.record(z.string(), z.unknown()).default({}),
-  sides: z.object(byTeam(() => z.array(player))).optional(),
-  players: z.record(player, text),
+  format: v.optional(v.literal(SNAPSHOT_FORMAT)),
+  updatedAt: v.pipe(v.string(), v.isoTimestamp()),
+  nextCode: v.optional(code),
+  seriesCode: v.optional(code),
+  state: v.picklist(["setup", "live", "break", "completed", "abandoned"]),
+  mode: v.picklist(MODES),
+  teams: v.object(byTeam(() => text)),
+  rules: v.optional(v.record(v.string(), v.unknown()), {}),
+  sides: v.optional(v.object(byTeam(() => v.array(player)))),
+  players: v.record(player, text),
   tossWinner: team,
-  tossChoice: z.enum(TOSS_CHOICES),
+  tossChoice: v.picklist(TOSS_CHOICES),
   overs: count,
-  target: runs.nullable(),
-  coming: z
-    .object({ number: count, team, overs: count, target: runs.nullable() })
-    .nullable()
-    .optional(),
-  result: z.string().max(1000).nullable(),
-  winner: team.nullable().default(null),
-  playerOfTheMatch: z.object({ id: player, name: text, figures: text }).nullable().catch(null),
-  createdAt: count.max(LAST_DATE).nullable().catch(null),
-  series: text.nullable().catch(null),
-  round: text.nullable().catch(null),
+  target: v.nullable(runs),
+  coming: v.optional(
+    v.nullable(v.object({ number: count, team, overs: count, target: v.nullable(runs) }))
+  ),
+  result: v.nullable(v.pipe(v.string(), v.maxLength(1000))),
+  winner: v.optional(v.nullable(team), null),
+  playerOfTheMatch: v.fallback(
+    v.nullable(v.object({ id: player, name: text, figures: text })),
+    null
+  ),
+  createdAt: v.fallback(v.nullable(v.pipe(count, v.maxValue(LAST_DATE))), null),
+  series: v.fallback(v.nullable(text), null),
+  round: v.fallback(v.nullable(text), null),
   striker: anyone,
   nonStriker: anyone,
   bowler: anyone,
-  freeHit: z.boolean(),
-  double: z.enum(["ball", "over"]).nullable().catch(null),
-  innings: z.array(card).max(2),
-  superOvers: z.array(card).default([]),
+  freeHit: v.boolean(),
+  double: v.fallback(v.nullable(v.picklist(["ball", "over"])), null),
+  innings: v.pipe(v.array(card), v.maxLength(2)),
+  superOvers: v.optional(v.array(card), []),
 });
 
 function boardOf(data) {
@@ -125,12 +130,16 @@ function boardOf(data) {
   };
 }
 
-const erasedSnapshot = z.strictObject({ ...identity, state: z.literal("abandoned") });
+const erasedSnapshot = v.strictObject({ ...identity, state: v.literal("abandoned") });
+
+const received = v.pipe(
+  v.custom(isDrawable),
+  v.union([v.pipe(snapshot, v.transform(boardOf)), erasedSnapshot])
+);
 
 /**
- * Gives the snapshot's identity with its Scoreboard, or what is left of a deleted match. Unknown
- * fields are dropped, and rules from a later release are listed as text in `unknownRules`.
+ * Gives the snapshot's identity with its Scoreboard, or what is left of a deleted match, or
+ * nothing if it cannot be read. Unknown fields are dropped, and rules from a later release are listed
+ * as text in `unknownRules`.
  */
-export const receivedSnapshot = z
-  .custom(isDrawable)
-  .pipe(z.union([snapshot.transform(boardOf), erasedSnapshot]));
+export const readSnapshot = (data) => checked(received, data).value;

@@ -1,13 +1,13 @@
 // What a user has said by hand about who is who. An edit changes no match, and can be taken back.
-import { z } from "zod";
+import * as v from "valibot";
 
-const ids = z.array(z.string()).min(1);
+const ids = v.pipe(v.array(v.string()), v.minLength(1));
 const edit = (kind, fields) =>
-  z.object({
-    id: z.string(),
-    kind: z.literal(kind),
-    names: z.array(z.string()),
-    takenBack: z.boolean(),
+  v.object({
+    id: v.string(),
+    kind: v.literal(kind),
+    names: v.array(v.string()),
+    takenBack: v.boolean(),
     ...fields,
   });
 
@@ -19,14 +19,14 @@ const edit = (kind, fields) =>
  *   the one with the ids `kept`
  * - rename: the person with these `ids` is shown as the second name in place of the first
  */
-export const editsSchema = z.array(
-  z.discriminatedUnion("kind", [
+export const editsSchema = v.array(
+  v.variant("kind", [
     edit("join", { ids }),
-    edit("apart", { groups: z.array(ids) }),
+    edit("apart", { groups: v.array(ids) }),
     edit("split", {
       kept: ids,
-      to: z.string(),
-      places: z.array(z.tuple([z.string(), z.string(), z.string()])),
+      to: v.string(),
+      places: v.array(v.strictTuple([v.string(), v.string(), v.string()])),
     }),
     edit("rename", { ids }),
   ])

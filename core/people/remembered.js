@@ -1,13 +1,14 @@
 // The teams, people and last rules that a device knows. They are worked out from its matches, so a
 // corrected, deleted or imported match changes them. Only what was forgotten is stored.
-import { z } from "zod";
+import * as v from "valibot";
 import { nameKey } from "../cricket/fields.js";
 import { DEFAULT_RULES } from "../cricket/rules.js";
 import { TEAMS, teamOf } from "../cricket/sides.js";
+import { count } from "../schemas.js";
 import { teamKey } from "./keys.js";
 
 /** When each was forgotten, by its `key`. A match made after that brings it back. */
-export const forgottenSchema = z.record(z.string().regex(/^(team|person):/), z.int().min(0));
+export const forgottenSchema = v.record(v.pipe(v.string(), v.regex(/^(team|person):/)), count);
 
 export const mergeForgotten = (one, other) => ({
   ...one,

@@ -1,6 +1,7 @@
 // Matches as a file that any device can open. See docs/backup.md.
 import CRC32 from "crc-32";
-import { z } from "zod";
+import * as v from "valibot";
+import { integer } from "../schemas.js";
 import { withOldVersions } from "./format2.js";
 import { readMatch, writeCopy } from "./matchText.js";
 
@@ -13,35 +14,37 @@ export const MOST_BACKUP_BYTES = 50_000_000;
 const checksumOf = ({ copies, companions }) =>
   copies.reduce((sum, text) => CRC32.str(text, sum), CRC32.str(JSON.stringify(companions))) >>> 0;
 
-const format2 = z
-  .object({
-    format: z.literal(FORMAT),
-    checksum: z.int(),
-    companions: z.record(z.string(), z.unknown()),
-    copies: z.array(z.string()),
-  })
-  .refine((file) => file.checksum === checksumOf(file))
-  .transform(({ companions, copies }) => ({
+const format2 = v.pipe(
+  v.object({
+    format: v.literal(FORMAT),
+    checksum: integer(),
+    companions: v.record(v.string(), v.unknown()),
+    copies: v.array(v.string()),
+  }),
+  v.check((file) => file.checksum === checksumOf(file)),
+  v.transform(({ companions, copies }) => ({
     companions,
     copies: copies.map((text) => ({ text })),
-  }));
+  }))
+);
 
-const format1 = z
-  .object({
-    format: z.literal(1),
-    forgotten: z.unknown(),
-    copies: z.array(z.object({ versions: z.array(z.int()), text: z.string() })),
-  })
-  .transform(({ forgotten, copies }) => ({ companions: { forgotten }, copies }));
+const format1 = v.pipe(
+  v.object({
+    format: v.literal(1),
+    forgotten: v.unknown(),
+    copies: v.array(v.object({ versions: v.array(integer()), text: v.string() })),
+  }),
+  v.transform(({ forgotten, copies }) => ({ companions: { forgotten }, copies }))
+);
 
 // An id becomes part of a storage key and an address, and a time is drawn as a date.
-const time = z.int().max(2 ** 48 - 1);
-const identity = z.object({ id: z.guid(), createdAt: time, updatedAt: time });
+const time = integer({ max: 2 ** 48 - 1 });
+const identity = v.object({ id: v.pipe(v.string(), v.uuid()), createdAt: time, updatedAt: time });
 
 /** What `readMatch` gives, for a copy that has come from elsewhere. */
 export function readCopy({ text, versions = [] }) {
   const read = readMatch(text);
-  if (!identity.safeParse(read.match).success) return { problem: read.problem ?? "damaged" };
+  if (!v.is(identity, read.match)) return { problem: read.problem ?? "damaged" };
   const match = withOldVersions(read.match, versions);
   return match.history === read.match.history ? read : { match, copyText: () => writeCopy(match) };
 }
@@ -70,7 +73,7 @@ export function readBackup(fileText) {
     const parsed = JSON.parse(text);
     if (parsed?.app !== APP) return { problem: "foreign" };
     if (parsed.format > FORMAT) return { problem: "newer" };
-    return (parsed.format === 1 ? format1 : format2).parse(parsed);
+    return v.parse(parsed.format === 1 ? format1 : format2, parsed);
   } catch {
     return { problem: text.includes(`"${APP}"`) ? "damaged" : "foreign" };
   }

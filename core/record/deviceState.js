@@ -1,33 +1,33 @@
 // The part of a stored match that is this device's alone, and never travels. See docs/storage.md.
-import { z } from "zod";
-import { historySchema } from "./history.js";
+import * as v from "valibot";
+import { count } from "../schemas.js";
+import { stateSchema } from "./history.js";
 
-const count = z.int().min(0);
-const textOrNull = z.string().nullable();
+const textOrNull = v.nullable(v.string());
 
-const channel = z.object({
-  code: z.string(),
-  publishToken: z.string(),
-  posted: z.boolean(),
-  refused: z.boolean(),
+const channel = v.object({
+  code: v.string(),
+  publishToken: v.string(),
+  posted: v.boolean(),
+  refused: v.boolean(),
   handOverKey: textOrNull,
-  wasOffered: z.boolean(),
-  cameBack: z.boolean(),
-  isMember: z.boolean(),
-  spareAt: historySchema.element.nullable(),
+  wasOffered: v.boolean(),
+  cameBack: v.boolean(),
+  isMember: v.boolean(),
+  spareAt: v.nullable(stateSchema),
 });
 
-const unsent = z.object({ balls: count, undone: count, others: z.boolean() });
+const unsent = v.object({ balls: count, undone: count, others: v.boolean() });
 
-export const deviceStateSchema = z.object({
+export const deviceStateSchema = v.object({
   seq: count,
-  channel: channel.nullable(),
-  publisher: z.object({ id: z.string(), secret: textOrNull }).nullable(),
+  channel: v.nullable(channel),
+  publisher: v.nullable(v.object({ id: v.string(), secret: textOrNull })),
   shownCode: textOrNull,
-  handedOver: z.object({ lastCode: textOrNull, unsent: unsent.nullable() }).nullable(),
-  follows: z.object({ id: z.string(), shares: z.boolean().nullable() }).nullable(),
+  handedOver: v.nullable(v.object({ lastCode: textOrNull, unsent: v.nullable(unsent) })),
+  follows: v.nullable(v.object({ id: v.string(), shares: v.nullable(v.boolean()) })),
   nextCode: textOrNull,
-  rivals: z.array(z.string()),
+  rivals: v.array(v.string()),
 });
 
 /** Of a match that has just been made here, or has just arrived. */

@@ -1,9 +1,14 @@
 // Which states a copy of a match has passed through. A state is `[line, count]`: a line is one
 // unbroken run of changes on one device, under a random name, and the count says how far along it.
 // A history holds the furthest state of each line, with the copy's own state last.
-import { z } from "zod";
+import * as v from "valibot";
+import { integer } from "../schemas.js";
 
-export const historySchema = z.array(z.tuple([z.string().min(1).max(32), z.int().min(1)])).min(1);
+export const stateSchema = v.strictTuple([
+  v.pipe(v.string(), v.minLength(1), v.maxLength(32)),
+  integer({ min: 1 }),
+]);
+export const historySchema = v.pipe(v.array(stateSchema), v.minLength(1));
 
 export const latestState = (history) => history.at(-1);
 

@@ -1,10 +1,11 @@
 // A match as the text that is stored on the device.
-import { z } from "zod";
+import * as v from "valibot";
 import { CORRECTION_TYPES } from "../cricket/corrections.js";
 import { LIMITS } from "../cricket/limits.js";
 import { DEFAULT_RULES, areRules } from "../cricket/rules.js";
 import { MODES, TOSS_CHOICES } from "../cricket/setup.js";
 import { PLACE_ID, TEAMS, byTeam } from "../cricket/sides.js";
+import { count, integer } from "../schemas.js";
 import { filingFields } from "../series/filing.js";
 import { NEW_DEVICE_STATE, deviceStateSchema } from "./deviceState.js";
 import { packEntry, unpackEntry } from "./entryRows.js";
@@ -15,38 +16,38 @@ import { isSound, withSoundUndo } from "./undoHistory.js";
 
 const FORMAT = 3;
 
-const count = z.int().min(0);
-const place = z.string().regex(PLACE_ID);
+const place = v.pipe(v.string(), v.regex(PLACE_ID));
 // Checked by hand, since a schema for each cell took half the time of reading a match.
 const isRow = (row) => Array.isArray(row) && row.every(Number.isSafeInteger);
-const entries = z
-  .custom((rows) => Array.isArray(rows) && rows.every(isRow))
-  .transform((rows) => rows.map(unpackEntry));
-const someRules = z.record(z.string(), z.unknown()).refine(areRules);
-const toss = { tossWinner: z.enum(TEAMS), tossChoice: z.enum(TOSS_CHOICES) };
+const entries = v.pipe(
+  v.custom((rows) => Array.isArray(rows) && rows.every(isRow)),
+  v.transform((rows) => rows.map(unpackEntry))
+);
+const someRules = v.pipe(v.record(v.string(), v.unknown()), v.check(areRules));
+const toss = { tossWinner: v.picklist(TEAMS), tossChoice: v.picklist(TOSS_CHOICES) };
 
 const side = (team) =>
-  z
-    .array(place.startsWith(team))
-    .min(LIMITS.side.min)
-    .max(LIMITS.side.max)
-    .refine((ids) => new Set(ids).size === ids.length);
+  v.pipe(
+    v.array(v.pipe(place, v.startsWith(team))),
+    v.minLength(LIMITS.side.min),
+    v.maxLength(LIMITS.side.max),
+    v.check((ids) => new Set(ids).size === ids.length)
+  );
 
 // A note is `[type, length, changes, setup]`, and a change `[at, count, overwritten]`.
-const change = z
-  .tuple([count, count, entries])
-  .transform(([at, added, overwritten]) => ({ at, count: added, overwritten }));
-const note = z
-  .tuple([
-    z.enum(CORRECTION_TYPES),
+const change = v.pipe(
+  v.strictTuple([count, count, entries]),
+  v.transform(([at, added, overwritten]) => ({ at, count: added, overwritten }))
+);
+const note = v.pipe(
+  v.strictTuple([
+    v.picklist(CORRECTION_TYPES),
     count,
-    z.array(change),
-    z
-      .strictObject({ ...toss, rules: someRules })
-      .partial()
-      .optional(),
-  ])
-  .transform(([type, length, changes, setup = null]) => ({ type, length, changes, setup }));
+    v.array(change),
+    v.optional(v.partial(v.strictObject({ ...toss, rules: someRules }))),
+  ]),
+  v.transform(([type, length, changes, setup = null]) => ({ type, length, changes, setup }))
+);
 
 const packNote = ({ type, length, changes, setup }) => [
   type,
@@ -59,40 +60,44 @@ const packNote = ({ type, length, changes, setup }) => [
 function readableNotes(stored) {
   const notes = [];
   try {
-    for (let index = stored.length - 1; index >= 0; index--) notes.push(note.parse(stored[index]));
+    for (let index = stored.length - 1; index >= 0; index--)
+      notes.push(v.parse(note, stored[index]));
   } catch {
     // Undo then stops short of that correction.
   }
   return notes.reverse();
 }
 
-const storedMatch = z.object({
-  id: z.string(),
+const storedMatch = v.object({
+  id: v.string(),
   createdAt: count,
   updatedAt: count,
   history: historySchema,
-  setup: z.object({
-    teams: z.object(byTeam(() => z.string())),
-    mode: z.enum(MODES),
+  setup: v.object({
+    teams: v.object(byTeam(() => v.string())),
+    mode: v.picklist(MODES),
     ...toss,
-    rules: someRules.transform((rules) => ({ ...DEFAULT_RULES, ...rules })),
-    overs: z.int().min(LIMITS.overs.min).max(LIMITS.overs.max),
-    sides: z.object(byTeam(side)),
+    rules: v.pipe(
+      someRules,
+      v.transform((rules) => ({ ...DEFAULT_RULES, ...rules }))
+    ),
+    overs: integer(LIMITS.overs),
+    sides: v.object(byTeam(side)),
   }),
-  players: z.record(place, z.object({ name: z.string(), person: z.string().nullable() })),
-  openers: z.partialRecord(
-    z.enum(TEAMS),
-    z.object({ striker: place, nonStriker: place.nullable(), bowler: place })
+  players: v.record(place, v.object({ name: v.string(), person: v.nullable(v.string()) })),
+  openers: v.record(
+    v.picklist(TEAMS),
+    v.object({ striker: place, nonStriker: v.nullable(place), bowler: place })
   ),
   ...filingFields,
-  playerOfTheMatch: place.nullable(),
-  lineupSet: z.boolean(),
-  reopened: z.boolean(),
-  abandoned: z.boolean(),
+  playerOfTheMatch: v.nullable(place),
+  lineupSet: v.boolean(),
+  reopened: v.boolean(),
+  abandoned: v.boolean(),
   entries,
-  corrections: z.unknown().transform(readableNotes),
+  corrections: v.pipe(v.optional(v.unknown(), []), v.transform(readableNotes)),
   // A copy that travels has none, and damage here must not cost the match.
-  device: deviceStateSchema.catch(NEW_DEVICE_STATE),
+  device: v.fallback(deviceStateSchema, NEW_DEVICE_STATE),
 });
 
 const packMatch = (match) => ({
@@ -123,7 +128,7 @@ export function readMatch(text) {
   try {
     const stored = upgraded(JSON.parse(text));
     if (stored.format > FORMAT) return { problem: "newer" };
-    const match = storedMatch.parse(stored);
+    const match = v.parse(storedMatch, stored);
     if (stored.format !== FORMAT || !isSound(match)) return { problem: "damaged" };
     return { match: withSoundUndo(match), copyText: () => travelling(stored) };
   } catch {

@@ -1,13 +1,13 @@
 // Where a match is filed. Filing is no change to what was scored.
 import CRC32 from "crc-32";
-import { z } from "zod";
+import * as v from "valibot";
 import { nameKey, readName } from "../cricket/fields.js";
 
 /** The id of the final, in a draw and in a series that has no draw. */
 export const FINAL = "final";
 const OLD_SERIES = "old-";
 
-const textOrNull = z.string().nullable();
+const textOrNull = v.nullable(v.string());
 
 /**
  * - series, name: the series' id, and its name for a device that lacks its plan
@@ -16,16 +16,16 @@ const textOrNull = z.string().nullable();
  * - group: its group's letter
  * - seeds: in a knockout of the draw, the ids of all the teams that went through
  */
-export const filingSchema = z.object({
-  series: z.string().min(1),
-  name: z.string(),
+export const filingSchema = v.object({
+  series: v.pipe(v.string(), v.minLength(1)),
+  name: v.string(),
   fixture: textOrNull,
   label: textOrNull,
   group: textOrNull,
-  seeds: z.array(textOrNull).nullable(),
+  seeds: v.nullable(v.array(textOrNull)),
 });
 
-export const filingFields = { filing: filingSchema.nullable() };
+export const filingFields = { filing: v.nullable(filingSchema) };
 
 export const filingOf = ({ filing }) => ({ filing });
 

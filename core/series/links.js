@@ -1,9 +1,10 @@
 // A device's part in a shared series, kept beside its plan (planCopies.js). The organiser publishes
 // the plan as a scorer does a match, so its `device` changes by core/live/sharing.js. Each
 // transition here takes what is kept, and gives it changed or null.
-import { z } from "zod";
+import * as v from "valibot";
 import { hashOf } from "../live/publisherId.js";
 import { channelOf, shared, stopped, takenOver } from "../live/sharing.js";
+import { integer } from "../schemas.js";
 
 const FORMER_TOKENS = 5;
 
@@ -15,14 +16,14 @@ const FORMER_TOKENS = 5;
  * - claimed: matches that were filed anew here, and must be taken over to tell the server
  * - isStopping: every match is being collected, and then the series is erased
  */
-export const linkSchema = z.discriminatedUnion("role", [
-  z.object({ role: z.literal("scorer"), code: z.string(), key: z.string(), isOld: z.boolean() }),
-  z.object({
-    role: z.literal("organiser"),
-    number: z.int().min(1),
-    formerTokens: z.array(z.string()),
-    claimed: z.array(z.string()),
-    isStopping: z.boolean(),
+export const linkSchema = v.variant("role", [
+  v.object({ role: v.literal("scorer"), code: v.string(), key: v.string(), isOld: v.boolean() }),
+  v.object({
+    role: v.literal("organiser"),
+    number: integer({ min: 1 }),
+    formerTokens: v.array(v.string()),
+    claimed: v.array(v.string()),
+    isStopping: v.boolean(),
   }),
 ]);
 

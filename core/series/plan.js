@@ -1,9 +1,10 @@
 // What the organiser decides. Tables, places and champions are worked out from it and the matches.
-import { z } from "zod";
+import * as v from "valibot";
 import { LIMITS } from "../cricket/limits.js";
 import { areRules } from "../cricket/rules.js";
 import { MODES } from "../cricket/setup.js";
 import { editsSchema } from "../people/edits.js";
+import { count, integer } from "../schemas.js";
 
 export const PLAN_LIMITS = {
   teams: { min: 2, max: 32, unit: "teams" },
@@ -18,40 +19,42 @@ export const PLAN_LIMITS = {
 
 export const GROUP_LETTERS = [..."ABCDEFGH"];
 
-const within = ({ min, max }) => z.int().min(min).max(max);
-const textOrNull = z.string().nullable();
+const textOrNull = v.nullable(v.string());
 
-const team = z.object({
-  id: z.string(),
-  name: z.string().min(1),
-  formerNames: z.array(z.string()),
-  colour: z.int().min(0),
-  group: z.enum(GROUP_LETTERS).nullable(),
-  squad: z.array(z.object({ name: z.string(), person: z.string() })).max(PLAN_LIMITS.squad.max),
+const team = v.object({
+  id: v.string(),
+  name: v.pipe(v.string(), v.minLength(1)),
+  formerNames: v.array(v.string()),
+  colour: count,
+  group: v.nullable(v.picklist(GROUP_LETTERS)),
+  squad: v.pipe(
+    v.array(v.object({ name: v.string(), person: v.string() })),
+    v.maxLength(PLAN_LIMITS.squad.max)
+  ),
 });
 
-const side = z
-  .object({
-    team: z.string(),
-    seed: z.int().min(1).max(PLAN_LIMITS.teams.max),
-    winner: z.string(),
-    loser: z.string(),
+const side = v.partial(
+  v.object({
+    team: v.string(),
+    seed: integer({ min: 1, max: PLAN_LIMITS.teams.max }),
+    winner: v.string(),
+    loser: v.string(),
   })
-  .partial();
+);
 
-const fixture = z.object({
-  id: z.string(),
-  sides: z.tuple([side, side]),
+const fixture = v.object({
+  id: v.string(),
+  sides: v.strictTuple([side, side]),
   label: textOrNull,
   stage: textOrNull,
   note: textOrNull,
 });
 
-const format = z.object({
-  mode: z.enum(MODES),
-  overs: within(LIMITS.overs),
-  players: within(LIMITS.players),
-  rules: z.record(z.string(), z.json()).refine(areRules),
+const format = v.object({
+  mode: v.picklist(MODES),
+  overs: integer(LIMITS.overs),
+  players: integer(LIMITS.players),
+  rules: v.pipe(v.record(v.string(), v.unknown()), v.check(areRules)),
 });
 
 /**
@@ -71,28 +74,28 @@ const format = z.object({
  * - points, tieBreak, adjustments: for the table
  * - edits, awards: who is who (people/edits.js), and the people named for awards
  */
-export const planSchema = z.object({
-  id: z.string().min(1),
-  seq: z.int().min(0),
-  name: z.string().min(1),
-  format: format.nullable(),
-  sidesChange: z.boolean(),
-  teams: z.array(team).max(PLAN_LIMITS.teams.max),
-  groups: within(PLAN_LIMITS.groups),
-  meetings: z.literal([1, 2]),
-  qualifiers: z.int().min(0).max(PLAN_LIMITS.teams.max),
-  fixtures: z.array(fixture).max(PLAN_LIMITS.fixtures.max),
+export const planSchema = v.object({
+  id: v.pipe(v.string(), v.minLength(1)),
+  seq: count,
+  name: v.pipe(v.string(), v.minLength(1)),
+  format: v.nullable(format),
+  sidesChange: v.boolean(),
+  teams: v.pipe(v.array(team), v.maxLength(PLAN_LIMITS.teams.max)),
+  groups: integer(PLAN_LIMITS.groups),
+  meetings: v.picklist([1, 2]),
+  qualifiers: integer({ min: 0, max: PLAN_LIMITS.teams.max }),
+  fixtures: v.pipe(v.array(fixture), v.maxLength(PLAN_LIMITS.fixtures.max)),
   final: textOrNull,
-  joined: z.array(z.tuple([z.string(), z.string()])),
-  chosen: z.array(z.string()),
-  takenOut: z.array(z.string()),
-  points: z.object({
-    win: within(PLAN_LIMITS.points),
-    tie: within(PLAN_LIMITS.points),
-    noResult: within(PLAN_LIMITS.points),
+  joined: v.array(v.strictTuple([v.string(), v.string()])),
+  chosen: v.array(v.string()),
+  takenOut: v.array(v.string()),
+  points: v.object({
+    win: integer(PLAN_LIMITS.points),
+    tie: integer(PLAN_LIMITS.points),
+    noResult: integer(PLAN_LIMITS.points),
   }),
-  tieBreak: z.enum(["runRate", "wins"]),
-  adjustments: z.array(z.object({ team: z.string(), points: z.int(), reason: z.string() })),
+  tieBreak: v.picklist(["runRate", "wins"]),
+  adjustments: v.array(v.object({ team: v.string(), points: integer(), reason: v.string() })),
   edits: editsSchema,
-  awards: z.record(z.string(), textOrNull),
+  awards: v.record(v.string(), textOrNull),
 });

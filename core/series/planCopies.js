@@ -1,7 +1,7 @@
 // A plan as a device keeps it, and what happens when two copies meet. As with matches, one replaces
 // another only if it provably grew from it.
 import { dequal } from "dequal";
-import { z } from "zod";
+import * as v from "valibot";
 import { NEW_DEVICE_STATE, deviceStateSchema } from "../record/deviceState.js";
 import { hasPassed, historySchema, joined, latestState } from "../record/history.js";
 import { linkSchema } from "./links.js";
@@ -9,18 +9,18 @@ import { planSchema } from "./plan.js";
 
 const FORMAT = 1;
 
-export const copySchema = z.object({ plan: planSchema, history: historySchema });
+export const copySchema = v.object({ plan: planSchema, history: historySchema });
 
 /**
  * The `plan` is null once it is deleted. `rivals` are copies that neither grew from this one nor
  * led to it, kept until the organiser chooses. `device` and `link` are this device's alone (links.js).
  */
-const keptSchema = z.object({
-  plan: planSchema.nullable(),
+const keptSchema = v.object({
+  plan: v.nullable(planSchema),
   history: historySchema,
-  rivals: z.array(copySchema),
+  rivals: v.array(copySchema),
   device: deviceStateSchema,
-  link: linkSchema.nullable(),
+  link: v.nullable(linkSchema),
 });
 
 /** Stored text, or null for none, as `{ value }` or `{ problem }`: "missing", "newer" or "damaged". */
@@ -28,7 +28,7 @@ export function readKept(text) {
   if (text === null) return { problem: "missing" };
   try {
     const { format, ...kept } = JSON.parse(text);
-    return format > FORMAT ? { problem: "newer" } : { value: keptSchema.parse(kept) };
+    return format > FORMAT ? { problem: "newer" } : { value: v.parse(keptSchema, kept) };
   } catch {
     return { problem: "damaged" };
   }

@@ -1,5 +1,6 @@
 // The one way to change a plan.
 import { readName } from "../cricket/fields.js";
+import { checked } from "../schemas.js";
 import { FIXTURE_CHANGES } from "./planningFixtures.js";
 import { TEAM_CHANGES } from "./planningTeams.js";
 import { planSchema } from "./plan.js";
@@ -27,8 +28,8 @@ export function replan(plan, digests, change) {
   const done = CHANGES[change.type](standingsOf(plan, digests), change);
   if (done.error) return done;
   // What could not be read back must never be stored.
-  const { data } = planSchema.safeParse({ ...done.plan, seq: plan.seq + 1 });
-  return data ? { plan: data } : { error: "That is more than a series can hold." };
+  const { value } = checked(planSchema, { ...done.plan, seq: plan.seq + 1 });
+  return value ? { plan: value } : { error: "That is more than a series can hold." };
 }
 
 /** Makes all of the changes, or none. */

@@ -1,88 +1,92 @@
 // A shared series as it comes from the server. Anyone with the scorers' link can write a row, so
 // each is checked by itself, and one that makes no sense is left out.
-import { z } from "zod";
+import * as v from "valibot";
 import { areRules } from "../cricket/rules.js";
 import { MODES } from "../cricket/setup.js";
 import { PLACE_ID, TEAMS, byTeam } from "../cricket/sides.js";
 import { digestOf, hasEnded } from "../digest/digest.js";
 import { CODE_PATTERN } from "../live/code.js";
-import { hasPassed, historySchema, isSameState, latestState } from "../record/history.js";
+import { hasPassed, isSameState, latestState, stateSchema } from "../record/history.js";
+import { checked, integer } from "../schemas.js";
 import { filingSchema } from "./filing.js";
 import { copySchema } from "./planCopies.js";
 
 const MOST = 1_000_000;
 
-const count = z.int().min(0).max(MOST);
-const runs = z.int().min(-MOST).max(MOST);
-const name = z.string().min(1).max(400);
-const team = z.enum(TEAMS);
-const place = z.string().regex(PLACE_ID);
+const count = integer({ min: 0, max: MOST });
+const runs = integer({ min: -MOST, max: MOST });
+const name = v.pipe(v.string(), v.minLength(1), v.maxLength(400));
+const team = v.picklist(TEAMS);
+const place = v.pipe(v.string(), v.regex(PLACE_ID));
 const lineOf = (...fields) =>
-  z.object(Object.fromEntries(fields.map((field) => [field, count]))).nullable();
+  v.nullable(v.object(Object.fromEntries(fields.map((field) => [field, count]))));
 
-const innings = z.object({
+const innings = v.object({
   team,
   runs,
   wickets: count,
   legalBalls: count,
-  ballsPerOver: z.int().min(3).max(10),
-  overs: z.int().min(1).max(50),
-  target: runs.nullable(),
-  closed: z.boolean(),
-  allOut: z.boolean(),
-  endedByHand: z.boolean(),
+  ballsPerOver: integer({ min: 3, max: 10 }),
+  overs: integer({ min: 1, max: 50 }),
+  target: v.nullable(runs),
+  closed: v.boolean(),
+  allOut: v.boolean(),
+  endedByHand: v.boolean(),
 });
 
-const result = z.union([
-  z.object({ kind: z.enum(["runs", "wickets"]), winner: team, margin: count }),
-  z.object({ kind: z.enum(["superOver", "tieBreak", "awarded"]), winner: team, margin: z.null() }),
-  z.object({ kind: z.literal("tie"), winner: z.null(), margin: z.null() }),
+const result = v.union([
+  v.object({ kind: v.picklist(["runs", "wickets"]), winner: team, margin: count }),
+  v.object({
+    kind: v.picklist(["superOver", "tieBreak", "awarded"]),
+    winner: team,
+    margin: v.null(),
+  }),
+  v.object({ kind: v.literal("tie"), winner: v.null(), margin: v.null() }),
 ]);
 
-const digest = z
-  .object({
-    createdAt: z
-      .int()
-      .min(0)
-      .max(2 ** 48),
+const digest = v.pipe(
+  v.object({
+    createdAt: integer({ min: 0, max: 2 ** 48 }),
     filing: filingSchema,
-    teams: z.object(byTeam(() => name)),
-    mode: z.enum(MODES),
-    overs: z.int().min(1).max(50),
+    teams: v.object(byTeam(() => name)),
+    mode: v.picklist(MODES),
+    overs: integer({ min: 1, max: 50 }),
     // A rule from a later release is no reason to lose a result.
-    rules: z.record(z.string(), z.unknown()).refine(areRules).catch({}),
-    state: z.enum(["setup", "live", "break", "completed", "abandoned"]),
-    result: result.nullable(),
-    hasBall: z.boolean(),
-    innings: z.array(innings).max(2),
-    playerOfTheMatch: place.nullable(),
-  })
-  .refine(
+    rules: v.fallback(v.pipe(v.record(v.string(), v.unknown()), v.check(areRules)), {}),
+    state: v.picklist(["setup", "live", "break", "completed", "abandoned"]),
+    result: v.nullable(result),
+    hasBall: v.boolean(),
+    innings: v.pipe(v.array(innings), v.maxLength(2)),
+    playerOfTheMatch: v.nullable(place),
+  }),
+  v.check(
     ({ innings: [first, chase] }) => !chase || (chase.team !== first.team && chase.target !== null)
-  );
+  )
+);
 
-const row = z.object({
-  code: z.string().regex(CODE_PATTERN),
-  id: z.guid(),
-  rev: z.int(),
-  changedAt: z.number(),
-  state: historySchema.element,
+const row = v.object({
+  code: v.pipe(v.string(), v.regex(CODE_PATTERN)),
+  id: v.pipe(v.string(), v.uuid()),
+  rev: integer(),
+  changedAt: integer(),
+  state: stateSchema,
   digest,
 });
 
-const places = z
-  .array(
-    z.object({
+const places = v.pipe(
+  v.array(
+    v.object({
       id: place,
       name,
-      person: z.string().max(1000).nullable(),
-      points: z.number().min(-MOST).max(MOST),
+      person: v.nullable(v.pipe(v.string(), v.maxLength(1000))),
+      points: v.pipe(v.number(), v.minValue(-MOST), v.maxValue(MOST)),
       batting: lineOf("runs", "balls", "fours", "sixes", "outs"),
       bowling: lineOf("legalBalls", "runs", "wickets"),
       fielding: lineOf("catches", "stumpings", "runOuts"),
     })
-  )
-  .max(64);
+  ),
+  v.maxLength(64)
+);
 
 /** What a match sends its series. Players' lines go only once it has ended, as only then they count. */
 export function rowPartOf(match) {
@@ -102,9 +106,9 @@ function once(read) {
 }
 
 /** `{ code, id, rev, changedAt, state, digest }`, or null. */
-export const readRow = once((given) => row.safeParse(given).data);
-const readCopy = once((given) => copySchema.safeParse(given).data);
-const readPlaces = once((given) => places.safeParse(given).data);
+export const readRow = once((given) => checked(row, given).value);
+const readCopy = once((given) => checked(copySchema, given).value);
+const readPlaces = once((given) => checked(places, given).value);
 
 const byAge = (one, other) => one.createdAt - other.createdAt || (one.id < other.id ? -1 : 1);
 

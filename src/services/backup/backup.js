@@ -1,5 +1,5 @@
 import pLimit from "p-limit";
-import { z } from "zod";
+import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
 import {
   MOST_BACKUP_BYTES,
@@ -8,6 +8,7 @@ import {
   writeBackup,
 } from "../../../core/record/backupText.js";
 import { batchesOf, inSlices } from "../../utils/inSlices.js";
+import { checked } from "../../../core/schemas.js";
 import { createMerger, factsOf } from "./merger.js";
 
 const BATCH = 100;
@@ -32,9 +33,9 @@ export function createBackup({ matches, inbox, companions, upgraded }) {
   const mergeAll = createMerger({ matches, inbox });
   const inTurn = pLimit(1);
   const named = Object.entries(companions);
-  const companionsSchema = z
-    .object(Object.fromEntries(named.map(([name, { schema }]) => [name, schema])))
-    .partial();
+  const companionsSchema = v.partial(
+    v.object(Object.fromEntries(named.map(([name, { schema }]) => [name, schema])))
+  );
 
   const showing = (stage) => (count) => view.setState({ progress: { stage, ...count } });
   const reported = (work) =>
@@ -91,7 +92,7 @@ export function createBackup({ matches, inbox, companions, upgraded }) {
     if (size > MOST_BACKUP_BYTES) return { problem: "oversized" };
     const backup = await text().then(readBackup, () => ({ problem: "unopened" }));
     if (backup.problem) return backup;
-    const theirs = companionsSchema.safeParse(backup.companions).data;
+    const theirs = checked(companionsSchema, backup.companions).value;
     if (!theirs) return { problem: "damaged" };
     const check = (packed) => factsOf(readCopy(packed));
     const arrivals = await inSlices(backup.copies, check, showing("checking"));

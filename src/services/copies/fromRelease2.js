@@ -1,7 +1,8 @@
-import { z } from "zod";
+import * as v from "valibot";
 import { isHandedOver, isShared } from "../../../core/live/sharing.js";
 import { areTwins, twinKeyOf, withOldVersions } from "../../../core/record/format2.js";
 import { readMatch, writeMatch } from "../../../core/record/matchText.js";
+import { integer } from "../../../core/schemas.js";
 import { batchesOf } from "../../utils/inSlices.js";
 import { versionedJson } from "../storage/versionedJson.js";
 
@@ -11,7 +12,7 @@ const BATCH = 10;
 
 const storedLineages = versionedJson({
   format: 1,
-  schema: z.record(z.string(), z.object({ origin: z.string(), versions: z.array(z.int()) })),
+  schema: v.record(v.string(), v.object({ origin: v.string(), versions: v.array(integer()) })),
   initial: {},
 });
 

@@ -1,9 +1,10 @@
-import { z } from "zod";
+import * as v from "valibot";
 import { fixtureText, headlineOf, isClosed } from "../../../core/cricket/index.js";
 import { CODE_PATTERN } from "../../../core/live/code.js";
 import { isErased, supersedes } from "../../../core/live/snapshot.js";
-import { receivedSnapshot } from "../../../core/live/snapshotSchema.js";
+import { readSnapshot } from "../../../core/live/snapshotSchema.js";
 import { totalsText } from "../../../core/live/totals.js";
+import { integer } from "../../../core/schemas.js";
 import { onWake } from "../hostEvents";
 import { createSavedValue } from "../storage/savedValue.js";
 import { versionedJson } from "../storage/versionedJson.js";
@@ -17,20 +18,20 @@ const mayHaveMoved = ({ finished, changedAt }) =>
   Date.now() - changedAt < (finished ? 24 : 30 * 24) * HOUR_MS;
 const isInPlay = ({ finished, changedAt }) => !finished && Date.now() - changedAt < HOUR_MS;
 
-const summaries = z.array(
-  z.object({
-    code: z.string().regex(CODE_PATTERN),
+const summaries = v.array(
+  v.object({
+    code: v.pipe(v.string(), v.regex(CODE_PATTERN)),
     // Null for a deleted match, whose names and scores are kept nowhere.
-    seen: z
-      .object({
-        publisherId: z.string(),
-        seq: z.int(),
-        changedAt: z.number(),
-        fixture: z.string(),
-        headline: z.string(),
-        finished: z.boolean().optional(),
+    seen: v.nullable(
+      v.object({
+        publisherId: v.string(),
+        seq: integer(),
+        changedAt: v.number(),
+        fixture: v.string(),
+        headline: v.string(),
+        finished: v.optional(v.boolean()),
       })
-      .nullable(),
+    ),
   })
 );
 
@@ -52,7 +53,7 @@ export function createFollowedMatches({ api, storage }) {
 
   async function update({ code, seen }) {
     const { body, ageMs = 0 } = await api.read(code).catch(() => ({}));
-    const snapshot = receivedSnapshot.safeParse(body).data;
+    const snapshot = readSnapshot(body);
     const deleted = !snapshot && body?.deleted;
     if (!deleted && !(snapshot && supersedes(snapshot, seen))) return;
     const summary = summaryOf(code, { snapshot, deleted, changedAt: Date.now() - ageMs });

@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 import { envelopeFault } from "../../../core/live/envelope.js";
 import { supersedes } from "../../../core/live/snapshot.js";
-import { receivedSnapshot } from "../../../core/live/snapshotSchema.js";
+import { readSnapshot } from "../../../core/live/snapshotSchema.js";
 import { backoffMs } from "../../utils/backoff.js";
 
 const POLL_MS = 5000;
@@ -64,7 +64,7 @@ export function createFollower({ api, code, served }) {
     if (supersedes(data, latest)) {
       latest = data;
       const changedAt = Date.now() - (ageMs ?? 0);
-      const snapshot = !isSeries(data) && receivedSnapshot.safeParse(data).data;
+      const snapshot = !isSeries(data) && readSnapshot(data);
       const read = isSeries(data) ? { series: data } : snapshot && { snapshot, series: null };
       view.setState({ unreadable: !read, ...(read && { ...read, changedAt }) });
     }

@@ -1,4 +1,5 @@
-import { z } from "zod";
+import * as v from "valibot";
+import { integer } from "../../../core/schemas.js";
 import { versionedJson } from "../storage/versionedJson.js";
 
 // As long as the server keeps a record.
@@ -9,7 +10,7 @@ const ANSWERS = [204, 401, 403, 404, 410];
 
 const stored = versionedJson({
   format: 1,
-  schema: z.array(z.object({ code: z.string(), publishToken: z.string(), at: z.int() })),
+  schema: v.array(v.object({ code: v.string(), publishToken: v.string(), at: integer() })),
   initial: [],
 });
 

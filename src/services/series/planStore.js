@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
 import { isShared, revised } from "../../../core/live/sharing.js";
 import { createStepper } from "../../../core/record/history.js";
@@ -199,7 +199,7 @@ export function createPlanStore({ storage, saver, outbox }) {
 
     /** How plans travel in a backup. Versions that are still to be chosen between go too. */
     companion: {
-      schema: z.array(copySchema),
+      schema: v.array(copySchema),
       async value() {
         await sync();
         const kept = [...held.values()].map(({ saved }) => saved.view.getState().value);

@@ -1,29 +1,29 @@
-import { z } from "zod";
+import * as v from "valibot";
+import { count } from "../../../core/schemas.js";
 import { versionedJson } from "../storage/versionedJson.js";
 
-const count = z.int().min(0);
-const team = z.object({
-  name: z.string(),
-  heading: z.string().nullish(),
-  squad: z.array(z.object({ name: z.string(), person: z.string() })).optional(),
+const team = v.object({
+  name: v.string(),
+  heading: v.nullish(v.string()),
+  squad: v.optional(v.array(v.object({ name: v.string(), person: v.string() }))),
 });
 
-const draft = z
-  .object({
-    name: z.string(),
-    sidesChange: z.boolean(),
-    teams: z.array(team),
-    draw: z.object({ groups: count, meetings: z.literal([1, 2]), qualifiers: count }).partial(),
-    format: z
-      .object({
-        mode: z.string(),
-        overs: z.string(),
-        players: z.string(),
-        rules: z.record(z.string(), z.union([z.string(), z.boolean()])),
+const draft = v.partial(
+  v.object({
+    name: v.string(),
+    sidesChange: v.boolean(),
+    teams: v.array(team),
+    draw: v.partial(v.object({ groups: count, meetings: v.picklist([1, 2]), qualifiers: count })),
+    format: v.partial(
+      v.object({
+        mode: v.string(),
+        overs: v.string(),
+        players: v.string(),
+        rules: v.record(v.string(), v.union([v.string(), v.boolean()])),
       })
-      .partial(),
+    ),
   })
-  .partial();
+);
 
 /** What has been entered on New series, so that neither Back nor a restart loses it. */
 export const createSeriesDraft = (saver) =>

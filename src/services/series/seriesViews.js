@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
 import { figuresDueSince, readSeriesView } from "../../../core/series/sharedView.js";
 import { createSavedValue } from "../storage/savedValue.js";
@@ -8,7 +8,7 @@ const KEY = "series-view:";
 
 const stored = versionedJson({
   format: 1,
-  schema: z.object({ raw: z.any(), figures: z.record(z.string(), z.any()) }).nullable(),
+  schema: v.nullable(v.object({ raw: v.any(), figures: v.record(v.string(), v.any()) })),
   initial: null,
 });
 

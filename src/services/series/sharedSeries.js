@@ -1,3 +1,4 @@
+import * as v from "valibot";
 import { channelOf, recoded } from "../../../core/live/sharing.js";
 import { deviceStateSchema } from "../../../core/record/deviceState.js";
 import {
@@ -24,7 +25,7 @@ const orUnreachable =
   (...args) =>
     call(...args).catch(() => ({ problem: "unreachable" }));
 
-const passedOnIn = (text) => deviceStateSchema.parse(JSON.parse(text));
+const passedOnIn = (text) => v.parse(deviceStateSchema, JSON.parse(text));
 
 /**
  * All that a user can do with a shared series. A device's part in one is the `access` of its plan's

@@ -1,33 +1,36 @@
-import { z } from "zod";
+import * as v from "valibot";
 import { LIMITS, TEAMS } from "../../../core/cricket/index.js";
 import { MODES } from "../../../core/cricket/setup.js";
+import { integer } from "../../../core/schemas.js";
 import { filingFromFormat2, filingSchema } from "../../../core/series/filing.js";
 import { versionedJson } from "./versionedJson.js";
 
-const mode = z.enum(MODES);
-const byTeam = (value) => z.partialRecord(z.enum(TEAMS), value);
-const place = z.object({ name: z.string(), person: z.string().nullable() }).partial();
-const lineup = z.array(place).max(LIMITS.side.max);
-const pickedTeam = z.object({ lineup, mode, overs: z.int(), players: z.int().optional() });
+const mode = v.picklist(MODES);
+const byTeam = (value) => v.record(v.picklist(TEAMS), value);
+const place = v.partial(v.object({ name: v.string(), person: v.nullable(v.string()) }));
+const lineup = v.pipe(v.array(place), v.maxLength(LIMITS.side.max));
+const pickedTeam = v.object({ lineup, mode, overs: integer(), players: v.optional(integer()) });
 
-const draft = z
-  .object({
-    teams: byTeam(z.string()),
-    picked: byTeam(pickedTeam.nullable()),
-    overs: z.string(),
-    players: z.string(),
-    mode,
-    rules: z.record(z.string(), z.union([z.string(), z.boolean()])),
-    filing: filingSchema.nullable(),
-    leftOut: z.array(z.object({ match: z.string(), A: z.array(place), B: z.array(place) })),
-    // As release 2.0.0 stored the filing.
-    series: z.string().nullable(),
-    knockout: z.string().nullable(),
-  })
-  .partial()
-  .transform(({ series, knockout, ...rest }) =>
+const draft = v.pipe(
+  v.partial(
+    v.object({
+      teams: byTeam(v.string()),
+      picked: byTeam(v.nullable(pickedTeam)),
+      overs: v.string(),
+      players: v.string(),
+      mode,
+      rules: v.record(v.string(), v.union([v.string(), v.boolean()])),
+      filing: v.nullable(filingSchema),
+      leftOut: v.array(v.object({ match: v.string(), A: v.array(place), B: v.array(place) })),
+      // As release 2.0.0 stored the filing.
+      series: v.nullable(v.string()),
+      knockout: v.nullable(v.string()),
+    })
+  ),
+  v.transform(({ series, knockout, ...rest }) =>
     series ? { ...rest, ...filingFromFormat2({ series, knockout }) } : rest
-  );
+  )
+);
 
 /**
  * What has been changed on New Match, as typed, so that neither Back nor a restart loses it. Its

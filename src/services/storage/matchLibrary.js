@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
 import { blankMatch } from "../../../core/cricket/index.js";
 import { isShared } from "../../../core/live/sharing.js";
@@ -22,7 +22,7 @@ export function createMatchLibrary({ storage, saver, outbox }) {
   const listeners = new Set();
   const deletions = saver.keep({
     key: "deleted-matches",
-    ...versionedJson({ format: 1, schema: z.array(z.string()), initial: [] }),
+    ...versionedJson({ format: 1, schema: v.array(v.string()), initial: [] }),
   });
 
   const list = (added) => view.setState(({ ids }) => ({ ids: newestFirst([...added, ...ids]) }));

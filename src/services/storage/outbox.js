@@ -1,10 +1,10 @@
-import { z } from "zod";
+import * as v from "valibot";
 import { CHANNELS, MATCH, UNSENT } from "./keys.js";
 import { versionedJson } from "./versionedJson.js";
 
 const storedChannels = versionedJson({
   format: 1,
-  schema: z.array(z.object({ code: z.string(), publishToken: z.string() })),
+  schema: v.array(v.object({ code: v.string(), publishToken: v.string() })),
   initial: [],
 });
 

@@ -1,19 +1,20 @@
-import { z } from "zod";
+import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
 import { LIMITS } from "../../../core/cricket/index.js";
+import { integer } from "../../../core/schemas.js";
 import { newId } from "../identity.js";
 
 // public/index.html reads the theme from this key before the first paint.
 const KEY = "settings";
 const FORMAT = 1;
 
-const numberOr = ({ min, max }, fallback) => z.int().min(min).max(max).catch(fallback);
+const numberOr = (limit, fallback) => v.fallback(integer(limit), fallback);
 
-const storedSettings = z.object({
-  theme: z.enum(["system", "light", "dark"]).catch("system"),
+const storedSettings = v.object({
+  theme: v.fallback(v.picklist(["system", "light", "dark"]), "system"),
   defaultOvers: numberOr(LIMITS.overs, 10),
   defaultPlayers: numberOr(LIMITS.players, 11),
-  deviceId: z.string().nullable().catch(null),
+  deviceId: v.fallback(v.nullable(v.string()), null),
 });
 
 function fieldsIn(text) {
@@ -26,12 +27,12 @@ function fieldsIn(text) {
 
 function read(text) {
   const fields = fieldsIn(text);
-  return fields.format > FORMAT ? { problem: "newer" } : { value: storedSettings.parse(fields) };
+  return fields.format > FORMAT ? { problem: "newer" } : { value: v.parse(storedSettings, fields) };
 }
 
 /** `view` holds the settings, `loaded`, and `unsaved` while a change could not be written. */
 export function createSettingsStore(saver) {
-  const initial = storedSettings.parse({});
+  const initial = v.parse(storedSettings, {});
   const view = createStore(() => ({ ...initial, loaded: false, unsaved: false }));
   const write = (settings) => JSON.stringify({ format: FORMAT, ...settings });
   const saved = saver.keep({ key: KEY, initial, read, write });
@@ -46,7 +47,7 @@ export function createSettingsStore(saver) {
       if (saved.stored()) saved.change((old) => !old.deviceId && { ...old, deviceId: newId() });
     },
     change(fields) {
-      saved.change((old) => storedSettings.parse({ ...old, ...fields }));
+      saved.change((old) => v.parse(storedSettings, { ...old, ...fields }));
       return saved.flush();
     },
   };

@@ -1,5 +1,5 @@
-import { z } from "zod";
 import { createStore } from "zustand/vanilla";
+import { integer } from "../../../core/schemas.js";
 import { createSavedValue } from "./savedValue.js";
 import { versionedJson } from "./versionedJson.js";
 
@@ -18,7 +18,7 @@ export function createStorageRisk({ storage, matches }) {
   const dueAt = createSavedValue({
     storage,
     key: "risk-notice",
-    ...versionedJson({ format: 1, schema: z.int(), initial: 0 }),
+    ...versionedJson({ format: 1, schema: integer(), initial: 0 }),
   });
   const count = () => matches.view.getState().ids.length;
 

@@ -1,3 +1,5 @@
+import * as v from "valibot";
+
 /**
  * The `initial`, `read` and `write` of a saved value that is stored as `{ format, value }`. Damaged
  * text counts as none, so it is not for matches.
@@ -6,7 +8,9 @@ export function versionedJson({ format, schema, initial }) {
   function read(text) {
     try {
       const stored = JSON.parse(text);
-      return stored.format > format ? { problem: "newer" } : { value: schema.parse(stored.value) };
+      return stored.format > format
+        ? { problem: "newer" }
+        : { value: v.parse(schema, stored.value) };
     } catch {
       return { value: initial };
     }
