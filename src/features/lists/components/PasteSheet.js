@@ -11,7 +11,9 @@ import {
   Notice,
   Sheet,
   SheetPage,
+  useTextScale,
 } from "../../../components/index.js";
+import { LARGE_TEXT } from "../../../theme/text.js";
 import TickRow from "./TickRow.js";
 
 /** Keys each line by its name, so that a tick made by hand outlasts a change to the text. */
@@ -65,11 +67,13 @@ export default function PasteSheet({
     setTicks(Object.fromEntries(lines.map(({ key }) => [key, isTicked])));
   const areAllTicked = lines.every(({ isTicked, error }) => isTicked || error);
 
+  // Under large text it would fill the sheet from the footer, so it scrolls.
+  const isLarge = useTextScale() >= LARGE_TEXT;
+  const caution = Boolean(warning) && !problem && <Notice text={warning} tint="caution" />;
   const footer = (
     <>
-      {Boolean(problem || warning) && (
-        <Notice text={problem || warning} tint={problem ? "danger" : "caution"} />
-      )}
+      {Boolean(problem) && <Notice text={problem} />}
+      {!isLarge && caution}
       <Button
         label={names.length > 0 ? `Use ${countText(names.length, noun)}` : `No ${noun}s ticked`}
         disabled={names.length === 0 || Boolean(problem)}
@@ -94,6 +98,7 @@ export default function PasteSheet({
         />
       ) : (
         <SheetPage title={title} subtitle={subtitle} onClose={leave} footer={!isBlank && footer}>
+          {isLarge && caution}
           <Field
             ref={field}
             label="List"

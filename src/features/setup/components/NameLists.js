@@ -33,9 +33,9 @@ const FULL = { message: limitText(LIMITS.side) };
  * Both sides as lists to type in.
  * - context, playerFor, editor: from `useWhoIsWho` and `useLineupEditor`
  * - wrong: the first place whose text is refused
- * - buttons, onPaste: for the footer, and a call with `{ team, from, text }`
+ * - lead, buttons, onPaste: to go above the lists, for the footer, and a call with `{ team, from, text }`
  */
-export default function NameLists({ context, playerFor, editor, wrong, buttons, onPaste }) {
+export default function NameLists({ context, playerFor, editor, wrong, lead, buttons, onPaste }) {
   const [inputs] = useState(() => new Map());
   const { lineups, teams } = context;
   const { names, done } = editor;
@@ -133,6 +133,7 @@ export default function NameLists({ context, playerFor, editor, wrong, buttons, 
   );
   return (
     <ScrollBody footer={footer}>
+      {lead}
       {TEAMS.map((team) => (
         <View key={team} role="group" aria-label={teams[team]} className="gap-2 pb-2">
           <View className="flex-row flex-wrap items-center justify-between gap-2">

@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { isNamed } from "../../../../core/cricket/index.js";
 import { isUnsettled, meaningsIn, placesIn } from "../../../../core/people/index.js";
-import { Button, Screen, SideBySide } from "../../../components/index.js";
+import { Button, Label, Screen, SideBySide, useTextScale } from "../../../components/index.js";
+import { LARGE_TEXT } from "../../../theme/text.js";
 import { useWhoIsWho } from "../../people/index.js";
 import { useLineupEditor } from "../hooks/useLineupEditor.js";
 import { useSidePicking } from "../hooks/useSidePicking.js";
@@ -31,6 +32,7 @@ export default function PlayersForm({ match, saved, onContinue, children, ...scr
   const [opened, setOpened] = useState(null);
   const [newName, setNewName] = useState(undefined);
   const wrong = places.find(({ id }) => editor.names.typingAt(id)?.error);
+  const isLarge = useTextScale() >= LARGE_TEXT;
   const close = () => setOpened(null);
 
   function finish(meanings, answers) {
@@ -63,11 +65,24 @@ export default function PlayersForm({ match, saved, onContinue, children, ...scr
   const sheet = Page && <Page {...page} {...typed} context={context} onClose={close} />;
   const { hint, other, leave } = VIEWS[view];
   const isWaiting = !isReady && places.some(isUnsettled);
+  const viewButton = (view === "picker" || picking.names.length > 0) && !wrong && (
+    <Button
+      label={leave}
+      variant="outline"
+      className={isLarge ? "" : "grow"}
+      onPress={() => setView(other)}
+    />
+  );
+  // Under large text the header and the footer would leave no room, so these scroll.
+  const lead = isLarge && (
+    <>
+      <Label tone="soft">{hint}</Label>
+      {viewButton}
+    </>
+  );
   const buttons = (
     <SideBySide>
-      {(view === "picker" || picking.names.length > 0) && !wrong && (
-        <Button label={leave} variant="outline" className="grow" onPress={() => setView(other)} />
-      )}
+      {!isLarge && viewButton}
       <Button
         label={isWaiting ? "Wait…" : "Continue"}
         className="grow"
@@ -77,12 +92,13 @@ export default function PlayersForm({ match, saved, onContinue, children, ...scr
     </SideBySide>
   );
   return (
-    <Screen {...screen} subtitle={hint} sheet={sheet}>
+    <Screen {...screen} subtitle={isLarge ? null : hint} sheet={sheet}>
       {children}
       {view === "picker" ? (
         <SidePicker
           context={context}
           picking={picking}
+          lead={lead}
           footer={buttons}
           onNewName={() => setOpened({ Page: NewNameSheet })}
         />
@@ -92,6 +108,7 @@ export default function PlayersForm({ match, saved, onContinue, children, ...scr
           editor={editor}
           playerFor={playerFor}
           wrong={wrong}
+          lead={lead}
           buttons={buttons}
           onPaste={paste}
         />

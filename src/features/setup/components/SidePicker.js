@@ -6,6 +6,8 @@ import { LARGE_TEXT } from "../../../theme/text.js";
 import { lastPlayedText } from "../../people/index.js";
 import SideBadge from "./SideBadge.js";
 
+const TIGHT_IN_A_TILE = /[^\s-]{11}/;
+const WIDER_THAN_A_TILE = /[^\s-]{14}/;
 const TILES = {
   A: "border-primary bg-tint",
   B: "border-second-side bg-second-tint",
@@ -39,7 +41,7 @@ function SideCount({ team, name, lineup }) {
 function Tile({ label, detail, look, mark, ...props }) {
   const isLarge = useTextScale() >= LARGE_TEXT;
   return (
-    <View className={`p-[3px] ${isLarge ? "w-full" : "w-1/2"}`}>
+    <View className={`p-[3px] ${isLarge || WIDER_THAN_A_TILE.test(label) ? "w-full" : "w-1/2"}`}>
       <Tappable
         label={label}
         className={`min-h-11 grow flex-row items-center gap-1.5 rounded-xl border px-1.5 ${look}`}
@@ -47,7 +49,7 @@ function Tile({ label, detail, look, mark, ...props }) {
       >
         {mark}
         <View className="flex-1 items-start">
-          <Label variant="label" className="max-w-full">
+          <Label variant={TIGHT_IN_A_TILE.test(label) ? "small" : "label"} className="max-w-full">
             {label}
           </Label>
           {detail && (
@@ -63,9 +65,9 @@ function Tile({ label, detail, look, mark, ...props }) {
 
 /**
  * Every name on one screen, under both sides' counts.
- * Props: context (core/people/whoIsWho.js), picking (`useSidePicking`), footer, onNewName.
+ * Props: context (core/people/whoIsWho.js), picking (`useSidePicking`), lead, footer, onNewName.
  */
-export default function SidePicker({ context, picking, footer, onNewName }) {
+export default function SidePicker({ context, picking, lead, footer, onNewName }) {
   const { teams, lineups } = context;
   const { names } = picking;
   const isLarge = useTextScale() >= LARGE_TEXT;
@@ -110,6 +112,7 @@ export default function SidePicker({ context, picking, footer, onNewName }) {
         ))}
       </View>
       <ScrollBody footer={footer}>
+        {lead}
         {isLarge && <Label tone="soft">{`A is ${teams.A}. B is ${teams.B}.`}</Label>}
         <View role="group" aria-label="Names" className="-m-[3px] flex-row flex-wrap">
           {names.map(nameTile)}
