@@ -69,6 +69,18 @@ export const standing = (edits) => edits.filter(({ takenBack }) => !takenBack);
 export const idsIn = ({ ids: listed = [], groups = [], kept = [], to = [] }) =>
   [listed, groups.flat(), kept, to].flat();
 
+/** The edits that bear on these people's ids, also by way of other edits. */
+export function editsTouching(edits, ids) {
+  const known = new Set(ids);
+  const found = new Set();
+  const isNew = (one) => !found.has(one) && idsIn(one).some((id) => known.has(id));
+  for (let next = edits.find(isNew); next; next = edits.find(isNew)) {
+    found.add(next);
+    if (next.kind !== "apart") idsIn(next).forEach((id) => known.add(id));
+  }
+  return edits.filter((one) => found.has(one));
+}
+
 /** An edit that is taken back stays as a mark, so that an older backup cannot bring it again. */
 export const withTakenBack = (edits, id) =>
   edits.map((one) => (one.id === id ? { ...one, takenBack: true } : one));

@@ -3,7 +3,7 @@
 // transition here takes what is kept, and gives it changed or null.
 import * as v from "valibot";
 import { hashOf } from "../live/publisherId.js";
-import { channelOf, shared, stopped, takenOver } from "../live/sharing.js";
+import { channelOf, recoded, shared, stopped, takenOver } from "../live/sharing.js";
 import { integer } from "../schemas.js";
 
 const FORMER_TOKENS = 5;
@@ -14,6 +14,7 @@ const FORMER_TOKENS = 5;
  * - number: counts the scorers' links
  * - formerTokens: the organiser's earlier links, in case the server still goes by one
  * - claimed: matches that were filed anew here, and must be taken over to tell the server
+ * - isKept: the organiser has sent their own link somewhere, or came by it
  * - isStopping: every match is being collected, and then the series is erased
  */
 export const linkSchema = v.variant("role", [
@@ -23,6 +24,7 @@ export const linkSchema = v.variant("role", [
     number: integer({ min: 1 }),
     formerTokens: v.array(v.string()),
     claimed: v.array(v.string()),
+    isKept: v.boolean(),
     isStopping: v.boolean(),
   }),
 ]);
@@ -32,6 +34,7 @@ const organisersLink = (number) => ({
   number,
   formerTokens: [],
   claimed: [],
+  isKept: false,
   isStopping: false,
 });
 
@@ -56,7 +59,11 @@ const asOrganiser =
 export const seriesShared = (kept, fresh) =>
   kept.link ? null : { ...shared(kept, fresh), link: organisersLink(1) };
 
-export const seriesLeft = (kept) => kept.link && { ...(stopped(kept) ?? kept), link: null };
+/** `wasStopped` says that it was the organiser's doing, on a scorer's device. */
+export const seriesLeft = (kept, wasStopped = false) =>
+  kept.link && { ...(stopped(kept) ?? kept), link: null, wasStopped };
+
+export const stopNoticed = (kept) => kept.wasStopped && { ...kept, wasStopped: false };
 
 /** The organiser's own phone has no use for the scorers' link. */
 export const joinedAsScorer = (kept, { code, key }) =>
@@ -66,7 +73,7 @@ export const joinedAsScorer = (kept, { code, key }) =>
 
 export const joinedAsOrganiser = (kept, { code, key }, { number, ...passedOn }) => ({
   ...takenOver(kept, { code, publishToken: key }, passedOn),
-  link: organisersLink(number),
+  link: { ...organisersLink(number), isKept: true },
 });
 
 export const scorersLinkOld = (kept, key) =>
@@ -85,12 +92,19 @@ export function organisersLinkReplaced(kept, publishToken) {
   const channel = channelOf(kept);
   const changed = asOrganiser(({ number, formerTokens }) => ({
     number: number + 1,
+    isKept: false,
     formerTokens: [channel.publishToken, ...formerTokens].slice(0, FORMER_TOKENS),
   }))(kept);
   return (
     changed && { ...changed, device: { ...kept.device, channel: { ...channel, publishToken } } }
   );
 }
+
+export const organisersLinkKept = asOrganiser(() => ({ isKept: true }));
+
+/** Under a `fresh` code, both links are new. */
+export const seriesRecoded = (kept, fresh) =>
+  channelOf(kept)?.refused ? asOrganiser(() => ({ isKept: false }))(recoded(kept, fresh)) : null;
 
 export const stopping = asOrganiser(() => ({ isStopping: true }));
 

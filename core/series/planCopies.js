@@ -13,7 +13,7 @@ export const copySchema = v.object({ plan: planSchema, history: historySchema })
 
 /**
  * The `plan` is null once it is deleted. `rivals` are copies that neither grew from this one nor
- * led to it, kept until the organiser chooses. `device` and `link` are this device's alone (links.js).
+ * led to it, kept until the organiser chooses. The rest is this device's alone (links.js).
  */
 const keptSchema = v.object({
   plan: v.nullable(planSchema),
@@ -21,6 +21,7 @@ const keptSchema = v.object({
   rivals: v.array(copySchema),
   device: deviceStateSchema,
   link: v.nullable(linkSchema),
+  wasStopped: v.optional(v.boolean()),
 });
 
 /** Stored text, or null for none, as `{ value }` or `{ problem }`: "missing", "newer" or "damaged". */

@@ -145,6 +145,37 @@ export const hasOutgrown = ({ copy: { history } }, { state }) =>
   hasPassed(history, state) && !isSameState(latestState(history), state);
 
 /**
+ * The row of a match that this device cannot show as it now stands, or null. It takes a series of
+ * `withSharedMatches`.
+ */
+export function rowElsewhere({ view, own }, id) {
+  const listed = view?.rows.find((each) => each.id === id);
+  const { copy } = own.find((each) => each.id === id) ?? {};
+  if (!listed || copy?.code === listed.code) return null;
+  const isWhole = copy && !copy.isHandedOver && hasPassed(copy.history, listed.state);
+  return isWhole && hasEnded(listed.digest) ? null : listed;
+}
+
+export const mayTakeOver = (role, { digest: theirs }) => role === "organiser" || !hasEnded(theirs);
+
+/** The device's matches with something in them that the series has yet to get. */
+export const unsentIn = ({ view, own, plan }) =>
+  own.filter((each) => {
+    const listed = view?.rows.find(({ id }) => id === each.id);
+    const isDue = each.state !== "setup" && !each.copy.isHandedOver;
+    return isDue && !plan.takenOut.includes(each.id) && (!listed || hasOutgrown(each, listed));
+  });
+
+/** Set up here and never started, while another phone has played its fixture or is playing it. */
+const isOvertaken = ({ state, filing: { fixture } }, { rows }) =>
+  state === "setup" &&
+  fixture !== null &&
+  rows.some(
+    ({ digest: other }) =>
+      other.filing.fixture === fixture && !["setup", "abandoned"].includes(other.state)
+  );
+
+/**
  * The digests that a scorer's or the organiser's device counts, oldest first. The server's version
  * of a match stands, unless this device writes it. A match that it has yet to send counts too.
  */
@@ -165,13 +196,15 @@ export function digestsWithOwn(view, own, plan) {
 
 /**
  * What `seriesAmong` gives, where each shared series also has its `view` and counts the server's
- * matches. `own` keeps the digests of those on this device. A scorer goes by the organiser's plan.
+ * matches. `own` keeps the digests of those on this device, less any that are overtaken. A scorer goes
+ * by the organiser's plan.
  */
 export function withSharedMatches({ list, byId, byMatch }, views, states) {
-  function merged({ plan: held, digests: own }) {
+  function merged({ plan: held, digests: here }) {
     const access = states.get(held.id)?.access;
     const view = access && views[held.id]?.code === access.code ? views[held.id] : null;
     const plan = view && access.role === "scorer" ? view.plan : held;
+    const own = view ? here.filter((each) => each.copy.code || !isOvertaken(each, view)) : here;
     return { plan, own, view, digests: view ? digestsWithOwn(view, own, plan) : own };
   }
   const all = new Map(list.map((series) => [series, merged(series)]));

@@ -6,6 +6,8 @@ import { useServices } from "../context/ServicesContext.js";
 import { keepingLatest } from "../utils/keepingLatest.js";
 import { useShownStore } from "./useShownStore.js";
 
+const NO_EDITS = [];
+
 const rosterFor = keepingLatest((digests, ownEdits, planOrPlans) => {
   const plans = [planOrPlans].flat();
   const { byMatch } = seriesAmong(plans, digests);
@@ -21,10 +23,19 @@ const rosterFor = keepingLatest((digests, ownEdits, planOrPlans) => {
   });
 });
 
+/** Whether the user's joins and splits count in a series. In a shared one, only the organiser's do. */
+export function useMayEditPeople(plan) {
+  const { plans, states } = useShownStore(useServices().plans.view);
+  if (!plan) return true;
+  const state = states.get(plan.id);
+  // A series that is only watched has a plan that is not among the device's.
+  return state?.access?.role !== "scorer" && (plans.includes(plan) || (!state && plan.seq === 0));
+}
+
 /** Who is who in these digests: those of the series with this `plan`, or else any of the device's. */
 export function useRoster(digests, plan) {
   const services = useServices();
   const edits = useStore(services.people.view, (state) => state.edits);
   const { plans } = useShownStore(services.plans.view);
-  return rosterFor(digests, edits, plan ?? plans);
+  return rosterFor(digests, useMayEditPeople(plan) ? edits : NO_EDITS, plan ?? plans);
 }

@@ -1,9 +1,13 @@
-import { useEffect, useMemo } from "react";
+import { useEffect } from "react";
 import { seriesAmong } from "../../core/series/membership.js";
 import { withSharedMatches } from "../../core/series/sharedView.js";
 import { useServices } from "../context/ServicesContext.js";
+import { keepingLatest } from "../utils/keepingLatest.js";
 import { useDigests } from "./useDigests.js";
 import { useShownStore } from "./useShownStore.js";
+
+const ownFor = keepingLatest(seriesAmong);
+const mergedFor = keepingLatest(withSharedMatches);
 
 /**
  * This device's series, as `withSharedMatches` gives them, with the plans' `states`, and the `status`,
@@ -15,8 +19,8 @@ export function useSeriesList({ settles = false } = {}) {
   const views = useShownStore(sharedSeries.view);
   const { status: planStatus, plans, deleted, states } = useShownStore(store.view);
   const { status: digestStatus, digests, progress, unreadable, retry } = useDigests();
-  const own = useMemo(() => seriesAmong(plans, digests, deleted), [plans, digests, deleted]);
-  const series = useMemo(() => withSharedMatches(own, views, states), [own, views, states]);
+  const own = ownFor(plans, digests, deleted);
+  const series = mergedFor(own, views, states);
   const status = planStatus === "ready" ? digestStatus : planStatus;
   useEffect(() => {
     if (settles && status === "ready") seriesMatches.settle(own.list);

@@ -11,6 +11,7 @@ export { default as EditSeries } from "../screens/organiser/EditSeries.js";
 export { default as NewSeries } from "../screens/organiser/NewSeries.js";
 export { default as Series } from "../screens/organiser/Series.js";
 export { default as SeriesList } from "../screens/organiser/SeriesList.js";
+export { default as SeriesShare } from "../screens/organiser/SeriesShare.js";
 export { default as AllPlayers } from "../screens/players/AllPlayers.js";
 export { default as Player } from "../screens/players/Player.js";
 export { default as WhoIsWho } from "../screens/players/WhoIsWho.js";

@@ -46,7 +46,7 @@ export function createServices({
   const seriesMatches = createSeriesMatches({ matches, plans });
   const sharedSeries = createSharedSeries({
     ...{ api, storage, matches, digests, plans, seriesMatches },
-    ...{ inbox, handOver, publisher },
+    ...{ inbox, handOver, publisher, people, followed },
     follow: (code) => follow(code, undefined, { isListed: false }),
   });
   let upgrade;

@@ -1,3 +1,4 @@
+export { default as FixtureTakenNotice } from "./components/FixtureTakenNotice.js";
 export { default as NextInSeries } from "./components/NextInSeries.js";
 export { default as SeriesChoices } from "./components/SeriesChoices.js";
 export { default as SeriesField } from "./components/SeriesField.js";
@@ -9,3 +10,4 @@ export { useSeries } from "./hooks/useSeries.js";
 export { useStarting } from "./hooks/useStarting.js";
 export { default as NewSeriesForm } from "./organising/NewSeriesForm.js";
 export { default as PlanRows } from "./organising/PlanRows.js";
+export { hasSharedMenu } from "./organising/SharedMatchPages.js";

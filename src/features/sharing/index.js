@@ -6,3 +6,7 @@ export { default as StoppedNotice } from "./components/StoppedNotice.js";
 export { default as StopSharingSheet } from "./components/StopSharingSheet.js";
 export { default as TakeOverPanel } from "./components/TakeOverPanel.js";
 export { useFragment } from "./hooks/useFragment";
+export { default as CodePanel } from "./components/CodePanel.js";
+export { default as QrCode } from "./components/QrCode.js";
+export { default as RowSharePanel } from "./components/RowSharePanel.js";
+export { LINK_PROBLEMS } from "./linkProblems.js";

@@ -1,4 +1,4 @@
-import { Screen } from "../../components/index.js";
+import { Placeholder, Screen } from "../../components/index.js";
 import { PlanRows, SeriesLoadable, usePlanSheet, useSeries } from "../../features/series/index.js";
 
 export default function EditSeries({ route }) {
@@ -7,7 +7,14 @@ export default function EditSeries({ route }) {
   return (
     <Screen title="Edit series" sheet={sheet}>
       <SeriesLoadable series={series}>
-        {series.standings && <PlanRows series={series} ask={ask} />}
+        {series.isScorers ? (
+          <Placeholder
+            icon="lock-closed-outline"
+            title="Only the organiser can change this series"
+          />
+        ) : (
+          series.standings && <PlanRows series={series} ask={ask} />
+        )}
       </SeriesLoadable>
     </Screen>
   );

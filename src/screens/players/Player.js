@@ -8,7 +8,8 @@ import {
   addressOf,
   useScope,
 } from "../../features/players/index.js";
-import { useRoster } from "../../hooks/useRoster.js";
+import { useOpenMatch } from "../../hooks/useOpenMatch.js";
+import { useMayEditPeople, useRoster } from "../../hooks/useRoster.js";
 
 const MISSING = {
   icon: "person-outline",
@@ -23,6 +24,8 @@ export default function Player({ route, navigation }) {
   const roster = useRoster(scope.digests);
   const inSeries = useScope(series);
   const seriesRoster = useRoster(inSeries.digests, inSeries.plan);
+  const mayEdit = useMayEditPeople(inSeries.plan);
+  const openMatch = useOpenMatch();
 
   const digest = scope.byId.get(match);
   const place = digest?.places.find(({ id }) => id === placeId);
@@ -45,7 +48,7 @@ export default function Player({ route, navigation }) {
       onClose={() => setIsEditing(false)}
     />
   );
-  const edit = person && (
+  const edit = person && mayEdit && (
     <IconButton icon="pencil" label="Rename, join or split" onPress={() => setIsEditing(true)} />
   );
   return (
@@ -58,9 +61,7 @@ export default function Player({ route, navigation }) {
             seriesId={shown && inSeries.plan?.id}
             header={<UnsavedEdits />}
             onSeries={(chosen) => show(chosen?.appearances ?? person.appearances, chosen?.id)}
-            onMatch={({ id, state }) =>
-              navigation.push(state === "setup" ? "Match" : "Scorecard", { id })
-            }
+            onMatch={(one) => openMatch(one, one.state === "setup" ? "Match" : "Scorecard")}
           />
         </Loadable>
       </WhenCounted>

@@ -1,10 +1,18 @@
 import { useEffect, useLayoutEffect, useState } from "react";
 import { fixtureText, isClosed, scoreboardOf } from "../../../core/cricket/index.js";
 import { channelOf, isHandedOver, isShared } from "../../../core/live/sharing.js";
+import { mayTakeOver } from "../../../core/series/sharedView.js";
 import { Button, Label, Row, Screen, ScrollBody, raiseTapShield } from "../../components/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { ResultBand, ShareResult } from "../../features/scorecard/index.js";
-import { HandOverSheet, SharePanel, StopSharingSheet } from "../../features/sharing/index.js";
+import { TakeOverButton } from "../../features/seriesSharing/index.js";
+import {
+  HandOverSheet,
+  RowSharePanel,
+  SharePanel,
+  StopSharingSheet,
+} from "../../features/sharing/index.js";
+import { useMembership } from "../../hooks/useMembership.js";
 
 /**
  * Opening it is what lets a match in play leave the device. One that is over may be here only to
@@ -17,7 +25,8 @@ export default function Share({ match, saved, navigation }) {
   const [sheet, setSheet] = useState(null);
   const board = scoreboardOf(match);
   const closed = isClosed(board.state);
-  const [sharesAtOnce] = useState(!closed);
+  const membership = useMembership(match);
+  const [sharesAtOnce] = useState(!closed && !membership?.row);
   useLayoutEffect(() => {
     if (sharesAtOnce) publisher.share(id);
   }, [publisher, id, sharesAtOnce]);
@@ -47,9 +56,36 @@ export default function Share({ match, saved, navigation }) {
     </>
   );
   const offersLink = Boolean(api && board.result);
+  const frame = { title: "Share", subtitle: fixtureText(match.setup.teams) };
 
+  // A shared series has one code for the match, and only its organiser can stop that.
+  if (membership && (isShared(match) || membership.row)) {
+    const wholeSeries = (
+      <Row
+        label="Share the whole series"
+        detail={`This match is shared as part of ${membership.name}.`}
+        icon="trophy-outline"
+        onPress={() => navigation.navigate("SeriesShare", { id: membership.id })}
+      />
+    );
+    const takeOver = <TakeOverButton seriesId={membership.id} row={membership.row} />;
+    return (
+      <Screen {...frame}>
+        {isShared(match) ? (
+          <SharePanel match={match} saved={saved} header={result}>
+            {wholeSeries}
+          </SharePanel>
+        ) : (
+          <RowSharePanel match={match} code={membership.row.code} header={result}>
+            {!closed && mayTakeOver(membership.role, membership.row) && takeOver}
+            {wholeSeries}
+          </RowSharePanel>
+        )}
+      </Screen>
+    );
+  }
   return (
-    <Screen title="Share" subtitle={fixtureText(match.setup.teams)} sheet={sheets[sheet]}>
+    <Screen {...frame} sheet={sheets[sheet]}>
       {isShared(match) ? (
         <SharePanel match={match} saved={saved} header={result} hidesQrCode={sheet === "handOver"}>
           {api && (

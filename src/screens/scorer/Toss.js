@@ -2,6 +2,7 @@ import { fixtureText } from "../../../core/cricket/index.js";
 import { IconButton, Label, Screen, Toggle } from "../../components/index.js";
 import { SaveNotices } from "../../features/matches/index.js";
 import { InningsStart, MenuButton, useScoringFlow } from "../../features/scoring/index.js";
+import { FixtureTakenNotice } from "../../features/series/index.js";
 import { SetupRow, TossFields, useSharingAgain } from "../../features/setup/index.js";
 
 /** Props: match, saved, navigation. */
@@ -37,6 +38,7 @@ export default function Toss({ match, saved, navigation }) {
   return (
     <Screen title="Toss" subtitle={fixtureText(match.setup.teams)} actions={actions} sheet={sheet}>
       <SaveNotices saved={saved} />
+      <FixtureTakenNotice match={match} />
       <InningsStart
         match={match}
         flow={{ ...flow, choose: (start) => flow.apply(start, sharing?.start) }}

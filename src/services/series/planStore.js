@@ -31,7 +31,7 @@ function verdictOn(before, after) {
 /**
  * The plans of this device's series, each under a key of its own. `view` holds `status` ("loading",
  * "ready" or "failed"), the `plans`, the ids of `deleted` ones, and `states`, a Map from each id to
- * `{ rivals, unsaved, problem, access }`, the last being its part in a shared series, or null.
+ * `{ rivals, unsaved, problem, access, wasStopped }`. `access` is its part in a shared series, or null.
  */
 export function createPlanStore({ storage, saver, outbox }) {
   const view = createStore(() => ({
@@ -59,6 +59,7 @@ export function createPlanStore({ storage, saver, outbox }) {
       rivals: value?.rivals.map(({ plan }) => plan) ?? [],
       unsaved,
       access: accessIn(value),
+      wasStopped: Boolean(value?.wasStopped && !value.link),
       problem: ["damaged", "newer", "failed"].includes(how) ? how : null,
     });
     view.setState({

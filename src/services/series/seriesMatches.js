@@ -55,9 +55,10 @@ export function createSeriesMatches({ matches, plans }) {
 
     /** Rejects, and keeps the series, if storage will not let one of its matches go. */
     async remove({ plan, digests }, { withMatches }) {
-      const release = (id) => (withMatches ? matches.remove(id) : refile(id, () => null));
-      for (const { id } of digests) await release(id);
+      if (withMatches) for (const { id } of digests) await matches.remove(id);
+      // While a shared series has a plan, unfiling a match would erase it before it is collected.
       await plans.choose(plan.id, null);
+      if (!withMatches) for (const { id } of digests) await refile(id, () => null);
     },
   };
 }

@@ -1,4 +1,5 @@
 import { dequal } from "dequal";
+import { createStore } from "zustand/vanilla";
 import { stateOf } from "../../../core/cricket/index.js";
 import { channelOf, following, isHandedOver, isShared } from "../../../core/live/sharing.js";
 import { isErased } from "../../../core/live/snapshot.js";
@@ -14,6 +15,7 @@ import { busy } from "../live/recordSync.js";
 import { planRecords } from "./planRecords.js";
 import { idOfJob, isSeriesJob, jobOf } from "./planStore.js";
 import { placeOf } from "./seriesCopies.js";
+import { createSeriesEdits } from "./seriesEdits.js";
 
 const withTakenOut = (id, isOut) => (plan) =>
   plan.takenOut.includes(id) !== isOut && {
@@ -25,8 +27,11 @@ const withTakenOut = (id, isOut) => (plan) =>
 /**
  * Keeps this device and the server in step for each shared series, as one of the publisher's jobs.
  * Beside recordSync.js's states, a job can be "lost": the server does not have the series just now.
+ * An active one names the scorers' `link` that the server goes by.
  */
-export function createSeriesSync({ api, matches, plans, views, copies, publisher }) {
+export function createSeriesSync({ api, matches, plans, people, views, copies, publisher }) {
+  const carryEdits = createSeriesEdits({ plans, people, views, copies });
+  const collecting = createStore(() => ({}));
   const records = planRecords({ api, plans });
   const syncPlan = publisher.syncOf(records);
   /** The round in which each series was last brought into step, unless something has changed since. */
@@ -44,12 +49,13 @@ export function createSeriesSync({ api, matches, plans, views, copies, publisher
   }
 
   /** The matches stay on the device, and are no longer published. */
-  async function leave(id) {
+  async function leave(id, { wasStopped } = {}) {
     for (const { id: matchId } of (await copies.ownIn(id)).filter(({ copy }) => copy.code)) {
       await matches.open(matchId).sync();
       publisher.stopSharing(matchId);
     }
-    plans.saved(id).apply(seriesLeft);
+    plans.saved(id).apply(seriesLeft, wasStopped);
+    collecting.setState({ [id]: null });
     views.forget(id);
   }
 
@@ -63,7 +69,8 @@ export function createSeriesSync({ api, matches, plans, views, copies, publisher
     if (reply.status !== 200) return busy(reply);
     const takenOut = plans.sharingOf(id).plan?.takenOut ?? [];
     const deleted = await matches.deletedIds();
-    for (const given of reply.body) {
+    for (const [done, given] of reply.body.entries()) {
+      collecting.setState({ [id]: { done, total: reply.body.length } });
       const isWanted =
         readRow(given) && !takenOut.includes(given.id) && !deleted.includes(given.id);
       if (isWanted) await copies.collect(id, given);
@@ -76,7 +83,8 @@ export function createSeriesSync({ api, matches, plans, views, copies, publisher
     const reply = await api.read(access.code);
     const isStopped =
       reply.status === 200 ? !reply.body.kind && isErased(reply.body) : reply.body.deleted;
-    if (isStopped && access.role === "scorer") return leave(id).then(() => ({}));
+    if (isStopped && access.role === "scorer")
+      return leave(id, { wasStopped: true }).then(() => ({}));
     if (![200, 404].includes(reply.status)) return busy(reply);
     if (reply.status === 404 || !views.receive(id, reply.body)) return { state: "lost" };
     if (access.role === "scorer") plans.meet(views.of(id));
@@ -108,16 +116,20 @@ export function createSeriesSync({ api, matches, plans, views, copies, publisher
     if (outcome.state !== "active" || !plans.sharingOf(id).access) return outcome;
 
     if (heard) plans.saved(id).apply(linkNumberHeard, heard.link);
+    outcome.link = heard?.link ?? access.number;
     const roundOf = (settled) => `${access.key} ${settled}`;
     if (heard && reconciled.get(id) === roundOf(heard.settled)) return outcome;
     const ending = await refresh(id);
     if (ending) return ending;
     const round = roundOf(views.rawOf(id).settled);
     reconciled.set(id, round);
-    await copies.reconcile(id, views.of(id), round).catch((error) => {
+    try {
+      await carryEdits(id);
+      await copies.reconcile(id, views.of(id), round);
+    } catch (error) {
       reconciled.delete(id);
       throw error;
-    });
+    }
     return outcome;
   }
 
@@ -153,8 +165,10 @@ export function createSeriesSync({ api, matches, plans, views, copies, publisher
     const [now, was] = [match, replaced].map((each) => each?.filing?.series);
     const wasMember =
       channelOf(replaced)?.isMember || views.of(was)?.rows.some((row) => row.id === id);
-    if (was !== now && wasMember && plans.sharingOf(was).access?.role === "organiser")
-      takeOut(was, id);
+    const left = was !== now && plans.sharingOf(was).access;
+    if (wasMember && left?.role === "organiser") takeOut(was, id);
+    // It was published only as part of that series, which may not have heard of it yet.
+    if (left && isShared(match)) return publisher.stopSharing(id);
     const { plan, access } = plans.sharingOf(now);
     if (plan && access) noticeInSeries(match, replaced);
   }
@@ -162,6 +176,8 @@ export function createSeriesSync({ api, matches, plans, views, copies, publisher
   return {
     takeOut,
     nudge,
+    leave,
+    collecting,
 
     jobs: {
       isJob: isSeriesJob,
@@ -175,7 +191,13 @@ export function createSeriesSync({ api, matches, plans, views, copies, publisher
 
     run() {
       plans.loaded().then(() => plans.sharedIds().forEach(views.load));
-      const stops = [matches.onSaved(noticeSaved), plans.onSharedChange(nudge)];
+      const noticeEdits = ({ edits }, was) =>
+        edits !== was.edits && plans.sharedIds().forEach(nudge);
+      const stops = [
+        matches.onSaved(noticeSaved),
+        plans.onSharedChange(nudge),
+        people.view.subscribe(noticeEdits),
+      ];
       return () => stops.forEach((stop) => stop());
     },
   };

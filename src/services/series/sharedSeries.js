@@ -1,12 +1,14 @@
 import * as v from "valibot";
-import { channelOf, recoded } from "../../../core/live/sharing.js";
 import { deviceStateSchema } from "../../../core/record/deviceState.js";
 import {
   joinedAsOrganiser,
   joinedAsScorer,
+  organisersLinkKept,
   organisersLinkReplaced,
   scorersLinkReplaced,
+  seriesRecoded,
   seriesShared,
+  stopNoticed,
   stopping,
 } from "../../../core/series/links.js";
 import { readRow, readSeriesView } from "../../../core/series/sharedView.js";
@@ -34,7 +36,7 @@ const passedOnIn = (text) => v.parse(deviceStateSchema, JSON.parse(text));
  * "unknown", "limited", "unreachable", "newer" or "storage".
  */
 export function createSharedSeries(services) {
-  const { api, plans, publisher, seriesMatches, follow } = services;
+  const { api, plans, publisher, seriesMatches, follow, followed } = services;
   const views = createSeriesViews(services);
   const copies = createSeriesCopies(services);
   const sync = createSeriesSync({ ...services, views, copies });
@@ -50,14 +52,35 @@ export function createSharedSeries(services) {
     if (!view) return { problem: "newer" };
     await plans.loaded();
     const listed = new Set(view.rows.map(({ id }) => id));
-    const own = (await copies.ownIn(view.plan.id)).filter(({ id }) => !listed.has(id));
+    const isToGo = ({ id, state, copy }) =>
+      !listed.has(id) &&
+      !view.plan.takenOut.includes(id) &&
+      state !== "setup" &&
+      !copy.isHandedOver;
+    const own = (await copies.ownIn(view.plan.id)).filter(isToGo);
     const { access } = plans.sharingOf(view.plan.id);
     const isOrganiserHere = access?.role === "organiser" && !access.isOld;
-    const isJoined = isOrganiserHere || (access?.code === code && access.key === key);
+    const isJoined =
+      (isOrganiserHere && offer.body.role === "scorer") ||
+      (access?.code === code && access.key === key);
     return { ...offer.body, view, raw: read.body, own: own.length, isJoined };
   }
 
-  /** Resolves to the series' `id`, and whether all that a fixture needs `isSaved` for offline use. */
+  /** Resolves to whether all that a fixture needs is on the disk, for use offline. */
+  async function isSaved(id) {
+    await plans.saved(id).flush();
+    return (await views.flush(id)) && !plans.saved(id).hasUnsavedChanges();
+  }
+
+  /** Home shows such a series' matches already, and Following would show them a second time. */
+  function unfollowOwn() {
+    const held = Object.values(views.view.getState()).filter(Boolean);
+    const codes = new Set(held.flatMap((view) => [view, ...view.rows]).map(({ code }) => code));
+    const listed = followed.view.getState().value ?? [];
+    listed.forEach(({ code }) => codes.has(code) && followed.remove(code));
+  }
+
+  /** Resolves to the series' `id`, and whether it `isSaved`. */
   async function join(link) {
     const { problem, role, view, raw, isJoined, ...told } = await look(link);
     if (problem) return { problem };
@@ -71,8 +94,7 @@ export function createSharedSeries(services) {
       else apply(id, joinedAsOrganiser, link, { ...passedOnIn(told.match), number: told.link });
       await views.fetchFigures(api, id).catch(() => {});
     }
-    await saved.flush();
-    return { id, isSaved: (await views.flush(id)) && !saved.hasUnsavedChanges() };
+    return { id, isSaved: await isSaved(id) };
   }
 
   /**
@@ -100,7 +122,17 @@ export function createSharedSeries(services) {
   return {
     view: views.view,
     jobOf,
-    run: sync.run,
+    isSaved,
+
+    /** By a series' id, how many of the `total` matches are `done` on the way to its stop. */
+    collecting: sync.collecting,
+
+    run() {
+      const later = () => Promise.resolve().then(unfollowOwn);
+      const stops = [sync.run(), views.view.subscribe(later), followed.view.subscribe(later)];
+      return () => stops.forEach((stop) => stop());
+    },
+
     look: orUnreachable(look),
     join: orUnreachable(join),
     review: orUnreachable(review),
@@ -119,9 +151,16 @@ export function createSharedSeries(services) {
     /** Collects every match, and then erases them and the plan from the server. */
     stop: (id) => apply(id, stopping),
 
+    /** For a scorer, whose matches stay on the device. With none, the series goes too. */
+    async leave(id) {
+      await sync.leave(id);
+      if ((await copies.ownIn(id)).length === 0) await plans.choose(id, null);
+    },
+    dismissStop: (id) => apply(id, stopNoticed),
+
     /** For an organiser whose code the server refuses. */
-    changeCode: (id) =>
-      apply(id, (kept) => channelOf(kept)?.refused && recoded(kept, newChannel())),
+    changeCode: (id) => apply(id, seriesRecoded, newChannel()),
+    noteLinkKept: (id) => apply(id, organisersLinkKept),
     replaceScorersLink: (id) => apply(id, scorersLinkReplaced),
     replaceOrganisersLink: (id) => apply(id, organisersLinkReplaced, newSecret()),
 

@@ -47,6 +47,7 @@ export function createPeopleStore({ saver, digests }) {
     newId,
 
     edits,
+    adopt: adoptEdits,
     edit: (fields) => adoptEdits([{ ...fields, id: newId(), takenBack: false }]),
     takeBack: ({ id }) => savedEdits.change((old) => withTakenBack(old, id)),
 

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { scoreboardOf, scoresOf } from "../../../../core/cricket/index.js";
+import { hasEnded } from "../../../../core/digest/digest.js";
 import { isHandedOver, isShared } from "../../../../core/live/sharing.js";
 import {
   Confirmation,
@@ -10,6 +11,7 @@ import {
   SheetPage,
 } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
+import { useMembership } from "../../../hooks/useMembership.js";
 import { dayAndTime } from "../../../utils/dates.js";
 
 /** Enough to tell a match from others between the same teams. */
@@ -21,7 +23,17 @@ function description(match) {
   return [...scores, dayAndTime(match.createdAt)].join("\n");
 }
 
-function lossText(match) {
+function lossInSeries(match, { name, role, row }) {
+  if (role === "organiser")
+    return `It will be gone from this device, and from ${name} for everyone.`;
+  const own = "Only your copy will be gone.";
+  if (hasEnded(row.digest)) return `${own} ${name} keeps its result.`;
+  if (!isShared(match)) return `${own} The other phone keeps the match.`;
+  return `${own} The match stops for its viewers, and can be started again.`;
+}
+
+function lossText(match, membership) {
+  if (membership?.row) return lossInSeries(match, membership);
   if (match && isHandedOver(match))
     return "This copy will be gone. The other phone and its viewers keep the match.";
   const viewers = !match || isShared(match) ? " and for its viewers" : "";
@@ -31,6 +43,7 @@ function lossText(match) {
 /** Offers Delete, then asks. Props: id, match (null if it cannot be read), onClose. */
 export default function DeleteSheet({ id, match, onClose }) {
   const { matches } = useServices();
+  const membership = useMembership(match);
   const [asking, setAsking] = useState(false);
   const [error, setError] = useState(null);
   function remove() {
@@ -42,7 +55,7 @@ export default function DeleteSheet({ id, match, onClose }) {
       {asking ? (
         <Confirmation
           title="Delete this match?"
-          text={`${description(match)}\n\n${lossText(match)} This cannot be undone.`}
+          text={`${description(match)}\n\n${lossText(match, membership)} This cannot be undone.`}
           label="Delete"
           error={error}
           onClose={onClose}

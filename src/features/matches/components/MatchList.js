@@ -28,9 +28,9 @@ export default function MatchList({ header, onOpenSeries, ...rowProps }) {
 
   const draw = {
     match: ({ key }) => <MatchRow id={key} {...rowProps} />,
-    member: ({ key, series }) => (
+    member: ({ key, series, latest }) => (
       <InSeries series={series}>
-        <MatchRow id={key} {...rowProps} />
+        <MatchRow id={key} latest={latest} {...rowProps} />
       </InSeries>
     ),
     heading: ({ series }) => (

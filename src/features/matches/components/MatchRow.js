@@ -9,8 +9,8 @@ import MatchSummary from "./MatchSummary.js";
 
 const DELETE_ACTION = [{ name: "longpress", label: "Delete" }];
 
-/** A match in the list. Props: id, and onOpen and onHold, which get `{ id, match }`. */
-function MatchRow({ id, onOpen, onHold }) {
+/** A match in the list. Props: id, MatchSummary's latest, and onOpen and onHold, which get `{ id, match }`. */
+function MatchRow({ id, latest, onOpen, onHold }) {
   const { matches } = useServices();
   const { status, match, unsaved } = useShownStore(matches.open(id).view);
   // In a browser, letting go of a long-press is also a click, on whatever is under the finger.
@@ -39,7 +39,7 @@ function MatchRow({ id, onOpen, onHold }) {
         className={`min-h-28 justify-center gap-1 px-4 py-3 ${PANEL}`}
       >
         {match ? (
-          <MatchSummary match={match} unsaved={unsaved} />
+          <MatchSummary match={match} latest={latest} unsaved={unsaved} />
         ) : (
           <>
             <Label variant="heading" tone="danger">

@@ -1,5 +1,11 @@
 import { View } from "react-native";
-import { countText, needText, scoreboardOf, scoresOf } from "../../../../core/cricket/index.js";
+import {
+  countText,
+  needText,
+  resultText,
+  scoreboardOf,
+  scoresOf,
+} from "../../../../core/cricket/index.js";
 import { roundOf } from "../../../../core/series/filing.js";
 import { isHandedOver } from "../../../../core/live/sharing.js";
 import { hasRivals } from "../../../../core/record/copies.js";
@@ -16,10 +22,16 @@ const STATE_TAGS = {
   moved: { label: "Handed over", tint: "plain" },
 };
 
-/** A match's teams, score and state. Props: match, unsaved. */
-export default function MatchSummary({ match, unsaved }) {
-  const board = scoreboardOf(match);
-  const outcome = board.result ?? (board.state === "live" ? needText(board) : null);
+/**
+ * A match's teams, score and state. Props: match, unsaved, and `latest`, the digest that its shared
+ * series has, where this device's copy is behind.
+ */
+export default function MatchSummary({ match, latest, unsaved }) {
+  const board = latest
+    ? { ...latest, result: latest.result && resultText(latest.result, latest.teams) }
+    : scoreboardOf(match);
+  const outcome = board.result ?? (board.state === "live" && !latest ? needText(board) : null);
+  const hasMoved = isHandedOver(match) && !latest?.result;
   return (
     <>
       <View className="flex-row flex-wrap items-center gap-x-2">
@@ -27,7 +39,7 @@ export default function MatchSummary({ match, unsaved }) {
           {`${dayAndTime(match.createdAt)} · ${roundOf(match.filing) ?? countText(match.setup.overs, "over")}`}
         </Label>
         {unsaved && <Tag label="Not saved" tint="danger" />}
-        <Tag {...STATE_TAGS[isHandedOver(match) ? "moved" : board.state]} />
+        <Tag {...STATE_TAGS[hasMoved ? "moved" : board.state]} />
       </View>
       <TeamScores scores={scoresOf(board)} />
       {outcome && (

@@ -6,6 +6,7 @@ import { standing } from "../../../../core/people/edits.js";
 import { nameMatches } from "../../../../core/people/keys.js";
 import { Chip, Field, PANEL, Placeholder, Row, Tappable } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
+import { useMayEditPeople } from "../../../hooks/useRoster.js";
 import { SendFileButton } from "../../files/index.js";
 import { playersCsv } from "../csv.js";
 import { useOpenPlayer } from "../hooks/useOpenPlayer.js";
@@ -47,6 +48,7 @@ export default function PlayerList({ digests, plan, header }) {
   const navigation = useNavigation();
   const { players, doubles } = usePlayers(digests, plan);
   const changes = useStore(useServices().people.view, ({ edits }) => standing(edits).length);
+  const mayEdit = useMayEditPeople(plan);
   const open = useOpenPlayer(plan?.id);
   const [list, setList] = useState(plan?.sidesChange ? "wins" : "batting");
   const [search, setSearch] = useState("");
@@ -60,7 +62,7 @@ export default function PlayerList({ digests, plan, header }) {
     <>
       <Field label="Find a player" value={search} enterKeyHint="search" onChangeText={setSearch} />
       <SortChips list={list} onChange={setList} />
-      {doubles.length > 0 && (
+      {mayEdit && doubles.length > 0 && (
         <Row
           label="Same player twice?"
           icon="git-merge-outline"
@@ -86,7 +88,7 @@ export default function PlayerList({ digests, plan, header }) {
         failure="The file could not be saved. Try again."
         makeFile={makeFile}
       />
-      {changes > 0 && (
+      {mayEdit && changes > 0 && (
         <Row
           label="Your changes"
           icon="arrow-undo"

@@ -6,13 +6,15 @@ const OUTCOME_TONES = { over: "primary", playing: "chase", ready: "soft" };
 
 /**
  * One entry of a schedule (core/series/schedule.js). With no `actions` it is only for reading.
- * - actions: `open(match id)`, and for the organiser `start(fixture)` and `manage(entry)`
+ * - actions: `open(match id)`, and for the organiser `start(fixture)` and `manage(entry)`. In a
+ *   shared series, `aboutMatch(match)` says whether one `hasMenu`, and whether it `isElsewhere`
  */
 export default function FixtureCard({ entry, actions = {} }) {
   const { title, note, state, lines, outcome, remark, match, fixture, isNext } = entry;
   const { open, start, manage } = actions;
   const press = match ? open && (() => open(match.digest.id)) : manage && (() => manage(entry));
-  const hasMenu = Boolean(manage && (fixture || match.amiss));
+  const shared = match && actions.aboutMatch?.(match);
+  const hasMenu = shared ? shared.hasMenu : Boolean(manage && (fixture || match.amiss));
   const Body = press ? Tappable : View;
   const hasResult = state !== "over" || match.digest.result;
   return (
@@ -46,6 +48,11 @@ export default function FixtureCard({ entry, actions = {} }) {
         {outcome && (
           <Label variant="small" tone={hasResult ? OUTCOME_TONES[state] : "soft"}>
             {outcome}
+          </Label>
+        )}
+        {shared?.isElsewhere && state === "playing" && (
+          <Label variant="caption" tone="soft">
+            Another phone is scoring this.
           </Label>
         )}
         {remark && (

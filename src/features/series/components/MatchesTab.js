@@ -23,11 +23,16 @@ export default function MatchesTab({ standings, actions, notices }) {
       )}
     </View>
   );
+  const footer =
+    actions.startExtra && !startsFreely ? (
+      <Button label="Extra match" icon="add" variant="outline" onPress={actions.startExtra} />
+    ) : null;
   return (
     <ScheduleList
       sections={scheduleOf(standings)}
       actions={actions}
       header={header}
+      footer={footer}
       empty={<Placeholder title="No matches yet" />}
     />
   );

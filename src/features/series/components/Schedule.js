@@ -16,8 +16,8 @@ const drawRow = (row, actions) =>
     <FixtureCard key={row.key} entry={row} actions={actions} />
   );
 
-/** Fixtures and matches. Props: sections (schedule.js), actions (FixtureCard's), header, empty. */
-export function ScheduleList({ sections, actions, header, empty }) {
+/** Fixtures and matches. Props: sections (schedule.js), actions (FixtureCard's), header, footer, empty. */
+export function ScheduleList({ sections, actions, header, footer, empty }) {
   return (
     <FlatList
       data={rowsOf(sections)}
@@ -27,6 +27,7 @@ export function ScheduleList({ sections, actions, header, empty }) {
       windowSize={5}
       tabIndex={0}
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
       ListEmptyComponent={empty}
       contentContainerClassName="grow gap-3 px-4 pb-4"
     />

@@ -15,7 +15,8 @@ const Question = (props) => <Row icon="alert-circle-outline" tone="caution" {...
 
 /** What the organiser must know or decide. Props: series (of useSeries), onAsk(a sheet's page). */
 export default function SeriesNotices({ series, onAsk }) {
-  const { standings, problem, unsaved, rivals = [], unreadable } = series;
+  const { standings, problem, unsaved, rivals = [], unreadable, access, isScorers } = series;
+  const mostAsked = isScorers ? 0 : MOST_ASKED;
   const strays = standings.matches.filter(
     ({ amiss, teams }) =>
       amiss === "noFixture" && openFixturesFor(standings, Object.values(teams)).length > 0
@@ -30,15 +31,15 @@ export default function SeriesNotices({ series, onAsk }) {
           text={`${matchesText(unreadable.length)} on this device cannot be read, and may be missing here.`}
         />
       )}
-      {rivals.length > 0 && (
+      {!isScorers && rivals.length > 0 && (
         <Question
-          label="A backup has another plan"
+          label={access ? "There is another version of the plan" : "A backup has another plan"}
           detail="Choose which one to keep."
           onPress={() => onAsk({ name: "rivals" })}
         />
       )}
       {clashesIn(standings)
-        .slice(0, MOST_ASKED)
+        .slice(0, mostAsked)
         .map(({ id, name }) => (
           <Question
             key={id}
@@ -47,7 +48,7 @@ export default function SeriesNotices({ series, onAsk }) {
             onPress={() => onAsk({ name: "choose", fixture: id })}
           />
         ))}
-      {strays.slice(0, MOST_ASKED).map(({ digest: { id, teams } }) => (
+      {strays.slice(0, mostAsked).map(({ digest: { id, teams } }) => (
         <Question
           key={id}
           label={`${teams.A} v ${teams.B} has no points yet`}

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { championsText } from "../../../../core/series/wording.js";
 import { isolateRtl } from "../../../../core/text/bidi.js";
-import { Label, SendButton, SheetPage, useTextScale } from "../../../components/index.js";
+import { Label, Row, SendButton, SheetPage, useTextScale } from "../../../components/index.js";
 import { SendImageButton } from "../../files/index.js";
 import { PARTS } from "../parts.js";
 import Champions from "./Champions.js";
@@ -10,8 +10,11 @@ const IMAGE_WIDTH = 440;
 // The image's padding, and the card's border and padding.
 const IMAGE_MARGINS = 58;
 
-/** A sheet's page that sends one part of a series. Props: series, part (of PARTS), page. */
-export default function SharePart({ series: { standings }, part, page }) {
+/**
+ * A sheet's page that sends one part of a series. Props: series, part (of PARTS), page, and
+ * actions, whose `shareLive()` leads to the link for the whole series.
+ */
+export default function SharePart({ series: { standings, access }, part, actions, page }) {
   const { noun, Picture, useText } = PARTS[part];
   const { plan } = standings;
   const room = IMAGE_WIDTH * useTextScale() - IMAGE_MARGINS;
@@ -20,12 +23,28 @@ export default function SharePart({ series: { standings }, part, page }) {
   const won = championsText(standings);
   const heading = won ? `${title}\n${won}` : title;
   const isEmpty = !body && !won;
+  function shareLive() {
+    page.onClose();
+    actions.shareLive();
+  }
   return (
     <SheetPage
       title={`Share the ${noun}`}
       subtitle={isEmpty ? "There is nothing here yet." : plan.name}
       {...page}
     >
+      {actions?.shareLive && (
+        <Row
+          label="Live link"
+          detail={
+            access
+              ? `Code ${access.code}, and the series' links`
+              : "One link for the whole series, scored on many phones"
+          }
+          icon="radio-outline"
+          onPress={shareLive}
+        />
+      )}
       <SendButton
         label="Share as text"
         icon="chatbubble-outline"

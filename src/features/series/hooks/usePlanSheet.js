@@ -4,6 +4,7 @@ import SharePart from "../components/SharePart.js";
 import * as fixturePages from "../organising/FixturePages.js";
 import * as resultPages from "../organising/ResultPages.js";
 import * as seriesPages from "../organising/SeriesPages.js";
+import * as sharedPages from "../organising/SharedMatchPages.js";
 import * as teamPages from "../organising/TeamPages.js";
 
 const PAGES = {
@@ -14,6 +15,9 @@ const PAGES = {
   place: fixturePages.PlacePage,
   addFixture: fixturePages.AddFixturePage,
   removeFixture: fixturePages.RemoveFixturePage,
+  sharedMatch: sharedPages.SharedMatchPage,
+  takeOver: sharedPages.TakeOverMatchPage,
+  takeOut: sharedPages.TakeOutMatchPage,
   choose: resultPages.ChoosePage,
   stray: resultPages.StrayPage,
   awardMatch: resultPages.AwardMatchPage,

@@ -4,12 +4,14 @@ import { standingsOf } from "../../../../core/series/standings.js";
 import { formatOf } from "../../../../core/series/starting.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { useSeriesList } from "../../../hooks/useSeriesList.js";
+import { useLiveSeries } from "../../seriesSharing/index.js";
 import { useUsualFormat } from "./useUsualFormat.js";
 
 /**
  * One of this device's series, beside all that `useSeriesList` gives. Once every match is checked
  * it has `standings` and a `format`, unless it `isMissing`. `change(…changes)` takes those of
- * core/series/planning.js, and returns why they were refused, or nothing.
+ * core/series/planning.js, and returns why they were refused, or nothing. A shared one is
+ * kept live, and on a scorer's device it `isScorers`, and its plan cannot be changed.
  */
 export function useSeries(id) {
   const { plans } = useServices();
@@ -17,6 +19,8 @@ export function useSeries(id) {
   const usual = useUsualFormat();
   const series = all.byId.get(id);
   const { plan, digests } = series ?? {};
+  const state = all.states.get(plan?.id);
+  useLiveSeries(series?.view);
   const isReady = all.status === "ready";
   const standings = useMemo(
     () => (isReady && plan ? standingsOf(plan, digests) : null),
@@ -35,9 +39,9 @@ export function useSeries(id) {
 
   return {
     ...all,
-    ...all.states.get(plan?.id),
-    plan,
-    digests,
+    ...state,
+    ...series,
+    isScorers: state?.access?.role === "scorer",
     standings,
     format: (standings && formatOf(standings)) ?? usual,
     isMissing: isReady && !series,

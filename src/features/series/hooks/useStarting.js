@@ -1,18 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
 import { hasStarted } from "../../../../core/series/fixtures.js";
+import { rowElsewhere } from "../../../../core/series/sharedView.js";
 import { startOf } from "../../../../core/series/starting.js";
 import { useServices } from "../../../context/ServicesContext.js";
 
 /**
  * Returns `start(fixture, follows)` for a series of `useSeries`. It makes the fixture's match with
- * `openNewMatch`, or opens the one that is already set up.
+ * `openNewMatch`, or opens the one that is already set up on this device.
  */
-export function useStarting({ standings, format }, openNewMatch) {
+export function useStarting(series, openNewMatch) {
+  const { standings, format } = series;
   const { seriesMatches } = useServices();
   const navigation = useNavigation();
   return function start(fixture, follows = null) {
     const { choices, picksSides } = startOf(standings, fixture, format);
-    const waiting = fixture.games?.find((game) => !hasStarted(game));
+    const waiting = fixture.games?.find(
+      (game) => !hasStarted(game) && !rowElsewhere(series, game.digest.id)
+    );
     if (!waiting) return openNewMatch(choices, { follows, picksSides });
     // A correction may have changed the seeds since it was set up.
     seriesMatches.refile(waiting.digest.id, () => choices.filing);

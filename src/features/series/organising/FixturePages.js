@@ -18,8 +18,14 @@ import TeamChoices from "./TeamChoices.js";
 
 const SIDES = [0, 1];
 const NOTE = "Note, like pitch and time";
+const FOR_SCORERS = {
+  waiting: "It can start once both teams are known.",
+  ready: "Start it when the teams are ready.",
+  playing: "Another phone has just started it.",
+  over: "It has been played.",
+};
 
-export function FixturePage({ series: { standings }, fixture, actions, page, push }) {
+export function FixturePage({ series: { standings, isScorers }, fixture, actions, page, push }) {
   const { id, name, games, teams, places, state, counted } = fixture;
   const step = (stepName, more) => () => push({ name: stepName, fixture: id, ...more });
   const isPlanned = standings.plan.fixtures.some((each) => each.id === id);
@@ -32,8 +38,17 @@ export function FixturePage({ series: { standings }, fixture, actions, page, pus
   const footer = canStart(fixture) && (
     <Button label={counted ? "Play it again" : "Start match"} icon="play" onPress={start} />
   );
+  const frame = { ...page, title: name, subtitle: pairText(fixture), footer };
+  if (isScorers)
+    return (
+      <SheetPage {...frame}>
+        <Label tone="soft">
+          {fixture.note && state === "ready" ? fixture.note : FOR_SCORERS[state]}
+        </Label>
+      </SheetPage>
+    );
   return (
-    <SheetPage {...page} title={name} subtitle={pairText(fixture)} footer={footer}>
+    <SheetPage {...frame}>
       {isPlanned && (
         <>
           <Row label="Remove" icon="trash-outline" tone="danger" onPress={step("removeFixture")} />

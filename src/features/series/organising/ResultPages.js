@@ -3,11 +3,13 @@ import { useState } from "react";
 import { TEAMS, fixtureText } from "../../../../core/cricket/index.js";
 import { hasEnded } from "../../../../core/digest/digest.js";
 import { matchEntry } from "../../../../core/series/schedule.js";
+import { rowElsewhere } from "../../../../core/series/sharedView.js";
 import { openFixturesFor } from "../../../../core/series/standings.js";
 import { Label, Row, SheetPage, raiseTapShield } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { dayAndTime } from "../../../utils/dates.js";
 import { AwardSheet, usePlayers } from "../../players/index.js";
+import { problemText } from "../../seriesSharing/index.js";
 import FixtureCard from "../components/FixtureCard.js";
 import TeamChoices from "./TeamChoices.js";
 
@@ -58,14 +60,16 @@ export function StrayPage({ series: { standings }, match, page, save }) {
   );
 }
 
-export function AwardMatchPage({ fixture, page }) {
-  const { seriesMatches } = useServices();
+export function AwardMatchPage({ series, fixture, page }) {
+  const { seriesMatches, sharedSeries } = useServices();
   const [error, setError] = useState(null);
   async function award(team) {
     raiseTapShield();
     const { digest, teams } = fixture.counted;
     const side = TEAMS.find((each) => teams[each] === team);
-    const refusal = await seriesMatches.award(digest.id, side);
+    const row = rowElsewhere(series, digest.id);
+    const { problem } = row ? await sharedSeries.takeOver(series.plan.id, row) : {};
+    const refusal = problemText(problem) ?? (await seriesMatches.award(digest.id, side));
     if (refusal) setError(refusal);
     else page.onClose();
   }

@@ -160,7 +160,7 @@ export function PointsPage({ series: { plan }, page, save }) {
   );
 }
 
-export function RivalsPage({ series: { plan, rivals }, page }) {
+export function RivalsPage({ series: { plan, rivals, access }, page }) {
   const { plans } = useServices();
   function keep(version) {
     raiseTapShield();
@@ -176,7 +176,7 @@ export function RivalsPage({ series: { plan, rivals }, page }) {
       {rivals.map((rival, index) => (
         <Row
           key={index}
-          label="Use the backup's plan"
+          label={access ? "Use the other plan" : "Use the backup's plan"}
           detail={planDifferences(rival, plan)}
           onPress={() => keep(rival)}
         />
@@ -190,7 +190,7 @@ export function RivalsPage({ series: { plan, rivals }, page }) {
   );
 }
 
-export function DeletePage({ series: { plan, digests }, page }) {
+export function DeletePage({ series: { plan, digests, access }, page }) {
   const { seriesMatches } = useServices();
   const navigation = useNavigation();
   const [withMatches, setWithMatches] = useState(digests.length === 0 ? false : null);
@@ -225,7 +225,7 @@ export function DeletePage({ series: { plan, digests }, page }) {
       {...page}
       error={error}
       title={`Delete ${plan.name}?`}
-      text={`Its teams, fixtures and table will be gone.${matches} This cannot be undone.`}
+      text={`Its teams, fixtures and table will be gone${access ? ", and sharing will stop for everyone" : ""}.${matches} This cannot be undone.`}
       label="Delete"
       onConfirm={remove}
     />

@@ -8,14 +8,17 @@ const TEXTS = {
   contested: "Sharing stopped",
 };
 
-/** How publishing is going, in two words, or nothing for a match that is not shared. Props: id. */
+const OUT_OF_SERIES = { oldLink: "Needs the new link", full: "Series is full" };
+
+/** How publishing is going, in a few words, or nothing for a match that is not shared. Props: id. */
 export default function PublishingLabel({ id }) {
-  const { shared, state, codeChanged } = usePublishing(id);
+  const { shared, state, membership, codeChanged } = usePublishing(id);
   if (!shared) return null;
-  const tone = state === "active" && !codeChanged ? "primary" : "caution";
+  const trouble = codeChanged ? "Code changed" : OUT_OF_SERIES[membership];
+  const tone = state === "active" && !trouble ? "primary" : "caution";
   return (
     <Label variant="small" tone={tone} numberOfLines={1}>
-      {codeChanged ? "Code changed" : (TEXTS[state] ?? "Sharing pending")}
+      {trouble ?? TEXTS[state] ?? "Sharing pending"}
     </Label>
   );
 }

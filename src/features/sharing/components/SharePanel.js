@@ -3,20 +3,13 @@ import { useEffect } from "react";
 import { View } from "react-native";
 import { scoreboardOf } from "../../../../core/cricket/index.js";
 import { invitation } from "../../../../core/live/code.js";
+import { MOST_MATCHES } from "../../../../core/live/seriesParts.js";
 import { channelOf, codeShown } from "../../../../core/live/sharing.js";
-import {
-  Button,
-  Label,
-  Notice,
-  Panel,
-  ScrollBody,
-  SendButton,
-  Tag,
-} from "../../../components/index.js";
+import { Button, Notice, ScrollBody, SendButton } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { resultPost } from "../../scorecard/index.js";
 import { usePublishing } from "../hooks/usePublishing.js";
-import QrCode from "./QrCode.js";
+import CodePanel from "./CodePanel.js";
 
 const STATUSES = {
   active: "Live publishing is active",
@@ -37,18 +30,27 @@ const REASONS = {
   busy: "The server is busy. The score will be sent soon.",
 };
 
+/** Why a shared series has not taken the match in. */
+const OUT_OF_SERIES = {
+  oldLink:
+    "The scorers' link was replaced. Ask the organiser for the new one, and open it here. Then the series gets this match.",
+  full: `The series is full: it holds ${MOST_MATCHES} matches. This one joins when the organiser takes one out.`,
+  unknown: "The server has lost the series. This match joins it when the organiser is online.",
+};
+
 /**
  * A shared match's code and link, and how publishing is going. Props: match, saved, and
- * - hidesQrCode: for while another one is on screen, since cameras read through a sheet's scrim
+ * - hidesQrCode: as CodePanel's
  * - header, children: shown above the code, and below it
  */
-export default function SharePanel({ match, saved, hidesQrCode = false, header, children }) {
+export default function SharePanel({ match, saved, hidesQrCode, header, children }) {
   const { api, publisher } = useServices();
   const navigation = useNavigation();
   const { id } = match;
   const { shownCode } = match.device;
   const { code } = channelOf(match);
-  const { state, cause, codeChanged } = usePublishing(id);
+  const { state, cause, membership, codeChanged } = usePublishing(id);
+  const reason = REASONS[state] ?? OUT_OF_SERIES[membership];
   const link = api?.linkTo(code);
   const board = scoreboardOf(match);
   const result = board.result && resultPost(board);
@@ -87,33 +89,16 @@ export default function SharePanel({ match, saved, hidesQrCode = false, header, 
         />
       )}
       {header}
-      <Panel className="items-center gap-2 px-2 py-3">
-        <Label variant="label" tone="soft">
-          Match code
-        </Label>
-        <Label testID="code" variant="score" selectable adjustsFontSizeToFit numberOfLines={1}>
-          {code}
-        </Label>
-        <Tag
-          label={STATUSES[state] ?? "Live publishing is pending"}
-          tint={state === "active" ? "good" : "caution"}
-        />
-        {REASONS[state] && (
-          <Label tone="soft" className="px-2 text-center">
-            {cause ? `${REASONS[state]} It said: ${cause}` : REASONS[state]}
-          </Label>
-        )}
-        {link && (
-          <>
-            <View className={hidesQrCode ? "opacity-0" : ""}>
-              <QrCode link={link} label="QR code of the viewers' link" />
-            </View>
-            <Label variant="caption" tone="soft" selectable className="max-w-full text-center">
-              {`Friends scan this, tap Join by Code, or open\n${link}`}
-            </Label>
-          </>
-        )}
-      </Panel>
+      <CodePanel
+        title="Match code"
+        code={code}
+        status={{
+          label: STATUSES[state] ?? "Live publishing is pending",
+          tint: state === "active" ? "good" : "caution",
+        }}
+        reason={cause ? `${reason} It said: ${cause}` : reason}
+        hidesQrCode={hidesQrCode}
+      />
       <View className="gap-2">{children}</View>
     </ScrollBody>
   );

@@ -1,0 +1,59 @@
+// Sheets' pages about one match of a shared series. Other props go to SheetPage.
+import {
+  Button,
+  Confirmation,
+  Label,
+  SheetPage,
+  raiseTapShield,
+} from "../../../components/index.js";
+import { scoresOf } from "../../../../core/cricket/index.js";
+import { useServices } from "../../../context/ServicesContext.js";
+import { dayAndTime } from "../../../utils/dates.js";
+import { TeamScores } from "../../matches/index.js";
+import { useTaking } from "../hooks/useTaking.js";
+
+/** Props: seriesId, the match's `row`, and onTaken(id) once this device scores it. */
+export function TakeOverPage({ seriesId, row, onTaken, ...page }) {
+  const { sharedSeries } = useServices();
+  const { take, isBusy, error } = useTaking(({ id }) => id && onTaken(id));
+  const footer = (
+    <Button
+      label={isBusy ? "Taking over…" : "Take over scoring"}
+      disabled={isBusy}
+      onPress={() => take(() => sharedSeries.takeOver(seriesId, row))}
+    />
+  );
+  return (
+    <SheetPage
+      {...page}
+      title="Take over this match?"
+      subtitle={`Last ball or change: ${dayAndTime(row.changedAt)}`}
+      error={error}
+      footer={footer}
+    >
+      <TeamScores scores={scoresOf(row.digest)} variant="label" />
+      <Label tone="soft">
+        You get every ball that was sent, and the other phone stops scoring.
+      </Label>
+    </SheetPage>
+  );
+}
+
+/** Props: seriesId, matchId, and onDone(). */
+export function TakeOutPage({ seriesId, matchId, onDone, ...page }) {
+  const { sharedSeries } = useServices();
+  function takeOut() {
+    raiseTapShield();
+    sharedSeries.takeOut(seriesId, matchId);
+    onDone();
+  }
+  return (
+    <Confirmation
+      {...page}
+      title="Take this match out?"
+      text="It leaves the series and the server, for everyone. A phone that has a copy keeps it."
+      label="Take out"
+      onConfirm={takeOut}
+    />
+  );
+}

@@ -1,0 +1,11 @@
+export { default as JoinSeriesPanel } from "./components/JoinSeriesPanel.js";
+export { default as LinksSheet } from "./components/LinksSheet.js";
+export { TakeOutPage, TakeOverPage } from "./components/MatchPages.js";
+export { default as SeriesSharePanel } from "./components/SeriesSharePanel.js";
+export { default as SeriesStatus } from "./components/SeriesStatus.js";
+export { default as ShareOffer } from "./components/ShareOffer.js";
+export { default as SharingNotices } from "./components/SharingNotices.js";
+export { default as Stopping } from "./components/Stopping.js";
+export { default as TakeOverButton } from "./components/TakeOverButton.js";
+export { useLiveSeries } from "./hooks/useLiveSeries.js";
+export { problemText } from "./text.js";
