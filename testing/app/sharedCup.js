@@ -53,16 +53,21 @@ export async function startFixture(device, index, ...actions) {
   return device.play(id, "start", ...actions);
 }
 
-/** An organiser with a league of four teams, which `before(organiser)` can play in before it is shared. */
-export async function sharedCup({ scorers: count = 2, before = () => {} } = {}) {
-  const server = createStandIn();
-  const organiser = await newDevice({ server });
+/** A league of four teams, and then a final. */
+export function planCup({ plans }) {
   const teams = ["Lions", "Tigers", "Bears", "Wolves"].map((name) => ({ name }));
   const changes = [
     { type: "addTeams", teams },
     { type: "draw", groups: 1, meetings: 1, qualifiers: 2 },
   ];
-  organiser.plans.change(blankPlan(CUP, "Cup"), (plan) => replanAll(plan, [], changes).plan);
+  plans.change(blankPlan(CUP, "Cup"), (plan) => replanAll(plan, [], changes).plan);
+}
+
+/** An organiser with that cup, which `before(organiser)` can play in before it is shared. */
+export async function sharedCup({ scorers: count = 2, before = () => {} } = {}) {
+  const server = createStandIn();
+  const organiser = await newDevice({ server });
+  planCup(organiser);
   await finished(before(organiser));
   await finished(organiser.sharedSeries.share(organiser.plans.sharingOf(CUP).plan));
   const { code } = accessOn(organiser);

@@ -258,3 +258,22 @@ test("Stop sharing collects every match, and then no name is left on the server"
     null,
   ]);
 });
+
+test("a match that leaves the series before the server saw it is never published", async () => {
+  const { server, organiser } = await sharedCup({ scorers: 0 });
+  organiser.signal.lost = true;
+  const id = await startFixture(organiser, 0, "6");
+  await finished(organiser.sharedSeries.takeOut(CUP, id));
+  organiser.signal.lost = false;
+  await wait(120_000);
+  expect([liveRecords(server), await channelOn(organiser, id)]).toEqual([1, null]);
+});
+
+test("an old phone takes the organiser's new link before it has heard of the change", async () => {
+  const { organiser, newScorer } = await sharedCup({ scorers: 0 });
+  const fresh = await newScorer(accessOn(organiser));
+  await finished(fresh.sharedSeries.replaceOrganisersLink(CUP));
+  await finished(organiser.sharedSeries.join(accessOn(fresh)));
+  await settle();
+  expect(accessOn(organiser)).toMatchObject({ key: accessOn(fresh).key, isOld: false });
+});
