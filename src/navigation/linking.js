@@ -28,6 +28,7 @@ export const linking = {
       SeriesList: "series",
       NewSeries: "series/new",
       EditSeries: "series/:id/edit",
+      SeriesShare: "series/:id/share",
       Series: {
         path: "series/:id",
         screens: {

@@ -78,7 +78,7 @@ const pairIn = ({ plan }, teams) => [teams.A, teams.B].map(teamsIn(plan, []).nam
  */
 export default function SeriesField({ filing, teams, matchId, choose, onChange }) {
   const { newId } = useServices().people;
-  const { list, byId, deleted } = useSeriesList();
+  const { list, byId, byMatch, deleted, states } = useSeriesList();
   const usual = useUsualFormat();
   const [ownId] = useState(newId);
   // The series of this match alone is being named here, and is not one to choose.
@@ -92,12 +92,24 @@ export default function SeriesField({ filing, teams, matchId, choose, onChange }
   const standings = chosen && standingsIn(chosen);
   const isShown = filing && !deleted.includes(filing.series);
 
+  const roleIn = (series) => states.get(series?.plan.id)?.access?.role;
+  const home = byMatch.get(matchId);
+  const isSent = home?.digests.some(
+    ({ id, state, copy }) => id === matchId && (state !== "setup" || copy?.code)
+  );
+  const homeRole = isSent && roleIn(home);
+  const sharingNote =
+    (homeRole === "scorer" && "Only the organiser can take a match out of this series.") ||
+    (homeRole && chosen !== home && `It will leave ${home.plan.name} for everyone.`) ||
+    (!homeRole && roleIn(chosen) && "This series is shared, so the match goes online.");
+
   function pick(from, fixture) {
     const format = formatOf(from) ?? usual;
     onChange(filingFor(from, fixture), { ...format, ...startOf(from, fixture, format).choices });
   }
 
   function typeName(name) {
+    if (homeRole === "scorer") return;
     const series = known.find(({ plan }) => nameKey(plan.name) === nameKey(name));
     const round = chosen ? {} : { label: filing?.label ?? null, fixture: filing?.fixture ?? null };
     if (!series) return onChange(name ? filingIn({ id: ownId, name }, round) : null);
@@ -136,8 +148,14 @@ export default function SeriesField({ filing, teams, matchId, choose, onChange }
         names={known.map(({ plan }) => plan.name)}
         value={isShown ? filing.name : ""}
         error={readFiling({ name: filing?.name }).error}
+        readOnly={homeRole === "scorer"}
         onChangeText={typeName}
       />
+      {sharingNote && (
+        <Label variant="caption" tone="soft">
+          {sharingNote}
+        </Label>
+      )}
       {offered.length > 0 && (
         <ChipRow label="Fixtures">
           {offered.slice(0, MOST_OFFERED).map((each) => (
