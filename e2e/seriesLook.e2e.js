@@ -1,13 +1,11 @@
 // Every screen and sheet of a series, with long names, in both themes and at twice the text size.
 import assert from "node:assert/strict";
-import { createRequire } from "node:module";
 import { generatedCup } from "../testing/generatedSeries.js";
 import { storageOf } from "./support/browser.js";
-import { cutWords } from "./support/cutWords.js";
+import { inspector } from "./support/inspector.js";
 import { button, sees } from "./support/scorer.js";
 import { openTab, scenario } from "./support/suite.js";
 
-const AXE = createRequire(import.meta.url)("axe-core").source;
 const TEAMS = [
   "Shivaji Park Residency Wing A",
   "Lions",
@@ -33,33 +31,19 @@ for (const [name, textSize, options] of [
       inPlay: true,
       overs: 6,
     });
-    const { page, tap } = await open({ stored: [...storageOf(matches), plan], ...options });
-    await page.addStyleTag({ content: `html { font-size: ${textSize} }` });
-    await page.evaluate(AXE);
+    const phone = await open({ stored: [...storageOf(matches), plan], ...options });
+    const { page, tap } = phone;
     const faults = [];
-    async function inspect(screen) {
-      await page.getByTestId("tap-shield").waitFor({ state: "detached" });
-      await page.screenshot({ path: `e2e/screenshots/series-${name}-${screen}.png` });
-      const scope = page.getByRole("main").or(page.getByRole("dialog"));
-      faults.push(...[...new Set(await cutWords(scope))].map((word) => `${screen}: ${word}`));
-      const { violations } = await page.evaluate(() =>
-        window.axe.run({ runOnly: ["wcag2a", "wcag2aa"] })
-      );
-      faults.push(...violations.map(({ id, nodes }) => `${screen}: ${id} ${nodes[0].html}`));
-    }
-    async function visit(screen, ...taps) {
-      await tap(...taps);
-      await inspect(screen);
-    }
+    const visit = await inspector(phone, { prefix: `series-${name}`, textSize, faults });
 
     await sees(page, "8 teams · 13 of 15 matches");
-    await inspect("home");
+    await visit("home");
     await visit("list", "Series and players");
     await tap(page.getByTestId("series-row").filter({ visible: true }));
     for (const part of ["Table", "Finals", "Players", "Awards", "Matches"]) {
       await openTab(page, part);
       await page.getByRole("tabpanel", { name: part }).waitFor();
-      await inspect(part);
+      await visit(part);
     }
     await visit("fixture", "More for Semi-final 2");
     await visit("note", "Move it, or add a note");
@@ -78,7 +62,7 @@ for (const [name, textSize, options] of [
     await page.getByRole("textbox", { name: "List" }).fill(TEAMS.join("\n"));
     await visit("teams", "Use 8 teams");
     await button(page, "Remove Night Owls").evaluate((node) => node.scrollIntoView());
-    await inspect("groups");
+    await visit("groups");
     assert.deepEqual(faults, []);
   });
 }

@@ -136,17 +136,17 @@ scenario(
     await other.tap("Start match", other.page.getByRole("radio", { name: "Bowl" }), "Start");
     await sees(organiser.page, "Another phone has started this fixture.");
     await playOut(other);
-    await seesPoints(viewer.page, "Ants 0, Bats 0, Cats 0, Dogs 2");
+    await seesPoints(viewer.page, "Ants 0, Bats 2, Cats 0, Dogs 0");
 
     await away.context.setOffline(false);
     await seesPoints(viewer.page, "Ants 2, Bats 0, Cats 0, Dogs 0");
     const { page, tap } = organiser;
     await page.goto("/series/cup");
     await tap("Match 1 has more than one result");
-    await tap(card(page.getByRole("dialog"), "result", "Dogs won"));
-    await seesPoints(viewer.page, "Ants 0, Bats 0, Cats 0, Dogs 2");
+    await tap(card(page.getByRole("dialog"), "result", "Bats won"));
+    await seesPoints(viewer.page, "Ants 0, Bats 2, Cats 0, Dogs 0");
     await away.tap("Back");
-    await seesPoints(away.page, "Ants 0, Bats 0, Cats 0, Dogs 2");
+    await seesPoints(away.page, "Ants 0, Bats 2, Cats 0, Dogs 0");
     await tap("Back");
     await homeRows(page).nth(1).waitFor(SOON);
     assert.deepEqual(
@@ -232,13 +232,13 @@ scenario("a stranger undoes a match, and the organiser puts it back", async (ope
   await stranger.tap("Back");
   await startFixture(stranger, "Match 2");
   await playOut(stranger);
-  await seesPoints(viewer.page, "Ants 0, Bats 2, Cats 0, Dogs 0");
+  await seesPoints(viewer.page, "Ants 0, Bats 0, Cats 2, Dogs 0");
 
   const { page, tap } = organiser;
   await toShare(organiser);
   await tap("Scorers' link", "Replace this link", "Replace");
   await sees(page, /Taken over with an old link/);
-  await tap("Bats v Cats", "Take out of the series", "Take out", "Ants v Dogs", "Put this back");
+  await tap("Cats v Dogs", "Take out of the series", "Take out", "Ants v Bats", "Put this back");
   await sees(page, /^It is put back/);
   await tap("Keep these matches");
   const newLink = await sentLink(organiser, "Send link");
@@ -260,7 +260,7 @@ scenario("a stranger undoes a match, and the organiser puts it back", async (ope
   await scorer.page.goto(newLink);
   await sees(scorer.page, "1 match already on this phone will go too.");
   await scorer.tap("Join as a scorer");
-  await seesPoints(viewer.page, "Ants 0, Bats 2, Cats 0, Dogs 0");
+  await seesPoints(viewer.page, "Ants 0, Bats 0, Cats 2, Dogs 0");
   await scorer.page.goto("/");
   await scorer.tap(homeRows(scorer.page).filter({ hasText: "Handed over" }), "Take over scoring");
   await seesScore(scorer.page, "10/0", "0.2");

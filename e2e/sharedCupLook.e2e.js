@@ -43,7 +43,7 @@ for (const [name, textSize, phone] of [
     await tap("Replace this link", "Replace");
     await sees(page, /with an old link/);
     await visit("review");
-    await tap(page.getByRole("button", { name: /Owls/ }));
+    await tap(page.getByRole("button", { name: /Visakhapatnam/ }));
     await sees(page, "Put this back");
     await visit("versions");
     await visit("stop", "Close", "Stop sharing");
