@@ -1,4 +1,5 @@
-// Adds to app.json what changes with each release and each owner. See docs/phone-builds.md.
+// Adds to app.json what changes with each release and each owner.
+// See docs/developers/phone-builds.md.
 const { version } = require("./package.json");
 
 /** server/appLinks.js names the same ones. */

@@ -1,4 +1,5 @@
-// The server's rules for moving a match's scoring to another phone. See docs/server-api.md.
+// The server's rules for moving a match's scoring to another phone.
+// See docs/developers/server-api.md.
 import { failure, isStrongSecret, weakSecret } from "./replies.js";
 
 const REMEMBERED = 20;

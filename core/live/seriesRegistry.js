@@ -1,6 +1,6 @@
 // The registry of matches, and around it the rules of a shared series. A series is a record like a
 // match's, which its organiser writes. Each of its matches keeps its own record and writer, and
-// lends the series one row. See docs/server-api.md.
+// lends the series one row. See docs/developers/server-api.md.
 import { hasPassed, latestState } from "../record/history.js";
 import { behind, createRegistry } from "./registry.js";
 import { failure, isStrongSecret, weakSecret } from "./replies.js";

@@ -1,4 +1,4 @@
-// Matches as a file that any device can open. See docs/backup.md.
+// Matches as a file that any device can open. See docs/guide/backup.md.
 import CRC32 from "crc-32";
 import * as v from "valibot";
 import { integer } from "../schemas.js";

@@ -1,4 +1,5 @@
-// The part of a stored match that is this device's alone, and never travels. See docs/storage.md.
+// The part of a stored match that is this device's alone, and never travels.
+// See docs/developers/storage.md.
 import * as v from "valibot";
 import { count } from "../schemas.js";
 import { stateSchema } from "./history.js";
