@@ -15,7 +15,7 @@ const built = (ending) =>
 
 /** Each of these is in the build, and was read there. */
 const HARMLESS = new Set([
-  // Used only after a check that the browser has it.
+  // Used only after a check that the browser has it, or in a part of valibot that is not called.
   ...["Error.captureStackTrace", ".captureStackTrace()", "Intl.Segmenter", ".Segmenter()"],
   ...["Uint8Array.fromHex", ".fromHex()", ".toHex()", "URL.canParse"],
   ...["Navigator.connection", "Navigator.vibrate", "Navigator.wakeLock"],

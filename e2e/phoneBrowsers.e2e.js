@@ -51,6 +51,13 @@ function showOnly(part) {
   visualViewport.dispatchEvent(new Event("resize"));
 }
 
+async function assertWithin(top, room, ...locators) {
+  for (const locator of locators) {
+    const { y, height } = await locator.boundingBox();
+    assert.ok(y >= top && y + height <= top + room, `${locator} is at ${y} + ${height}`);
+  }
+}
+
 scenario("Safari's keyboard covers neither the field nor the footer", async (open) => {
   const { page, tap } = await open();
   const [field, footer] = [page.getByRole("textbox", { name: "Overs" }), button(page, "Create")];
@@ -59,15 +66,23 @@ scenario("Safari's keyboard covers neither the field nor the footer", async (ope
 
   for (const offsetTop of [0, 120]) {
     await page.evaluate(showOnly, { height: 340, offsetTop });
-    await field.tap({ trial: true });
-    for (const { y, height } of [await field.boundingBox(), await footer.boundingBox()])
-      assert.ok(y >= offsetTop && y + height <= offsetTop + 340, `${y} + ${height}`);
+    await assertWithin(offsetTop, 340, field, footer);
   }
   const zoomedIn = { height: 320, offsetTop: 100, scale: 2 };
   for (const noKeyboard of [zoomedIn, { height: 640, offsetTop: 0 }]) {
     await page.evaluate(showOnly, noKeyboard);
     assert.deepEqual(await footer.boundingBox(), atRest);
   }
+});
+
+scenario("Safari's keyboard covers no part of a sheet's form", async (open) => {
+  const { page, begin, tap } = await open();
+  const field = page.getByRole("textbox", { name: "Name" });
+  await begin({ mode: "Detailed" });
+  await tap(page.getByTestId("Striker"), "Rename", field);
+  await page.evaluate(showOnly, { height: 340, offsetTop: 200 });
+  await page.screenshot({ path: join(import.meta.dirname, "screenshots/keyboard-sheet.png") });
+  await assertWithin(200, 340, field, button(page, "Save"));
 });
 
 scenario("on plain http, Home fetches all that a match and its image need", async (open, t) => {
