@@ -22,12 +22,23 @@ export function freePlace(team, taken) {
   return team + serial;
 }
 
-export const unnamedPlayer = (id) => ({ name: `Player ${serialOf(id)}`, person: null });
+const numberedName = (serial) => `Player ${serial}`;
 
-export const isNamed = ({ name }) => name !== undefined && !/^player \d+$/i.test(name);
+export const unnamedPlayer = (id) => ({ name: numberedName(serialOf(id)), person: null });
+
+/**
+ * Whoever has a person is named. A place with none may hold a name that is still being typed, which
+ * counts unless it is one that the app gives to unnamed places.
+ */
+export function isNamed({ name, person }) {
+  if (name === undefined) return false;
+  if (person) return true;
+  const serial = /\d+/.exec(name)?.[0];
+  return !serial || name.toLowerCase() !== numberedName(serial).toLowerCase();
+}
 
 /** A place as another side or match takes it: with no id, and numbered afresh if it is unnamed. */
-export const freshPlace = ({ name, person }) => (isNamed({ name }) ? { name, person } : {});
+export const freshPlace = ({ name, person }) => (isNamed({ name, person }) ? { name, person } : {});
 
 /**
  * Turns each team's lineup, a list of `{ id, name, person }`, into `{ sides, players }`. All three
