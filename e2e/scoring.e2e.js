@@ -2,7 +2,15 @@ import assert from "node:assert/strict";
 import { generatedMatch } from "../testing/generatedMatch.js";
 import { storageOf } from "./support/browser.js";
 import { button, sees, seesScore, shown } from "./support/scorer.js";
-import { centreOf, longPress, marksOn, openTab, scenario, tableRows } from "./support/suite.js";
+import {
+  centreOf,
+  doubleTap,
+  longPress,
+  marksOn,
+  openTab,
+  scenario,
+  tableRows,
+} from "./support/suite.js";
 
 const list = (script) => script.split(", ");
 
@@ -159,20 +167,12 @@ scenario("twenty fast taps record twenty balls in order", async (open) => {
 
 scenario("a double tap in a sheet records one, and never falls through", async (open) => {
   const { page, begin, tap } = await open();
-  async function doubleTap(name) {
-    await button(page, name).tap({ trial: true });
-    const { x, y } = await centreOf(button(page, name));
-    await Promise.all([
-      page.touchscreen.tap(x, y),
-      page.waitForTimeout(120).then(() => page.touchscreen.tap(x, y)),
-    ]);
-  }
   await begin({ mode: "Detailed" });
   await tap("Wide");
-  await doubleTap("+1");
+  await doubleTap(button(page, "+1"));
   await tap("Wicket");
-  await doubleTap("LBW");
-  await doubleTap("Player 10");
+  await doubleTap(button(page, "LBW"));
+  await doubleTap(button(page, "Player 10"));
   await button(page, "1").tap({ trial: true });
   assert.deepEqual(await marksOn(page), ["Wd+1", "W"]);
   assert.match(await page.getByTestId("Striker").innerText(), /Player 10/);

@@ -1,20 +1,10 @@
 // Taps here go to a point on the glass. A locator's own tap would wait for the shield to go.
 import assert from "node:assert/strict";
 import { button, sees, seesScore } from "./support/scorer.js";
-import { centreOf, longPress, scenario } from "./support/suite.js";
+import { centreOf, doubleTap, doubleTapAt, longPress, scenario } from "./support/suite.js";
 
 const touch = (page, { x, y }) => page.touchscreen.tap(x, y);
 const sheetCloses = (page) => page.getByRole("dialog").waitFor({ state: "detached" });
-
-async function doubleTap(locator) {
-  const page = locator.page();
-  await locator.tap({ trial: true });
-  const { x, y } = await centreOf(locator);
-  await Promise.all([
-    touch(page, { x, y }),
-    page.waitForTimeout(150).then(() => touch(page, { x: x + 6, y: y - 6 })),
-  ]);
-}
 
 scenario("a double tap never presses a control of the next screen", async (open) => {
   const { page, begin, tap } = await open();
@@ -42,7 +32,7 @@ scenario("a double tap neither answers the sheet it opens nor passes its scrim",
   const back = await centreOf(button(page, "Back"));
   await doubleTap(button(page, "Wide"));
   await page.getByRole("dialog").waitFor();
-  await Promise.all([touch(page, back), page.waitForTimeout(150).then(() => touch(page, back))]);
+  await doubleTapAt(page, back);
   await tap("1");
   await seesScore(page, "1/0", "0.1");
 });

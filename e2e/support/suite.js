@@ -62,6 +62,33 @@ export const centreOf = async (locator) => {
   return { x: x + width / 2, y: y + height / 2 };
 };
 
+/** Two taps that the app takes as a double tap, however slow the machine: its timers wait for both. */
+export async function doubleTapAt(page, { x, y }, drift = 0) {
+  const release = await page.evaluateHandle(() => {
+    const start = window.setTimeout;
+    window.setTimeout = (run, ms) => {
+      if (!(ms >= 300)) return start(run, ms);
+      // clearTimeout ends an interval too.
+      const timer = setInterval(() => {
+        if (window.setTimeout !== start) return;
+        clearInterval(timer);
+        run();
+      }, ms);
+      return timer;
+    };
+    return () => void (window.setTimeout = start);
+  });
+  await page.touchscreen.tap(x, y);
+  await page.waitForTimeout(150);
+  await page.touchscreen.tap(x + drift, y - drift);
+  await release.evaluate((call) => call());
+}
+
+export async function doubleTap(locator) {
+  await locator.tap({ trial: true });
+  await doubleTapAt(locator.page(), await centreOf(locator), 6);
+}
+
 /** Holds a finger down, through the browser's real touch input. */
 export async function longPress(locator, ms = 700) {
   const page = locator.page();
