@@ -3,7 +3,7 @@ import { CORRECTION_TYPES, correct } from "./corrections.js";
 import { eligibleBowlers, isAtCrease, soleBowler } from "./crease.js";
 import { DETAILS, lineupsOf, readPlayer } from "./details.js";
 import { ENTRY_TYPES, OVER_END, entryFor } from "./entries.js";
-import { objection } from "./legality.js";
+import { whyRefused } from "./legality.js";
 import { refuse } from "./refusals.js";
 import { awaited, isClosed, positionOf, stateOf, withEntry } from "./replay.js";
 import { isDecided, resultOf } from "./result.js";
@@ -17,7 +17,7 @@ const mustCarryOn = ({ players }, { current }) =>
 function append(match, action) {
   const position = positionOf(match);
   const entry = entryFor(action, position);
-  const code = objection(position, entry);
+  const code = whyRefused(position, entry);
   const isWaived = code === "bowled-last-over" && mustCarryOn(match, position);
   return code && !isWaived ? refuse(code) : { match: withEntry(match, entry) };
 }

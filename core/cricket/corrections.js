@@ -1,8 +1,8 @@
-// Each correction edits a draft of the log (draft.js). It returns `{ refusal }`, or nothing, or
+// Each correction edits a draft of the log (draftLog.js). It returns `{ refusal }`, or nothing, or
 // changes to the `setup`, the `names` that stand for others, or the innings that it `resumes`.
 import { availableBatters } from "./crease.js";
 import { setDouble } from "./doubles.js";
-import { draftOf } from "./draft.js";
+import { draftOf } from "./draftLog.js";
 import { EVENT_TYPES, PLACE_FIELDS } from "./entries.js";
 import { outcomeOf } from "./outcome.js";
 import { movedAlong } from "./overEnds.js";

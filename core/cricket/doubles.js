@@ -1,4 +1,4 @@
-// Puts double runs on, or takes them off, balls that are already in a draft (draft.js).
+// Puts double runs on, or takes them off, balls that are already in a draft (draftLog.js).
 import { refuse } from "./refusals.js";
 import { positionOf } from "./replay.js";
 

@@ -264,7 +264,7 @@ const CHECKS = {
 };
 
 /** Why the entry cannot be played at this position, if it cannot. */
-export function misfit(position, entry) {
+export function whyUnplayable(position, entry) {
   const { when, named, fits } = CHECKS[entry.type];
   const awaited = awaitedAt(position);
   if (named && position.setup.mode === "quick") return "no-players";
@@ -273,8 +273,9 @@ export function misfit(position, entry) {
 }
 
 /** Why the scorer may not make this entry at this position, if they may not. */
-export const objection = (position, entry) =>
-  misfit(position, entry) ?? CHECKS[entry.type].allowed?.(position, entry, awaitedAt(position));
+export const whyRefused = (position, entry) =>
+  whyUnplayable(position, entry) ??
+  CHECKS[entry.type].allowed?.(position, entry, awaitedAt(position));
 
 /** Why this dismissal cannot come from such a delivery, or null if it can. */
 export function dismissalRefusal(freeHit, outcome) {
@@ -292,7 +293,7 @@ export const runChoices = (outcome) =>
 export function isPlayable(setup, entries) {
   const position = openingPosition(setup);
   return entries.every((entry, index) => {
-    if (misfit(position, entry)) return false;
+    if (whyUnplayable(position, entry)) return false;
     advance(position, entry, index);
     return true;
   });

@@ -1,7 +1,7 @@
 // Picks that a correction makes necessary and that only the scorer can give. Each is taken in turn
 // from the action's `batters` or `bowlers`. When those run out, the refusal says what to `ask`.
 import { availableBatters, battersIn, isPairs, needsBatter, needsBowler } from "./crease.js";
-import { misfit } from "./legality.js";
+import { whyUnplayable } from "./legality.js";
 import { refusal } from "./refusals.js";
 import { teamOf } from "./sides.js";
 import { admitLatecomers, exchange, nameNow, play } from "./walk.js";
@@ -22,7 +22,7 @@ function nextPick(walk, type, about) {
   }
   const pick = type === "batter" ? { type, player } : { type, player, why: "asked" };
   admitLatecomers(walk, pick);
-  const code = misfit(walk.position, pick);
+  const code = whyUnplayable(walk.position, pick);
   return code ? { refused: refusal(code) } : { pick };
 }
 

@@ -1,10 +1,10 @@
 // Moves the later balls along: when an over gains or loses a ball and the players kept their own
 // count, each over from there on ends again straight after its last legal ball. This step only
-// moves the overs' ends within a corrected draft (draft.js), which rework.js then plays.
+// moves the overs' ends within a corrected draft (draftLog.js), which rework.js then plays.
 //
 //   entered     1 1 4 0 0 2 | B2: 6 0 1 0 0 4 | B3: 2      and the first 1 is removed
 //   moved along   1 4 0 0 2 6 | B2: 0 1 0 0 4 2 | B3:
-import { ballOf } from "./draft.js";
+import { ballOf } from "./draftLog.js";
 import { OVER_END } from "./entries.js";
 import { isLegal } from "./innings.js";
 import { isSuperOver, superOverRules } from "./rules.js";
@@ -15,7 +15,7 @@ const isPairEnd = ({ pairOvers }, overNumber) => pairOvers > 0 && overNumber % p
  * An innings' items, over by over. An over's `items` are its `picks` (its bowler, its pair and double
  * runs), the rest of its `play`, and any `end`. It also tells how it `was` before the correction.
  */
-function oversOf(items, rules) {
+function itemsByOver(items, rules) {
   const overs = [];
   let over = null;
   let battersDue = 0;
@@ -94,7 +94,7 @@ function endedAgain(run, last, rules) {
 }
 
 function movedInnings(items, rules) {
-  const overs = oversOf(items, rules);
+  const overs = itemsByOver(items, rules);
   const limit = items.at(-1).overs;
   const stops = (over) => wasInStep(over, rules) || over.number >= limit;
   const hasChanged = (over) => legalBallsOf(over, rules) !== (over.was?.legalBalls ?? 0);

@@ -26,10 +26,10 @@ import {
   strikerOf,
 } from "./crease.js";
 import { isOwnStumping } from "./dismissals.js";
-import { ballOf, leaverOf } from "./draft.js";
+import { ballOf, leaverOf } from "./draftLog.js";
 import { EVENT_TYPES, OVER_END, entryFor } from "./entries.js";
 import { inTheWay } from "./inTheWay.js";
-import { misfit, objection } from "./legality.js";
+import { whyUnplayable, whyRefused } from "./legality.js";
 import { pickForOver, pickInstead } from "./missingPicks.js";
 import { refusal } from "./refusals.js";
 import { openingPosition } from "./replay.js";
@@ -61,7 +61,8 @@ function keepWhatHappened(walk, item, entry, ballsFollow) {
     (entry.type === "penalty" && item.late && item.closed);
   if (ballsFollow && followsEnd) play(walk, { type: "end" });
   const alone = { type: "alone" };
-  if (entry.type === "ball" && item.alone && !misfit(walk.position, alone)) play(walk, alone);
+  if (entry.type === "ball" && item.alone && !whyUnplayable(walk.position, alone))
+    play(walk, alone);
 }
 
 function ballWorkedOutAgain(innings, { mark, from }, ball) {
@@ -105,7 +106,7 @@ function followLeaver(walk, item, leaver) {
   }
   const pick = { type: "batter", player: item.incoming };
   admitLatecomers(walk, pick);
-  const code = objection(walk.position, pick);
+  const code = whyRefused(walk.position, pick);
   if (code) return refusal(code);
   play(walk, pick);
   exchange(walk, leaver, item.incoming);
@@ -133,7 +134,7 @@ function takeAction(walk, item, index) {
   keepWhatHappened(walk, item, entry, true);
   // A wicket that stands on a free hit can still have its other details corrected.
   const stands = item.entry?.type === entry.type && item.entry.dismissal === entry.dismissal;
-  const code = objection(walk.position, entry);
+  const code = whyRefused(walk.position, entry);
   if (code && !(stands && code === "free-hit")) return refusal(code);
   return playItem(walk, item, entry, index);
 }
@@ -189,7 +190,7 @@ function takeEntry(walk, item, index) {
     entry.type
   );
   const lostItsInnings = position.innings.length < item.innings && !belongsToTheMatch;
-  const code = lostItsInnings ? "innings-reopened" : misfit(position, entry);
+  const code = lostItsInnings ? "innings-reopened" : whyUnplayable(position, entry);
   const falls = entry.type === "penalty" && outlastsItsPlay(walk, item);
   if (!code && !falls) return playItem(walk, item, entry, index);
 

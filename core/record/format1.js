@@ -2,7 +2,7 @@
 import { strikerOf } from "../cricket/crease.js";
 import { advance } from "../cricket/effects.js";
 import { OVER_END, entryFor } from "../cricket/entries.js";
-import { misfit } from "../cricket/legality.js";
+import { whyUnplayable } from "../cricket/legality.js";
 import { openingPosition } from "../cricket/replay.js";
 import { blankMatch } from "../cricket/setup.js";
 import { teamOf } from "../cricket/sides.js";
@@ -67,7 +67,7 @@ function convertLog(setup, rows) {
   const position = openingPosition(setup);
   const entries = [];
   function play(entry) {
-    if (misfit(position, entry)) throw new RangeError("The log cannot be played.");
+    if (whyUnplayable(position, entry)) throw new RangeError("The log cannot be played.");
     advance(position, entry, entries.push(entry) - 1);
   }
   for (const old of rows.map(unpack)) {

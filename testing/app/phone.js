@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { scoreboardOf } from "../../core/cricket/index.js";
 import { createServices } from "../../src/services/createServices.js";
-import { newId } from "../../src/services/identity.js";
+import { newId } from "../../src/services/randomIds.js";
 import { openDeviceStorage } from "../../src/services/storage/deviceStorage.js";
 import { readAction } from "../../tools/script.js";
 import { resetAppState } from "./appState.js";

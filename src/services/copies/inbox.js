@@ -2,7 +2,7 @@ import { cameHome } from "../../../core/live/sharing.js";
 import { inPlaceOf, meet } from "../../../core/record/copies.js";
 import { NEW_DEVICE_STATE } from "../../../core/record/deviceState.js";
 import { areTwins, isFromRelease2, twinKeyOf } from "../../../core/record/format2.js";
-import { newMatchId } from "../identity.js";
+import { newMatchId } from "../randomIds.js";
 import { MATCH } from "../storage/keys.js";
 
 /** What a held match becomes on meeting a copy. One that `leads` stands if the two are rivals. */

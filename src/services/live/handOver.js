@@ -1,6 +1,6 @@
 import { channelOf, offered, takenOver, withdrawn } from "../../../core/live/sharing.js";
 import { compareCopies } from "../../../core/record/copies.js";
-import { newSecret } from "../identity.js";
+import { newSecret } from "../randomIds.js";
 import { matchIn } from "./matchRecords.js";
 
 const TAKING = "taking:";

@@ -9,7 +9,7 @@ import {
   sharedAsSpare,
   stopped,
 } from "../../../core/live/sharing.js";
-import { newChannel } from "../identity.js";
+import { newChannel } from "../randomIds.js";
 import { matchRecords } from "./matchRecords.js";
 import { createRecordSync } from "./recordSync.js";
 import { createRetiredChannels } from "./retiredChannels.js";

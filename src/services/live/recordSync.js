@@ -11,7 +11,7 @@ import {
   stopped,
 } from "../../../core/live/sharing.js";
 import { isSameState, latestState } from "../../../core/record/history.js";
-import { newChannel } from "../identity.js";
+import { newChannel } from "../randomIds.js";
 import { matchIn } from "./matchRecords.js";
 
 const REFUSED = [401, 403, 410];

@@ -12,7 +12,7 @@ import {
   readKept,
   writeKept,
 } from "../../../core/series/planCopies.js";
-import { newLine } from "../identity.js";
+import { newLine } from "../randomIds.js";
 
 const PLAN = "plan:";
 const JOB = "series:";

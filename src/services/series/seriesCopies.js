@@ -4,7 +4,7 @@ import { hasPassed, joined, latestState } from "../../../core/record/history.js"
 import { filingIn } from "../../../core/series/filing.js";
 import { claiming } from "../../../core/series/links.js";
 import { hasOutgrown } from "../../../core/series/sharedView.js";
-import { newLine } from "../identity.js";
+import { newLine } from "../randomIds.js";
 import { matchIn } from "../live/matchRecords.js";
 
 /** Where in its series a filing puts a match. */

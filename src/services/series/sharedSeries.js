@@ -12,7 +12,7 @@ import {
   stopping,
 } from "../../../core/series/links.js";
 import { readRow, readSeriesView } from "../../../core/series/sharedView.js";
-import { newChannel, newSecret } from "../identity.js";
+import { newChannel, newSecret } from "../randomIds.js";
 import { matchIn } from "../live/matchRecords.js";
 import { jobOf } from "./planStore.js";
 import { createSeriesCopies } from "./seriesCopies.js";

@@ -4,7 +4,7 @@ import { blankMatch } from "../../../core/cricket/index.js";
 import { isShared } from "../../../core/live/sharing.js";
 import { NEW_DEVICE_STATE, channelIn } from "../../../core/record/deviceState.js";
 import { readMatch, writeCopy } from "../../../core/record/matchText.js";
-import { newLine, newMatchId } from "../identity.js";
+import { newLine, newMatchId } from "../randomIds.js";
 import { MATCH } from "./keys.js";
 import { noteRelease1Match } from "./outboxFromRelease1.js";
 import { createSavedMatch } from "./savedMatch.js";

@@ -6,7 +6,7 @@ import {
   rememberedFrom,
 } from "../../../core/people/remembered.js";
 import { rosterOf } from "../../../core/people/roster.js";
-import { newId } from "../identity.js";
+import { newId } from "../randomIds.js";
 import { versionedJson } from "./versionedJson.js";
 
 /**

@@ -5,7 +5,7 @@ import { chosen, isSameScore } from "../../../core/record/copies.js";
 import { createStepper } from "../../../core/record/history.js";
 import { readMatch, writeMatch } from "../../../core/record/matchText.js";
 import { withSoundUndo } from "../../../core/record/undoHistory.js";
-import { newLine } from "../identity.js";
+import { newLine } from "../randomIds.js";
 
 const MOVED = { code: "scoring-moved", message: "Scoring has moved to another phone." };
 

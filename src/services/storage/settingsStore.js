@@ -2,7 +2,7 @@ import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
 import { LIMITS } from "../../../core/cricket/index.js";
 import { integer } from "../../../core/schemas.js";
-import { newId } from "../identity.js";
+import { newId } from "../randomIds.js";
 
 // public/index.html reads the theme from this key before the first paint.
 const KEY = "settings";

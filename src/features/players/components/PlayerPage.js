@@ -14,7 +14,7 @@ import {
 } from "../../../components/index.js";
 import { SendImageButton } from "../../files/index.js";
 import { FiguresTable } from "../../scorecard/index.js";
-import { outcomeText, partText, sidesText, whenText } from "../matchText.js";
+import { outcomeText, partText, sidesText, whenText } from "../appearanceText.js";
 import { clubOf } from "../text.js";
 import PlayerCard from "./PlayerCard.js";
 

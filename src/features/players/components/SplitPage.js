@@ -4,7 +4,7 @@ import { teamKey } from "../../../../core/people/keys.js";
 import { Button, Chip, ChipRow, Row, SheetPage } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { TickRow } from "../../lists/index.js";
-import { partText, sidesText, whenText } from "../matchText.js";
+import { partText, sidesText, whenText } from "../appearanceText.js";
 import { matchCount } from "../text.js";
 import { toggled } from "../toggled.js";
 import { likeliestFor, readPersonName } from "./NamePages.js";
