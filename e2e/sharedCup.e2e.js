@@ -143,7 +143,7 @@ scenario(
     const { page, tap } = organiser;
     await page.goto("/series/cup");
     await tap("Match 1 has more than one result");
-    await tap(card(page.getByRole("dialog"), "result", "Bats won"));
+    await tap(page.getByRole("dialog").getByText(/^Bats won/));
     await seesPoints(viewer.page, "Ants 0, Bats 2, Cats 0, Dogs 0");
     await away.tap("Back");
     await seesPoints(away.page, "Ants 0, Bats 2, Cats 0, Dogs 0");
@@ -240,7 +240,7 @@ scenario("a stranger undoes a match, and the organiser puts it back", async (ope
   await sees(page, /Taken over with an old link/);
   await tap("Cats v Dogs", "Take out of the series", "Take out", "Ants v Bats", "Put this back");
   await sees(page, /^It is put back/);
-  await tap("Keep these matches");
+  await tap("Get the new link");
   const newLink = await sentLink(organiser, "Send link");
   await seesPoints(viewer.page, "Ants 0, Bats 0, Cats 0, Dogs 0");
   await openTab(viewer.page, "Matches");

@@ -75,7 +75,7 @@ export async function switchOff(phone) {
 }
 
 export const card = (page, kind, text) =>
-  page.getByTestId(`${kind}-row`).filter({ hasText: text, visible: true });
+  page.getByRole("tabpanel").getByTestId(`${kind}-row`).filter({ hasText: text });
 
 /** From the series' screen to the first ball of the fixture with this name, such as "Match 2". */
 export async function startFixture({ page, tap }, name) {

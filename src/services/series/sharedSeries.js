@@ -151,10 +151,11 @@ export function createSharedSeries(services) {
     /** Collects every match, and then erases them and the plan from the server. */
     stop: (id) => apply(id, stopping),
 
-    /** For a scorer, whose matches stay on the device. With none, the series goes too. */
+    /** Its matches stay on the device. A scorer who has none has no use for the plan either. */
     async leave(id) {
+      const isScorer = plans.sharingOf(id).access?.role === "scorer";
       await sync.leave(id);
-      if ((await copies.ownIn(id)).length === 0) await plans.choose(id, null);
+      if (isScorer && (await copies.ownIn(id)).length === 0) await plans.choose(id, null);
     },
     dismissStop: (id) => apply(id, stopNoticed),
 

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { scoreboardOf, scoresOf } from "../../../../core/cricket/index.js";
 import { hasEnded } from "../../../../core/digest/digest.js";
-import { isHandedOver, isShared } from "../../../../core/live/sharing.js";
+import { channelOf, isHandedOver, isShared } from "../../../../core/live/sharing.js";
 import {
   Confirmation,
   Label,
@@ -27,13 +27,14 @@ function lossInSeries(match, { name, role, row }) {
   if (role === "organiser")
     return `It will be gone from this device, and from ${name} for everyone.`;
   const own = "Only your copy will be gone.";
-  if (hasEnded(row.digest)) return `${own} ${name} keeps its result.`;
+  if (row && hasEnded(row.digest)) return `${own} ${name} keeps its result.`;
   if (!isShared(match)) return `${own} The other phone keeps the match.`;
   return `${own} The match stops for its viewers, and can be started again.`;
 }
 
 function lossText(match, membership) {
-  if (membership?.row) return lossInSeries(match, membership);
+  if (membership && (membership.row || channelOf(match)?.isMember))
+    return lossInSeries(match, membership);
   if (match && isHandedOver(match))
     return "This copy will be gone. The other phone and its viewers keep the match.";
   const viewers = !match || isShared(match) ? " and for its viewers" : "";

@@ -47,7 +47,7 @@ function Stopped({ series, onDone }) {
       <Placeholder
         icon="eye-off-outline"
         title="Sharing has stopped"
-        hint={`Every match is on this phone. ${server}`}
+        hint={`The series stays on this phone. ${server}`}
       />
     </ScrollBody>
   );
