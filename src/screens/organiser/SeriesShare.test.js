@@ -205,3 +205,56 @@ test("only the organiser's joins count for a scorer, who can open any player", a
   await tap(screen.getAllByTestId("player-match")[0]);
   sees("Live View");
 });
+
+test("an organiser who is shut out is told, and carries on under a new code", async () => {
+  const { app, server, code, newScorer } = await joined("organiser");
+  await tap("Start match", "Start", "6", "Back");
+  await meanwhile(async () =>
+    (await newScorer(accessOn(app))).sharedSeries.replaceOrganisersLink(CUP)
+  );
+  await pause(CHECK_MS);
+  await tap(screen.getByText("See why"), "Get a new code");
+  await pause(CHECK_MS);
+  sees("The series is live");
+  expect(accessOn(app).code).not.toBe(code);
+  expect((await server.api.read(accessOn(app).code)).body.rows).toHaveLength(1);
+});
+
+test("two versions of the plan stop sharing until one is chosen", async () => {
+  const { app, newScorer, published } = await joined("organiser");
+  const rename = (device, name) =>
+    device.plans.change({ id: CUP }, (plan) => ({ ...plan, seq: plan.seq + 1, name }));
+  const second = await meanwhile(() => newScorer(accessOn(app)));
+  await meanwhile(() => [rename(second, "Holi Cup"), rename(app, "Eid Cup")]);
+  await tap("Share", "Live link", "Choose a plan", "Keep this device's plan");
+  sees("The series is live");
+  expect((await published()).plan.name).toBe("Eid Cup");
+});
+
+test("a row that cannot be read is listed for the organiser to take out", async () => {
+  const { other, server, code } = await joined("organiser");
+  const id = await meanwhile(() => startFixture(other, 0, "6"));
+  other.quit();
+  const { history, device } = await other.match(id);
+  const { code: own, publishToken } = device.channel;
+  const member = {
+    ...accessOn(other),
+    series: code,
+    digest: { teams: 7 },
+    ended: false,
+    hasBall: true,
+    isSpare: false,
+  };
+  const body = { ...server.snapshotAt(own), seq: device.seq + 1, scorer: { history, member } };
+  await meanwhile(() => server.api.update(own, body, publishToken));
+  await tap("Share", "Live link");
+  sees("1 match cannot be read.");
+  await tap(
+    "Check the matches",
+    "A match that cannot be read",
+    "Take out of the series",
+    "Take out"
+  );
+  sees("There are no matches to check.");
+  expect((await server.api.read(code)).body.rows).toEqual([]);
+});

@@ -49,11 +49,15 @@ export function createSeriesSync({ api, matches, plans, people, views, copies, p
   }
 
   /** The matches stay on the device, and are no longer published. */
-  async function leave(id, { wasStopped } = {}) {
+  async function unpublishMatches(id) {
     for (const { id: matchId } of (await copies.ownIn(id)).filter(({ copy }) => copy.code)) {
       await matches.open(matchId).sync();
       publisher.stopSharing(matchId);
     }
+  }
+
+  async function leave(id, { wasStopped } = {}) {
+    await unpublishMatches(id);
     plans.saved(id).apply(seriesLeft, wasStopped);
     collecting.setState({ [id]: null });
     views.forget(id);
@@ -177,6 +181,7 @@ export function createSeriesSync({ api, matches, plans, people, views, copies, p
     takeOut,
     nudge,
     leave,
+    unpublishMatches,
     collecting,
 
     jobs: {

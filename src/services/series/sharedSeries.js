@@ -89,6 +89,9 @@ export function createSharedSeries(services) {
     await Promise.all([saved.sync(), views.load(id)]);
     if (!isJoined) {
       if (!(await plans.welcome(view))) return { problem: "storage" };
+      // A match's record stays in the series that took it, so under a new code it needs a new one.
+      const { access } = plans.sharingOf(id);
+      if (access && access.code !== link.code) await sync.unpublishMatches(id);
       views.receive(id, raw);
       if (role === "scorer") apply(id, joinedAsScorer, link);
       else apply(id, joinedAsOrganiser, link, { ...passedOnIn(told.match), number: told.link });
@@ -160,7 +163,11 @@ export function createSharedSeries(services) {
     dismissStop: (id) => apply(id, stopNoticed),
 
     /** For an organiser whose code the server refuses. */
-    changeCode: (id) => apply(id, seriesRecoded, newChannel()),
+    async changeCode(id) {
+      if (!plans.sharingOf(id).access?.isOld) return;
+      await sync.unpublishMatches(id);
+      apply(id, seriesRecoded, newChannel());
+    },
     noteLinkKept: (id) => apply(id, organisersLinkKept),
     replaceScorersLink: (id) => apply(id, scorersLinkReplaced),
     replaceOrganisersLink: (id) => apply(id, organisersLinkReplaced, newSecret()),

@@ -277,3 +277,31 @@ test("an old phone takes the organiser's new link before it has heard of the cha
   await settle();
   expect(accessOn(organiser)).toMatchObject({ key: accessOn(fresh).key, isOld: false });
 });
+
+test("a series that carries on from a backup gets its scorers' matches under its new code", async () => {
+  const { server, organiser, scorers } = await sharedCup({ scorers: 1 });
+  const backup = await organiser.save();
+  organiser.quit();
+  await startFixture(scorers[0], 0, ...A_WINS);
+  const inPlay = await startFixture(scorers[0], 1, "6");
+  const restored = await newDevice({ server });
+  await restored.open(backup);
+  await finished(restored.sharedSeries.share(restored.plans.sharingOf(CUP).plan));
+  await finished(scorers[0].sharedSeries.join(scorersLinkOf(restored)));
+  await scorers[0].play(inPlay, ...A_WINS);
+  await settle();
+  expect(totalIn(await standingsOn(restored))).toBe(4);
+});
+
+test("the organiser gives another phone's match a label", async () => {
+  const { organiser, scorers, published } = await sharedCup({ scorers: 1 });
+  const id = await startFixture(scorers[0], 0, ...A_WINS);
+  await settle();
+  const asFriendly = (filing) => ({ ...filing, fixture: null, label: "Friendly" });
+  await finished(organiser.seriesMatches.refile(id, asFriendly));
+  await settle();
+  expect([pointsIn(await published()), (await published()).matches[0].name]).toEqual([
+    NO_POINTS,
+    "Friendly",
+  ]);
+});
