@@ -1,8 +1,7 @@
 import "./src/theme/global.css";
 import { Platform } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { Boundary, TapShield, useAboveKeyboard } from "./src/components/index.js";
+import { Boundary, GestureRoot, TapShield, useAboveKeyboard } from "./src/components/index.js";
 import { ServicesProvider } from "./src/context/ServicesContext.js";
 import RootStack from "./src/navigation/RootStack.js";
 
@@ -13,7 +12,7 @@ const ROOT = { flex: 1, ...Platform.select({ native: { direction: "ltr" } }) };
 export default function App({ services }) {
   useAboveKeyboard();
   return (
-    <GestureHandlerRootView style={ROOT}>
+    <GestureRoot style={ROOT}>
       <SafeAreaProvider>
         <ServicesProvider services={services}>
           <Boundary>
@@ -22,6 +21,6 @@ export default function App({ services }) {
           <TapShield />
         </ServicesProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -185,10 +185,15 @@ scenario("a sheet closes by its scrim, Escape or a swipe, and records nothing", 
     () => page.getByTestId("scrim").tap({ position: { x: 100, y: 100 } }),
     () => page.keyboard.press("Escape"),
     async () => {
-      await page.getByTestId("sheet-handle").hover();
-      await page.mouse.down();
-      await page.mouse.move(180, 630, { steps: 8 });
-      await page.mouse.up();
+      const handle = page.getByTestId("sheet-handle");
+      await handle.tap({ trial: true });
+      const { x, y } = await centreOf(handle);
+      const input = await page.context().newCDPSession(page);
+      const send = (type, ...touchPoints) =>
+        input.send("Input.dispatchTouchEvent", { type, touchPoints });
+      await send("touchStart", { x, y });
+      for (const down of [20, 40, 60]) await send("touchMove", { x, y: y + down });
+      await send("touchEnd");
     },
   ];
   for (const dismiss of ways) {

@@ -67,7 +67,8 @@ test("a match of format 2 opens with every kind of entry, and its Undo history",
   const unused = ENTRY_TYPES.filter((type) => !match.entries.some((entry) => entry.type === type));
   assert.deepEqual(unused, ["doubleBall", "doubleOver", "batOn"]);
   assert.deepEqual([match.entries, match.corrections], [played.entries, played.corrections]);
-  assert.deepEqual(scoreboardOf(match), scoreboardOf(played));
+  const occasion = { createdAt: 1798761600000, series: "Sunday Cup", round: "Final" };
+  assert.deepEqual(scoreboardOf(match), { ...scoreboardOf(played), ...occasion });
   assert.equal(scoreboardOf(match).result, "Match tied (B won the tie-break)");
 });
 

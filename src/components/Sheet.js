@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -7,7 +7,6 @@ import {
   useWindowDimensions,
   View,
 } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Modal from "react-native-modal";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useShieldedPress } from "./TapShield.js";
@@ -40,9 +39,7 @@ export default function Sheet({ onDismiss, children }) {
     typed.size > 0 ? Keyboard.dismiss() : onDismiss()
   );
   useBrowserBack(onDismiss);
-  const swipeDown = Gesture.Pan()
-    .runOnJS(true)
-    .onEnd(({ translationY }) => translationY > SWIPE_TO_CLOSE && onDismiss());
+  const swipeFrom = useRef(0);
 
   return (
     <Modal
@@ -50,7 +47,8 @@ export default function Sheet({ onDismiss, children }) {
       coverScreen={false}
       hasBackdrop={false}
       animationIn="fadeIn"
-      animationInTiming={100}
+      // A fade would delay every extra and wicket. The library takes 0 to mean a second.
+      animationInTiming={1}
       deviceWidth={width}
       deviceHeight={height}
       onBackButtonPress={onDismiss}
@@ -76,15 +74,17 @@ export default function Sheet({ onDismiss, children }) {
           className="w-full max-w-[720px] shrink self-center rounded-t-[20px] bg-card web:outline-none"
           style={{ paddingBottom: bottom }}
         >
-          <GestureDetector gesture={swipeDown}>
-            <View
-              testID="sheet-handle"
-              collapsable={false}
-              className="h-6 items-center justify-center select-none"
-            >
-              <View className="h-1 w-10 rounded-full bg-key-line" />
-            </View>
-          </GestureDetector>
+          <View
+            testID="sheet-handle"
+            onStartShouldSetResponder={() => true}
+            onResponderGrant={({ nativeEvent }) => void (swipeFrom.current = nativeEvent.pageY)}
+            onResponderRelease={({ nativeEvent }) =>
+              nativeEvent.pageY - swipeFrom.current > SWIPE_TO_CLOSE && onDismiss()
+            }
+            className="h-6 items-center justify-center select-none web:touch-none"
+          >
+            <View className="h-1 w-10 rounded-full bg-key-line" />
+          </View>
           <TypedFields value={typed}>{children}</TypedFields>
         </View>
       </KeyboardAvoidingView>

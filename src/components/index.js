@@ -4,6 +4,7 @@ export { default as Button } from "./Button.js";
 export { default as Chip, ChipRow } from "./Chip.js";
 export { default as Confirmation } from "./Confirmation.js";
 export { default as Field } from "./Field.js";
+export { default as GestureRoot } from "./GestureRoot";
 export { default as Icon } from "./Icon.js";
 export { default as IconButton } from "./IconButton.js";
 export { default as Label } from "./Label.js";

@@ -1,11 +1,11 @@
 import { createContext, useContext, useEffect, useState } from "react";
-import { createServices } from "../services/createServices.js";
+import { createFirstServices } from "../services/firstServices";
 
-const ServicesContext = createContext(null);
+export const ServicesContext = createContext(null);
 
 /** Props: services, to stand in for the real ones in tests. */
 export function ServicesProvider({ services: given, children }) {
-  const [services] = useState(() => given ?? createServices());
+  const [services] = useState(() => given ?? createFirstServices());
   useEffect(() => services.run(), [services]);
   return <ServicesContext value={services}>{children}</ServicesContext>;
 }

@@ -1,27 +1,37 @@
 import { createStore, useStore } from "zustand";
 import { Loadable, Screen } from "../components/index.js";
+import { ServicesContext, useServices } from "../context/ServicesContext.js";
 
 // Not React.lazy, which never tries again and holds its fallback for 300 ms.
-const download = createStore(() => ({ screens: null, failed: false }));
+const download = createStore(() => ({ screens: null, services: null, failed: false }));
 
-/** One download for them all: Metro puts what two of them would share into every first visit. */
-export const loadScorerScreens = () =>
-  import("./scorerScreens.js").then(
-    (screens) => download.setState({ screens, failed: false }),
-    () => download.setState({ failed: true })
-  );
-
-async function retry() {
-  await loadScorerScreens();
-  // The server may have a newer release by now, and with it files of other names.
-  if (download.getState().failed && navigator.onLine) location.reload();
+/** Downloads the rest of the app, and starts its services on top of the viewer's. */
+export async function loadScorer(viewer) {
+  const loaded = await import("./scorerDownload.js").catch(() => null);
+  if (download.getState().screens) return;
+  if (!loaded) return download.setState({ failed: true });
+  const scorer = loaded.createScorerServices(viewer);
+  scorer.run();
+  download.setState({ screens: loaded.screens, services: { ...viewer, ...scorer }, failed: false });
 }
 
 /** Shows its route's screen once it is downloaded. Props: those that the navigator gives. */
 export default function ScorerScreen(props) {
-  const { screens, failed } = useStore(download);
+  const viewer = useServices();
+  const { screens, services, failed } = useStore(download);
   const Shown = screens?.[props.route.name];
-  if (Shown) return <Shown {...props} />;
+  if (Shown) {
+    return (
+      <ServicesContext value={services}>
+        <Shown {...props} />
+      </ServicesContext>
+    );
+  }
+  async function retry() {
+    await loadScorer(viewer);
+    // The server may have a newer release by now, and with it files of other names.
+    if (download.getState().failed && navigator.onLine) location.reload();
+  }
   const error = {
     title: "Could not load this screen",
     hint: "Check your internet.",

@@ -1,5 +1,6 @@
 import { useServices } from "../context/ServicesContext.js";
-import { loadScorerScreens } from "./ScorerScreen.web.js";
+import { CHANNELS } from "../services/storage/keys.js";
+import { loadScorer } from "./ScorerScreen.web.js";
 
 // Only tools/buildWeb.js makes a worker, and browsers offer them only on https and localhost.
 const WORKER = process.env.EXPO_PUBLIC_SERVICE_WORKER;
@@ -23,20 +24,24 @@ async function keepUpToDate(mayReload) {
 /** Plain http has no worker to keep these, and they must be here before the network goes. */
 const loadLibraries = () => Promise.allSettled([import("fflate"), import("html2canvas")]);
 
+/** A scorer who opens a friend's link may have balls that the server still lacks. */
+async function sendWhatWaits(services) {
+  const shared = await services.storage.namesUnder(CHANNELS).catch(() => []);
+  if (shared.length > 0) loadScorer(services);
+}
+
 /**
  * Returns a function to call with each screen's name as it is reached. It fetches the rest of the
  * app for use offline, unless the visitor only watches, and takes up a new release on Home.
  */
 export function useOfflineApp() {
-  const { saver } = useServices();
-  const mayReload = () => currentScreen === "Home" && !saver.hasUnsavedChanges();
-  return (screen) => reach(screen, mayReload);
-}
-
-function reach(screen, mayReload) {
-  currentScreen = screen;
-  if (screen === "LiveView") return;
-  loadScorerScreens().then(loadLibraries);
-  // It fails with no network, and the next screen tries again.
-  if (workers) keepUpToDate(mayReload).catch(() => {});
+  const services = useServices();
+  const mayReload = () => currentScreen === "Home" && !services.saver.hasUnsavedChanges();
+  return (screen) => {
+    currentScreen = screen;
+    if (screen === "LiveView") return void sendWhatWaits(services);
+    loadScorer(services).then(loadLibraries);
+    // It fails with no network, and the next screen tries again.
+    if (workers) keepUpToDate(mayReload).catch(() => {});
+  };
 }

@@ -2,7 +2,6 @@ import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
 import { LIMITS } from "../../../core/cricket/index.js";
 import { integer } from "../../../core/schemas.js";
-import { newId } from "../randomIds.js";
 
 // public/index.html reads the theme from this key before the first paint.
 const KEY = "settings";
@@ -42,7 +41,9 @@ export function createSettingsStore(saver) {
 
   return {
     view,
-    async sync() {
+    sync: saved.sync,
+    /** Gives the device its id, unless it has one. */
+    async identify(newId) {
       await saved.sync();
       if (saved.stored()) saved.change((old) => !old.deviceId && { ...old, deviceId: newId() });
     },

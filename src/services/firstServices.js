@@ -1,0 +1,1 @@
+export { createServices as createFirstServices } from "./createServices.js";
