@@ -10,9 +10,8 @@ export async function loadScorer(viewer) {
   const loaded = await import("./scorerDownload.js").catch(() => null);
   if (download.getState().screens) return;
   if (!loaded) return download.setState({ failed: true });
-  const scorer = loaded.createScorerServices(viewer);
-  scorer.run();
-  download.setState({ screens: loaded.screens, services: { ...viewer, ...scorer }, failed: false });
+  const services = loaded.withScorerServices(viewer);
+  download.setState({ screens: loaded.screens, services, failed: false });
 }
 
 /** Shows its route's screen once it is downloaded. Props: those that the navigator gives. */

@@ -1,4 +1,4 @@
 // A browser's second download. It is one file, because Metro puts whatever two would share into
 // every first visit.
-export { createScorerServices } from "../services/scorerServices.js";
+export { withScorerServices } from "../context/withScorerServices.js";
 export * as screens from "./scorerScreens.js";

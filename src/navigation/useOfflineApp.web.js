@@ -1,10 +1,12 @@
 import { useServices } from "../context/ServicesContext.js";
-import { CHANNELS } from "../services/storage/keys.js";
 import { loadScorer } from "./ScorerScreen.web.js";
 
 // Only tools/buildWeb.js makes a worker, and browsers offer them only on https and localhost.
 const WORKER = process.env.EXPO_PUBLIC_SERVICE_WORKER;
 const workers = WORKER && navigator.serviceWorker;
+
+/** These are in the second download, but their visitors need nothing offline. */
+const WATCHING = ["LiveSeries", "LivePlayer", "Scoreboard", "Overlay"];
 
 let currentScreen;
 let replaced = false;
@@ -26,8 +28,7 @@ const loadLibraries = () => Promise.allSettled([import("fflate"), import("html2c
 
 /** A scorer who opens a friend's link may have balls that the server still lacks. */
 async function sendWhatWaits(services) {
-  const shared = await services.storage.namesUnder(CHANNELS).catch(() => []);
-  if (shared.length > 0) loadScorer(services);
+  if (await services.sharesAnything()) loadScorer(services);
 }
 
 /**
@@ -40,7 +41,9 @@ export function useOfflineApp() {
   return (screen) => {
     currentScreen = screen;
     if (screen === "LiveView") return void sendWhatWaits(services);
-    loadScorer(services).then(loadLibraries);
+    const loaded = loadScorer(services);
+    if (WATCHING.includes(screen)) return;
+    loaded.then(loadLibraries);
     // It fails with no network, and the next screen tries again.
     if (workers) keepUpToDate(mayReload).catch(() => {});
   };

@@ -4,6 +4,7 @@ import { confirmClosing, onBackground, onWake } from "./hostEvents";
 import { createFollowedMatches } from "./live/followedMatches.js";
 import { createFollower } from "./live/follower.js";
 import { openDeviceStorage } from "./storage/deviceStorage";
+import { CHANNELS } from "./storage/keys.js";
 import { createSaver } from "./storage/saver.js";
 import { createSettingsStore } from "./storage/settingsStore.js";
 
@@ -22,6 +23,8 @@ export function createViewerServices({
     saver,
     settings,
     storage,
+
+    sharesAnything: async () => (await storage.namesUnder(CHANNELS).catch(() => [])).length > 0,
 
     /** A follower whose `run` starts it and returns a function that stops it. */
     follow(code, served, { isListed = true } = {}) {
