@@ -134,8 +134,14 @@
 .too-old #served-score .renew {
   display: grid;
 }
+#served-score.series main {
+  max-width: 720px;
+}
+#served-score.series .pair {
+  min-height: 2rem;
+}
 @media (min-width: 35em) {
-  #served-score section {
+  #served-score:not(.series) section {
     width: 47%;
     max-width: 440px;
     padding-right: 0;

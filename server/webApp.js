@@ -70,9 +70,11 @@ export async function webApp(app, { root, registry, site }) {
   }
 
   app.get("/watch/*", async ({ address, params, headers }, reply) => {
-    const { value: code } = readCode(params["*"].split("/")[0]);
+    const [typed, view] = params["*"].split("/");
+    const { value: code } = readCode(typed);
     const found = code ? registry.read(address, code) : {};
-    const page = watchPage(await readPage(), found, site.publicUrl || originOf(headers));
+    const origin = site.publicUrl || originOf(headers);
+    const page = watchPage(await readPage(), found, { origin, view });
     if (found.status === 429) reply.code(429).headers(toHeaders(found));
     reply
       .type("text/html; charset=utf-8")

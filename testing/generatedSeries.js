@@ -41,24 +41,28 @@ export const generatedSeries = ({ count, overs, series = "Diwali Cup", wickets, 
   });
 
 /**
- * A cup of these `teams` with its first `played` fixtures finished, and with `inPlay` the next one
- * half way. Returns its `matches`, and its `plan` as an item of storage.
+ * A cup of these `teams` with its first `played` fixtures finished, and the next `inPlay` of them
+ * half way. Returns its `matches`, its `plan` as an item of storage and as `planned`, and
+ * `playedTo(index, until)`, which gives one of the matches as it is once `until(position)`.
  */
 export function generatedCup({ name = "Diwali Cup", teams: clubs, draw, played, inPlay, overs }) {
   const cup = cupOf();
   cup.change({ type: "rename", name });
   cup.change({ type: "addTeams", teams: clubs.map((each) => ({ name: each })) });
   cup.change({ type: "draw", meetings: 1, ...draw });
-  const matches = Array.from({ length: played + (inPlay ? 1 : 0) }, (_, index) => {
+  const setups = [];
+  const playedTo = (index, until) => matchAt(index, { ...setups[index], until });
+  const isHalfWay = ({ current }) => current?.number === 2 && current.legalBalls > 4;
+  const matches = Array.from({ length: played + Number(inPlay ?? 0) }, (_, index) => {
     const standings = cup.standings();
     const fixture = nextFixture(standings);
     const [A, B] = fixture.teams.map((team) => team.name);
-    const until = ({ current }) =>
-      index === played && current?.number === 2 && current.legalBalls > 4;
     const filing = filingFor(standings, fixture);
-    const match = matchAt(index, { clubs, teams: { A, B }, overs, wickets: [3, 4], filing, until });
+    setups.push({ clubs, teams: { A, B }, overs, wickets: [3, 4], filing });
+    const match = playedTo(index, index >= played ? isHalfWay : undefined);
     cup.digests.push(digestOf(match));
     return match;
   });
-  return { matches, plan: { name: `plan:${cup.plan.id}`, value: writeKept(firstKept(cup.plan)) } };
+  const plan = { name: `plan:${cup.plan.id}`, value: writeKept(firstKept(cup.plan)) };
+  return { matches, plan, planned: cup.plan, playedTo };
 }

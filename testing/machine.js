@@ -14,3 +14,6 @@ export const FLOOD_SENDERS = between(1, 2, CORES - 2);
 
 /** In whole hundreds, with a few files to spare. */
 export const VIEWERS = 100 * between(1, 50, CORES * 12.5, OPEN_FILES / 100 - 2);
+
+/** Series of 50 viewers each, with the same to spare. */
+export const WATCHED_SERIES = between(1, 200, CORES * 50, OPEN_FILES / 50 - 4, totalmem() / 2e7);

@@ -2,6 +2,8 @@
 import { dequal } from "dequal";
 import { latestState } from "../record/history.js";
 
+const AT_A_GLANCE = 4;
+
 const rowHead = ({ code, id, rev, changedAt, history }) => ({
   code,
   id,
@@ -33,12 +35,24 @@ export function createSeriesViews({ records, series, members, now }) {
     return `${withText(head, "series", json).slice(0, -1)},"rows":${listText(rows)}}`;
   }
 
+  /** The `plan` and the few `rows` that matter most, as text: those in play, then the latest. */
+  function glanceAt(code) {
+    const rows = members
+      .of(code)
+      .filter(({ isDropped, hasBall, ended }) => !isDropped && (hasBall || ended))
+      .sort((one, other) => one.ended - other.ended || other.changedAt - one.changedAt)
+      .slice(0, AT_A_GLANCE)
+      .map((member) => withText(rowHead(member), "digest", member.digest));
+    return { code, plan: records.get(code).json, rows };
+  }
+
   /** Its `json` is made only if someone needs it, since most viewers need only the `patch`. */
   const read = (code, patch) => ({
     status: 200,
     ageMs: Math.max(now() - series.get(code).rev, 0),
     isSeries: true,
     patch,
+    glance: () => glanceAt(code),
     get json() {
       return textOf(code);
     },

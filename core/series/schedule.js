@@ -17,7 +17,7 @@ const headed = (name, fixture) => ({
   fixture,
 });
 
-function outcomeText({ result, state, teams, innings: [, chase] }) {
+export function outcomeText({ result, state, teams, innings: [, chase] }) {
   if (result) return resultText(result, teams);
   if (state === "abandoned") return "Match abandoned";
   if (state === "setup") return "Not started";
