@@ -1,7 +1,8 @@
 import * as v from "valibot";
-import { fixtureText, headlineOf, isClosed } from "../../../core/cricket/index.js";
+import { countText, fixtureText, headlineOf, isClosed } from "../../../core/cricket/index.js";
 import { CODE_PATTERN } from "../../../core/live/code.js";
-import { isErased, supersedes } from "../../../core/live/snapshot.js";
+import { cutShort } from "../../../core/live/drawable.js";
+import { isErased, isSeries, supersedes } from "../../../core/live/snapshot.js";
 import { readSnapshot } from "../../../core/live/snapshotSchema.js";
 import { totalsText } from "../../../core/live/totals.js";
 import { integer } from "../../../core/schemas.js";
@@ -30,6 +31,7 @@ const summaries = v.array(
         fixture: v.string(),
         headline: v.string(),
         finished: v.optional(v.boolean()),
+        kind: v.optional(v.literal("series")),
       })
     ),
   })
@@ -37,15 +39,34 @@ const summaries = v.array(
 
 const stored = versionedJson({ format: 1, schema: summaries, initial: [] });
 
-function summaryOf(code, { snapshot: board, changedAt, deleted }) {
-  if (deleted || isErased(board)) return { code, seen: null };
-  const { publisherId, seq } = board;
-  const fixture = board.result ? totalsText(board) : fixtureText(board.teams);
-  const [headline, finished] = [headlineOf(board), isClosed(board.state)];
-  return { code, seen: { publisherId, seq, changedAt, fixture, headline, finished } };
+const matchSeen = (board) => ({
+  fixture: board.result ? totalsText(board) : fixtureText(board.teams),
+  headline: headlineOf(board),
+  finished: isClosed(board.state),
+});
+
+/** From the series as it came, since checking it would add to every viewer's download. */
+function seriesSeen({ kind, series, rows }) {
+  const countIn = (...states) => rows.filter((row) => states.includes(row?.digest?.state)).length;
+  const [inPlay, played] = [countIn("live", "break"), countIn("completed", "abandoned")];
+  const name = series?.plan?.name;
+  const parts = ["Series", inPlay > 0 && `${inPlay} in play`, countText(played, "result")];
+  return {
+    kind,
+    fixture: parts.filter(Boolean).join(" · "),
+    headline: typeof name === "string" ? cutShort(name) : "Series",
+    finished: false,
+  };
 }
 
-/** The matches that this device has followed. `view.value` lists them, the last one watched first. */
+function summaryOf(code, { snapshot, series, changedAt, deleted }) {
+  if (deleted || (!series && isErased(snapshot))) return { code, seen: null };
+  const { publisherId, seq } = series ?? snapshot;
+  const seen = series ? seriesSeen(series) : matchSeen(snapshot);
+  return { code, seen: { publisherId, seq, changedAt, ...seen } };
+}
+
+/** The matches and series that this device has followed. `view.value` lists them, the last one watched first. */
 export function createFollowedMatches({ api, storage }) {
   // Not through the saver: a viewer has nothing to lose, and must not be asked before leaving.
   const saved = createSavedValue({ storage, key: KEY, ...stored });
@@ -53,11 +74,14 @@ export function createFollowedMatches({ api, storage }) {
 
   async function update({ code, seen }) {
     const { body, ageMs = 0 } = await api.read(code).catch(() => ({}));
-    const snapshot = readSnapshot(body);
-    const deleted = !snapshot && body?.deleted;
-    if (!deleted && !(snapshot && supersedes(snapshot, seen))) return;
-    const summary = summaryOf(code, { snapshot, deleted, changedAt: Date.now() - ageMs });
-    const isOlder = (each) => each.code === code && (deleted || each.seen?.seq < snapshot.seq);
+    const series = isSeries(body) ? body : null;
+    const snapshot = series ? null : readSnapshot(body);
+    const latest = series ?? snapshot;
+    const deleted = !latest && body?.deleted;
+    if (!deleted && !(latest && supersedes(latest, seen))) return;
+    const summary = summaryOf(code, { snapshot, series, deleted, changedAt: Date.now() - ageMs });
+    const isOlder = (each) =>
+      each.code === code && (deleted || (each.seen && supersedes(latest, each.seen)));
     saved.change((list) => list.map((each) => (isOlder(each) ? summary : each)));
   }
 
@@ -74,7 +98,7 @@ export function createFollowedMatches({ api, storage }) {
 
     /** Takes a follower's view. */
     note(code, view) {
-      if (!view.snapshot) return;
+      if (!view.snapshot && !view.series) return;
       const summary = summaryOf(code, view);
       saved.change((list) => [summary, ...without(code, list)].slice(0, MOST));
     },

@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
 import { envelopeFault } from "../../../core/live/envelope.js";
-import { supersedes } from "../../../core/live/snapshot.js";
+import { isSeries, supersedes } from "../../../core/live/snapshot.js";
 import { readSnapshot } from "../../../core/live/snapshotSchema.js";
 import { backoffMs } from "../../utils/backoff.js";
 
@@ -13,8 +13,6 @@ const AGE_SLACK_MS = 5000;
 
 const CONNECTION_BY_REASON = { "unknown-code": "unknown", "rate-limited": "limited" };
 const CONNECTION_BY_STATUS = { 404: "unknown", 429: "limited" };
-
-const isSeries = (data) => data?.kind === "series" && Array.isArray(data.rows);
 
 /** Null for one that was cut off, or is no message at all. */
 function messageIn(text) {

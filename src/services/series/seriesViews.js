@@ -1,6 +1,7 @@
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
-import { figuresDueSince, readSeriesView } from "../../../core/series/sharedView.js";
+import { figuresFor } from "../../../core/series/rowFigures.js";
+import { readSeriesView } from "../../../core/series/sharedView.js";
 import { createSavedValue } from "../storage/savedValue.js";
 import { versionedJson } from "../storage/versionedJson.js";
 
@@ -11,21 +12,6 @@ const stored = versionedJson({
   schema: v.nullable(v.object({ raw: v.any(), figures: v.record(v.string(), v.any()) })),
   initial: null,
 });
-
-/**
- * Resolves to the `figures`, by match code, with any that the view lacks. It rejects if the server
- * does not give them.
- */
-export async function figuresFor(api, view, figures) {
-  const since = figuresDueSince(view, figures);
-  if (since === null) return figures;
-  const { status, body } = await api.figures(view.code, since);
-  if (status !== 200) throw new Error("The figures could not be read.");
-  const all = { ...figures, ...Object.fromEntries(body.map((each) => [each.code, each])) };
-  // A match that sent none is not asked after again until it changes.
-  const entryOf = ({ code, rev }) => [code, all[code]?.rev >= rev ? all[code] : { rev }];
-  return Object.fromEntries(view.rows.map(entryOf));
-}
 
 /**
  * The shared series that this device scores or organises, as the server last showed them, so that a
