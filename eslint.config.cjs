@@ -8,9 +8,11 @@ const LAYERS = ["navigation", "screens", "features", "hooks", "context", "servic
 const BASICS = ["components", "theme", "config", "utils"];
 const FEATURES = [
   "backup",
+  "bigScreen",
   "files",
   "following",
   "lists",
+  "liveSeries",
   "matches",
   "people",
   "players",

@@ -17,6 +17,10 @@
       } catch {}
     </script>
     <script>
+      if (/^\/watch\/[^/]+\/overlay\/?$/.test(location.pathname))
+        document.documentElement.className += " overlay";
+    </script>
+    <script>
       // Written for any browser. These two came with the oldest browsers that the app serves.
       if (!window.CSSLayerBlockRule || ![].findLast)
         document.documentElement.className += " too-old";
@@ -44,6 +48,19 @@
       }
       #root {
         display: flex;
+      }
+      /* A stream shows through all but the Overlay's strip, from the first paint on. */
+      html.overlay,
+      .overlay body {
+        background: none !important;
+        color-scheme: normal !important;
+      }
+      .overlay body {
+        visibility: hidden;
+      }
+      .overlay [data-testid="overlay"],
+      .overlay #too-old {
+        visibility: visible;
       }
       /* An old browser has none of the app's styles, and so only its own colours. */
       #too-old,

@@ -3,6 +3,13 @@ import { createURL } from "expo-linking";
 import { SERVER_URL } from "../config/serverUrl.js";
 
 const tabs = { Batting: "batting", Bowling: "bowling", Summary: "summary", Balls: "balls" };
+const seriesTabs = {
+  Matches: "matches",
+  Table: "table",
+  Finals: "finals",
+  Players: "players",
+  Awards: "awards",
+};
 
 /** Each screen's address. server/webApp.js answers the same ones with the app's page. */
 export const linking = {
@@ -29,20 +36,16 @@ export const linking = {
       NewSeries: "series/new",
       EditSeries: "series/:id/edit",
       SeriesShare: "series/:id/share",
-      Series: {
-        path: "series/:id",
-        screens: {
-          Matches: "matches",
-          Table: "table",
-          Finals: "finals",
-          Players: "players",
-          Awards: "awards",
-        },
-      },
+      Series: { path: "series/:id", screens: seriesTabs },
       AllPlayers: "players",
       WhoIsWho: "players/who",
       Player: "players/:match/:place",
       LiveView: { path: "watch/:code", screens: tabs },
+      LiveSeries: { path: "watch/:code/series", screens: seriesTabs },
+      LivePlayer: "watch/:code/players/:match/:place",
+      BigScreen: "watch/:code/big-screen",
+      Scoreboard: "watch/:code/scoreboard",
+      Overlay: "watch/:code/overlay",
     },
   },
 };

@@ -6,7 +6,7 @@ export { default as Leaders } from "./components/Leaders.js";
 export { default as PlayerList } from "./components/PlayerList.js";
 export { default as PlayerPage } from "./components/PlayerPage.js";
 export { default as WhenCounted } from "./components/WhenCounted.js";
-export { addressOf, useOpenPlayer } from "./hooks/useOpenPlayer.js";
+export { WatchedCode, addressOf, useOpenPlayer } from "./hooks/useOpenPlayer.js";
 export { usePlayers } from "./hooks/usePlayers.js";
 export { useScope } from "./hooks/useScope.js";
 export { awardsText, leadersText } from "./text.js";

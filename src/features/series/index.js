@@ -11,3 +11,5 @@ export { useStarting } from "./hooks/useStarting.js";
 export { default as NewSeriesForm } from "./organising/NewSeriesForm.js";
 export { default as PlanRows } from "./organising/PlanRows.js";
 export { hasSharedMenu } from "./organising/SharedMatchPages.js";
+export { default as SharePart } from "./components/SharePart.js";
+export { PARTS } from "./parts.js";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { isClosed, stateOf } from "../../../core/cricket/index.js";
 import { IconButton, Screen, SideBySide } from "../../components/index.js";
-import { FollowedList } from "../../features/following/index.js";
+import { FollowedList, screenFor } from "../../features/following/index.js";
 import { DeleteSheet, MatchList, StorageNotice } from "../../features/matches/index.js";
 import ActionTile from "./ActionTile.js";
 
@@ -32,7 +32,7 @@ export default function Home({ navigation }) {
       <StorageNotice onOpen={() => navigation.navigate("KeepSafe")} />
       <FollowedList
         nextHeading="Your matches"
-        onOpen={(code) => navigation.navigate("LiveView", { code })}
+        onOpen={(code, kind) => navigation.navigate(screenFor(kind), { code })}
       />
     </>
   );

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { Screen } from "../../components/index.js";
+import { BigScreenRow } from "../../features/following/index.js";
 import { SeriesLoadable, usePlanSheet, useSeries } from "../../features/series/index.js";
 import {
   LinksSheet,
@@ -34,7 +35,9 @@ export default function SeriesShare({ route, navigation }) {
         hidesQrCode={page === "scorers"}
         onOpen={setPage}
         onRivals={() => planSheet.ask({ name: "rivals" })}
-      />
+      >
+        <BigScreenRow code={access.code} />
+      </SeriesSharePanel>
     );
   }
   return (

@@ -1,9 +1,10 @@
 import { Screen } from "../../components/index.js";
-import { JoinForm } from "../../features/following/index.js";
+import { JoinForm, screenFor } from "../../features/following/index.js";
 
 export default function Join({ navigation }) {
   // The lookup may end after the viewer has gone back.
-  const watch = (code) => navigation.isFocused() && navigation.replace("LiveView", { code });
+  const watch = (code, kind) =>
+    navigation.isFocused() && navigation.replace(screenFor(kind), { code });
   return (
     <Screen title="Join by Code">
       <JoinForm onFollow={watch} onScorerLink={(link) => navigation.replace("TakeOver", link)} />

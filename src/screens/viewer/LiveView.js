@@ -1,24 +1,31 @@
-import { readCode } from "../../../core/live/code.js";
-import { Button, Screen, Placeholder } from "../../components/index.js";
-import { useServices } from "../../context/ServicesContext.js";
-import { FollowedMatch, NO_SERVER } from "../../features/following/index.js";
+import { useCallback } from "react";
+import { CodeInLink, FollowedMatch } from "../../features/following/index.js";
 
 export default function LiveView({ route, navigation }) {
-  const { api } = useServices();
-  const { value: code, error } = readCode(route.params.code);
   // The lookup may end after the viewer has gone back.
   const follow = (next) => navigation.isFocused() && navigation.replace("LiveView", { code: next });
-  const join = () => navigation.replace("Join");
-  if (api && code) return <FollowedMatch key={code} code={code} onFollow={follow} onJoin={join} />;
+  const becomeSeries = useCallback(
+    () => navigation.replace("LiveSeries", { code: route.params.code }),
+    [navigation, route.params.code]
+  );
+  function toSeries(code) {
+    const { routes, index } = navigation.getState();
+    const below = routes[index - 1];
+    if (below?.name === "LiveSeries" && below.params.code === code) navigation.goBack();
+    else navigation.push("LiveSeries", { code });
+  }
   return (
-    <Screen title="Live View">
-      <Placeholder
-        icon="alert-circle-outline"
-        title="This link does not work"
-        hint={error ?? NO_SERVER}
-      >
-        {api && <Button label="Join by Code" onPress={join} />}
-      </Placeholder>
-    </Screen>
+    <CodeInLink route={route}>
+      {(code) => (
+        <FollowedMatch
+          code={code}
+          onFollow={follow}
+          onJoin={() => navigation.replace("Join")}
+          onIsSeries={becomeSeries}
+          onSeries={toSeries}
+          onPlayer={(address) => navigation.push("LivePlayer", address)}
+        />
+      )}
+    </CodeInLink>
   );
 }

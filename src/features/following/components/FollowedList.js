@@ -11,6 +11,7 @@ const AT_FIRST = 2;
 
 function FollowedRow({ code, seen, onOpen, onRemove }) {
   const name = seen?.fixture ?? code;
+  const subject = seen?.kind ? seen.headline : name;
   return (
     <Panel className="flex-row items-center">
       <Tappable testID="followed-row" onPress={onOpen} className="flex-1 py-3 pl-4">
@@ -20,14 +21,14 @@ function FollowedRow({ code, seen, onOpen, onRemove }) {
         <Label variant="label">{seen?.headline ?? "No longer shared"}</Label>
         {seen && <LastChange at={seen.changedAt} />}
       </Tappable>
-      <IconButton icon="close" tone="soft" label={`Remove ${name}`} onPress={onRemove} />
+      <IconButton icon="close" tone="soft" label={`Remove ${subject}`} onPress={onRemove} />
     </Panel>
   );
 }
 
 /**
  * The matches that this device has followed, with their last scores. With none it draws nothing.
- * - onOpen(code): a match was tapped
+ * - onOpen(code, kind): a match was tapped, or one of the kind "series"
  * - nextHeading: the heading for whatever comes below, which needs none without this list
  */
 export default function FollowedList({ onOpen, nextHeading }) {
@@ -65,7 +66,7 @@ export default function FollowedList({ onOpen, nextHeading }) {
           key={code}
           code={code}
           seen={seen}
-          onOpen={() => onOpen(code)}
+          onOpen={() => onOpen(code, seen?.kind)}
           onRemove={() => remove(code)}
         />
       ))}

@@ -1,7 +1,13 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { ScrollView, View, useWindowDimensions } from "react-native";
 import { headlineOf } from "../../../../core/cricket/index.js";
-import { Announcement, IconButton, Screen, useTextScale } from "../../../components/index.js";
+import {
+  Announcement,
+  IconButton,
+  Loadable,
+  Screen,
+  useTextScale,
+} from "../../../components/index.js";
 import { LARGE_TEXT } from "../../../theme/text.js";
 import { ScorecardTabs, spokenScore } from "../../scorecard/index.js";
 import { useFollowedMatch } from "../hooks/useFollowedMatch.js";
@@ -22,8 +28,10 @@ const WIDEST_TABS = 660;
  * - code: the match to follow
  * - onFollow(code): the viewer took up the match that is played next
  * - onJoin: the viewer wants to type another code
+ * - onIsSeries: the code turned out to be a series'
+ * - onSeries(code), onPlayer({ code, match, place }): lead to the match's series, or a player in it
  */
-export default function FollowedMatch({ code, onFollow, onJoin }) {
+export default function FollowedMatch({ code, onFollow, onJoin, onIsSeries, onSeries, onPlayer }) {
   const following = useFollowedMatch(code);
   const { snapshot: board, deleted, unreadable, reconnecting } = following;
   const [inviting, setInviting] = useState(false);
@@ -32,6 +40,8 @@ export default function FollowedMatch({ code, onFollow, onJoin }) {
   const twoColumns = width >= TWO_COLUMNS_FROM * textScale;
   const hasScore = Boolean(board) && board.state !== "abandoned" && !deleted;
   useTabTitle(hasScore && !unreadable ? headlineOf(board) : null);
+  const isSeries = Boolean(following.series);
+  useEffect(() => void (isSeries && onIsSeries()), [isSeries, onIsSeries]);
 
   const subtitle = `Code ${code}`;
   const next = board?.nextCode && (
@@ -42,17 +52,33 @@ export default function FollowedMatch({ code, onFollow, onJoin }) {
       onJoin={hasScore && onJoin}
     />
   );
+  const seriesCode = board?.seriesCode;
+  const toSeries = seriesCode && (
+    <IconButton
+      icon="trophy-outline"
+      label="Open the series"
+      onPress={() => onSeries(seriesCode)}
+    />
+  );
   if (!hasScore) {
     return (
-      <Screen title="Live View" subtitle={subtitle} wide>
-        <NoScore following={following} onJoin={onJoin}>
-          {next}
-        </NoScore>
+      <Screen title="Live View" subtitle={subtitle} actions={toSeries} wide>
+        <Loadable loading={isSeries}>
+          <NoScore following={following} onJoin={onJoin}>
+            {next}
+          </NoScore>
+        </Loadable>
       </Screen>
     );
   }
 
-  const invite = <IconButton icon="share-social" label="Share" onPress={() => setInviting(true)} />;
+  const actions = (
+    <>
+      {toSeries}
+      <IconButton icon="share-social" label="Share" onPress={() => setInviting(true)} />
+    </>
+  );
+  const toPlayer = (place) => onPlayer({ code: seriesCode, match: board.matchId, place });
   const status = (
     <View className="gap-2 pb-1">
       <LiveStatus following={following} />
@@ -70,7 +96,7 @@ export default function FollowedMatch({ code, onFollow, onJoin }) {
     <Screen
       title="Live View"
       subtitle={subtitle}
-      actions={invite}
+      actions={actions}
       wide
       sheet={inviting && <InviteSheet board={board} onClose={() => setInviting(false)} />}
     >
@@ -87,6 +113,7 @@ export default function FollowedMatch({ code, onFollow, onJoin }) {
           <ScorecardTabs
             board={board}
             header={twoColumns ? null : header}
+            onPlayerPress={seriesCode && toPlayer}
             width={twoColumns ? Math.min(width / 2, WIDEST_TABS) : width}
           />
         </View>

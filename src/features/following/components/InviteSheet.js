@@ -2,6 +2,7 @@ import { invitation } from "../../../../core/live/code.js";
 import { Label, SendButton, Sheet, SheetPage } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { ShareResult, resultPost } from "../../scorecard/index.js";
+import BigScreenRow from "./BigScreenRow.js";
 
 /**
  * Lets a viewer pass the match on, and post its result.
@@ -22,6 +23,7 @@ export default function InviteSheet({ board, onClose }) {
           {`Friends tap Join by Code, or open this link in any browser:\n${link}`}
         </Label>
         {result && <ShareResult board={board} />}
+        <BigScreenRow code={code} onLeave={onClose} />
       </SheetPage>
     </Sheet>
   );

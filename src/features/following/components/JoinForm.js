@@ -9,7 +9,7 @@ const FAILURES = { 404: UNKNOWN_CODE, 429: WAIT_FOR_CODES };
 
 /**
  * Takes a code and looks it up.
- * - onFollow(code): the code was found, or the viewer chose to wait for it
+ * - onFollow(code, kind): the code was found, perhaps of the kind "series", or the viewer chose to wait for it
  * - onScorerLink({ code, key }): a scorer's link was pasted
  */
 export default function JoinForm({ onFollow, onScorerLink }) {
@@ -27,9 +27,9 @@ export default function JoinForm({ onFollow, onScorerLink }) {
     request.current = new AbortController();
     const { signal } = request.current;
     setLookup({ looking: true });
-    const { status } = await api.read(code, { signal }).catch(() => ({}));
+    const { status, body } = await api.read(code, { signal }).catch(() => ({}));
     if (signal.aborted) return;
-    if (status === 200) return onFollow(code);
+    if (status === 200) return onFollow(code, body?.kind);
     setLookup({ error: FAILURES[status] ?? UNREACHABLE, unknownCode: status === 404 && code });
   }
 

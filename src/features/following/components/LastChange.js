@@ -1,10 +1,9 @@
-import { useEffect, useState } from "react";
 import { Label } from "../../../components/index.js";
+import { useNow } from "../hooks/useNow.js";
 
-const TICK_MS = 10_000;
 const UNITS = { d: 86_400_000, h: 3_600_000, min: 60_000 };
 
-function agoText(elapsed) {
+export function agoText(elapsed) {
   const unit = Object.keys(UNITS).find((name) => elapsed >= UNITS[name]);
   return unit ? `${Math.floor(elapsed / UNITS[unit])} ${unit} ago` : "just now";
 }
@@ -14,11 +13,7 @@ function agoText(elapsed) {
  * - at: when it changed, by this device's clock
  */
 export default function LastChange({ at }) {
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const tick = setInterval(() => setNow(Date.now()), TICK_MS);
-    return () => clearInterval(tick);
-  }, []);
+  const now = useNow();
   return (
     <Label variant="caption" tone="soft">
       {`Updated ${agoText(now - at)}`}

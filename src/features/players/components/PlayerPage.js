@@ -82,7 +82,7 @@ function MatchLine({ match, onPress }) {
  * One person's figures and matches.
  * - person: as the whole device knows them
  * - shown: the same, or as the series with the id `seriesId` knows them
- * - onSeries({ id, appearances } or null), onMatch(digest), and a `header`
+ * - onSeries({ id, appearances } or null), unless only that series is known; onMatch(digest), and a `header`
  */
 export default function PlayerPage({ person, shown, seriesId, header, onSeries, onMatch }) {
   const allSeries = useMemo(() => seriesOf(person), [person]);
@@ -94,7 +94,7 @@ export default function PlayerPage({ person, shown, seriesId, header, onSeries, 
   const top = (
     <View className="gap-3">
       {header}
-      {series && (
+      {series && onSeries && (
         <ChipRow label="Which matches">
           <Chip label="All matches" onPress={() => onSeries(null)} />
           <Chip label={series.name} chosen aria-current onPress={() => onSeries(series)} />

@@ -1,5 +1,5 @@
 // The parts of an innings' card, for the tabs and the image. Each takes the props card and board,
-// and a table also takes FiguresTable's `room` and, for the scorer, onPlayerPress(id, innings).
+// and a table also takes FiguresTable's `room` and, where names can be tapped, onPlayerPress(id, innings).
 import { View } from "react-native";
 import {
   countText,
@@ -18,12 +18,15 @@ import { orDash } from "../text.js";
 import Fact from "./Fact.js";
 import FiguresTable from "./FiguresTable.js";
 
+// Only a viewer's board has a code.
+const opensFigures = (board) => isClosed(board.state) || Boolean(board.code);
+
 const playerLine = (id, { card, board, onPlayerPress }) => ({
   id,
   name: board.players[id],
   press: onPlayerPress && {
     testID: `line-${card.number}-${id}`,
-    label: isClosed(board.state) ? board.players[id] : `Correct ${board.players[id]}`,
+    label: opensFigures(board) ? board.players[id] : `Correct ${board.players[id]}`,
     onPress: () => onPlayerPress(id, card.number),
   },
 });

@@ -11,12 +11,14 @@ const Tabs = createBottomTabNavigator();
  * - actions: `share(part)`, whichever of FixtureCard's the reader may use, and for the organiser
  *   `startNew()`, for a match with no fixture, and `chooseAward(award)`
  * - notices: shown above the matches
+ * - layout({ route, children }): wraps each tab
  */
-export default function SeriesTabs({ standings, actions, notices }) {
+export default function SeriesTabs({ standings, actions, notices, layout }) {
   return (
     <Tabs.Navigator
       backBehavior="none"
       screenOptions={{ headerShown: false }}
+      screenLayout={layout}
       tabBar={(props) => <FloatingTabs {...props} />}
     >
       {partsOf(standings).map(([name, { icon, Tab }]) => (

@@ -3,6 +3,7 @@ import { scoreboardOf } from "../../../../core/cricket/index.js";
 import { invitation } from "../../../../core/live/code.js";
 import { ScrollBody, SendButton } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
+import { BigScreenRow } from "../../following/index.js";
 import { resultPost } from "../../scorecard/index.js";
 import CodePanel from "./CodePanel.js";
 
@@ -18,7 +19,10 @@ export default function RowSharePanel({ match, code, header, children }) {
     >
       {header}
       <CodePanel title="Match code" code={code} />
-      <View className="gap-2">{children}</View>
+      <View className="gap-2">
+        <BigScreenRow code={code} />
+        {children}
+      </View>
     </ScrollBody>
   );
 }

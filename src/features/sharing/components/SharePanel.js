@@ -7,6 +7,7 @@ import { MOST_MATCHES } from "../../../../core/live/seriesParts.js";
 import { channelOf, codeShown } from "../../../../core/live/sharing.js";
 import { Button, Notice, ScrollBody, SendButton } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
+import { BigScreenRow } from "../../following/index.js";
 import { resultPost } from "../../scorecard/index.js";
 import { usePublishing } from "../hooks/usePublishing.js";
 import CodePanel from "./CodePanel.js";
@@ -99,7 +100,10 @@ export default function SharePanel({ match, saved, hidesQrCode, header, children
         reason={cause ? `${reason} It said: ${cause}` : reason}
         hidesQrCode={hidesQrCode}
       />
-      <View className="gap-2">{children}</View>
+      <View className="gap-2">
+        <BigScreenRow code={code} />
+        {children}
+      </View>
     </ScrollBody>
   );
 }
