@@ -21,6 +21,14 @@ const homeRows = (page) => page.getByTestId("match-row").filter({ visible: true 
 const takeOver = ({ tap }, name) => tap(`More for ${name}`, "Take over", "Take over scoring");
 const isSent = ({ page }) => sees(page, "Sharing active", SOON);
 
+scenario("the address of a series that is not on the phone says so", async (open) => {
+  const { page } = await open();
+  for (const path of ["", "/share", "/edit"]) {
+    await page.goto(`/series/gone${path}`);
+    await sees(page, "This series is not on this device");
+  }
+});
+
 scenario(
   "a volunteer reaches the first ball in five taps, and the key stays nowhere",
   async (open, t) => {

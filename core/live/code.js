@@ -20,6 +20,9 @@ export function invitation({ teams, code, link, result }) {
   return [isolateRtl(lead), `Match code: ${code}`, link].filter(Boolean).join("\n");
 }
 
+export const seriesInvitation = ({ name, code, link }) =>
+  [isolateRtl(`Follow ${name} live.`), `Code: ${code}`, link].filter(Boolean).join("\n");
+
 const SIX = "([A-Z\\d]{3}[ -]?[A-Z\\d]{3})(?![A-Z\\d])";
 const WORD = "(?:^|[^A-Z\\d])";
 const AFTER_CODE = `${WORD}CODE(?: IS| HAI)?`;

@@ -24,7 +24,7 @@ export default function Series({ route, navigation }) {
   const openNewMatch = useOpenNewMatch();
   const start = useStarting(series, openNewMatch);
   const setUp = () => navigation.navigate("NewMatch", { series: route.params.id });
-  const toShare = () => navigation.navigate("SeriesShare", { id: plan.id });
+  const toShare = () => navigation.navigate("SeriesShare", { id: route.params.id });
   const shareLive = api && !problem && toShare;
   const { sheet, ask } = usePlanSheet(series, { start, setUp, shareLive });
 

@@ -14,7 +14,7 @@ const IMAGE_MARGINS = 58;
  * A sheet's page that sends one part of a series. Props: series, part (of PARTS), page, and
  * actions, whose `shareLive()` leads to the link for the whole series.
  */
-export default function SharePart({ series: { standings, access }, part, actions, page }) {
+export default function SharePart({ series: { standings, access }, part, actions = {}, page }) {
   const { noun, Picture, useText } = PARTS[part];
   const { plan } = standings;
   const room = IMAGE_WIDTH * useTextScale() - IMAGE_MARGINS;
@@ -33,7 +33,7 @@ export default function SharePart({ series: { standings, access }, part, actions
       subtitle={isEmpty ? "There is nothing here yet." : plan.name}
       {...page}
     >
-      {actions?.shareLive && (
+      {actions.shareLive && (
         <Row
           label="Live link"
           detail={

@@ -69,12 +69,12 @@ export function SharedMatchPage({ series, match, actions, page, push }) {
 export function TakeOverMatchPage({ series, match, page }) {
   const navigation = useNavigation();
   const row = rowOf(series, match);
+  if (!row) return <SheetPage {...page} title="This match has left the series" />;
   function open(id) {
     page.onClose();
     if (navigation.isFocused())
       navigation.navigate(isClosed(row.digest.state) ? "Scorecard" : "Match", { id });
   }
-  if (!row) return <SheetPage {...page} title="This match has left the series" />;
   return <TakeOverPage {...page} seriesId={series.plan.id} row={row} onTaken={open} />;
 }
 

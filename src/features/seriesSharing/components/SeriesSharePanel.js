@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { isolateRtl } from "../../../../core/text/bidi.js";
+import { seriesInvitation } from "../../../../core/live/code.js";
 import { Button, Row, ScrollBody, SendButton, raiseTapShield } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { matchesText } from "../../matches/index.js";
@@ -87,8 +87,8 @@ export default function SeriesSharePanel({ series, hidesQrCode, onOpen, onRivals
       onPress: () => publisher.sendAgain(sharedSeries.jobOf(plan.id)),
     },
   }[state];
-  const lines = [isolateRtl(`Follow ${plan.name} live.`), `Code: ${access.code}`];
-  const message = [...lines, api?.linkTo(access.code)].join("\n");
+  const { code } = access;
+  const message = seriesInvitation({ name: plan.name, code, link: api?.linkTo(code) });
   const footer = remedy ? (
     <Button icon="refresh" {...remedy} />
   ) : (
@@ -98,7 +98,7 @@ export default function SeriesSharePanel({ series, hidesQrCode, onOpen, onRivals
     <ScrollBody footer={footer}>
       <CodePanel
         title="Series code"
-        code={access.code}
+        code={code}
         status={STATUSES[state] ?? PENDING}
         reason={cause ? `${REASONS[state]} It said: ${cause}` : REASONS[state]}
         hidesQrCode={hidesQrCode}
