@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
-import { snapshotOf } from "../core/live/snapshot.js";
+import { snapshotOf } from "../core/live/snapshotOf.js";
 import { createLiveApi } from "../src/api/liveApi.js";
 import { IN_MANY_SCRIPTS, defended, neverShared } from "../testing/cardMatches.js";
 import { generatedMatch } from "../testing/generatedMatch.js";

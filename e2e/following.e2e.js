@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { latestCard, scoreLine, scoreText, scoreboardOf } from "../core/cricket/index.js";
-import { snapshotOf } from "../core/live/snapshot.js";
+import { snapshotOf } from "../core/live/snapshotOf.js";
 import { createLiveApi } from "../src/api/liveApi.js";
 import { generatedMatch } from "../testing/generatedMatch.js";
 import { CODE, TOKEN } from "../testing/liveServer.js";

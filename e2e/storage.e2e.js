@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { once } from "node:events";
 import { readFileSync } from "node:fs";
-import { snapshotOf } from "../core/live/snapshot.js";
+import { snapshotOf } from "../core/live/snapshotOf.js";
 import { readMatch } from "../core/record/matchText.js";
 import { createLiveApi } from "../src/api/liveApi.js";
 import { generatedMatch } from "../testing/generatedMatch.js";

@@ -3,7 +3,7 @@ import { copyFileSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
 import { gunzipSync } from "node:zlib";
-import { snapshotOf } from "../core/live/snapshot.js";
+import { snapshotOf } from "../core/live/snapshotOf.js";
 import { filingIn } from "../core/series/filing.js";
 import { defended, playedMatch } from "../testing/cardMatches.js";
 import { CODE, SNAPSHOT, TOKEN, codeNumber, serveFor } from "../testing/liveServer.js";

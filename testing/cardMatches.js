@@ -1,7 +1,7 @@
 // Stored matches that between them need every part of the card.
 import assert from "node:assert/strict";
 import { scoreboardOf } from "../core/cricket/index.js";
-import { snapshotOf } from "../core/live/snapshot.js";
+import { snapshotOf } from "../core/live/snapshotOf.js";
 import { readSnapshot } from "../core/live/snapshotSchema.js";
 import { NEW_DEVICE_STATE } from "../core/record/deviceState.js";
 import { asStored } from "../tools/asStored.js";

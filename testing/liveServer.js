@@ -3,7 +3,7 @@ import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { WebSocket } from "ws";
 import { codeFromBytes } from "../core/live/code.js";
-import { snapshotOf } from "../core/live/snapshot.js";
+import { snapshotOf } from "../core/live/snapshotOf.js";
 import { buildServer } from "../server/buildServer.js";
 import { openRecordStore } from "../server/recordStore.js";
 import { readSettings } from "../server/settings.js";

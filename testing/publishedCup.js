@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import { codeFromBytes } from "../core/live/code.js";
 import { logFor } from "../core/live/sharing.js";
-import { snapshotOf } from "../core/live/snapshot.js";
+import { snapshotOf } from "../core/live/snapshotOf.js";
 import { rowPartOf } from "../core/series/sharedView.js";
 import { asStored } from "../tools/asStored.js";
 

@@ -50,3 +50,5 @@ export const spellsOf = ({ marks }) =>
   marks
     .filter(({ bowler }) => bowler)
     .filter((ball, at, balls) => ball.bowler !== balls[at - 1]?.bowler);
+
+export const isClosed = (state) => state === "completed" || state === "abandoned";

@@ -6,7 +6,7 @@ import { BALLS, RUNS, answersTo, setups, withBatter } from "../../testing/random
 import { cardOf } from "../../testing/cases.js";
 import { asStored } from "../../tools/asStored.js";
 import { readAction, scriptedMatch } from "../../tools/script.js";
-import { snapshotOf } from "../live/snapshot.js";
+import { snapshotOf } from "../live/snapshotOf.js";
 import { readSnapshot } from "../live/snapshotSchema.js";
 import { readMatch, writeMatch } from "../record/matchText.js";
 import {

@@ -1,6 +1,7 @@
 // Replays a match's entries into its position: everything that is shown, and never stored.
 import { needsBatter, needsBowler } from "./crease.js";
 import { advance } from "./effects.js";
+import { isClosed } from "./figures.js";
 import { copyInnings } from "./inningsState.js";
 import { isDecided } from "./result.js";
 
@@ -67,8 +68,6 @@ export function stateOf(match) {
   if (!position.current) return "setup";
   return position.current.closed ? "break" : "live";
 }
-
-export const isClosed = (state) => state === "completed" || state === "abandoned";
 
 /** What the scorer is asked for, or null when the match takes nothing until it is reopened. */
 export const awaited = (match) => (isClosed(stateOf(match)) ? null : awaitedAt(positionOf(match)));

@@ -4,7 +4,7 @@ import { playedMatch } from "../../testing/cardMatches.js";
 import { generatedMatch } from "../../testing/generatedMatch.js";
 import { ticksFor, wormOf } from "../cricket/index.js";
 import { isDrawable } from "./drawable.js";
-import { snapshotOf } from "./snapshot.js";
+import { snapshotOf } from "./snapshotOf.js";
 import { readSnapshot } from "./snapshotSchema.js";
 
 const snapshot = snapshotOf(generatedMatch({ overs: 2 }));

@@ -1,6 +1,7 @@
 // Every change to whether and where a device publishes a match (record/deviceState.js). Each
 // transition takes the match and gives the changed one, or null where it does not apply.
-import { isClosed, stateOf } from "../cricket/replay.js";
+import { stateOf } from "../cricket/replay.js";
+import { isClosed } from "../cricket/figures.js";
 import { isSameScore } from "../record/copies.js";
 import { NEW_DEVICE_STATE, blankChannel } from "../record/deviceState.js";
 import { unsentSince } from "../record/difference.js";

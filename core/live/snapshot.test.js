@@ -6,7 +6,8 @@ import { generatedMatch } from "../../testing/generatedMatch.js";
 import { asStored } from "../../tools/asStored.js";
 import { describe, headlineOf } from "../cricket/index.js";
 import { readMatch } from "../record/matchText.js";
-import { erased, snapshotOf } from "./snapshot.js";
+import { erased } from "./snapshot.js";
+import { snapshotOf } from "./snapshotOf.js";
 import { readSnapshot } from "./snapshotSchema.js";
 
 const match = generatedMatch({ overs: 20 });

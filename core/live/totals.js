@@ -1,5 +1,5 @@
 // Words that the app and the served page share.
-import { fixtureText, inningsName, isSuperOver, scoreLine } from "../cricket/index.js";
+import { fixtureText, inningsName, isSuperOver, scoreLine } from "../cricket/reading.js";
 
 export const sideText = ({ teams }, card) =>
   isSuperOver(card) ? `${inningsName(card.number)} · ${teams[card.team]}` : teams[card.team];

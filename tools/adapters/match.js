@@ -1,4 +1,4 @@
-import { snapshotOf } from "../../core/live/snapshot.js";
+import { snapshotOf } from "../../core/live/snapshotOf.js";
 import { readMatch } from "../../core/record/matchText.js";
 import { answerOf } from "../answer.js";
 import { asStored } from "../asStored.js";

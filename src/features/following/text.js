@@ -6,7 +6,7 @@ import {
   latestCard,
   oversText,
   scoreLine,
-} from "../../../core/cricket/index.js";
+} from "../../../core/cricket/reading.js";
 
 /** The totals so far or, in the 1st innings, who is playing. */
 export function contextTexts(board) {

@@ -4,7 +4,7 @@ import {
   occasionText,
   oversText,
   resultMessage,
-} from "../../../core/cricket/index.js";
+} from "../../../core/cricket/reading.js";
 import { dayOf } from "../../utils/dates.js";
 
 export const orDash = (rate) => rate ?? "–";

@@ -3,7 +3,7 @@ import { fireEvent, screen, within } from "@testing-library/react-native";
 import { Linking, Share } from "react-native";
 import { captureRef } from "react-native-view-shot";
 import firstRelease from "../../../core/live/fixtures/snapshot-1.0.0.json";
-import { snapshotOf } from "../../../core/live/snapshot.js";
+import { snapshotOf } from "../../../core/live/snapshotOf.js";
 import { writeMatch } from "../../../core/record/matchText.js";
 import { begin, buttonNames, openApp, pause, tap } from "../../../testing/app/screens.js";
 import { sentFiles } from "../../../testing/app/sentFiles.js";

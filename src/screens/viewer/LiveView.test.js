@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { Share } from "react-native";
-import { snapshotOf } from "../../../core/live/snapshot.js";
+import { snapshotOf } from "../../../core/live/snapshotOf.js";
 import { setAppState } from "../../../testing/app/appState.js";
 import { openApp, pause, score, tap, type } from "../../../testing/app/screens.js";
 import { generatedMatch } from "../../../testing/generatedMatch.js";

@@ -1,5 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
-import { snapshotOf } from "../../../core/live/snapshot.js";
+import { snapshotOf } from "../../../core/live/snapshotOf.js";
 import { openApp, tap, type } from "../../../testing/app/screens.js";
 import { generatedMatch } from "../../../testing/generatedMatch.js";
 import { createStandIn } from "../../../testing/standIn.js";

@@ -1,5 +1,5 @@
 import * as v from "valibot";
-import { countText, fixtureText, headlineOf, isClosed } from "../../../core/cricket/index.js";
+import { countText, fixtureText, headlineOf, isClosed } from "../../../core/cricket/reading.js";
 import { CODE_PATTERN } from "../../../core/live/code.js";
 import { cutShort } from "../../../core/live/drawable.js";
 import { isErased, isSeries, supersedes } from "../../../core/live/snapshot.js";

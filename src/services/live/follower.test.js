@@ -1,4 +1,4 @@
-import { snapshotOf } from "../../../core/live/snapshot.js";
+import { snapshotOf } from "../../../core/live/snapshotOf.js";
 import { wait } from "../../../testing/app/phone.js";
 import { generatedMatch } from "../../../testing/generatedMatch.js";
 import { createStandIn } from "../../../testing/standIn.js";

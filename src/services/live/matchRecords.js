@@ -1,5 +1,5 @@
 import { channelOf, isSpare, logFor } from "../../../core/live/sharing.js";
-import { snapshotOf } from "../../../core/live/snapshot.js";
+import { snapshotOf } from "../../../core/live/snapshotOf.js";
 import { readCopy } from "../../../core/record/backupText.js";
 import { rowPartOf } from "../../../core/series/sharedView.js";
 import { receiving } from "../copies/inbox.js";

@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { snapshotOf } from "../../../core/live/snapshot.js";
+import { snapshotOf } from "../../../core/live/snapshotOf.js";
 import { readMatch } from "../../../core/record/matchText.js";
 import { setAppState } from "../../../testing/app/appState.js";
 import { disk } from "../../../testing/app/asyncStorage.js";

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { snapshotOf } from "../../../core/live/snapshot.js";
+import { snapshotOf } from "../../../core/live/snapshotOf.js";
 import { setAppState } from "../../../testing/app/appState.js";
 import { disk } from "../../../testing/app/asyncStorage.js";
 import { kill, launch, wait } from "../../../testing/app/phone.js";

@@ -1,6 +1,6 @@
 import * as v from "valibot";
 import { createStore } from "zustand/vanilla";
-import { LIMITS } from "../../../core/cricket/index.js";
+import { LIMITS } from "../../../core/cricket/reading.js";
 import { integer } from "../../../core/schemas.js";
 
 // public/index.html reads the theme from this key before the first paint.

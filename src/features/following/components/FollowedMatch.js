@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { ScrollView, View, useWindowDimensions } from "react-native";
-import { headlineOf } from "../../../../core/cricket/index.js";
+import { headlineOf } from "../../../../core/cricket/reading.js";
 import {
   Announcement,
   IconButton,

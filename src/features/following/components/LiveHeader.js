@@ -5,7 +5,7 @@ import {
   revisionText,
   scoreLine,
   taskText,
-} from "../../../../core/cricket/index.js";
+} from "../../../../core/cricket/reading.js";
 import { sideText } from "../../../../core/live/totals.js";
 import { Label, Panel, Placeholder, useTextScale } from "../../../components/index.js";
 import { LARGE_TEXT } from "../../../theme/text.js";

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { ticksFor } from "../../../../core/cricket/index.js";
+import { ticksFor } from "../../../../core/cricket/reading.js";
 import { Label, useTextScale } from "../../../components/index.js";
 import { Circle, Line, Svg, usePaints } from "./svg";
 

@@ -1,4 +1,4 @@
-import { barsOf, countText, oversSpanned } from "../../../../core/cricket/index.js";
+import { barsOf, countText, oversSpanned } from "../../../../core/cricket/reading.js";
 import Chart, { WicketDot, percent } from "./Chart.js";
 import { Rect } from "./svg";
 

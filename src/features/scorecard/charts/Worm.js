@@ -4,7 +4,7 @@ import {
   scoreText,
   ticksFor,
   wormOf,
-} from "../../../../core/cricket/index.js";
+} from "../../../../core/cricket/reading.js";
 import { Label, Panel } from "../../../components/index.js";
 import Chart, { SIDE_SWATCHES, WicketDot, percent } from "./Chart.js";
 import { Line } from "./svg";

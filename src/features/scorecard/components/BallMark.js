@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { View } from "react-native";
-import { DISMISSALS, boundaryOf, describe } from "../../../../core/cricket/index.js";
+import { DISMISSALS, boundaryOf, describe } from "../../../../core/cricket/reading.js";
 import { Label, Tappable } from "../../../components/index.js";
 
 const LOOKS = {

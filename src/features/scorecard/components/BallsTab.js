@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef, useState } from "react";
 import { FlatList, View } from "react-native";
-import { cardsOf } from "../../../../core/cricket/index.js";
+import { cardsOf } from "../../../../core/cricket/reading.js";
 import { Segments, useTextScale } from "../../../components/index.js";
 import { BallLine, MarkRow, OverHeading } from "./FeedRows.js";
 import InningsBand from "./InningsBand.js";

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { performersOf } from "../../../../core/cricket/index.js";
+import { performersOf } from "../../../../core/cricket/reading.js";
 import { Label, Panel, useTextScale } from "../../../components/index.js";
 
 const COLUMN_WIDTH = 140;

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { fallTexts, fixtureText, totalsOf } from "../../../../core/cricket/index.js";
+import { fallTexts, fixtureText, totalsOf } from "../../../../core/cricket/reading.js";
 import { Label, Panel, useTextScale } from "../../../components/index.js";
 import Worm from "../charts/Worm.js";
 import { occasionOf } from "../text.js";

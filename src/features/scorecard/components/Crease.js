@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { View } from "react-native";
-import { latestCard } from "../../../../core/cricket/index.js";
+import { latestCard } from "../../../../core/cricket/reading.js";
 import { Label, Tappable, useTextScale } from "../../../components/index.js";
 import { LARGE_TEXT } from "../../../theme/text.js";
 import { bowlingText } from "../text.js";

@@ -1,6 +1,6 @@
 // The rows of the Balls tab. `names` is the board's players, and each handler is the scorer's.
 import { View } from "react-native";
-import { commentaryOf, countText, scoreText, spellsOf } from "../../../../core/cricket/index.js";
+import { commentaryOf, countText, scoreText, spellsOf } from "../../../../core/cricket/reading.js";
 import { Label, Tappable } from "../../../components/index.js";
 import BallMark from "./BallMark.js";
 

@@ -1,5 +1,10 @@
 import { View } from "react-native";
-import { inningsName, isSuperOver, otherTeam, scoreLine } from "../../../../core/cricket/index.js";
+import {
+  inningsName,
+  isSuperOver,
+  otherTeam,
+  scoreLine,
+} from "../../../../core/cricket/reading.js";
 import { Label } from "../../../components/index.js";
 
 /** An innings' heading. Props: card, board, and `bowling` to name the fielding side, with no total. */

@@ -13,7 +13,7 @@ import {
   runsPerOver,
   strikeRate,
   totalExtras,
-} from "../../../../core/cricket/index.js";
+} from "../../../../core/cricket/reading.js";
 import { orDash } from "../text.js";
 import Fact from "./Fact.js";
 import FiguresTable from "./FiguresTable.js";

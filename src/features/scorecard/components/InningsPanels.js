@@ -1,4 +1,4 @@
-import { cardsOf, isClosed } from "../../../../core/cricket/index.js";
+import { cardsOf, isClosed } from "../../../../core/cricket/reading.js";
 import { Panel, Placeholder } from "../../../components/index.js";
 import InningsBand from "./InningsBand.js";
 

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { ruleTexts, tossText } from "../../../../core/cricket/index.js";
+import { ruleTexts, tossText } from "../../../../core/cricket/reading.js";
 import { Label } from "../../../components/index.js";
 
 const sentences = (texts) => `${texts.filter(Boolean).join(". ")}.`;

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { doubleText } from "../../../../core/cricket/index.js";
+import { doubleText } from "../../../../core/cricket/reading.js";
 import { Icon, Label } from "../../../components/index.js";
 
 function Banner({ text, icon, fill, tone, small }) {

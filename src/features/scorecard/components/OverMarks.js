@@ -1,7 +1,7 @@
 import { dequal } from "dequal";
 import { memo } from "react";
 import { View } from "react-native";
-import { countText } from "../../../../core/cricket/index.js";
+import { countText } from "../../../../core/cricket/reading.js";
 import { Label } from "../../../components/index.js";
 import BallMark from "./BallMark.js";
 

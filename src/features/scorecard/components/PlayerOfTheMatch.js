@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { PLAYER_OF_THE_MATCH, playerOfTheMatchText } from "../../../../core/cricket/index.js";
+import { PLAYER_OF_THE_MATCH, playerOfTheMatchText } from "../../../../core/cricket/reading.js";
 import { Icon, Label, PANEL, Panel, Tappable, useTextScale } from "../../../components/index.js";
 import { LARGE_TEXT } from "../../../theme/text.js";
 

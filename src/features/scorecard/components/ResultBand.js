@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { headlineOf } from "../../../../core/cricket/index.js";
+import { headlineOf } from "../../../../core/cricket/reading.js";
 import { Icon, Label, useTextScale } from "../../../components/index.js";
 import { LARGE_TEXT, TINTS } from "../../../theme/text.js";
 

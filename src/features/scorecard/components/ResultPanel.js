@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { latestCard, oversText, scoreText, totalsOf } from "../../../../core/cricket/index.js";
+import { latestCard, oversText, scoreText, totalsOf } from "../../../../core/cricket/reading.js";
 import { Label, Panel } from "../../../components/index.js";
 import ResultBand from "./ResultBand.js";
 

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { latestCard } from "../../../../core/cricket/index.js";
+import { latestCard } from "../../../../core/cricket/reading.js";
 import Crease from "./Crease.js";
 import OverMarks from "./OverMarks.js";
 import ScorePanel from "./ScorePanel.js";

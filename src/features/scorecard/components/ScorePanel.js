@@ -8,7 +8,7 @@ import {
   scoreText,
   targetInForce,
   targetText,
-} from "../../../../core/cricket/index.js";
+} from "../../../../core/cricket/reading.js";
 import { sideText } from "../../../../core/live/totals.js";
 import { Label, Panel } from "../../../components/index.js";
 import { orDash } from "../text.js";

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { fixtureText } from "../../../../core/cricket/index.js";
+import { fixtureText } from "../../../../core/cricket/reading.js";
 import { isolateRtl } from "../../../../core/text/bidi.js";
 import { SendButton } from "../../../components/index.js";
 import { SendImageButton } from "../../files/index.js";

@@ -1,4 +1,4 @@
-import { fallTexts, isSuperOver, runRateOf } from "../../../../core/cricket/index.js";
+import { fallTexts, isSuperOver, runRateOf } from "../../../../core/cricket/reading.js";
 import OverBars from "../charts/OverBars.js";
 import Worm from "../charts/Worm.js";
 import { orDash } from "../text.js";
