@@ -203,7 +203,7 @@ scenario("with no share sheet, the invitation is copied and can be pasted whole"
 });
 
 scenario(
-  "a viewer's first visit is within 450 KB, and only hashed files are cached",
+  "a viewer's first visit is within 350 KB, and only hashed files are cached",
   async (open) => {
     const { viewer } = await watched(open);
     const files = await viewer.page.evaluate(() =>
@@ -214,7 +214,7 @@ scenario(
     );
     const bytes = files.reduce((sum, file) => sum + file.transferSize, 0);
     assert.equal(files.filter(({ name }) => name.endsWith(".woff2")).length, 4);
-    assert.ok(bytes <= 450_000, `${bytes} bytes`);
+    assert.ok(bytes <= 350_000, `${bytes} bytes`);
     for (const { name } of files.filter((file) => /\.(js|css|woff2)$|watch/.test(file.name))) {
       const { headers } = await fetch(name, { method: "HEAD" });
       assert.match(
