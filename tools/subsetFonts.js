@@ -13,8 +13,8 @@ const TEXT_FONTS = [
   "@expo-google-fonts/poppins/400Regular/Poppins_400Regular.ttf",
 ];
 const ICON_SETS = "@expo/vector-icons/build/vendor/react-native-vector-icons";
-/** Up to the end of Latin Extended-A. */
-const LATIN = String.fromCodePoint(...Array(0x180).keys());
+/** Latin-1, and the long vowels of romanised Indian names and of Māori ones. */
+const LATIN = String.fromCodePoint(...Array(0x100).keys()) + "ĀāĒēĪīŌōŪū";
 /** What browsers apply unasked, and tabular figures. The others bring alternate glyphs along. */
 const FEATURES = ["ccmp", "kern", "liga", "mark", "mkmk", "tnum"];
 
