@@ -1,10 +1,12 @@
 import { hash, randomBytes } from "node:crypto";
 import cors from "@fastify/cors";
 import Fastify from "fastify";
+import { LRUCache } from "lru-cache";
 import { MAX_SNAPSHOT_BYTES } from "../core/live/envelope.js";
 import { HEADER_NAMES } from "../core/live/headers.js";
 import { createSeriesRegistry } from "../core/live/seriesRegistry.js";
 import { createAddressReader, limitConnections } from "./addresses.js";
+import { MINUTE } from "./allowance.js";
 import { createAudiences } from "./audiences.js";
 import { createHealthCheck } from "./health.js";
 import { limitRegistry } from "./limitedRegistry.js";
@@ -12,6 +14,9 @@ import { serveLiveSocket } from "./liveSocket.js";
 import { matchRoutes } from "./matchRoutes.js";
 import { MEGABYTE } from "./recordStore.js";
 import { webApp } from "./webApp.js";
+
+// Room for 200 series of 300 matches.
+const SERIES_TEXT_MB = 64;
 
 const SWEEP_MS = 60 * 60 * 1000;
 const IDLE_MS = 75_000;
@@ -53,6 +58,12 @@ export function buildServer({
       series: records.series,
       members: records.members,
       atomically: records.atomically,
+      texts: new LRUCache({
+        maxSize: SERIES_TEXT_MB * MEGABYTE,
+        sizeCalculation: ({ text }) => text.length,
+        ttl: MINUTE,
+        ttlAutopurge: true,
+      }),
       hash: (token) => hash("sha256", token),
       makeToken: () => randomBytes(16).toString("hex"),
       now: Date.now,

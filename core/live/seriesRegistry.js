@@ -35,10 +35,11 @@ const isKin = (history, held) =>
  * - series: `get`, `set` and `delete` by code, of `{ keyHash, link, rev, settled, takenOut }`
  * - members: the same by a match's code, with `of(series)` and `figuresOf(series, since)` for lists
  * - atomically(work): stores all that it writes, or nothing
+ * - texts: if given, a cache with `get` and `set`, for each series' `{ rev, text }`
  */
-export function createSeriesRegistry({ series, members, atomically, onChange, ...parts }) {
+export function createSeriesRegistry({ series, members, atomically, onChange, texts, ...parts }) {
   const { records, hash, now } = parts;
-  const views = createSeriesViews({ records, series, members, now });
+  const views = createSeriesViews({ records, series, members, now, texts });
   const changes = new Map();
   const registry = createRegistry({
     ...parts,

@@ -23,8 +23,18 @@ function changedFields(was, now) {
   return Object.fromEntries(fields.filter(([name, value]) => !dequal(value, old[name])));
 }
 
-export function createSeriesViews({ records, series, members, now }) {
+export function createSeriesViews({ records, series, members, now, texts }) {
+  /** A crowd arrives together, and each of them needs the same text. */
   function textOf(code) {
+    const { rev } = series.get(code);
+    const held = texts?.get(code);
+    if (held?.rev === rev) return held.text;
+    const text = putTogether(code);
+    texts?.set(code, { rev, text });
+    return text;
+  }
+
+  function putTogether(code) {
     const { rev, settled } = series.get(code);
     const { publisherId, json } = records.get(code);
     const rows = members
