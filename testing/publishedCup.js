@@ -7,7 +7,7 @@ import { rowPartOf } from "../core/series/sharedView.js";
 import { asStored } from "../tools/asStored.js";
 
 export const SERIES_CODE = "SERES2";
-export const [ORGANISER_TOKEN, SCORERS_KEY, SCORER_TOKEN] = [..."oks"].map((one) => one.repeat(32));
+export const [ORGANISER_TOKEN, SCORERS_KEY, SCORER_TOKEN] = [..."abc"].map((one) => one.repeat(32));
 
 /** The code of the match at this index. */
 export const matchCode = (index) =>

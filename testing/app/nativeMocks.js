@@ -14,6 +14,7 @@ jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
 jest.mock("expo-linking", () => ({ createURL: () => "livecricket://" }));
 jest.mock("uniwind", () => ({
   Uniwind: { setTheme: jest.fn() },
+  ScopedTheme: ({ children }) => children,
   useUniwind: () => ({ theme: "light" }),
   useCSSVariable: (names) => (Array.isArray(names) ? names.map(() => "white") : "white"),
 }));

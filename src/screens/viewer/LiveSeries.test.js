@@ -97,6 +97,8 @@ test("a match opens in Live View, and a name in it leads to that player's figure
   ).toBeTruthy();
   await tap("Back", "Open the series");
   sees("In play");
+  await tap("Back");
+  expect(screen.getAllByTestId("followed-row")).toHaveLength(1);
 });
 
 test("a row that cannot be read is left out, and a plan that cannot be read keeps the last", async () => {

@@ -70,6 +70,7 @@ function summaryOf(code, { snapshot, series, changedAt, deleted }) {
 export function createFollowedMatches({ api, storage }) {
   // Not through the saver: a viewer has nothing to lose, and must not be asked before leaving.
   const saved = createSavedValue({ storage, key: KEY, ...stored });
+  const isIn = (list, code) => list.some((each) => each.code === code);
   const without = (code, list) => list.filter((each) => each.code !== code);
 
   async function update({ code, seen }) {
@@ -100,7 +101,11 @@ export function createFollowedMatches({ api, storage }) {
     note(code, view) {
       if (!view.snapshot && !view.series) return;
       const summary = summaryOf(code, view);
-      saved.change((list) => [summary, ...without(code, list)].slice(0, MOST));
+      // A cup's matches are found through it, and would push all else off the list.
+      const isInListedSeries = (list) => !isIn(list, code) && isIn(list, view.snapshot?.seriesCode);
+      saved.change((list) =>
+        isInListedSeries(list) ? list : [summary, ...without(code, list)].slice(0, MOST)
+      );
     },
 
     /** Reads the list, and keeps its scores fresh until the function that it returns is called. */

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { ScopedTheme } from "uniwind";
 import { useFollowedMatch, useNow } from "../../following/index.js";
 import { givesWay, isGone } from "../showing.js";
@@ -23,13 +24,17 @@ function ItsSeries({ code, otherwise }) {
 function Board({ following }) {
   const { snapshot, series, changedAt } = following;
   const now = useNow();
+  // What is left of a match that was taken out no longer names its series.
+  const [seriesCode, setSeriesCode] = useState();
+  if (snapshot && !isGone(following) && snapshot.seriesCode !== seriesCode)
+    setSeriesCode(snapshot.seriesCode);
   if (series) {
     const blank = (read) => <MatchBoard following={{ ...following, ...read }} />;
     return <SeriesBoard following={following} otherwise={blank} />;
   }
   const match = <MatchBoard following={following} />;
-  return snapshot?.seriesCode && givesWay(snapshot.state, now - changedAt) ? (
-    <ItsSeries key={snapshot.seriesCode} code={snapshot.seriesCode} otherwise={match} />
+  return seriesCode && (isGone(following) || givesWay(snapshot.state, now - changedAt)) ? (
+    <ItsSeries key={seriesCode} code={seriesCode} otherwise={match} />
   ) : (
     match
   );

@@ -1,4 +1,4 @@
-import { teamOf } from "../../../../core/cricket/index.js";
+import { PLACE_ID, teamOf } from "../../../../core/cricket/sides.js";
 import { personKey, teamKey } from "../../../../core/people/keys.js";
 import { Loadable, Placeholder, Screen } from "../../../components/index.js";
 import { useRoster } from "../../../hooks/useRoster.js";
@@ -49,13 +49,13 @@ function Figures({ following: { view, standings }, match, place: placeId, onMatc
     />
   );
   const digest = matches.find((each) => each.digest.id === match)?.digest;
-  if (!digest) return <NoFigures />;
+  if (!digest || !PLACE_ID.test(placeId)) return <NoFigures />;
   const place = digests.includes(digest) && digest.places.find(({ id }) => id === placeId);
   if (place) {
     const person = roster.personAt(digest, place);
     return person ? pageOf(person) : <NoFigures name={place.name} />;
   }
-  const team = digest.teams[teamOf(placeId)] ?? "";
+  const team = digest.teams[teamOf(placeId)];
   return (
     <ByName code={codeOf(match)} place={placeId} plan={plan} team={team} people={roster.people}>
       {pageOf}
