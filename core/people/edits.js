@@ -81,6 +81,12 @@ export function editsTouching(edits, ids) {
   return edits.filter((one) => found.has(one));
 }
 
+/** This id, and all that were joined with it by hand. */
+export function joinedWith(edits, id) {
+  const joins = standing(edits).filter(({ kind }) => kind === "join");
+  return [id, ...editsTouching(joins, [id]).flatMap(idsIn)];
+}
+
 /** An edit that is taken back stays as a mark, so that an older backup cannot bring it again. */
 export const withTakenBack = (edits, id) =>
   edits.map((one) => (one.id === id ? { ...one, takenBack: true } : one));

@@ -11,14 +11,19 @@ export const padded = (lineup, size) => [
   ...Array(Math.max(size - lineup.length, 0)).fill({}),
 ];
 
-/** A match's sides for the next one, with whoever the `edits` (edits.js) say had each place. */
-export function lineupsAgain(match, edits) {
-  const digest = digestOf(match);
+/** Gives a function from a place in this match to whoever the `edits` (edits.js) say had it. */
+export function holdersIn(digest, edits) {
   const roster = rosterOf([digest], { edits });
-  const holder = (place) => {
+  return (place) => {
     const { name, id: person } = roster.personAt(digest, place) ?? { name: place.name, id: null };
     return freshPlace({ name, person });
   };
+}
+
+/** A match's sides for the next one. */
+export function lineupsAgain(match, edits) {
+  const digest = digestOf(match);
+  const holder = holdersIn(digest, edits);
   const lineups = lineupsOf(match);
   const isIn = (team) => (place) => lineups[team].some(({ id }) => id === place.id);
   return byTeam((team) => digest.places.filter(isIn(team)).map(holder));

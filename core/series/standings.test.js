@@ -5,7 +5,7 @@ import { filingFromFormat2 } from "./filing.js";
 import { seriesAmong } from "./membership.js";
 import { knockoutsOf, scheduleOf } from "./schedule.js";
 import { canStart, clashesIn, nextFixture } from "./standings.js";
-import { formatOf, startOf } from "./starting.js";
+import { formatOf, mixedStartOf, startOf } from "./starting.js";
 import { pairText } from "./wording.js";
 
 const listOf = (cup) => cup.standings().fixtures.map((each) => `${each.name}: ${pairText(each)}`);
@@ -220,6 +220,27 @@ test("a fixture starts with the format and each team's squad, or its last side",
   const { picksSides, choices } = start("Match 2");
   const names = Object.values(choices.lineups).map((side) => side.map(({ name }) => name).join());
   assert.deepEqual([picksSides, names], [false, ["Zoë,Asha", "Dev,Ravi"]]);
+});
+
+test("the next sides follow the splits and joins that were made by hand", () => {
+  const cup = cupOf("Ants Bats", { meetings: 2 });
+  const format = { mode: "detailed", overs: 3, players: 2, rules: {} };
+  const squad = ["Ravi", "Sameer", "Dev"].map((name) => ({ name, person: name }));
+  cup.change({ type: "team", team: "ants", squad });
+  const people = { A1: "Dev", A2: "Samir", B1: "Rahul", B2: "Asha" };
+  const id = cup.playFixture("Match 1", "award A", { mode: "detailed", players: 2, people });
+  const places = [[id, "B1", "Rahul"]];
+  const edits = [
+    { kind: "join", names: ["Sameer", "Samir"], ids: ["Sameer", "Samir"] },
+    { kind: "split", names: ["Rahul", "Rahul K"], kept: ["Rahul"], to: "other", places },
+  ];
+  const peopleIn = ({ choices }) =>
+    Object.values(choices.lineups).map((side) => side.map(({ person }) => person).join());
+
+  const next = startOf(cup.standings(), cup.fixture("Match 2"), format, edits);
+  assert.deepEqual([next.picksSides, peopleIn(next)], [false, ["other,Asha", "Dev,Sameer"]]);
+  const mixed = mixedStartOf(cup.standings(), format, edits);
+  assert.deepEqual(peopleIn(mixed), ["Dev,Samir", "other,Asha"]);
 });
 
 test("a series of release 2.0.0 keeps wins first and its latest Final, on any device", () => {

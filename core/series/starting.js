@@ -1,8 +1,10 @@
-// What a series gives a match that starts in it.
+// What a series gives a match that starts in it. `edits` say who is who (people/edits.js).
 import { LIMITS } from "../cricket/limits.js";
 import { DEFAULT_RULES } from "../cricket/rules.js";
-import { TEAMS, byTeam, freshPlace, isNamed, teamOf } from "../cricket/sides.js";
+import { TEAMS, byTeam, isNamed, teamOf } from "../cricket/sides.js";
+import { joinedWith } from "../people/edits.js";
 import { personKey } from "../people/keys.js";
+import { holdersIn } from "../people/lineups.js";
 import { filingIn, isFromRelease2 } from "./filing.js";
 import { hasStarted, isInTable } from "./fixtures.js";
 
@@ -27,22 +29,21 @@ export function formatOf({ plan, matches }) {
 }
 
 /** The people whom the team last named in this series, in their order. */
-export function latestSideOf({ matches }, team) {
+export function latestSideOf({ matches }, team, edits) {
   for (const { digest, teams } of matches.filter(hasStarted).reverse()) {
     const side = TEAMS.find((each) => teams[each] === team);
     const named = side ? sideOf(digest, side).filter(isNamed) : [];
-    if (named.length > 0) return named.map(freshPlace);
+    if (named.length > 0) return named.map(holdersIn(digest, edits));
   }
   return [];
 }
 
 /** `{ lineup, isKnown }`. It is not known while places are unnamed or some must be left out. */
-function lineupOf(standings, team, size) {
-  const latest = latestSideOf(standings, team);
+function lineupOf(standings, team, size, edits) {
+  const latest = latestSideOf(standings, team, edits);
   const inSquad = (place) =>
-    team.squad.find(
-      ({ person, name }) => person === place.person || personKey(name) === personKey(place.name)
-    );
+    team.squad.find(({ person }) => joinedWith(edits, place.person).includes(person)) ??
+    team.squad.find(({ name }) => personKey(name) === personKey(place.name));
   const playedBefore = latest.flatMap((place) => inSquad(place) ?? []);
   const people = team.squad.length > 0 ? [...new Set([...playedBefore, ...team.squad])] : latest;
   const isSameAgain = latest.length === size && playedBefore.length === size;
@@ -64,9 +65,9 @@ export const filingFor = ({ plan, seeds }, fixture) =>
  * The `choices` that make a match in this `format`, and whether the scorer first `picksSides`. It
  * takes a fixture, or just the two `{ teams }`.
  */
-export function startOf(standings, fixture, format) {
+export function startOf(standings, fixture, format, edits = standings.plan.edits) {
   const teams = byTeam((side) => fixture.teams[TEAMS.indexOf(side)]);
-  const sides = byTeam((side) => lineupOf(standings, teams[side], format.players));
+  const sides = byTeam((side) => lineupOf(standings, teams[side], format.players, edits));
   const { mode, overs, rules } = format;
   return {
     choices: {
@@ -82,10 +83,10 @@ export function startOf(standings, fixture, format) {
 }
 
 /** The same for a series whose sides change: the last match's people, to be picked afresh. */
-export function mixedStartOf(standings, { mode, overs, rules, players }) {
+export function mixedStartOf(standings, { mode, overs, rules, players }, edits) {
   const latest = standings.matches.findLast(hasStarted)?.digest;
   const lineups = byTeam((side) =>
-    latest ? sideOf(latest, side).map(freshPlace) : Array(players).fill({})
+    latest ? sideOf(latest, side).map(holdersIn(latest, edits)) : Array(players).fill({})
   );
   const filing = filingIn(standings.plan);
   return {

@@ -24,12 +24,22 @@ const rosterFor = keepingLatest((digests, ownEdits, planOrPlans) => {
 });
 
 /** Whether the user's joins and splits count in a series. In a shared one, only the organiser's do. */
-export function useMayEditPeople(plan) {
-  const { plans, states } = useShownStore(useServices().plans.view);
+function mayEditPeople(plan, { plans, states }) {
   if (!plan) return true;
   const state = states.get(plan.id);
   // A series that is only watched has a plan that is not among the device's.
   return state?.access?.role !== "scorer" && (plans.includes(plan) || (!state && plan.seq === 0));
+}
+
+export const useMayEditPeople = (plan) =>
+  mayEditPeople(plan, useShownStore(useServices().plans.view));
+
+/** Gives `editsIn(plan)`: what was said by hand about who is who, as it counts in that series. */
+export function useEditsIn() {
+  const { people, plans } = useServices();
+  const own = useStore(people.view, (state) => state.edits);
+  const stored = useShownStore(plans.view);
+  return (plan) => mergeEdits(plan?.edits ?? [], mayEditPeople(plan, stored) ? own : NO_EDITS);
 }
 
 /** Who is who in these digests: those of the series with this `plan`, or else any of the device's. */

@@ -14,7 +14,7 @@ export default function Settings({ navigation }) {
     <Screen title="Settings">
       <ScrollBody>
         {unsaved && (
-          <Notice text="Could not save the settings. They hold until the app is closed." />
+          <Notice text="Could not save the settings. They last until you close the app." />
         )}
         <Segments
           label="Theme"

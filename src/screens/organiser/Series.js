@@ -30,7 +30,7 @@ export default function Series({ route, navigation }) {
 
   function startNew() {
     if (!plan.sidesChange) return standings.teams.length > 1 ? ask({ name: "pair" }) : setUp();
-    const { choices, picksSides } = mixedStartOf(standings, format);
+    const { choices, picksSides } = mixedStartOf(standings, format, series.edits);
     openNewMatch(choices, { picksSides });
   }
   function manage({ fixture, match }) {

@@ -7,6 +7,7 @@ export default function NextMatchButton(props) {
   const again = (plan) => (
     <PlayAgainButton
       {...props}
+      plan={plan}
       {...(plan?.sidesChange && { label: "Next match", picksSides: true })}
     />
   );

@@ -13,6 +13,7 @@ import { teamsIn } from "../../../../core/series/teams.js";
 import { pairText } from "../../../../core/series/wording.js";
 import { Chip, ChipRow, Field, Label, Toggle } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
+import { useEditsIn } from "../../../hooks/useRoster.js";
 import { useSeriesList } from "../../../hooks/useSeriesList.js";
 import { useUsualFormat } from "../hooks/useUsualFormat.js";
 import { latestFirst } from "../order.js";
@@ -80,6 +81,7 @@ export default function SeriesField({ filing, teams, matchId, choose, onChange }
   const { newId } = useServices().people;
   const { list, byId, byMatch, deleted, states } = useSeriesList();
   const usual = useUsualFormat();
+  const editsIn = useEditsIn();
   const [ownId] = useState(newId);
   // The series of this match alone is being named here, and is not one to choose.
   const known = latestFirst(list).filter(({ plan }) => plan.id !== ownId);
@@ -105,7 +107,8 @@ export default function SeriesField({ filing, teams, matchId, choose, onChange }
 
   function pick(from, fixture) {
     const format = formatOf(from) ?? usual;
-    onChange(filingFor(from, fixture), { ...format, ...startOf(from, fixture, format).choices });
+    const { choices } = startOf(from, fixture, format, editsIn(from.plan));
+    onChange(filingFor(from, fixture), { ...format, ...choices });
   }
 
   function typeName(name) {
@@ -119,7 +122,7 @@ export default function SeriesField({ filing, teams, matchId, choose, onChange }
     const [fixture] = openFixturesFor(joined, pairIn(joined, teams));
     if (fixture) return pick(joined, fixture);
     const hasSides = series.plan.sidesChange && joined.matches.length > 0;
-    const sides = hasSides && mixedStartOf(joined, format).choices;
+    const sides = hasSides && mixedStartOf(joined, format, editsIn(series.plan)).choices;
     onChange(filingIn({ id: series.plan.id, name }), format ? { ...format, ...sides } : undefined);
   }
 

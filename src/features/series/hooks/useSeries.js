@@ -3,6 +3,7 @@ import { replanAll } from "../../../../core/series/planning.js";
 import { standingsOf } from "../../../../core/series/standings.js";
 import { formatOf } from "../../../../core/series/starting.js";
 import { useServices } from "../../../context/ServicesContext.js";
+import { useEditsIn } from "../../../hooks/useRoster.js";
 import { useSeriesList } from "../../../hooks/useSeriesList.js";
 import { useLiveSeries } from "../../seriesSharing/index.js";
 import { useUsualFormat } from "./useUsualFormat.js";
@@ -17,6 +18,7 @@ export function useSeries(id) {
   const { plans } = useServices();
   const all = useSeriesList({ settles: true });
   const usual = useUsualFormat();
+  const editsIn = useEditsIn();
   const series = all.byId.get(id);
   const { plan, digests } = series ?? {};
   const state = all.states.get(plan?.id);
@@ -43,6 +45,7 @@ export function useSeries(id) {
     ...series,
     isScorers: state?.access?.role === "scorer",
     standings,
+    edits: editsIn(plan),
     format: (standings && formatOf(standings)) ?? usual,
     isMissing: isReady && !series,
     change,

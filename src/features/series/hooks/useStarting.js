@@ -9,11 +9,11 @@ import { useServices } from "../../../context/ServicesContext.js";
  * `openNewMatch`, or opens the one that is already set up on this device.
  */
 export function useStarting(series, openNewMatch) {
-  const { standings, format } = series;
+  const { standings, format, edits } = series;
   const { seriesMatches } = useServices();
   const navigation = useNavigation();
   return function start(fixture, follows = null) {
-    const { choices, picksSides } = startOf(standings, fixture, format);
+    const { choices, picksSides } = startOf(standings, fixture, format, edits);
     const waiting = fixture.games?.find(
       (game) => !hasStarted(game) && !rowElsewhere(series, game.digest.id)
     );

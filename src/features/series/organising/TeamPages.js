@@ -128,11 +128,11 @@ export function TeamNamePage({ team, page, save }) {
 }
 
 /** `adding(names)` gives the change that puts them in the squad, and `problemWith(names)` why it cannot. */
-function useSquad({ standings }, team) {
+function useSquad({ standings, edits }, team) {
   const { newId } = useServices().people;
   const { teamCalled } = useKnownTeams();
   const isCalled = (name) => (other) => personKey(other.name) === personKey(name);
-  const played = [...latestSideOf(standings, team), ...teamCalled(team.name).squad];
+  const played = [...latestSideOf(standings, team, edits), ...teamCalled(team.name).squad];
   const newAmong = (names) => names.filter((name) => !team.squad.some(isCalled(name)));
   function adding(names) {
     // Someone of this name who has played for this team is that person, once.
