@@ -1,6 +1,15 @@
-import { screen, within } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 import { Share } from "react-native";
-import { begin, button, openApp, pause, score, tap, type } from "../../../testing/app/screens.js";
+import {
+  begin,
+  button,
+  buttonNames,
+  openApp,
+  pause,
+  score,
+  tap,
+  type,
+} from "../../../testing/app/screens.js";
 
 const tab = (name) => screen.getByRole("tab", { name });
 const choice = (group, name) => within(button(group)).getByRole("radio", { name });
@@ -52,6 +61,49 @@ test("a cup is planned, played fixture by fixture, and posted", async () => {
   sees("Dogs won by 10 wickets");
   await tap(tab("Players"));
   sees("No players yet");
+}, 120_000);
+
+/** Plays both groups, and leaves the final of Cats and Dogs on Home, set up. */
+async function leaveTheFinalSetUp() {
+  const services = await planCup();
+  await tap("Start match", "Start");
+  await playOut();
+  await tap("Next match", "Start");
+  await playOut();
+  await tap("Next match", "Menu", "Team names");
+  type("Team A", "CATS");
+  await tap("Save", "Back", "Back");
+  return services;
+}
+
+test("a knockout that was set up before a correction says who is due in it now", async () => {
+  await leaveTheFinalSetUp();
+  await tap(screen.getByText("Dogs won by 10 wickets"), "Reopen", "Undo", ...END);
+  await tap("Back", screen.getByText("Setup"));
+  sees("Final is now Cats v Winner of Group B. Go back to the series.");
+}, 120_000);
+
+test("where sides change, Next match opens the picking of sides", async () => {
+  await openApp();
+  await tap("Series and players", "New series");
+  type("Name", "Sundays");
+  type("Players per side", "2");
+  await tap("Sides change every match", choice("Mode", "Detailed"), "Create series", "Next match");
+  screen.getAllByLabelText(/^Player \d$/).forEach((field, at) => {
+    fireEvent.changeText(field, ["Ravi", "Amit", "Dev", "Sam"][at]);
+    fireEvent(field, "blur");
+  });
+  await tap("Continue", "Start");
+  await playOut();
+  await tap("Next match");
+  expect(
+    buttonNames(within(button("Names")))
+      .slice(0, 4)
+      .sort()
+  ).toEqual(["Amit", "Dev", "Ravi", "Sam"]);
+  await tap("Amit", "Sam", "Sam");
+  await tap("Continue");
+  expect(button("Non-striker: Sam")).toBeTruthy();
 }, 120_000);
 
 test("the organiser changes fixtures, teams and points, and deletes the series", async () => {

@@ -1,5 +1,6 @@
 import { IconButton } from "../../components/index.js";
 import { SaveNotices } from "../../features/matches/index.js";
+import { FixtureTakenNotice } from "../../features/series/index.js";
 import { PlayersForm } from "../../features/setup/index.js";
 
 /** Props: match, saved, navigation. */
@@ -14,6 +15,7 @@ export default function Players({ match, saved, navigation }) {
       onContinue={() => saved.update(() => ({ lineupSet: true }))}
     >
       <SaveNotices saved={saved} />
+      <FixtureTakenNotice match={match} />
     </PlayersForm>
   );
 }

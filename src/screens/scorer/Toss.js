@@ -5,6 +5,9 @@ import { InningsStart, MenuButton, useScoringFlow } from "../../features/scoring
 import { FixtureTakenNotice } from "../../features/series/index.js";
 import { SetupRow, TossFields, useSharingAgain } from "../../features/setup/index.js";
 
+// More letters would wrap beside the three icons, and the toss names both teams anyway.
+const LONGEST_SUBTITLE = 22;
+
 /** Props: match, saved, navigation. */
 export default function Toss({ match, saved, navigation }) {
   const { flow, sheet } = useScoringFlow(saved, match);
@@ -35,8 +38,10 @@ export default function Toss({ match, saved, navigation }) {
       </Label>
     </>
   );
+  const teams = fixtureText(match.setup.teams);
+  const subtitle = teams.length <= LONGEST_SUBTITLE ? teams : null;
   return (
-    <Screen title="Toss" subtitle={fixtureText(match.setup.teams)} actions={actions} sheet={sheet}>
+    <Screen title="Toss" subtitle={subtitle} actions={actions} sheet={sheet}>
       <SaveNotices saved={saved} />
       <FixtureTakenNotice match={match} />
       <InningsStart

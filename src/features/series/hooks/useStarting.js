@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { hasStarted } from "../../../../core/series/fixtures.js";
 import { rowElsewhere } from "../../../../core/series/sharedView.js";
 import { startOf } from "../../../../core/series/starting.js";
-import { useServices } from "../../../context/ServicesContext.js";
 
 /**
  * Returns `start(fixture, follows)` for a series of `useSeries`. It makes the fixture's match with
@@ -10,7 +9,6 @@ import { useServices } from "../../../context/ServicesContext.js";
  */
 export function useStarting(series, openNewMatch) {
   const { standings, format, edits } = series;
-  const { seriesMatches } = useServices();
   const navigation = useNavigation();
   return function start(fixture, follows = null) {
     const { choices, picksSides } = startOf(standings, fixture, format, edits);
@@ -18,8 +16,6 @@ export function useStarting(series, openNewMatch) {
       (game) => !hasStarted(game) && !rowElsewhere(series, game.digest.id)
     );
     if (!waiting) return openNewMatch(choices, { follows, picksSides });
-    // A correction may have changed the seeds since it was set up.
-    seriesMatches.refile(waiting.digest.id, () => choices.filing);
     navigation.navigate("Match", { id: waiting.digest.id });
   };
 }
