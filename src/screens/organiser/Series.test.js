@@ -63,24 +63,44 @@ test("a cup is planned, played fixture by fixture, and posted", async () => {
   sees("No players yet");
 }, 120_000);
 
-/** Plays both groups, and leaves the final of Cats and Dogs on Home, set up. */
-async function leaveTheFinalSetUp() {
-  const services = await planCup();
+/** From a Result: sets up the final, corrects that result to a tie, and opens the final from Home. */
+async function correctBehindTheFinal() {
+  await tap("Next match", "Menu", "Team names");
+  type("Team A", button("Team A").props.value.toUpperCase());
+  await tap("Save", "Back", "Back");
+  await tap(screen.getAllByText(/ won by /)[0], "Menu", "Reopen", "Undo", ...END, "Back");
+  await tap(screen.getByText("Setup"));
+}
+
+test("a knockout that was set up before a correction says who is due in it now", async () => {
+  await planCup();
   await tap("Start match", "Start");
   await playOut();
   await tap("Next match", "Start");
   await playOut();
-  await tap("Next match", "Menu", "Team names");
-  type("Team A", "CATS");
-  await tap("Save", "Back", "Back");
-  return services;
-}
+  await correctBehindTheFinal();
+  sees("Final is now Cats v Bats. Go back to the series.");
+}, 120_000);
 
-test("a knockout that was set up before a correction says who is due in it now", async () => {
-  await leaveTheFinalSetUp();
-  await tap(screen.getByText("Dogs won by 10 wickets"), "Reopen", "Undo", ...END);
-  await tap("Back", screen.getByText("Setup"));
-  sees("Final is now Cats v Winner of Group B. Go back to the series.");
+test("a knockout whose teams still stand records the corrected seeds", async () => {
+  const { matches } = await openApp();
+  const create = jest.spyOn(matches, "create");
+  await tap("Series and players", "New series");
+  type("Name", "Derby");
+  type("Add a team (optional)", "1. Ants\n2. Bats\n3. Cats");
+  await pause();
+  await tap("Use 3 teams");
+  await tap(choice("Teams in the knockouts", "2"), "Create series", "Start match", "Start");
+  await playOut();
+  for (let match = 2; match <= 3; match += 1) {
+    await tap("Next match", "Start");
+    await playOut();
+  }
+  await correctBehindTheFinal();
+  expect(create.mock.lastCall[0].filing.seeds).toEqual(["cats", "bats"]);
+  const { match } = matches.open(create.mock.results.at(-1).value).view.getState();
+  expect(match.filing.seeds).toEqual(["bats", "cats"]);
+  expect(screen.queryByText(/is now/)).toBeNull();
 }, 120_000);
 
 test("where sides change, Next match opens the picking of sides", async () => {
@@ -88,7 +108,7 @@ test("where sides change, Next match opens the picking of sides", async () => {
   await tap("Series and players", "New series");
   type("Name", "Sundays");
   type("Players per side", "2");
-  await tap("Sides change every match", choice("Mode", "Detailed"), "Create series", "Next match");
+  await tap("Sides change every match", "Create series", "Next match");
   screen.getAllByLabelText(/^Player \d$/).forEach((field, at) => {
     fireEvent.changeText(field, ["Ravi", "Amit", "Dev", "Sam"][at]);
     fireEvent(field, "blur");

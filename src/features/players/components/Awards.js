@@ -17,11 +17,14 @@ import { AWARD_REASONS, clubOf } from "../text.js";
 import PersonPicker from "./PersonPicker.js";
 
 const ICONS = { player: "trophy", batter: "flash", bowler: "cricket-ball", fielder: "hand-left" };
+// A longer word does not fit beside the icon and the pencil in the larger type.
+const LONG_WORD = /\S{13}/;
 const WINNER = "min-w-0 flex-1 flex-row items-center gap-3 p-3";
 
 function Winner({ award, title, player }) {
   const isLarge = useTextScale() >= LARGE_TEXT;
   const isMain = award === "player";
+  const isBig = isMain && !isLarge && !LONG_WORD.test(player?.name ?? "");
   const club = player && clubOf(player);
   return (
     <>
@@ -36,7 +39,7 @@ function Winner({ award, title, player }) {
         <Label variant="small" tone="primary">
           {title}
         </Label>
-        <Label variant={isMain && !isLarge ? "title" : "heading"} tone={player ? "ink" : "soft"}>
+        <Label variant={isBig ? "title" : "heading"} tone={player ? "ink" : "soft"}>
           {player?.name ?? "Nobody yet"}
         </Label>
         {club && <Label variant="caption">{club}</Label>}

@@ -69,6 +69,10 @@ export default function NewSeriesForm({ onCreated }) {
     seriesDraft.change(() => ({}));
   }
 
+  // Such a series has only people to show, and Quick mode names nobody.
+  const turnSidesChange = (isOn) =>
+    change({ sidesChange: isOn, ...(isOn && { format: { mode: "detailed", ...draft.format } }) });
+
   const typeFormat = (fields) => change({ format: { ...draft.format, ...fields } });
   const rulesProps = {
     form: form.rules,
@@ -118,11 +122,7 @@ export default function NewSeriesForm({ onCreated }) {
           onChangeText={(text) => change({ name: text })}
         />
         {teams.length === 0 && (
-          <Toggle
-            label="Sides change every match"
-            value={sidesChange}
-            onChange={(value) => change({ sidesChange: value })}
-          />
+          <Toggle label="Sides change every match" value={sidesChange} onChange={turnSidesChange} />
         )}
         {!sidesChange && (
           <NameAdder
