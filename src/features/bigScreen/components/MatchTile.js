@@ -21,6 +21,8 @@ const WIDE = { width: 780, height: 508 };
 const TALL = { width: 520, height: 680 };
 const PADDING = 20;
 const MARK_WIDTH = 46;
+// Of the widest, so that a score is never cut.
+const DIGIT_WIDTH = 0.66;
 
 function Band({ text, room, fill, tone }) {
   return (
@@ -78,7 +80,7 @@ function InPlay({ board, size, isTall }) {
       <View className="min-h-0 flex-1 items-center justify-center">
         <BoardText
           testID="score"
-          size={Math.min(size.height * share, room / (Math.max(score.length, 5) * 0.6))}
+          size={Math.min(size.height * share, room / (Math.max(score.length, 5) * DIGIT_WIDTH))}
           leading={1}
           className="shrink-0"
         >
