@@ -129,6 +129,20 @@ test("a scorer sees another phone's match live, and takes it over", async () => 
   expect(score()).toBe("7/0 0.2");
 });
 
+test("a scorer picks sides from the people of matches that other phones scored", async () => {
+  const { other } = await joined("scorer", {
+    before({ plans }) {
+      const format = { mode: "detailed", overs: 1, players: 2, rules: {} };
+      const { plan } = plans.sharingOf(CUP);
+      plans.change(plan, (latest) => ({ ...latest, seq: latest.seq + 1, format }));
+    },
+  });
+  await meanwhile(() => playedBy(other, "Ravi"));
+  await meanwhile(() => playedBy(other, "Amit"));
+  await tap("Start match", "Pick sides");
+  expect(screen.getAllByLabelText(/^(Amit|Ravi)$/)).toHaveLength(2);
+});
+
 test("a fixture that is set up here and played elsewhere is on Home once", async () => {
   const { other } = await joined("organiser");
   await tap("Start match", "Menu", "Team names");

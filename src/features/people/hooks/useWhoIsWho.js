@@ -9,7 +9,7 @@ import {
 } from "../../../../core/people/index.js";
 import { teamsIn } from "../../../../core/series/teams.js";
 import { useServices } from "../../../context/ServicesContext.js";
-import { useShownStore } from "../../../hooks/useShownStore.js";
+import { useSeriesList } from "../../../hooks/useSeriesList.js";
 import { useRemembered } from "./useRemembered.js";
 
 /**
@@ -19,9 +19,10 @@ import { useRemembered } from "./useRemembered.js";
  * - meaningOf(id, name), playerFor(id, name, answer): the same for one name put in one place
  */
 export function useWhoIsWho(match) {
-  const { people, plans } = useServices();
-  const { people: remembered, status } = useRemembered(match.id);
-  const plan = useShownStore(plans.view).plans.find(({ id }) => id === match.filing?.series);
+  const { people } = useServices();
+  const series = useSeriesList().byId.get(match.filing?.series);
+  const { people: remembered, status } = useRemembered(match.id, series);
+  const plan = series?.plan;
   const mixedSeries = plan?.sidesChange ? plan.id : null;
   const squads = TEAMS.flatMap((side) => {
     const name = match.setup.teams[side];

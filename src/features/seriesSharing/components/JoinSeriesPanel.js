@@ -17,7 +17,7 @@ const PROBLEMS = {
 const ROLES = {
   scorer: {
     label: "Join as a scorer",
-    can: "Start any fixture that is ready. Its teams and rules are filled in.",
+    can: "Start any match. Its overs, rules and names are filled in.",
   },
   organiser: {
     label: "Join as the organiser",
