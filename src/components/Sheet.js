@@ -17,6 +17,8 @@ import { useBrowserBack } from "./useBrowserBack";
 LogBox.ignoreLogs(["InteractionManager has been deprecated"]);
 
 const SWIPE_TO_CLOSE = 40;
+// Every extra and wicket opens a sheet, so its keys show in the first frame.
+const AT_ONCE = { from: { opacity: 1 }, to: { opacity: 1 } };
 const AT_THE_BOTTOM = { margin: 0, justifyContent: "flex-end" };
 
 // Takes the keyboard's focus from the covered screen, unless a field inside already has it.
@@ -46,8 +48,8 @@ export default function Sheet({ onDismiss, children }) {
       isVisible
       coverScreen={false}
       hasBackdrop={false}
-      animationIn="fadeIn"
-      // A fade would delay every extra and wicket. The library takes 0 to mean a second.
+      animationIn={AT_ONCE}
+      // The library takes 0 to mean a second.
       animationInTiming={1}
       deviceWidth={width}
       deviceHeight={height}
