@@ -5,6 +5,7 @@ import { test } from "node:test";
 import Database from "better-sqlite3";
 import { readSnapshot } from "../core/live/snapshotSchema.js";
 import { readMatch } from "../core/record/matchText.js";
+import { readSeriesView } from "../core/series/sharedView.js";
 import { TOKEN, onDisk, serveFor } from "../testing/liveServer.js";
 import { scratchFolder } from "../testing/serverProcess.js";
 import { openRecordStore } from "./recordStore.js";
@@ -46,6 +47,22 @@ test("a database of schema 2 opens whole, hand-overs and deletions included", as
   assert.equal(readMatch(offer.body.match).match.device.seq, seq);
   assert.equal((await api.check("ERASED", TOKEN)).status, 410);
   assert.equal((await api.read("ZZZZZZ")).body.deleted, true);
+});
+
+test("a database of schema 3 opens whole, with its series", async (t) => {
+  const { api } = await serveFor(t, {
+    records: openRecordStore(folderWithSchema(3), () => WRITTEN),
+  });
+  const { plan, rows } = readSeriesView((await api.read("SERES2")).body);
+  assert.deepEqual(
+    [plan.name, plan.teams.map(({ name }) => name)],
+    ["Diwali Cup", ["Ants", "Bats", "Cats"]]
+  );
+  const runsIn = async ({ code }) => (await api.read(code)).body.innings.map(({ runs }) => runs);
+  assert.deepEqual(await Promise.all(rows.map(runsIn)), [
+    [14, 6],
+    [17, 6],
+  ]);
 });
 
 test("a record lasts 30 days from its last write", () => {
