@@ -5,9 +5,14 @@ import { ServicesContext, useServices } from "../context/ServicesContext.js";
 // Not React.lazy, which never tries again and holds its fallback for 300 ms.
 const download = createStore(() => ({ screens: null, services: null, failed: false }));
 
+const fetchScorer = () => import("./scorerDownload.js").catch(() => null);
+
+// Any other visit needs it at once, so it comes while the fonts and settings do.
+if (!location.pathname.startsWith("/watch/")) fetchScorer();
+
 /** Downloads the rest of the app, and starts its services on top of the viewer's. */
 export async function loadScorer(viewer) {
-  const loaded = await import("./scorerDownload.js").catch(() => null);
+  const loaded = await fetchScorer();
   if (download.getState().screens) return;
   if (!loaded) return download.setState({ failed: true });
   const services = loaded.withScorerServices(viewer);
@@ -26,6 +31,7 @@ export default function ScorerScreen(props) {
       </ServicesContext>
     );
   }
+  if (!failed) return <Loadable loading />;
   async function retry() {
     await loadScorer(viewer);
     // The server may have a newer release by now, and with it files of other names.
@@ -37,8 +43,8 @@ export default function ScorerScreen(props) {
     onRetry: retry,
   };
   return (
-    <Screen title="Live Cricket Scoring">
-      <Loadable error={failed && error} loading />
+    <Screen title="Live Cricket Scoring" isHome={props.route.name === "Home"}>
+      <Loadable error={error} />
     </Screen>
   );
 }
