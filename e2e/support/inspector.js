@@ -15,7 +15,9 @@ export async function inspector({ page, tap }, { prefix, textSize, faults }) {
     await page.getByTestId("tap-shield").waitFor({ state: "detached" });
     await page.screenshot({ path: `e2e/screenshots/${prefix}-${screen}.png` });
     const scope = page.getByRole("main").or(page.getByRole("dialog"));
-    faults.push(...[...new Set(await cutWords(scope))].map((word) => `${screen}: ${word}`));
+    // A link is wider than any phone, and has to break.
+    const cut = (await cutWords(scope)).filter((word) => !word.startsWith("http"));
+    faults.push(...[...new Set(cut)].map((word) => `${screen}: ${word}`));
     const { violations } = await page.evaluate(() =>
       window.axe.run({ runOnly: ["wcag2a", "wcag2aa"] })
     );

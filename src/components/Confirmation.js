@@ -16,7 +16,7 @@ export default function Confirmation({ text, label, onConfirm, ...page }) {
     </SideBySide>
   );
   return (
-    <SheetPage {...page} footer={footer}>
+    <SheetPage {...page} isText footer={footer}>
       <Label>{text}</Label>
     </SheetPage>
   );

@@ -13,6 +13,7 @@ import { useTextScale } from "./useTextScale";
  * - error: why the last answer was refused
  * - footer: stays in sight below the children
  * - opensAtEnd: for children whose commonest answer comes last, in case they do not all fit
+ * - isText: for children with nothing to focus, so that a keyboard can still scroll them
  * - onBack: shows the back arrow
  * - onClose: for the close button
  */
@@ -22,6 +23,7 @@ export default function SheetPage({
   error,
   footer,
   opensAtEnd = false,
+  isText = false,
   onBack,
   onClose,
   children,
@@ -51,6 +53,7 @@ export default function SheetPage({
       {error && <Notice text={error} className="mx-4 mb-2" />}
       <ScrollView
         ref={body}
+        tabIndex={isText ? 0 : undefined}
         onContentSizeChange={opensAtEnd ? toEnd : undefined}
         style={{ flexGrow: 0 }}
         keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { isolateRtl } from "../../../../core/text/bidi.js";
+import { seriesInvitation } from "../../../../core/live/code.js";
 import { Row, SendButton, Sheet, SheetPage } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { BigScreenRow } from "../../following/index.js";
@@ -15,7 +15,7 @@ export default function SeriesInviteSheet({ code, standings, part, postsAtOnce, 
   const [isPosting, setIsPosting] = useState(postsAtOnce);
   const { name } = standings.plan;
   const link = useServices().api.linkTo(code);
-  const message = [isolateRtl(`Follow ${name} live.`), `Code: ${code}`, link].join("\n");
+  const message = seriesInvitation({ name, code, link });
   const send = <SendButton label="Share link" message={message} />;
   return (
     <Sheet onDismiss={onClose}>

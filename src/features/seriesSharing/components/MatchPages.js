@@ -6,11 +6,10 @@ import {
   SheetPage,
   raiseTapShield,
 } from "../../../components/index.js";
-import { scoresOf } from "../../../../core/cricket/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { dayAndTime } from "../../../utils/dates.js";
-import { TeamScores } from "../../matches/index.js";
 import { useTaking } from "../hooks/useTaking.js";
+import ScoresPanel from "./ScoresPanel.js";
 
 /** Props: seriesId, the match's `row`, and onTaken(id) once this device scores it. */
 export function TakeOverPage({ seriesId, row, onTaken, ...page }) {
@@ -24,14 +23,8 @@ export function TakeOverPage({ seriesId, row, onTaken, ...page }) {
     />
   );
   return (
-    <SheetPage
-      {...page}
-      title="Take over this match?"
-      subtitle={`Last ball or change: ${dayAndTime(row.changedAt)}`}
-      error={error}
-      footer={footer}
-    >
-      <TeamScores scores={scoresOf(row.digest)} variant="label" />
+    <SheetPage {...page} title="Take over this match?" isText error={error} footer={footer}>
+      <ScoresPanel title={`Last change: ${dayAndTime(row.changedAt)}`} board={row.digest} />
       <Label tone="soft">
         You get every ball that was sent, and the other phone stops scoring.
       </Label>

@@ -1,22 +1,14 @@
 import { useState } from "react";
 import { fixtureText, scoreboardOf, scoresOf } from "../../../../core/cricket/index.js";
-import {
-  Button,
-  Label,
-  Loadable,
-  Notice,
-  Panel,
-  Row,
-  SheetPage,
-} from "../../../components/index.js";
+import { Button, Label, Loadable, Notice, Row, SheetPage } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { dayAndTime } from "../../../utils/dates.js";
-import { TeamScores } from "../../matches/index.js";
 import { useAnswer } from "../hooks/useAnswer.js";
 import { useSending } from "../hooks/useSending.js";
 import { useTaking } from "../hooks/useTaking.js";
 import { problemText } from "../text.js";
 import { TakeOutPage } from "./MatchPages.js";
+import ScoresPanel from "./ScoresPanel.js";
 
 const PUT_BACK = "It is put back. This phone scores it now.";
 const OLD_LINK_WORKS = "Waiting for the server. The old link works until you are online.";
@@ -43,18 +35,6 @@ const byNeed = (one, other) => needsALook(other) - needsALook(one) || (one.id < 
 const failure = ({ problem, again }) =>
   problem && { title: "Could not get this", hint: problemText(problem), onRetry: again };
 
-function Version({ title, board, children }) {
-  return (
-    <Panel className="gap-1.5 px-4 py-3">
-      <Label variant="small" tone="soft">
-        {title}
-      </Label>
-      <TeamScores scores={scoresOf(board)} variant="label" />
-      {children}
-    </Panel>
-  );
-}
-
 function RowPage({ series: { plan, access }, row, onDone, ...page }) {
   const { sharedSeries } = useServices();
   const [isTakingOut, setTakingOut] = useState(false);
@@ -75,7 +55,7 @@ function RowPage({ series: { plan, access }, row, onDone, ...page }) {
     row.isDropped && index === versions.length - 1
       ? "When it was deleted"
       : `Before take-over${versions.length > 1 ? ` ${index + 1}` : ""}`;
-  const footer = (
+  const takeOut = (
     <Row
       label="Take out of the series"
       icon="trash-outline"
@@ -84,19 +64,13 @@ function RowPage({ series: { plan, access }, row, onDone, ...page }) {
     />
   );
   return (
-    <SheetPage
-      {...page}
-      title={nameOf(row)}
-      subtitle={storyOf(row, access.number)}
-      error={error}
-      footer={footer}
-    >
+    <SheetPage {...page} title={nameOf(row)} subtitle={storyOf(row, access.number)} error={error}>
       {row.digest && !row.isDropped && (
-        <Version title={`Now · ${dayAndTime(row.changedAt)}`} board={row.digest} />
+        <ScoresPanel title={`Now · ${dayAndTime(row.changedAt)}`} board={row.digest} />
       )}
       <Loadable loading={kept.isWaiting} error={failure(kept)}>
         {versions.map((version, index) => (
-          <Version key={index} title={titleOf(index)} board={scoreboardOf(version.match)}>
+          <ScoresPanel key={index} title={titleOf(index)} board={scoreboardOf(version.match)}>
             <Button
               label="Put this back"
               icon="arrow-undo"
@@ -104,9 +78,10 @@ function RowPage({ series: { plan, access }, row, onDone, ...page }) {
               disabled={isBusy}
               onPress={() => take(() => sharedSeries.putBack(plan.id, row, version))}
             />
-          </Version>
+          </ScoresPanel>
         ))}
       </Loadable>
+      {takeOut}
     </SheetPage>
   );
 }
