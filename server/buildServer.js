@@ -15,8 +15,8 @@ import { matchRoutes } from "./matchRoutes.js";
 import { MEGABYTE } from "./recordStore.js";
 import { webApp } from "./webApp.js";
 
-// Room for 200 series of 300 matches.
-const SERIES_TEXT_MB = 64;
+// Room for about 30 series of 300 matches. The process grows by several times this.
+const SERIES_TEXT_MB = 8;
 
 const SWEEP_MS = 60 * 60 * 1000;
 const IDLE_MS = 75_000;
