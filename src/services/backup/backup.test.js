@@ -29,6 +29,17 @@ test("a file of format 1 opens whole, and twice adds nothing", async () => {
   expect(relaunched.people.forgotten()).toEqual({ "team:bears": 1798761600000 });
 });
 
+test("a file of format 2 opens whole: both versions, the plan and who is who", async () => {
+  const device = await newDevice();
+  await device.open(readFileSync("core/record/fixtures/backup-2.json", "utf8"));
+  const relaunched = await device.restarted();
+  expect(await relaunched.scores()).toEqual(["17/0 (0.3) or 16/1 (0.3)"]);
+  expect(relaunched.plans.view.getState().plans).toMatchObject([
+    { name: "Holi Cup", teams: [{ name: "Ants" }, { name: "Bats" }] },
+  ]);
+  expect(relaunched.people.edits()).toMatchObject([{ kind: "rename", names: ["Ravi", "रवि"] }]);
+});
+
 test.each([
   ["a byte-order mark", `\ufeff${FIXTURE}`],
   [
