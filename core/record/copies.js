@@ -44,7 +44,7 @@ export const rivalsOf = ({ device }) =>
 // In a fixed order, so that meeting the same copy again changes nothing.
 const withRivals = (match, rivals) => ({
   ...match,
-  device: { ...match.device, rivals: rivals.map(writeCopy).sort() },
+  device: { ...match.device, rivals: rivals.map((rival) => writeCopy(rival)).sort() },
 });
 
 /** `other` in the place of `own`: under its id, with its device's state, and filed where it was. */
