@@ -18,10 +18,7 @@ export const hasPassed = (history, [line, count]) =>
   history.some((state) => state[0] === line && state[1] >= count);
 
 /** The history with `state` as its own. */
-export const leadingTo = (history, state) => [
-  ...history.filter(([line]) => line !== state[0]),
-  state,
-];
+const leadingTo = (history, state) => [...history.filter(([line]) => line !== state[0]), state];
 
 /** The history, having passed through all of the other's states too. Its own state stays. */
 export function joined(history, other) {

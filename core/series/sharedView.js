@@ -179,7 +179,7 @@ const isOvertaken = ({ state, filing: { fixture } }, { rows }) =>
  * The digests that a scorer's or the organiser's device counts, oldest first. The server's version
  * of a match stands, unless this device writes it. A match that it has yet to send counts too.
  */
-export function digestsWithOwn(view, own, plan) {
+function digestsWithOwn(view, own, plan) {
   const kept = own.filter(({ id }) => !plan.takenOut.includes(id));
   const ownFor = ({ id, code }) => kept.find((each) => each.id === id || each.copy.code === code);
   const rows = view.rows.filter(({ id }) => !plan.takenOut.includes(id));

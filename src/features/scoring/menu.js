@@ -9,7 +9,7 @@ import {
   stateOf,
 } from "../../../core/cricket/index.js";
 
-export const MOST_ROWS = 6;
+const MOST_ROWS = 6;
 
 /**
  * The match menu's two pages, `first` and `more`. A row has Row's props and either the `action` that
