@@ -1,4 +1,4 @@
-// Every screen and sheet of a series, with long names, in both themes and at twice the text size.
+// Every screen and sheet of a series, with long names, in both themes and with large text.
 import assert from "node:assert/strict";
 import { generatedCup } from "../testing/generatedSeries.js";
 import { storageOf } from "./support/browser.js";
@@ -21,6 +21,7 @@ const DRAW = { groups: 2, qualifiers: 4 };
 for (const [name, textSize, options] of [
   ["light", "100%", { colorScheme: "light" }],
   ["dark", "100%", { colorScheme: "dark" }],
+  ["medium", "160%", {}],
   ["large", "200%", { viewport: { width: 320, height: 568 } }],
 ]) {
   scenario(`a series' screens cut no word and are accessible: ${name}`, async (open) => {

@@ -74,6 +74,11 @@ export default function Share({ match, saved, navigation }) {
         {isShared(match) ? (
           <SharePanel match={match} saved={saved} header={result}>
             {wholeSeries}
+            {!closed && (
+              <Label variant="caption" tone="soft">
+                To change phones, the next scorer opens the series and picks Take over.
+              </Label>
+            )}
           </SharePanel>
         ) : (
           <RowSharePanel match={match} code={membership.row.code} header={result}>

@@ -1,6 +1,10 @@
 import { createContext, use } from "react";
 import { View } from "react-native";
-import { Label, TeamBadge } from "../../../components/index.js";
+import { Label, TeamBadge, useTextScale } from "../../../components/index.js";
+import { LARGE_TEXT } from "../../../theme/text.js";
+
+// Under large text such a word has no room beside a score.
+const LONG_WORD = /\S{9}/;
 
 /** Among a series' matches, a function from a team's name in a match to that series' team. */
 export const SeriesTeams = createContext(null);
@@ -10,11 +14,16 @@ export const SeriesTeams = createContext(null);
  * Props: name, score, Label's variant and tone, and `badge`, TeamBadge's team, if it shows one.
  */
 export function TeamLine({ name, score, badge, variant = "heading", tone }) {
+  const takesTheLine = useTextScale() >= LARGE_TEXT && LONG_WORD.test(name);
   return (
     <View className="flex-row items-center gap-2">
       {badge !== undefined && <TeamBadge team={badge} />}
       <View className="flex-1 flex-row flex-wrap justify-end gap-x-3">
-        <Label variant={variant} tone={tone} className="min-w-[55%] flex-1">
+        <Label
+          variant={variant}
+          tone={tone}
+          className={takesTheLine ? "w-full" : "min-w-[55%] flex-1"}
+        >
           {name}
         </Label>
         {score && (

@@ -44,14 +44,14 @@ export default function EditPlayerSheet({ person, others, onEdited, onClose }) {
           <Row
             label="Join"
             icon="git-merge-outline"
-            detail="This player is in the list twice"
+            detail="If this player is in the list twice"
             refusal={others.length === 0 ? NOBODY_ELSE : null}
             onPress={() => setName("join")}
           />
           <Row
             label="Split"
             icon="git-branch-outline"
-            detail="Some matches are someone else's"
+            detail="If some matches are someone else's"
             refusal={person.appearances.length < 2 ? ONE_MATCH : null}
             onPress={() => setName("split")}
           />
