@@ -19,6 +19,8 @@ const OVER = "1, 4, 0, 2, wd, 6, 1";
 
 async function resume(open, script, { size, scale = 1, ...setup }) {
   const match = neverShared(playedMatch(script, { overs: 10, ...setup }));
+  // Or Play again would first ask who they are.
+  for (const [id, player] of Object.entries(match.players)) player.person = id;
   const [width, height] = size.split("x").map(Number);
   const phone = await open({
     viewport: { width, height },
