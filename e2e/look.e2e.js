@@ -2,7 +2,6 @@
 import assert from "node:assert/strict";
 import { join as joinPath } from "node:path";
 import axe from "axe-core";
-import { neverShared } from "../testing/cardMatches.js";
 import { asStored } from "../tools/asStored.js";
 import { playScript } from "../tools/script.js";
 import { storageOf, storedTexts } from "./support/browser.js";
@@ -208,7 +207,7 @@ scenario(
       "start A1 A2 B1, 6, end, start B1 B2 A1, 1, 0, 0, 0, 0, 0, bowler A2, 1".split(", ")
     );
     const names = { B1: "Mohammed Irfan", B2: "Mohammed Imran", A2: "عمر خان" };
-    const stored = neverShared(withNames(match, names));
+    const stored = withNames(match, names);
     const { page, enter } = await open({
       stored: storageOf([stored]),
       path: `/match/${stored.id}`,

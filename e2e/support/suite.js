@@ -10,12 +10,11 @@ const NETWORK_NOISE =
   /^(Failed to load resource|WebSocket connection to|An unknown error occurred when fetching the script)/;
 
 let browser;
-let sharedServer;
 
 before(async () => {
-  [browser, sharedServer] = await Promise.all([launchBrowser(), startServer()]);
+  browser = await launchBrowser();
 });
-after(() => Promise.all([browser?.close(), sharedServer?.stop()]));
+after(() => browser?.close());
 
 /**
  * A test that gets `open({ path, server, …context options })`, which opens the app on a new phone.
@@ -24,8 +23,12 @@ after(() => Promise.all([browser?.close(), sharedServer?.stop()]));
 export function scenario(name, run) {
   test(name, { timeout: 300_000 }, async (t) => {
     const complaints = [];
-    async function open({ path = "/", server = sharedServer, ...options } = {}) {
-      const context = await newPhone(browser, server.url, options);
+    // Tests store matches with one code, and a phone would take up what an earlier test had scored.
+    let ownServer;
+    t.after(async () => (await ownServer)?.stop());
+    async function open({ path = "/", server, ...options } = {}) {
+      const { url } = server ?? (await (ownServer ??= startServer()));
+      const context = await newPhone(browser, url, options);
       t.after(() => context.close());
       await ageBrowser(context);
       context.on("weberror", (error) => complaints.push(error.error().stack));
