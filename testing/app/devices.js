@@ -109,7 +109,8 @@ export async function newDevice({ server, texts = [], signal = { lost: false } }
       await matches.open(id).sync();
       publisher.share(id);
       handOver.offer(id);
-      const { code, handOverKey: key } = matches.open(id).view.getState().match.device.channel ?? {};
+      const { code, handOverKey: key } =
+        matches.open(id).view.getState().match.device.channel ?? {};
       await wait();
       return { code, key };
     },
