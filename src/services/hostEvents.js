@@ -1,4 +1,4 @@
-// Each of these returns a function that stops it.
+// Each of these that takes a callback returns a function that stops it.
 import { AppState } from "react-native";
 
 function onAppState(wanted, callback) {
@@ -14,3 +14,6 @@ export const onBackground = (callback) => onAppState("background", callback);
 
 /** Asks before the app closes while `shouldAsk()`. Only browsers allow it. */
 export const confirmClosing = (_shouldAsk) => () => {};
+
+/** Resolves once what has changed is on screen. A phone draws on a thread of its own. */
+export const afterPaint = async () => {};

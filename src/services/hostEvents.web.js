@@ -15,3 +15,15 @@ export const confirmClosing = (shouldAsk) =>
   listen(window, ["beforeunload"], (event) => {
     if (shouldAsk()) event.preventDefault();
   });
+
+// A hidden page draws no frames.
+export const afterPaint = () =>
+  new Promise((resolve) => {
+    if (document.hidden) return resolve();
+    const stop = onBackground(finish);
+    function finish() {
+      stop();
+      resolve();
+    }
+    requestAnimationFrame(() => setTimeout(finish));
+  });

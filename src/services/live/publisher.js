@@ -9,6 +9,7 @@ import {
   sharedAsSpare,
   stopped,
 } from "../../../core/live/sharing.js";
+import { afterPaint } from "../hostEvents";
 import { newChannel } from "../randomIds.js";
 import { matchRecords } from "./matchRecords.js";
 import { createRecordSync } from "./recordSync.js";
@@ -42,6 +43,8 @@ export function createPublisher({ api, saver, matches, plans, outbox }) {
       again: toSendAgain.has(id),
     });
   const queue = createSendQueue(async (id) => {
+    // Packing a ball for the server must not hold up the scorer's own screen.
+    await afterPaint();
     const outcome = api ? await attempt(id).catch(() => ({ state: "offline" })) : {};
     if (!["offline", "busy"].includes(outcome.state)) toSendAgain.delete(id);
     return outcome;

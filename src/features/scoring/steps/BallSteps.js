@@ -55,6 +55,7 @@ export function BallStep({ page, match, names, flow, number }) {
       />
       <ActionRow
         {...shared}
+        slow
         action={{ type: "remove", number }}
         label="Remove"
         icon="trash-outline"
@@ -70,6 +71,7 @@ export function BallStep({ page, match, names, flow, number }) {
       {nonStriker && (
         <ActionRow
           {...shared}
+          slow
           action={{ type: "swapFrom", number }}
           label="Swap batters from this ball"
           icon="swap-horizontal"
