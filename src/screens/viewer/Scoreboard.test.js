@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
-import { snapshotOf } from "../../../core/live/snapshot.js";
+import { snapshotOf } from "../../../core/live/snapshotOf.js";
 import { openApp, pause, score } from "../../../testing/app/screens.js";
 import { generatedCup } from "../../../testing/generatedSeries.js";
 import { SERIES_CODE, matchCode, publishCup } from "../../../testing/publishedCup.js";
