@@ -11,6 +11,7 @@ const FEATURES = [
   "bigScreen",
   "files",
   "following",
+  "joining",
   "lists",
   "liveSeries",
   "matches",

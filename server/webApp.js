@@ -12,6 +12,9 @@ import { watchPage } from "./watchPage.js";
 
 const HASHED_NAME = /[.-][0-9a-f]{32}\b/;
 
+/** These govern only a page, and would add half a kilobyte to each of its scripts and fonts. */
+const PAGE_HEADERS = ["content-security-policy", "x-frame-options", "x-dns-prefetch-control"];
+
 /** How the addresses in src/navigation/linking.js begin. */
 const APP_ROUTES = ["/new", "/join", "/settings", "/match", "/series", "/players", "/score"];
 
@@ -63,6 +66,7 @@ export async function webApp(app, { root, registry, site }) {
     const [path] = request.url.split("?");
     const lasting = !isPage && reply.statusCode < 400 && HASHED_NAME.test(path);
     reply.header("cache-control", lasting ? "public, max-age=31536000, immutable" : "no-cache");
+    if (lasting) PAGE_HEADERS.forEach((name) => reply.removeHeader(name));
   });
   app.register(appLinks, site);
   for (const path of APP_ROUTES.flatMap((start) => [start, `${start}/*`]).concat("/watch")) {

@@ -9,7 +9,6 @@ import { StatusBar } from "expo-status-bar";
 import { useMemo } from "react";
 import { Boundary, raiseTapShield } from "../components/index.js";
 import { useAppearance } from "../hooks/useAppearance.js";
-import Join from "../screens/viewer/Join.js";
 import LiveView from "../screens/viewer/LiveView.js";
 import { linking } from "./linking.js";
 import ScorerScreen from "./ScorerScreen";
@@ -18,7 +17,7 @@ import { useOfflineApp } from "./useOfflineApp";
 const Stack = createNativeStackNavigator();
 
 /** What a viewer downloads. Every other address in linking.js is in scorerScreens.js. */
-const VIEWER_SCREENS = { Join, LiveView };
+const VIEWER_SCREENS = { LiveView };
 
 // From iOS 26 a swipe anywhere goes back, so a thumb that slid on the pad would leave the match.
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };

@@ -7,6 +7,7 @@ import ShareScreen from "../screens/scorer/Share.js";
 import VersionsScreen from "../screens/scorer/Versions.js";
 
 export { default as Home } from "../screens/home/Home.js";
+export { default as Join } from "../screens/viewer/Join.js";
 export { default as People } from "../screens/home/People.js";
 export { default as EditSeries } from "../screens/organiser/EditSeries.js";
 export { default as NewSeries } from "../screens/organiser/NewSeries.js";

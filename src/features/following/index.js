@@ -1,13 +1,10 @@
 export { useTabTitle } from "./browserPage";
 export { default as BigScreenRow } from "./components/BigScreenRow.js";
 export { default as CodeInLink } from "./components/CodeInLink.js";
-export { default as FollowedList } from "./components/FollowedList.js";
 export { default as FollowedMatch } from "./components/FollowedMatch.js";
-export { default as JoinForm } from "./components/JoinForm.js";
 export { default as LastChange, agoText } from "./components/LastChange.js";
 export { default as NoScore } from "./components/NoScore.js";
 export { useFollowedMatch } from "./hooks/useFollowedMatch.js";
 export { useNow } from "./hooks/useNow.js";
-export { CHECK_INTERNET, UNREADABLE, UPDATE } from "./messages.js";
-export { screenFor } from "./screenFor.js";
+export * from "./messages.js";
 export { contextTexts } from "./text.js";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { isClosed, stateOf } from "../../../core/cricket/index.js";
 import { IconButton, Screen, SideBySide } from "../../components/index.js";
-import { FollowedList, screenFor } from "../../features/following/index.js";
+import { FollowedList, screenFor } from "../../features/joining/index.js";
 import { DeleteSheet, MatchList, StorageNotice } from "../../features/matches/index.js";
 import ActionTile from "./ActionTile.js";
 

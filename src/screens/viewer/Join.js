@@ -1,5 +1,5 @@
 import { Screen } from "../../components/index.js";
-import { JoinForm, screenFor } from "../../features/following/index.js";
+import { JoinForm, screenFor } from "../../features/joining/index.js";
 
 export default function Join({ navigation }) {
   // The lookup may end after the viewer has gone back.

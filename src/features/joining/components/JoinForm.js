@@ -3,7 +3,7 @@ import { readCode } from "../../../../core/live/code.js";
 import { readScorerLink } from "../../../../core/live/scorerLink.js";
 import { Button, Field, ScrollBody, Label } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
-import { NO_SERVER, UNKNOWN_CODE, UNREACHABLE, WAIT_FOR_CODES } from "../messages.js";
+import { NO_SERVER, UNKNOWN_CODE, UNREACHABLE, WAIT_FOR_CODES } from "../../following/index.js";
 
 const FAILURES = { 404: UNKNOWN_CODE, 429: WAIT_FOR_CODES };
 

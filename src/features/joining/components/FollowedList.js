@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { useStore } from "zustand";
 import { IconButton, Label, Panel, Tappable, raiseTapShield } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
-import LastChange from "./LastChange.js";
+import { LastChange } from "../../following/index.js";
 
 // So few that the device's own matches stay in sight.
 const AT_FIRST = 2;
