@@ -1,3 +1,5 @@
+const { readdirSync } = require("node:fs");
+const { join } = require("node:path");
 const expo = require("eslint-config-expo/flat");
 const globals = require("globals");
 
@@ -6,24 +8,7 @@ const TESTS = ["**/*.test.js"];
 /** Imports run one way along this list. */
 const LAYERS = ["navigation", "screens", "features", "hooks", "context", "services", "api"];
 const BASICS = ["components", "theme", "config", "utils"];
-const FEATURES = [
-  "backup",
-  "bigScreen",
-  "files",
-  "following",
-  "joining",
-  "lists",
-  "liveSeries",
-  "matches",
-  "people",
-  "players",
-  "rules",
-  "scorecard",
-  "scoring",
-  "series",
-  "setup",
-  "sharing",
-];
+const FEATURES = readdirSync(join(__dirname, "src/features"));
 const inSrc = (folder) => `./src/${folder}`;
 
 const zones = [
