@@ -23,7 +23,7 @@ export function ratesText(board) {
   return parts.filter(Boolean).join(" · ");
 }
 
-export const oversOf = (card) => oversText(card.legalBalls, card.ballsPerOver);
+export const oversBowled = (card) => oversText(card.legalBalls, card.ballsPerOver);
 
 export const overTitle = ({ number, runs }) => `Over ${number} · ${countText(runs, "run")}`;
 

@@ -12,7 +12,7 @@ const TABLE_LINES = 10;
 const COLUMNS = { P: 32, W: 32, L: 32, Pts: 42, NRR: 78 };
 const FIGURES_WIDTH = 280;
 
-function Card({ title, fills = false, children }) {
+function TitledBox({ title, fills = false, children }) {
   return (
     <View className={`overflow-hidden rounded-2xl bg-card ${fills ? "grow" : ""}`}>
       <View className="bg-line px-4 py-1.5">
@@ -27,7 +27,7 @@ function Card({ title, fills = false, children }) {
 
 function Result({ heading, entry: { title, lines, outcome }, room, fills }) {
   return (
-    <Card title={`${heading} · ${title}`} fills={fills}>
+    <TitledBox title={`${heading} · ${title}`} fills={fills}>
       {lines.map(({ team, text, score, hasLost }, side) => (
         <View key={side} className="flex-row items-center gap-2">
           <TeamBadge team={team} />
@@ -42,13 +42,13 @@ function Result({ heading, entry: { title, lines, outcome }, room, fills }) {
       <BoardText size={22} room={room} tone="chase">
         {outcome ?? ""}
       </BoardText>
-    </Card>
+    </TitledBox>
   );
 }
 
 function Fixtures({ entries, room }) {
   return (
-    <Card title="Next" fills>
+    <TitledBox title="Next" fills>
       {entries.map(({ key, title, note, fixture }) => (
         <View key={key}>
           <BoardText size={15} room={room} tone="soft">
@@ -59,7 +59,7 @@ function Fixtures({ entries, room }) {
           </BoardText>
         </View>
       ))}
-    </Card>
+    </TitledBox>
   );
 }
 

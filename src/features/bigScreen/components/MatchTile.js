@@ -11,7 +11,7 @@ import {
 import { sideText } from "../../../../core/live/totals.js";
 import { contextTexts, useNow } from "../../following/index.js";
 import { blankText, isGone, statusOf } from "../showing.js";
-import { chaseText, creaseOf, overTitle, oversOf, ratesText } from "../text.js";
+import { chaseText, creaseOf, overTitle, oversBowled, ratesText } from "../text.js";
 import BoardText from "./BoardText.js";
 import Fitted from "./Fitted.js";
 import Flag, { NextBallFlags } from "./Flag.js";
@@ -72,7 +72,7 @@ function InPlay({ board, size, isTall }) {
         </BoardText>
         <View className="flex-row items-baseline gap-2">
           <BoardText testID="overs" size={44} leading={1.18}>
-            {oversOf(card)}
+            {oversBowled(card)}
           </BoardText>
           <BoardText size={24} tone="soft">{`/ ${card.overs} ov`}</BoardText>
         </View>
@@ -126,7 +126,7 @@ function Finished({ board, size, isTall }) {
               >
                 {sideText(board, card)}
               </BoardText>
-              <BoardText size={22} tone="soft">{`${oversOf(card)} ov`}</BoardText>
+              <BoardText size={22} tone="soft">{`${oversBowled(card)} ov`}</BoardText>
             </View>
             <BoardText size={scoreSize} leading={1.1}>
               {scoreText(card)}

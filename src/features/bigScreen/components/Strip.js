@@ -9,7 +9,7 @@ import {
 import { sideText, totalsText } from "../../../../core/live/totals.js";
 import { useNow } from "../../following/index.js";
 import { blankText, isGone, statusOf } from "../showing.js";
-import { chaseText, creaseOf, oversOf, ratesText } from "../text.js";
+import { chaseText, creaseOf, oversBowled, ratesText } from "../text.js";
 import BoardText from "./BoardText.js";
 import Fitted from "./Fitted.js";
 import Flag, { NextBallFlags } from "./Flag.js";
@@ -50,7 +50,7 @@ function InPlay({ board }) {
           {scoreText(card)}
         </BoardText>
         <BoardText testID="overs" size={20} tone="onPrimary">
-          {oversOf(card)}
+          {oversBowled(card)}
         </BoardText>
       </View>
       {batters.length > 0 && (
