@@ -1,4 +1,4 @@
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 import Label from "./Label.js";
 import Tappable from "./Tappable.js";
 
@@ -40,5 +40,34 @@ export function ChipRow({ label, children }) {
     >
       {children}
     </ScrollView>
+  );
+}
+
+/**
+ * One choice of many, as chips that wrap. Props: label, options (a list of `[value, text]`), value,
+ * onChange, className (the gap) and chipClassName.
+ */
+export function RadioChips({
+  label,
+  options,
+  value,
+  onChange,
+  className = "gap-2",
+  chipClassName,
+}) {
+  return (
+    <View role="radiogroup" aria-label={label} className={`flex-row flex-wrap ${className}`}>
+      {options.map(([option, text = String(option)]) => (
+        <Chip
+          key={option}
+          role="radio"
+          label={text}
+          chosen={option === value}
+          aria-checked={option === value}
+          className={chipClassName}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </View>
   );
 }

@@ -1,7 +1,7 @@
 export { default as Announcement } from "./Announcement";
 export { default as Boundary } from "./Boundary.js";
 export { default as Button } from "./Button.js";
-export { default as Chip, ChipRow } from "./Chip.js";
+export { default as Chip, ChipRow, RadioChips } from "./Chip.js";
 export { default as Confirmation } from "./Confirmation.js";
 export { default as Field } from "./Field.js";
 export { default as GestureRoot } from "./GestureRoot";

@@ -4,7 +4,7 @@ import { FlatList, View } from "react-native";
 import { useStore } from "zustand";
 import { standing } from "../../../../core/people/edits.js";
 import { nameMatches } from "../../../../core/people/keys.js";
-import { Chip, Field, PANEL, Placeholder, Row, Tappable } from "../../../components/index.js";
+import { Field, PANEL, Placeholder, RadioChips, Row, Tappable } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { useMayEditPeople } from "../../../hooks/useRoster.js";
 import { SendFileButton } from "../../files/index.js";
@@ -22,19 +22,14 @@ const NOBODY = {
 
 function SortChips({ list, onChange }) {
   return (
-    <View role="radiogroup" aria-label="Sort by" className="flex-row flex-wrap gap-1.5">
-      {Object.entries(LISTS).map(([key, { label }]) => (
-        <Chip
-          key={key}
-          role="radio"
-          label={label}
-          chosen={key === list}
-          aria-checked={key === list}
-          className="grow px-2!"
-          onPress={() => onChange(key)}
-        />
-      ))}
-    </View>
+    <RadioChips
+      label="Sort by"
+      options={Object.entries(LISTS).map(([key, { label }]) => [key, label])}
+      value={list}
+      onChange={onChange}
+      className="gap-1.5"
+      chipClassName="grow px-2!"
+    />
   );
 }
 

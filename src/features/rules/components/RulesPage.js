@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { PRESETS, RULES, differingRules, presetOf } from "../../../../core/cricket/index.js";
-import { Button, Chip, Label, Notice, Row, SheetPage } from "../../../components/index.js";
+import { Button, Label, Notice, RadioChips, Row, SheetPage } from "../../../components/index.js";
 import { fieldsOf } from "../ruleFields.js";
 import { differencesText } from "../text.js";
 import RuleField from "./RuleField.js";
@@ -22,10 +22,12 @@ const FIXED = { message: "Cannot change after the match starts." };
  */
 export default function RulesPage({ form, onType, lastRules, fixed = [], label, onDone, ...page }) {
   const { rules, problem } = form;
-  const presets = Object.entries({
-    ...PRESETS,
-    ...(lastRules && { "Last rules": lastRules }),
-  }).filter(([, preset]) => !differingRules(preset, rules).some((name) => fixed.includes(name)));
+  const presets = new Map(
+    Object.entries({
+      ...PRESETS,
+      ...(lastRules && { "Last rules": lastRules }),
+    }).filter(([, preset]) => !differingRules(preset, rules).some((name) => fixed.includes(name)))
+  );
   const isLast = lastRules && differingRules(rules, lastRules).length === 0;
   const chosen = presetOf(rules) ?? (isLast && "Last rules");
   const footer = (
@@ -36,19 +38,13 @@ export default function RulesPage({ form, onType, lastRules, fixed = [], label, 
   );
   return (
     <SheetPage {...page} title="Rules" footer={footer}>
-      <View role="radiogroup" aria-label="Presets" className="flex-row flex-wrap gap-2">
-        {presets.map(([name, preset]) => (
-          <Chip
-            key={name}
-            role="radio"
-            label={name}
-            chosen={name === chosen}
-            aria-checked={name === chosen}
-            className="grow"
-            onPress={() => onType(fieldsOf(preset))}
-          />
-        ))}
-      </View>
+      <RadioChips
+        label="Presets"
+        options={[...presets.keys()].map((name) => [name])}
+        value={chosen}
+        onChange={(name) => onType(fieldsOf(presets.get(name)))}
+        chipClassName="grow"
+      />
       <Label variant="caption" tone="soft">
         {differencesText(rules) || "The normal rules of cricket."}
       </Label>
