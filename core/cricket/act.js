@@ -106,14 +106,18 @@ function withSoleBowler(match) {
   return player ? withEntry(match, { type: "bowler", player, why: "sole" }) : match;
 }
 
+function attempt(match, action) {
+  if (!Object.hasOwn(ACTIONS, action.type)) return refuse("unknown-action");
+  if (needsReopening(match, action)) return refuse("match-closed");
+  return ACTIONS[action.type](match, action);
+}
+
 /**
  * Returns `{ match }`, a new one with the action done, or `{ refusal }`. A correction also returns
  * what it moved (see rework.js). A script that answers every prompt turns `pickSoleBowler` off.
  */
 export function act(match, action, { pickSoleBowler = true } = {}) {
-  if (!Object.hasOwn(ACTIONS, action.type)) return refuse("unknown-action");
-  if (needsReopening(match, action)) return refuse("match-closed");
-  const done = ACTIONS[action.type](match, action);
+  const done = attempt(match, action);
   if (done.refusal) return done;
   // Once it is undecided, a reopened match completes by itself again.
   const isUndecided = done.match.reopened && !isDecided(positionOf(done.match));
@@ -124,4 +128,4 @@ export function act(match, action, { pickSoleBowler = true } = {}) {
 /** Whether the action means the same after other entries, as a correction or an Undo does not. */
 export const isAddition = ({ type }) => ENTRY_TYPES.includes(type) || Object.hasOwn(DETAILS, type);
 
-export const refusalOf = (match, action) => act(match, action).refusal ?? null;
+export const refusalOf = (match, action) => attempt(match, action).refusal ?? null;

@@ -28,6 +28,16 @@ export default function Row({
   const note = refusal?.message ?? detail;
   const large = useTextScale() >= LARGE_TEXT;
   const hasIcon = Boolean(icon) && !large;
+  const glyph = hasIcon && <Icon name={icon} tone={refusal ? "faint" : tone} />;
+  const name = (
+    <Label
+      variant={refusal ? "body" : "label"}
+      tone={refusal ? "soft" : tone}
+      className={value ? "max-w-full" : "shrink"}
+    >
+      {label}
+    </Label>
+  );
   return (
     <View
       className={`rounded-xl border border-key-line ${refusal ? "border-dashed" : "bg-run-key"} ${className}`}
@@ -41,22 +51,18 @@ export default function Row({
         {...props}
         className={`min-h-12 grow flex-row items-center gap-3 px-3 pt-1 ${note ? "pb-[1.375rem]" : "pb-1"}`}
       >
-        {hasIcon && (
-          <View className={note ? "-mb-[1.125rem]" : ""}>
-            <Icon name={icon} tone={refusal ? "faint" : tone} />
-          </View>
+        {glyph && note ? <View className="-mb-[1.125rem]">{glyph}</View> : glyph}
+        {value ? (
+          <>
+            <View className="shrink grow flex-row flex-wrap items-center justify-between gap-x-3">
+              {name}
+              <Label className="max-w-full">{value}</Label>
+            </View>
+            <Icon name="chevron-down" size={18} tone="soft" />
+          </>
+        ) : (
+          name
         )}
-        <View className="shrink grow flex-row flex-wrap items-center justify-between gap-x-3">
-          <Label
-            variant={refusal ? "body" : "label"}
-            tone={refusal ? "soft" : tone}
-            className="max-w-full"
-          >
-            {label}
-          </Label>
-          {value && <Label className="max-w-full">{value}</Label>}
-        </View>
-        {value && <Icon name="chevron-down" size={18} tone="soft" />}
       </Tappable>
       {note && (
         <View

@@ -16,9 +16,10 @@ const FILLS = { flexGrow: 1, flexBasis: 0 };
 const GIVES_WAY = { flexGrow: 0 };
 const GIVES_WAY_FIRST = { flexGrow: 0, flexShrink: 1000 };
 
-/** The score above the pad. Props: match, board, flow, notice. */
-export default function InPlay({ match, board, flow, notice }) {
-  const next = awaited(match);
+/** The score above the pad. Props: match, board, flow, isPrompting, notice. */
+export default function InPlay({ match, board, flow, isPrompting, notice }) {
+  // An open prompt covers the pad, and its answer is nearly always next. So nothing moves under it.
+  const next = isPrompting ? "ball" : awaited(match);
   const messages = (notice ? 1 : 0) + (MESSAGES[next] ?? 0);
   const layout = useScoringLayout(match.setup, { isChase: board.target !== null, messages });
   const cramped = layout.score === "cramped";

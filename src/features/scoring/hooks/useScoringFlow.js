@@ -135,9 +135,9 @@ function promptFor(match, putOff) {
  * Turns taps into actions on a saved match, through the sheet's steps where more must be asked.
  * With `prompts`, it asks for a batter or bowler whenever one is awaited.
  *
- * Returns the `sheet` to show, what was `lastDone` in words, the `notice` of a correction for as
- * long as Undo would take it back, and `flow`, which never changes, so that the pad is not drawn
- * again for every ball.
+ * Returns the `sheet` to show, whether it `isPrompting`, what was `lastDone` in words, the `notice`
+ * of a correction for as long as Undo would take it back, and `flow`, which never changes, so that
+ * the pad is not drawn again for every ball.
  */
 export function useScoringFlow(saved, match, { prompts = false } = {}) {
   const focused = useIsFocused();
@@ -168,5 +168,5 @@ export function useScoringFlow(saved, match, { prompts = false } = {}) {
       onDismiss={dismiss}
     />
   );
-  return { flow, sheet, notice, lastDone: lastDone.words };
+  return { flow, sheet, isPrompting: Boolean(prompt), notice, lastDone: lastDone.words };
 }
