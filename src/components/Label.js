@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Platform, Text } from "react-native";
 import {
   LONG_WORD,
@@ -20,14 +21,7 @@ const GROWS_LESS = Platform.select({ web: LONG_WORD_SIZES });
  * - variant: its font and size, a key of TEXT_STYLES
  * - tone: its colour, a key of TEXT_TONES
  */
-export default function Label({
-  variant = "body",
-  tone = "ink",
-  className = "",
-  style,
-  children,
-  ...props
-}) {
+function Label({ variant = "body", tone = "ink", className = "", style, children, ...props }) {
   const isText = typeof children === "string";
   const hasLongWord = isText && LONG_WORD.test(children);
   const fitted = hasLongWord ? [style, GROWS_LESS] : style;
@@ -44,3 +38,5 @@ export default function Label({
     </Text>
   );
 }
+
+export default memo(Label);

@@ -18,7 +18,7 @@ LogBox.ignoreLogs(["InteractionManager has been deprecated"]);
 
 const SWIPE_TO_CLOSE = 40;
 // Every extra and wicket opens a sheet, so its keys show in the first frame.
-const AT_ONCE = { from: { opacity: 1 }, to: { opacity: 1 } };
+const AT_ONCE = { from: {}, to: {} };
 const AT_THE_BOTTOM = { margin: 0, justifyContent: "flex-end" };
 
 // Takes the keyboard's focus from the covered screen, unless a field inside already has it.

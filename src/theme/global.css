@@ -4,6 +4,26 @@
 @source "../../src";
 @source "../../App.js";
 
+/* In a browser, a button lays out as a View does. */
+@layer base {
+  button {
+    position: relative;
+    z-index: 0;
+    display: flex;
+    flex-direction: column;
+    flex-shrink: 0;
+    align-content: flex-start;
+    align-items: stretch;
+    min-width: 0;
+    min-height: 0;
+    touch-action: manipulation;
+  }
+
+  button:enabled {
+    cursor: pointer;
+  }
+}
+
 /* The one palette. Screens name these tokens and never a colour. */
 @layer theme {
   :root {

@@ -22,7 +22,9 @@ const STAGES = {
 /** A match from its first ball to its result. Props: match, saved, navigation. */
 export default function Scoring({ match, saved, navigation }) {
   const { id } = match;
-  const { flow, sheet, isPrompting, notice, lastDone } = useScoringFlow(saved, match, { prompts: true });
+  const { flow, sheet, isPrompting, notice, lastDone } = useScoringFlow(saved, match, {
+    prompts: true,
+  });
   const board = scoreboardOf(match);
   const closed = isClosed(board.state);
   const { title, Stage } = STAGES[board.state];
@@ -42,7 +44,14 @@ export default function Scoring({ match, saved, navigation }) {
       <Screen title={title} subtitle={<PublishingLabel id={id} />} actions={actions} sheet={sheet}>
         <SaveNotices saved={saved} />
         <StoppedNotice id={id} onNewCode={toShare} />
-        <Stage match={match} board={board} flow={flow} isPrompting={isPrompting} notice={notice} onScorecard={toScorecard} />
+        <Stage
+          match={match}
+          board={board}
+          flow={flow}
+          isPrompting={isPrompting}
+          notice={notice}
+          onScorecard={toScorecard}
+        />
       </Screen>
       <Announcement text={lastDone && `${notice ?? `${lastDone}.`} ${spokenScore(board)}`} />
       {!closed && <KeepAwake />}

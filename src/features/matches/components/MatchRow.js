@@ -31,8 +31,7 @@ function MatchRow({ id, latest, onOpen, onHold }) {
         hint="Opens the match. Hold to delete it."
         accessibilityActions={DELETE_ACTION}
         onAccessibilityAction={hold}
-        onKeyDown={({ key }) => key === "Delete" && hold()}
-        onTouchStart={() => setHeld(false)}
+        onKeyDown={({ key }) => (key === "Delete" ? hold() : setHeld(false))}
         onPressIn={() => setHeld(false)}
         onTouchEnd={(event) => held && event.cancelable && event.preventDefault()}
         onPress={() => !held && onOpen({ id, match })}

@@ -44,6 +44,7 @@ const Circle = memo(function Circle({
   bottom,
   description,
   small,
+  instant,
   onPress,
 }) {
   const { box, tone } = LOOKS[look];
@@ -58,6 +59,7 @@ const Circle = memo(function Circle({
       label={type === "ball" ? `Ball ${number}: ${bottom ? `${top} ${bottom}` : top}` : description}
       hint={`${description}. Opens corrections.`}
       hitSlop={2}
+      instant={instant}
       onPress={() => onPress({ type, number })}
       className={circle}
     >
@@ -70,8 +72,11 @@ const Circle = memo(function Circle({
   );
 });
 
-/** One mark of the feed. Props: mark, small, and onPress({ type, number }) where it can be corrected. */
-export default function BallMark({ mark, small = false, onPress }) {
+/**
+ * One mark of the feed. Props: mark, small, and, where it can be corrected, onPress({ type, number })
+ * and Tappable's instant.
+ */
+export default function BallMark({ mark, small = false, instant = false, onPress }) {
   const { look, lines } = FACES[mark.type](mark);
   const below = [lines[1], mark.doubled && "×2"].filter(Boolean).join(" ");
   return (
@@ -83,6 +88,7 @@ export default function BallMark({ mark, small = false, onPress }) {
       bottom={below}
       description={describe(mark)}
       small={small}
+      instant={instant}
       onPress={onPress}
     />
   );

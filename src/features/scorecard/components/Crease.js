@@ -61,6 +61,7 @@ const PlayerCell = memo(function PlayerCell({
   return id && onPress ? (
     <Tappable
       testID={part}
+      instant
       hint="Rename or change this player"
       onPress={() => onPress(id)}
       className={box}

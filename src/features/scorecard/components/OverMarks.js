@@ -14,7 +14,7 @@ function OverMarks({ over: { number, runs, marks }, cramped = false, onMarkPress
       </Label>
       <View className="-mx-0.5 flex-row flex-wrap">
         {marks.map((mark, index) => (
-          <BallMark key={index} mark={mark} onPress={onMarkPress} />
+          <BallMark key={index} mark={mark} instant onPress={onMarkPress} />
         ))}
       </View>
     </View>

@@ -8,11 +8,12 @@ const LONGEST_PRESS_MS = 10_000;
  * A Pressable that also works while another finger is down. React Native gives every finger to the
  * first one's view, whereas gesture-handler finds a view for each. Props: those of Pressable.
  */
-export default function InstantPressable({ onPress, ...props }) {
+function InstantPressable({ onPress, ...props }) {
   const tap = Gesture.Tap()
     .runOnJS(true)
     .enabled(!props.disabled)
     .maxDuration(LONGEST_PRESS_MS)
+    .hitSlop(props.hitSlop)
     .withTestId(`tap-${props["aria-label"]}`)
     .onEnd(({ absoluteX, absoluteY }, lifted) => {
       if (lifted) onPress({ nativeEvent: { pageX: absoluteX, pageY: absoluteY } });
@@ -24,4 +25,9 @@ export default function InstantPressable({ onPress, ...props }) {
       <Pressable {...props} onPress={pressWithoutTouch} />
     </GestureDetector>
   );
+}
+
+/** What takes a Tappable's press. Props: instant (see Tappable), and those of Pressable. */
+export default function PressTarget({ instant, ...props }) {
+  return instant ? <InstantPressable {...props} /> : <Pressable {...props} />;
 }
