@@ -3,12 +3,12 @@ import {
   Keyboard,
   KeyboardAvoidingView,
   LogBox,
-  Pressable,
   useWindowDimensions,
   View,
 } from "react-native";
 import Modal from "react-native-modal";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import PressTarget from "./PressTarget";
 import { useShieldedPress } from "./TapShield.js";
 import { TypedFields } from "./typedFields.js";
 import { useBrowserBack } from "./useBrowserBack";
@@ -56,7 +56,7 @@ export default function Sheet({ onDismiss, children }) {
       onBackButtonPress={onDismiss}
       style={AT_THE_BOTTOM}
     >
-      <Pressable
+      <PressTarget
         testID="scrim"
         aria-hidden
         tabIndex={-1}
