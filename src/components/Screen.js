@@ -31,7 +31,6 @@ export default function Screen({
         // Or each sheet, by toggling aria-hidden, would move every native view to a new parent.
         collapsable={false}
         aria-hidden={covered}
-        inert={covered}
         className={`w-full flex-1 self-center ${wide ? "max-w-[1100px]" : "max-w-[720px]"}`}
         style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
       >

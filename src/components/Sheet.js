@@ -1,17 +1,12 @@
 import { useRef, useState } from "react";
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  LogBox,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { Keyboard, KeyboardAvoidingView, LogBox, useWindowDimensions, View } from "react-native";
 import Modal from "react-native-modal";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import PressTarget from "./PressTarget";
 import { useShieldedPress } from "./TapShield.js";
 import { TypedFields } from "./typedFields.js";
 import { useBrowserBack } from "./useBrowserBack";
+import { useHeldFocus } from "./useHeldFocus";
 
 // react-native-modal still calls it, and in development the warning's toast would cover the pad.
 LogBox.ignoreLogs(["InteractionManager has been deprecated"]);
@@ -20,10 +15,6 @@ const SWIPE_TO_CLOSE = 40;
 // Every extra and wicket opens a sheet, so its keys show in the first frame.
 const AT_ONCE = { from: {}, to: {} };
 const AT_THE_BOTTOM = { margin: 0, justifyContent: "flex-end" };
-
-// Takes the keyboard's focus from the covered screen, unless a field inside already has it.
-const takeFocus = (node) =>
-  void (node?.matches?.(":not(:focus-within)") && node.focus({ preventScroll: true }));
 
 /**
  * The bottom sheet, shown for as long as it is mounted.
@@ -41,6 +32,7 @@ export default function Sheet({ onDismiss, children }) {
     typed.size > 0 ? Keyboard.dismiss() : onDismiss()
   );
   useBrowserBack(onDismiss);
+  const dialog = useHeldFocus();
   const swipeFrom = useRef(0);
 
   return (
@@ -65,7 +57,7 @@ export default function Sheet({ onDismiss, children }) {
       />
       <KeyboardAvoidingView behavior="padding" className="shrink" style={{ marginTop: top + 48 }}>
         <View
-          ref={takeFocus}
+          ref={dialog}
           role="dialog"
           aria-modal
           accessibilityViewIsModal
