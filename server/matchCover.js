@@ -7,7 +7,7 @@ import {
   latestCard,
   needText,
   occasionText,
-  oversText,
+  oversBowled,
   playerOfTheMatchText,
   revisionText,
   scoreLine,
@@ -74,7 +74,7 @@ function scoreMarkup(board) {
   }
   if (!card) return [text("side", "At the toss")];
   const target = targetInForce(board);
-  const overs = `${oversText(card.legalBalls, card.ballsPerOver)} / ${card.overs} ov`;
+  const overs = `${oversBowled(card)} / ${card.overs} ov`;
   return [
     text("side", sideText(board, card)),
     row(text("score", scoreText(card)), text("overs", overs)),

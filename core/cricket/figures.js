@@ -3,6 +3,9 @@
 export const oversText = (legalBalls, ballsPerOver) =>
   `${Math.floor(legalBalls / ballsPerOver)}.${legalBalls % ballsPerOver}`;
 
+/** Of an innings' card. */
+export const oversBowled = ({ legalBalls, ballsPerOver }) => oversText(legalBalls, ballsPerOver);
+
 export const countText = (count, noun) => `${count} ${noun}${Math.abs(count) === 1 ? "" : "s"}`;
 
 /** Rounds half away from zero in whole numbers, because toFixed alone turns 1.005 into 1.00. */

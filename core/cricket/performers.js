@@ -23,7 +23,7 @@ const isNotOut = ({ out, outs }) => (out ? DISMISSALS[out]?.wicket === false : o
 const battingFigures = (line) => `${line.runs}${isNotOut(line) ? "*" : ""} (${line.balls})`;
 
 /** "3/12 (2.0)" */
-const bowlingFigures = ({ wickets, runs, legalBalls }, ballsPerOver) =>
+export const bowlingFigures = ({ wickets, runs, legalBalls }, ballsPerOver) =>
   `${wickets}/${runs} (${oversText(legalBalls, ballsPerOver)})`;
 
 export const PLAYER_OF_THE_MATCH = "Player of the match";

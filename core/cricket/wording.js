@@ -1,6 +1,6 @@
 // The match in a scorer's words.
 import { DISMISSALS, SUBSTITUTE } from "./dismissals.js";
-import { chaseOf, countText, latestCard, oversText, targetInForce } from "./figures.js";
+import { chaseOf, countText, latestCard, oversBowled, targetInForce } from "./figures.js";
 import { BYE_NAMES, CALL_NAMES, boundaryOf } from "./outcome.js";
 import { isSuperOver } from "./rules.js";
 import { otherTeam } from "./sides.js";
@@ -148,8 +148,7 @@ export function taskText({ teams, coming: { team, target, overs } }) {
 
 export const scoreText = ({ runs, wickets }) => `${runs}/${wickets}`;
 
-export const scoreLine = (card) =>
-  `${scoreText(card)} (${oversText(card.legalBalls, card.ballsPerOver)})`;
+export const scoreLine = (card) => `${scoreText(card)} (${oversBowled(card)})`;
 
 /** Both teams in batting order, as `{ team, name, score }`. The score is null until it bats. */
 export function scoresOf({ innings, teams }) {

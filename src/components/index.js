@@ -13,6 +13,7 @@ export { default as Notice } from "./Notice.js";
 export { default as Panel, PANEL } from "./Panel.js";
 export { default as Placeholder } from "./Placeholder.js";
 export { default as Progress } from "./Progress.js";
+export { default as RenamePage } from "./RenamePage.js";
 export { default as Row } from "./Row.js";
 export { default as Screen } from "./Screen.js";
 export { default as ScrollBody } from "./ScrollBody.js";

@@ -1,9 +1,9 @@
 import {
+  bowlingFigures,
   chaseOf,
   countText,
   latestCard,
   needText,
-  oversText,
   runRateOf,
   targetInForce,
   taskText,
@@ -23,8 +23,6 @@ export function ratesText(board) {
   return parts.filter(Boolean).join(" · ");
 }
 
-export const oversBowled = (card) => oversText(card.legalBalls, card.ballsPerOver);
-
 export const overTitle = ({ number, runs }) => `Over ${number} · ${countText(runs, "run")}`;
 
 /** The batters and then the bowler, each `{ part, name, figures }`. There are none in Quick mode. */
@@ -36,8 +34,7 @@ export function creaseOf(board) {
     return line ? [{ part, name: board.players[id] ?? "", figures: figuresOf(line) }] : [];
   }
   const batted = ({ runs, balls }) => `${runs} (${balls})`;
-  const bowled = ({ wickets, runs, legalBalls }) =>
-    `${wickets}/${runs} (${oversText(legalBalls, ballsPerOver)})`;
+  const bowled = (line) => bowlingFigures(line, ballsPerOver);
   return [
     ...player("Striker", board.striker, batting, batted),
     ...player("Non-striker", board.nonStriker, batting, batted),

@@ -2,6 +2,7 @@ import {
   doubleText,
   latestCard,
   occasionText,
+  oversBowled,
   oversText,
   resultMessage,
 } from "../../../core/cricket/reading.js";
@@ -21,7 +22,7 @@ export const bowlingText = ({ legalBalls, maidens, runs, wickets }, ballsPerOver
 export function spokenScore(board) {
   const card = latestCard(board);
   if (!card) return "";
-  const score = `${card.runs} for ${card.wickets} after ${oversText(card.legalBalls, card.ballsPerOver)} overs`;
+  const score = `${card.runs} for ${card.wickets} after ${oversBowled(card)} overs`;
   return [score, board.freeHit && "Free hit", doubleText(board), board.result]
     .filter(Boolean)
     .join(". ");

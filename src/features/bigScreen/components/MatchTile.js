@@ -7,11 +7,12 @@ import {
   latestCard,
   playerOfTheMatchText,
   scoreText,
+  oversBowled,
 } from "../../../../core/cricket/index.js";
 import { sideText } from "../../../../core/live/totals.js";
 import { contextTexts, useNow } from "../../following/index.js";
 import { blankText, isGone, statusOf } from "../showing.js";
-import { chaseText, creaseOf, overTitle, oversBowled, ratesText } from "../text.js";
+import { chaseText, creaseOf, overTitle, ratesText } from "../text.js";
 import BoardText from "./BoardText.js";
 import Fitted from "./Fitted.js";
 import Flag, { NextBallFlags } from "./Flag.js";

@@ -5,11 +5,12 @@ import {
   isClosed,
   latestCard,
   scoreText,
+  oversBowled,
 } from "../../../../core/cricket/index.js";
 import { sideText, totalsText } from "../../../../core/live/totals.js";
 import { useNow } from "../../following/index.js";
 import { blankText, isGone, statusOf } from "../showing.js";
-import { chaseText, creaseOf, oversBowled, ratesText } from "../text.js";
+import { chaseText, creaseOf, ratesText } from "../text.js";
 import BoardText from "./BoardText.js";
 import Fitted from "./Fitted.js";
 import Flag, { NextBallFlags } from "./Flag.js";

@@ -4,10 +4,10 @@ import { idsIn, standing } from "../../../../core/people/edits.js";
 import { Row, Sheet, SheetPage } from "../../../components/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import EditList from "./EditList.js";
-import { JoinPage, RenamePage } from "./NamePages.js";
+import { JoinPage, PersonNamePage } from "./NamePages.js";
 import SplitPage from "./SplitPage.js";
 
-const PAGES = { rename: RenamePage, join: JoinPage, split: SplitPage };
+const PAGES = { rename: PersonNamePage, join: JoinPage, split: SplitPage };
 const ONE_MATCH = { message: "This player has only one match" };
 const NOBODY_ELSE = { message: "There is no other player" };
 

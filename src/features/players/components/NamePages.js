@@ -3,7 +3,7 @@ import { useState } from "react";
 import { isNamed, readName } from "../../../../core/cricket/index.js";
 import { joining, renaming } from "../../../../core/people/edits.js";
 import { personKey } from "../../../../core/people/keys.js";
-import { Button, Field, Label, SheetPage } from "../../../components/index.js";
+import { Button, Label, RenamePage, SheetPage } from "../../../components/index.js";
 import { whoText } from "../text.js";
 import { HaveMet } from "./Doubles.js";
 import PersonPicker from "./PersonPicker.js";
@@ -24,25 +24,16 @@ export function likeliestFor(person, others) {
     .map(({ other }) => other);
 }
 
-export function RenamePage({ page, person, onSave }) {
-  const [text, setText] = useState(person.name);
-  const { value, error } = readPersonName(text);
-  function save() {
-    if (value === person.name) page.onClose();
-    else if (value) onSave(renaming(person, value));
-  }
-  const footer = <Button label="Save" disabled={Boolean(error)} onPress={save} />;
+export function PersonNamePage({ page, person, onSave }) {
   return (
-    <SheetPage {...page} title="Rename" subtitle="Old scorecards keep the old name" footer={footer}>
-      <Field
-        label="Name"
-        value={text}
-        error={error}
-        autoFocus
-        onChangeText={setText}
-        onSubmitEditing={save}
-      />
-    </SheetPage>
+    <RenamePage
+      {...page}
+      title="Rename"
+      subtitle="Old scorecards keep the old name"
+      name={person.name}
+      read={readPersonName}
+      onSave={(name) => (name === person.name ? page.onClose() : onSave(renaming(person, name)))}
+    />
   );
 }
 

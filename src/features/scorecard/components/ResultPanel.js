@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { latestCard, oversText, scoreText, totalsOf } from "../../../../core/cricket/reading.js";
+import { latestCard, oversBowled, scoreText, totalsOf } from "../../../../core/cricket/reading.js";
 import { Label, Panel } from "../../../components/index.js";
 import ResultBand from "./ResultBand.js";
 
@@ -15,7 +15,7 @@ function Total({ team, card, board }) {
         <View className="ml-auto shrink flex-row flex-wrap items-baseline justify-end gap-x-2">
           <Label variant="small" tone="soft">
             <Label testID={isLatest ? "overs" : undefined} variant="small" tone="soft">
-              {oversText(card.legalBalls, card.ballsPerOver)}
+              {oversBowled(card)}
             </Label>
             {" ov"}
           </Label>

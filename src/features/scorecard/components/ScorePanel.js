@@ -3,7 +3,7 @@ import {
   latestCard,
   needText,
   otherTeam,
-  oversText,
+  oversBowled,
   runRateOf,
   scoreText,
   targetInForce,
@@ -91,7 +91,7 @@ export default function ScorePanel({ board, size = "usual", namesRival = false, 
           {badge}
           <Label variant={text.rest} tone="soft">
             <Label testID="overs" variant={text.overs}>
-              {oversText(innings.legalBalls, innings.ballsPerOver)}
+              {oversBowled(innings)}
             </Label>
             {` / ${innings.overs} ov`}
           </Label>

@@ -12,6 +12,7 @@ import {
   Field,
   Label,
   Notice,
+  RenamePage,
   Row,
   SheetPage,
   SideBySide,
@@ -26,21 +27,14 @@ import FormatFields, { readFormat } from "./FormatFields.js";
 import { readSeriesName } from "./seriesName.js";
 
 export function NamePage({ series: { plan, list }, page, save }) {
-  const [text, setText] = useState(plan.name);
-  const { value, error } = readSeriesName(text, list, plan.id);
-  const rename = () => value && save({ type: "rename", name: value });
-  const footer = <Button label="Save" disabled={!value} onPress={rename} />;
   return (
-    <SheetPage {...page} title="Rename the series" footer={footer}>
-      <Field
-        label="Name"
-        value={text}
-        error={error}
-        autoFocus
-        onChangeText={setText}
-        onSubmitEditing={rename}
-      />
-    </SheetPage>
+    <RenamePage
+      {...page}
+      title="Rename the series"
+      name={plan.name}
+      read={(text) => readSeriesName(text, list, plan.id)}
+      onSave={(name) => save({ type: "rename", name })}
+    />
   );
 }
 

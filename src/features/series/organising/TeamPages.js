@@ -13,6 +13,7 @@ import {
   Field,
   IconButton,
   Label,
+  RenamePage,
   Row,
   Segments,
   SheetPage,
@@ -113,17 +114,15 @@ export function TeamPage({ series: { plan, standings }, team, page, push, apply 
 }
 
 export function TeamNamePage({ team, page, save }) {
-  const [name, setName] = useState(team.name);
-  const rename = () => save({ type: "team", team: team.id, name });
   return (
-    <SheetPage
+    <RenamePage
       {...page}
       title="Rename the team"
       subtitle="It keeps its results."
-      footer={<Button label="Save" onPress={rename} />}
-    >
-      <Field label="Name" value={name} autoFocus onChangeText={setName} onSubmitEditing={rename} />
-    </SheetPage>
+      name={team.name}
+      read={readName}
+      onSave={(name) => save({ type: "team", team: team.id, name })}
+    />
   );
 }
 
