@@ -28,11 +28,13 @@ export default function PressTarget({
     event.preventDefault();
     onPress(lifted);
   }
+  // A keyboard's click counts no presses, and claims to be at the page's corner.
+  const pressOnClick = (event) => onPress(event.detail > 0 ? event : undefined);
   return (
     <button
       type="button"
       data-testid={testID}
-      onClick={onPress}
+      onClick={pressOnClick}
       onPointerDown={onPressIn}
       onPointerUp={instant ? noteLift : undefined}
       onTouchEnd={instant ? pressOnLift : undefined}
