@@ -4,7 +4,8 @@ import { createRef } from "react";
 import { AccessibilityInfo, Dimensions, Platform, StyleSheet } from "react-native";
 import { expo } from "../../app.json";
 import { begin, button, openApp, tap, type } from "../../testing/app/screens.js";
-import { Field, Label, Notice, useTextScale } from "../components/index.js";
+import { Label, Notice, useTextScale } from "../components/index.js";
+import { Field } from "../components/forms/index.js";
 
 /** The props of the nearest native view above `element` that `matches`. */
 function above({ parent }, matches) {

@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { carriedOn } from "../../../core/live/sharing.js";
 import { mayTakeOver } from "../../../core/series/sharedView.js";
-import { Button, Confirmation, Label, Screen, ScrollBody, Sheet } from "../../components/index.js";
+import { Button, Label, Screen, ScrollBody, Sheet } from "../../components/index.js";
+import { Confirmation } from "../../components/forms/index.js";
 import { SaveNotices } from "../../features/matches/index.js";
 import { TakeOverButton } from "../../features/seriesSharing/index.js";
 import { MatchGlance } from "../../features/sharing/index.js";

@@ -1,5 +1,6 @@
 import { useState } from "react";
-import { Chip, raiseTapShield } from "../../components/index.js";
+import { raiseTapShield } from "../../components/index.js";
+import { Chip } from "../../components/forms/index.js";
 import { useServices } from "../../context/ServicesContext.js";
 import { MatchForm, blankBase, useMatchDraft } from "../../features/setup/index.js";
 import { useSettings } from "../../hooks/useSettings.js";

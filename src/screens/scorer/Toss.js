@@ -1,5 +1,6 @@
 import { fixtureText } from "../../../core/cricket/index.js";
-import { IconButton, Label, Screen, Toggle } from "../../components/index.js";
+import { IconButton, Label, Screen } from "../../components/index.js";
+import { Toggle } from "../../components/forms/index.js";
 import { SaveNotices } from "../../features/matches/index.js";
 import { InningsStart, MenuButton, useScoringFlow } from "../../features/scoring/index.js";
 import { FixtureTakenNotice } from "../../features/series/index.js";

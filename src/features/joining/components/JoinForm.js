@@ -1,7 +1,8 @@
 import { useRef, useState } from "react";
 import { readCode } from "../../../../core/live/code.js";
 import { readScorerLink } from "../../../../core/live/scorerLink.js";
-import { Button, Field, ScrollBody, Label } from "../../../components/index.js";
+import { Button, ScrollBody, Label } from "../../../components/index.js";
+import { Field } from "../../../components/forms/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { NO_SERVER, UNKNOWN_CODE, UNREACHABLE, WAIT_FOR_CODES } from "../../following/index.js";
 

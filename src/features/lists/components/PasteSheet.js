@@ -4,15 +4,13 @@ import { countText } from "../../../../core/cricket/index.js";
 import { gainedList, readList, tickedNames } from "../../../../core/people/pastedList.js";
 import {
   Button,
-  Chip,
-  Confirmation,
-  Field,
   Label,
   Notice,
   Sheet,
   SheetPage,
   useTextScale,
 } from "../../../components/index.js";
+import { Chip, Confirmation, Field } from "../../../components/forms/index.js";
 import { LARGE_TEXT } from "../../../theme/text.js";
 import TickRow from "./TickRow.js";
 

@@ -2,14 +2,8 @@ import { useState } from "react";
 import { scoreboardOf, scoresOf } from "../../../../core/cricket/index.js";
 import { hasEnded } from "../../../../core/digest/digest.js";
 import { channelOf, isHandedOver, isShared } from "../../../../core/live/sharing.js";
-import {
-  Confirmation,
-  Label,
-  raiseTapShield,
-  Row,
-  Sheet,
-  SheetPage,
-} from "../../../components/index.js";
+import { Label, raiseTapShield, Row, Sheet, SheetPage } from "../../../components/index.js";
+import { Confirmation } from "../../../components/forms/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { useMembership } from "../../../hooks/useMembership.js";
 import { dayAndTime } from "../../../utils/dates.js";

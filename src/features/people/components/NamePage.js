@@ -1,6 +1,7 @@
 import { readName } from "../../../../core/cricket/index.js";
 import { typedOver } from "../../../../core/people/index.js";
-import { Button, Field, SheetPage } from "../../../components/index.js";
+import { Button, SheetPage } from "../../../components/index.js";
+import { Field } from "../../../components/forms/index.js";
 import PersonChoices from "./PersonChoices.js";
 
 /**

@@ -1,6 +1,6 @@
 import { isNamed, teamOf } from "../../../../core/cricket/index.js";
 import { isCalled, suggestionsFor } from "../../../../core/people/index.js";
-import { Chip, ChipRow } from "../../../components/index.js";
+import { Chip, ChipRow } from "../../../components/forms/index.js";
 import { lastPlayedText } from "../text.js";
 
 const MOST_OFFERED = 16;

@@ -1,12 +1,6 @@
 import { SectionList, View } from "react-native";
-import {
-  Confirmation,
-  IconButton,
-  Label,
-  Loadable,
-  Panel,
-  Sheet,
-} from "../../../components/index.js";
+import { IconButton, Label, Loadable, Panel, Sheet } from "../../../components/index.js";
+import { Confirmation } from "../../../components/forms/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { useRemembered } from "../hooks/useRemembered.js";
 import { lastPlayedText, lineupText } from "../text.js";

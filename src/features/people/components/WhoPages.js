@@ -3,7 +3,8 @@ import { useState } from "react";
 import { View } from "react-native";
 import { teamOf } from "../../../../core/cricket/index.js";
 import { SOMEONE_NEW } from "../../../../core/people/index.js";
-import { Button, Chip, Label, Row, SheetPage, SideBySide } from "../../../components/index.js";
+import { Button, Label, Row, SheetPage, SideBySide } from "../../../components/index.js";
+import { Chip } from "../../../components/forms/index.js";
 import { lastPlayedText } from "../text.js";
 
 function answersTo({ options }, teams) {

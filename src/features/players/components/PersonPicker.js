@@ -1,5 +1,6 @@
 import { nameMatches } from "../../../../core/people/keys.js";
-import { Field, Label, Row } from "../../../components/index.js";
+import { Label, Row } from "../../../components/index.js";
+import { Field } from "../../../components/forms/index.js";
 import { whoText } from "../text.js";
 
 const MOST_SHOWN = 20;

@@ -2,16 +2,8 @@ import { useMemo } from "react";
 import { FlatList, View } from "react-native";
 import { PLAYER_OF_THE_MATCH } from "../../../../core/cricket/index.js";
 import { figuresOf, matchesOf } from "../../../../core/people/figures.js";
-import {
-  Chip,
-  ChipRow,
-  Icon,
-  Label,
-  PANEL,
-  Panel,
-  Tag,
-  Tappable,
-} from "../../../components/index.js";
+import { Icon, Label, PANEL, Panel, Tag, Tappable } from "../../../components/index.js";
+import { Chip, ChipRow } from "../../../components/forms/index.js";
 import { SendImageButton } from "../../files/index.js";
 import { FiguresTable } from "../../scorecard/index.js";
 import { outcomeText, partText, sidesText, whenText } from "../appearanceText.js";

@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { splitting } from "../../../../core/people/edits.js";
 import { teamKey } from "../../../../core/people/keys.js";
-import { Button, Chip, ChipRow, Row, SheetPage } from "../../../components/index.js";
+import { Button, Row, SheetPage } from "../../../components/index.js";
+import { Chip, ChipRow } from "../../../components/forms/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { TickRow } from "../../lists/index.js";
 import { partText, sidesText, whenText } from "../appearanceText.js";

@@ -1,5 +1,6 @@
 import { RULES } from "../../../../core/cricket/index.js";
-import { Field, Segments, Toggle } from "../../../components/index.js";
+import { Segments } from "../../../components/index.js";
+import { Field, Toggle } from "../../../components/forms/index.js";
 import { mayBeBlank } from "../ruleFields.js";
 
 const RETIRE_AFTER = { runs: "Runs", balls: "Balls" };

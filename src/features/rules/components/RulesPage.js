@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { PRESETS, RULES, differingRules, presetOf } from "../../../../core/cricket/index.js";
-import { Button, Label, Notice, RadioChips, Row, SheetPage } from "../../../components/index.js";
+import { Button, Label, Notice, Row, SheetPage } from "../../../components/index.js";
+import { RadioChips } from "../../../components/forms/index.js";
 import { fieldsOf } from "../ruleFields.js";
 import { differencesText } from "../text.js";
 import RuleField from "./RuleField.js";

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { differingRules } from "../../../../core/cricket/index.js";
-import { Chip, Label, Row } from "../../../components/index.js";
+import { Label, Row } from "../../../components/index.js";
+import { Chip } from "../../../components/forms/index.js";
 import { fieldsOf } from "../ruleFields.js";
 import { differencesText, rulesName } from "../text.js";
 

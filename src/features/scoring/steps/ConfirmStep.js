@@ -1,4 +1,4 @@
-import { Confirmation } from "../../../components/index.js";
+import { Confirmation } from "../../../components/forms/index.js";
 
 /** Asks a question from confirmation.js. */
 export default function ConfirmStep({ page, flow, action, title, text, label }) {

@@ -1,5 +1,6 @@
 import { LIMITS, otherTeam, readNumber } from "../../../../core/cricket/index.js";
-import { Button, Field, Segments, SheetPage, Toggle } from "../../../components/index.js";
+import { Button, Segments, SheetPage } from "../../../components/index.js";
+import { Field, Toggle } from "../../../components/forms/index.js";
 import Key from "../components/Key.js";
 import KeyRow from "../components/KeyRow.js";
 

@@ -6,7 +6,8 @@ import {
   runRateTarget,
   scoreboardOf,
 } from "../../../../core/cricket/index.js";
-import { Button, Field, SheetPage, SideBySide } from "../../../components/index.js";
+import { Button, SheetPage, SideBySide } from "../../../components/index.js";
+import { Field } from "../../../components/forms/index.js";
 import ActionRow from "../components/ActionRow.js";
 
 /** New overs and, from the break on, a new target, as one entry. */

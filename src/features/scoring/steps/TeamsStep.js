@@ -1,5 +1,6 @@
 import { TEAMS, readTeamNames } from "../../../../core/cricket/index.js";
-import { Button, Field, SheetPage } from "../../../components/index.js";
+import { Button, SheetPage } from "../../../components/index.js";
+import { Field } from "../../../components/forms/index.js";
 
 /** Both names at once, so that two that were typed the wrong way round can be exchanged. */
 export default function TeamsStep({ page, match, flow, typed, onType }) {

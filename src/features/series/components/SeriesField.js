@@ -11,7 +11,8 @@ import {
 import { filingFor, formatOf, mixedStartOf, startOf } from "../../../../core/series/starting.js";
 import { teamsIn } from "../../../../core/series/teams.js";
 import { pairText } from "../../../../core/series/wording.js";
-import { Chip, ChipRow, Field, Label, Toggle } from "../../../components/index.js";
+import { Label } from "../../../components/index.js";
+import { Chip, ChipRow, Field, Toggle } from "../../../components/forms/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { useEditsIn } from "../../../hooks/useRoster.js";
 import { useSeriesList } from "../../../hooks/useSeriesList.js";

@@ -1,5 +1,6 @@
 import { View } from "react-native";
-import { Label, RadioChips } from "../../../components/index.js";
+import { Label } from "../../../components/index.js";
+import { RadioChips } from "../../../components/forms/index.js";
 
 /** One choice of many. Props: label, options (a list of `[value, text]`), value, onChange. */
 export default function ChoiceChips({ label, options, value, onChange }) {

@@ -1,5 +1,6 @@
 import { PLAN_LIMITS } from "../../../../core/series/plan.js";
-import { Segments, Toggle } from "../../../components/index.js";
+import { Segments } from "../../../components/index.js";
+import { Toggle } from "../../../components/forms/index.js";
 import ChoiceChips from "./ChoiceChips.js";
 
 const KINDS = { league: "League", knockout: "Knockout", none: "None" };

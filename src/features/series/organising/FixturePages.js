@@ -4,15 +4,8 @@ import { readNumber } from "../../../../core/cricket/index.js";
 import { hasStarted, isInTable } from "../../../../core/series/fixtures.js";
 import { canStart } from "../../../../core/series/standings.js";
 import { pairText } from "../../../../core/series/wording.js";
-import {
-  Button,
-  Confirmation,
-  Field,
-  Label,
-  Row,
-  SheetPage,
-  Toggle,
-} from "../../../components/index.js";
+import { Button, Label, Row, SheetPage } from "../../../components/index.js";
+import { Confirmation, Field, Toggle } from "../../../components/forms/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import TeamChoices from "./TeamChoices.js";
 

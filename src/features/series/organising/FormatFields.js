@@ -1,5 +1,6 @@
 import { LIMITS, readNumber } from "../../../../core/cricket/index.js";
-import { Field, SideBySide } from "../../../components/index.js";
+import { SideBySide } from "../../../components/index.js";
+import { Field } from "../../../components/forms/index.js";
 import { ModeField, RulesRow, readRules } from "../../rules/index.js";
 
 /** Reads what was `typed` over a format. Gives each field, and the `format` if all are right. */

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { gainedList } from "../../../../core/people/pastedList.js";
-import { Button, Chip, ChipRow, Field, SideBySide } from "../../../components/index.js";
+import { Button, SideBySide } from "../../../components/index.js";
+import { Chip, ChipRow, Field } from "../../../components/forms/index.js";
 
 const MOST_OFFERED = 12;
 

@@ -4,15 +4,14 @@ import { countText, readName } from "../../../../core/cricket/index.js";
 import { drawText } from "../../../../core/series/wording.js";
 import {
   Button,
-  Field,
   Label,
   Notice,
   Screen,
   ScrollBody,
   Sheet,
-  Toggle,
   raiseTapShield,
 } from "../../../components/index.js";
+import { Field, Toggle } from "../../../components/forms/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { useSeriesList } from "../../../hooks/useSeriesList.js";
 import { PasteSheet } from "../../lists/index.js";

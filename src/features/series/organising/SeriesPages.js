@@ -8,17 +8,14 @@ import { standingsOf } from "../../../../core/series/standings.js";
 import { drawText, planDifferences } from "../../../../core/series/wording.js";
 import {
   Button,
-  Confirmation,
-  Field,
   Label,
   Notice,
-  RenamePage,
   Row,
   SheetPage,
   SideBySide,
-  Toggle,
   raiseTapShield,
 } from "../../../components/index.js";
+import { Confirmation, Field, RenamePage, Toggle } from "../../../components/forms/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { matchesText } from "../../matches/index.js";
 import { RulesPage } from "../../rules/index.js";

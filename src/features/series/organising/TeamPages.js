@@ -7,17 +7,8 @@ import { GROUP_LETTERS, PLAN_LIMITS } from "../../../../core/series/plan.js";
 import { replan } from "../../../../core/series/planning.js";
 import { latestSideOf } from "../../../../core/series/starting.js";
 import { adjustmentText } from "../../../../core/series/wording.js";
-import {
-  Button,
-  Confirmation,
-  Field,
-  IconButton,
-  Label,
-  RenamePage,
-  Row,
-  Segments,
-  SheetPage,
-} from "../../../components/index.js";
+import { Button, IconButton, Label, Row, Segments, SheetPage } from "../../../components/index.js";
+import { Confirmation, Field, RenamePage } from "../../../components/forms/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { PasteSheet } from "../../lists/index.js";
 import { matchesText } from "../../matches/index.js";

@@ -3,7 +3,6 @@ import { useState } from "react";
 import { unsentIn } from "../../../../core/series/sharedView.js";
 import { isolateRtl } from "../../../../core/text/bidi.js";
 import {
-  Confirmation,
   Label,
   Notice,
   Row,
@@ -11,6 +10,7 @@ import {
   SheetPage,
   raiseTapShield,
 } from "../../../components/index.js";
+import { Confirmation } from "../../../components/forms/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { matchesText } from "../../matches/index.js";
 import { QrCode } from "../../sharing/index.js";

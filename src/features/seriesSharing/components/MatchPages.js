@@ -1,11 +1,6 @@
 // Sheets' pages about one match of a shared series. Other props go to SheetPage.
-import {
-  Button,
-  Confirmation,
-  Label,
-  SheetPage,
-  raiseTapShield,
-} from "../../../components/index.js";
+import { Button, Label, SheetPage, raiseTapShield } from "../../../components/index.js";
+import { Confirmation } from "../../../components/forms/index.js";
 import { useServices } from "../../../context/ServicesContext.js";
 import { dayAndTime } from "../../../utils/dates.js";
 import { useTaking } from "../hooks/useTaking.js";

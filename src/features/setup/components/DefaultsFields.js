@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { LIMITS, readNumber } from "../../../../core/cricket/index.js";
-import { Field, SideBySide } from "../../../components/index.js";
+import { SideBySide } from "../../../components/index.js";
+import { Field } from "../../../components/forms/index.js";
 import { useSettings } from "../../../hooks/useSettings.js";
 import { useMatchDraft } from "../hooks/useMatchDraft.js";
 import { afterEdit } from "../typing.js";

@@ -3,15 +3,14 @@ import { View } from "react-native";
 import { RULES, TEAMS } from "../../../../core/cricket/index.js";
 import {
   Button,
-  Field,
   Label,
   Notice,
   Screen,
   ScrollBody,
   Sheet,
   SideBySide,
-  Toggle,
 } from "../../../components/index.js";
+import { Field, Toggle } from "../../../components/forms/index.js";
 import { useSeriesList } from "../../../hooks/useSeriesList.js";
 import { firstFew } from "../../../utils/firstFew.js";
 import { useRemembered } from "../../people/index.js";

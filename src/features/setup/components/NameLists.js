@@ -14,15 +14,8 @@ import {
   placesIn,
   playsElsewhere,
 } from "../../../../core/people/index.js";
-import {
-  Button,
-  Chip,
-  Label,
-  Notice,
-  Row,
-  ScrollBody,
-  useTextScale,
-} from "../../../components/index.js";
+import { Button, Label, Notice, Row, ScrollBody, useTextScale } from "../../../components/index.js";
+import { Chip } from "../../../components/forms/index.js";
 import { LARGE_TEXT } from "../../../theme/text.js";
 import { PersonChoices, placeNote } from "../../people/index.js";
 import PlaceField from "./PlaceField.js";

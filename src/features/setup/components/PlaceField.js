@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { LIMITS, teamOf } from "../../../../core/cricket/index.js";
-import { Field, IconButton, Label } from "../../../components/index.js";
+import { IconButton, Label } from "../../../components/index.js";
+import { Field } from "../../../components/forms/index.js";
 
 /**
  * One place in a side's list: its number and its name. The one in use can be moved up or dropped.

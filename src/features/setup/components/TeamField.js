@@ -1,7 +1,8 @@
 import { View } from "react-native";
 import { DEFAULT_SETUP } from "../../../../core/cricket/index.js";
 import { nameMatches } from "../../../../core/people/keys.js";
-import { Chip, ChipRow, Field, IconButton, Label } from "../../../components/index.js";
+import { IconButton, Label } from "../../../components/index.js";
+import { Chip, ChipRow, Field } from "../../../components/forms/index.js";
 import { lineupText } from "../../people/index.js";
 
 const MOST_OFFERED = 12;

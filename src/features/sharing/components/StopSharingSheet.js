@@ -1,4 +1,5 @@
-import { Confirmation, Sheet } from "../../../components/index.js";
+import { Sheet } from "../../../components/index.js";
+import { Confirmation } from "../../../components/forms/index.js";
 
 const TEXT =
   "The code and links will stop working. The match is deleted from the server when you are online. It stays on this device.";

@@ -2,7 +2,8 @@ import { useState } from "react";
 import { headlineOf, scoreboardOf } from "../../../../core/cricket/index.js";
 import { rivalsOf } from "../../../../core/record/copies.js";
 import { firstDifference } from "../../../../core/record/difference.js";
-import { Confirmation, Label, Screen, ScrollBody, Sheet } from "../../../components/index.js";
+import { Label, Screen, ScrollBody, Sheet } from "../../../components/index.js";
+import { Confirmation } from "../../../components/forms/index.js";
 import VersionCard from "./VersionCard.js";
 
 function titleOf(index, count) {

@@ -1,7 +1,7 @@
-import Button from "./Button.js";
-import Label from "./Label.js";
-import SheetPage from "./SheetPage.js";
-import SideBySide from "./SideBySide.js";
+import Button from "../Button.js";
+import Label from "../Label.js";
+import SheetPage from "../SheetPage.js";
+import SideBySide from "../SideBySide.js";
 
 /**
  * A sheet's page that asks first. Other props go to SheetPage, whose onClose also cancels.

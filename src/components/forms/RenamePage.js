@@ -1,7 +1,7 @@
 import { useState } from "react";
-import Button from "./Button.js";
+import Button from "../Button.js";
 import Field from "./Field.js";
-import SheetPage from "./SheetPage.js";
+import SheetPage from "../SheetPage.js";
 
 /**
  * A sheet's page that asks for one new name. Other props go to SheetPage.

@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import Label from "./Label.js";
-import Tappable from "./Tappable.js";
+import Label from "../Label.js";
+import Tappable from "../Tappable.js";
 
 /**
  * A switch whose whole row is the target.

@@ -1,8 +1,8 @@
 import { useId, useImperativeHandle, useLayoutEffect, useRef } from "react";
 import { Platform, TextInput, View } from "react-native";
-import Label from "./Label.js";
-import { useTypingNoted } from "./typedFields.js";
-import { useAnnouncement } from "./useAnnouncement.js";
+import Label from "../Label.js";
+import { useTypingNoted } from "../typedFields.js";
+import { useAnnouncement } from "../useAnnouncement.js";
 
 /**
  * A text field. Other props, and `ref`, go to TextInput.

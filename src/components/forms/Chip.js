@@ -1,6 +1,6 @@
 import { ScrollView, View } from "react-native";
-import Label from "./Label.js";
-import Tappable from "./Tappable.js";
+import Label from "../Label.js";
+import Tappable from "../Tappable.js";
 
 /**
  * A small choice. Other props go to Tappable.
