@@ -183,7 +183,7 @@ scenario("a sheet closes by its scrim, Escape or a swipe, and records nothing", 
   await begin();
   const ways = [
     () => page.getByTestId("scrim").tap({ position: { x: 100, y: 100 } }),
-    () => page.keyboard.press("Escape"),
+    () => page.locator("[role=dialog]:focus").press("Escape"),
     async () => {
       const handle = page.getByTestId("sheet-handle");
       await handle.tap({ trial: true });

@@ -1,8 +1,14 @@
 import { useRef, useState } from "react";
-import { Keyboard, KeyboardAvoidingView, LogBox, useWindowDimensions, View } from "react-native";
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  LogBox,
+  Pressable,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import Modal from "react-native-modal";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import PressTarget from "./PressTarget";
 import { useShieldedPress } from "./TapShield.js";
 import { TypedFields } from "./typedFields.js";
 import { useBrowserBack } from "./useBrowserBack";
@@ -48,7 +54,7 @@ export default function Sheet({ onDismiss, children }) {
       onBackButtonPress={onDismiss}
       style={AT_THE_BOTTOM}
     >
-      <PressTarget
+      <Pressable
         testID="scrim"
         aria-hidden
         tabIndex={-1}

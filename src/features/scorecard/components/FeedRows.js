@@ -53,19 +53,21 @@ export function OverHeading({ over, names, onBowlerPress }) {
 
 /** A ball or an event, in words. Props: mark, names, onPress(mark). */
 export function BallLine({ mark, names, onPress }) {
-  const words = <Label>{commentaryOf(mark, names)}</Label>;
-  const box = "min-h-11 flex-1 justify-center py-0.5 pl-2";
   return (
     <View className="flex-row items-center">
       <BallMark mark={mark} onPress={onPress} />
-      {onPress ? (
-        // For the thumb alone: a keyboard or a screen reader has the mark.
-        <Tappable role="none" tabIndex={-1} onPress={() => onPress(mark)} className={box}>
-          {words}
-        </Tappable>
-      ) : (
-        <View className={box}>{words}</View>
-      )}
+      <View className="min-h-11 flex-1 justify-center py-0.5 pl-2">
+        <Label>{commentaryOf(mark, names)}</Label>
+        {onPress && (
+          // For the thumb alone: a keyboard or a screen reader has the mark.
+          <Tappable
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => onPress(mark)}
+            className="absolute top-0 left-0 size-full active:bg-page"
+          />
+        )}
+      </View>
     </View>
   );
 }
