@@ -109,3 +109,15 @@ for (const [way, arrive] of Object.entries(ARRIVALS)) {
     await seesScore(page, "4/0", "0.1");
   });
 }
+
+scenario("a row takes a tap on the last line of its note", async (open) => {
+  const { page, begin, tap } = await open();
+  await begin();
+  await tap("Menu");
+  const note = page.getByText(/Send as a file$/);
+  await button(page.getByRole("dialog"), "More").tap({ trial: true });
+  const { x, y, height } = await note.boundingBox();
+  assert.ok(height > 30, "the note wraps");
+  await touch(page, { x: x + 20, y: y + height - 4 });
+  await button(page, "Team names").waitFor();
+});

@@ -6,6 +6,11 @@ import Label from "./Label.js";
 import Tappable from "./Tappable.js";
 import { useTextScale } from "./useTextScale";
 
+// A note that wraps runs on below the button, whose touch area then reaches to the row's edge.
+// On a phone, only the row's clipping stops it there.
+const TO_THE_EDGE = { bottom: 200 };
+const UNDER_NOTE = "pb-[1.375rem] web:static web:after:absolute web:after:inset-0";
+
 /**
  * A bordered choice, as in a sheet. Other props go to Tappable.
  * - label, icon, tone: its name, the Ionicon before it, and their colour. Large text takes the
@@ -40,7 +45,7 @@ export default function Row({
   );
   return (
     <View
-      className={`rounded-xl border border-key-line ${refusal ? "border-dashed" : "bg-run-key"} ${className}`}
+      className={`rounded-xl border border-key-line native:overflow-hidden ${refusal ? "border-dashed" : "bg-run-key"} ${className}`}
     >
       <Tappable
         label={value ? `${label}: ${value}` : label}
@@ -48,8 +53,10 @@ export default function Row({
         aria-describedby={note ? noteId : undefined}
         disabled={Boolean(refusal)}
         dims={false}
+        // A gesture has rules of its own for that edge.
+        hitSlop={note && !props.instant ? TO_THE_EDGE : undefined}
         {...props}
-        className={`min-h-12 grow flex-row items-center gap-3 px-3 pt-1 ${note ? "pb-[1.375rem]" : "pb-1"}`}
+        className={`min-h-12 grow flex-row items-center gap-3 px-3 pt-1 ${note ? UNDER_NOTE : "pb-1"}`}
       >
         {glyph && note ? <View className="-mb-[1.125rem]">{glyph}</View> : glyph}
         {value ? (
